@@ -1,0 +1,3 @@
+<resources>
+  <color name="paper">#10151F</color>
+</resources>
