@@ -1,0 +1,85 @@
+import { createSignal } from './createSignal';
+import { writeDraft } from './drafts';
+
+/** @import { Database } from './database' */
+/** @import { Draft } from './drafts' */
+
+/**
+ * @typedef {object} DraftState
+ * @property {Draft | null} draft
+ * @property {boolean} hasWork Whether discarding the draft would lose anything.
+ * @property {unknown} writeError Why the latest change is in memory only, if it is.
+ */
+
+/** @typedef {ReturnType<typeof createDraftStore>} DraftStore */
+
+/**
+ * Holds the draft in memory for the screens and copies each change to the database, so that it
+ * outlives both a kill and a full disk.
+ *
+ * @param {Database} db
+ * @param {Draft | null} stored
+ */
+export function createDraftStore(db, stored) {
+  const changed = createSignal();
+  /** @type {DraftState} */
+  let state = { draft: stored, hasWork: stored !== null, writeError: null };
+  /** @type {Promise<void> | null} */
+  let waitingWrite = null;
+
+  /** @param {Partial<DraftState>} changes */
+  function setState(changes) {
+    state = { ...state, ...changes };
+    changed.emit();
+  }
+
+  /** Keystrokes that arrive while a write waits its turn share that write. */
+  function persist() {
+    waitingWrite ??= db
+      .write((sql) => {
+        waitingWrite = null;
+        return writeDraft(sql, state.hasWork ? state.draft : null);
+      })
+      .then(
+        () => {
+          if (state.writeError) {
+            setState({ writeError: null });
+          }
+        },
+        (writeError) => {
+          waitingWrite = null;
+          setState({ writeError });
+        },
+      );
+    return waitingWrite;
+  }
+
+  return {
+    subscribe: changed.subscribe,
+    getState: () => state,
+
+    /**
+     * Starts again with a draft that holds no work yet, or with none. Writes nothing.
+     * @param {Draft | null} draft
+     */
+    reset: (draft) => setState({ draft, hasWork: false, writeError: null }),
+
+    /**
+     * Never rejects: a failed write shows in `writeError`.
+     * @param {(draft: Draft) => Partial<Draft>} change
+     */
+    async update(change) {
+      const before = state.draft;
+      if (!before) {
+        return;
+      }
+      const draft = { ...before, ...change(before) };
+      const hasWork =
+        state.hasWork || draft.values !== before.values || draft.sides !== before.sides;
+      setState({ draft, hasWork });
+      if (hasWork) {
+        await persist();
+      }
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import { editedDrawing, originalDrawing, thumbnailDrawing } from './drawings';
+import { unframed } from './geometry';
+import { LIMITS } from './limits';
+import { markLoose, readLooseFiles, unmarkLoose } from './looseFiles';
+import { newId } from './newId';
+import { NotebookError } from './NotebookError';
+
+/** @import { Database } from './database' */
+/** @import { Bitmap, Device, IncomingImage } from './ports' */
+/** @import { SavedSide, Side, SideKind } from './sides' */
+
+// Images are cached by address, so a file is never rewritten and a name is never used again.
+const newPath = () => `images/${newId()}.jpg`;
+
+/** @param {string} [format] */
+function unreadable(format) {
+  return new NotebookError(
+    format
+      ? `This ${format.toUpperCase()} image is damaged or cannot be opened here. Save it as a JPEG or PNG, or take a screenshot of it, and add that.`
+      : 'This file is not an image that can be opened. Choose a JPEG or PNG.',
+  );
+}
+
+/**
+ * Makes and removes the notebook's image files. What it writes is loose until an item is saved
+ * with it.
+ *
+ * @param {Database} db
+ * @param {Pick<Device, 'files' | 'codec'>} device
+ */
+export function createImageStore(db, { files, codec }) {
+  /**
+   * @param {string} path
+   * @returns {Promise<Bitmap | null>}
+   */
+  async function decodeFile(path) {
+    const handle = await files.open(path).catch(() => null);
+    return handle && codec.decode(handle.uri).finally(handle.release);
+  }
+
+  return {
+    /**
+     * Stores an upright original of a photo.
+     * @param {IncomingImage} image
+     * @param {SideKind} kind
+     * @returns {Promise<Side>}
+     */
+    async import({ uri, byteLength }, kind) {
+      if (byteLength > LIMITS.imageMegabytes * 1e6) {
+        throw new NotebookError(
+          `This file is over ${LIMITS.imageMegabytes} MB. Choose a smaller image.`,
+        );
+      }
+      const { format, pixels } = await codec.measure(uri);
+      if (pixels > LIMITS.imageMegapixels * 1e6) {
+        throw new NotebookError(
+          `This image is over ${LIMITS.imageMegapixels} megapixels. Choose a smaller one.`,
+        );
+      }
+      const bitmap = pixels > 0 && (await codec.decode(uri));
+      if (!bitmap) {
+        throw unreadable(format);
+      }
+
+      try {
+        const original = originalDrawing(bitmap);
+        const originalPath = newPath();
+        await db.write((sql) => markLoose(sql, [originalPath]));
+        await files.write(originalPath, await bitmap.draw(original));
+        return { id: newId(), kind, originalPath, ...unframed(original.size), masks: [] };
+      } finally {
+        bitmap.dispose();
+      }
+    },
+
+    /**
+     * Makes a side's edited image and thumbnail from its original.
+     * @param {Side} side
+     * @returns {Promise<SavedSide>}
+     */
+    async render(side) {
+      const bitmap = await decodeFile(side.originalPath);
+      if (!bitmap) {
+        throw new NotebookError(
+          `One of the ${side.kind} images is missing or damaged. Remove it and add it again.`,
+        );
+      }
+
+      try {
+        const editedPath = newPath();
+        const thumbnailPath = newPath();
+        await db.write((sql) => markLoose(sql, [editedPath, thumbnailPath]));
+        await files.write(editedPath, await bitmap.draw(editedDrawing(side)));
+        await files.write(thumbnailPath, await bitmap.draw(thumbnailDrawing(side)));
+        return { ...side, editedPath, thumbnailPath };
+      } finally {
+        bitmap.dispose();
+      }
+    },
+
+    /**
+     * Removes the loose files.
+     * @param {string[]} except
+     */
+    async removeLoose(except) {
+      const paths = (await db.read(readLooseFiles)).filter((path) => !except.includes(path));
+      if (paths.length > 0) {
+        await Promise.all(paths.map(files.remove));
+        await db.write((sql) => unmarkLoose(sql, paths));
+      }
+    },
+  };
+}

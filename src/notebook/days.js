@@ -1,0 +1,50 @@
+import moment from 'moment';
+
+/**
+ * A calendar date, `YYYY-MM-DD`. It has no zone and no length, so it survives flights and daylight
+ * saving, and it sorts as text.
+ * @typedef {string} Day
+ */
+
+const DAY = 'YYYY-MM-DD';
+
+/**
+ * The device's local date at an instant.
+ * @param {number} time
+ * @returns {Day}
+ */
+export const dayOf = (time) => moment(time).format(DAY);
+
+/**
+ * The first instant of a local day: 01:00 where daylight saving skips midnight.
+ * @param {Day} day
+ */
+export const startOfDay = (day) => moment(day).valueOf();
+
+/**
+ * @param {Day} day
+ * @param {number} count
+ * @returns {Day}
+ */
+export const addDays = (day, count) => moment.utc(day).add(count, 'days').format(DAY);
+
+/**
+ * @param {Day} from
+ * @param {Day} to
+ */
+export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), 'days');
+
+/**
+ * Each calendar month that the span touches, latest first.
+ * @param {Day} from
+ * @param {Day} to
+ * @returns {{ from: Day, to: Day }[]}
+ */
+export function monthsBetween(from, to) {
+  const months = [];
+  const month = moment.utc(to).startOf('month');
+  for (; month.isSameOrAfter(moment.utc(from), 'month'); month.subtract(1, 'month')) {
+    months.push({ from: month.format(DAY), to: month.clone().endOf('month').format(DAY) });
+  }
+  return months;
+}

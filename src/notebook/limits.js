@@ -1,0 +1,20 @@
+/** Every limit on what the learner puts in. Text is counted in characters. */
+export const LIMITS = {
+  subject: 40,
+  learningContent: 60,
+  reason: 40,
+  tag: 30,
+  /** Reasons, or tags, on one item. */
+  namesPerItem: 50,
+  /** Question text, answer text and note, each. */
+  text: 20_000,
+  search: 200,
+  imageMegapixels: 250,
+  imageMegabytes: 100,
+  /** The long edge of a stored image, in pixels. */
+  imageEdge: 2400,
+};
+
+/** @param {number} limit */
+export const tooLongMessage = (limit) =>
+  `That is too long. The limit is ${limit.toLocaleString('en')} characters.`;

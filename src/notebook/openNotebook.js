@@ -1,0 +1,90 @@
+import { createCapture } from './createCapture';
+import { createDraftStore } from './createDraftStore';
+import { createSignal } from './createSignal';
+import { createDatabase } from './database';
+import { readDraft } from './drafts';
+import * as due from './due';
+import { readHistory } from './history';
+import { readItem } from './items';
+import { migrate } from './migrations';
+import { readNames } from './names';
+import * as reviews from './reviews';
+import { findItems, readFirstDay } from './search';
+
+/** @import { Device, Sql } from './ports' */
+/** @import { Stars } from './schedule' */
+/** @typedef {Awaited<ReturnType<typeof openNotebook>>} Notebook */
+
+/**
+ * Opens the notebook and gives all that the screens may do with it. A notebook that is damaged, or
+ * from a newer release, rejects before anything is written or removed.
+ *
+ * @param {Device} device
+ */
+export async function openNotebook(device) {
+  const { now } = device;
+  const db = createDatabase(device.sql);
+  await db.read((sql) => sql('PRAGMA foreign_keys = ON'));
+  await migrate(db);
+
+  const changed = createSignal();
+  const drafts = createDraftStore(db, await db.read(readDraft));
+  const capture = createCapture(db, drafts, device, changed.emit);
+  capture.clearLeftovers();
+
+  /**
+   * @template {unknown[]} Args
+   * @template Result
+   * @param {(sql: Sql, ...args: Args) => Promise<Result>} query
+   * @returns {(...args: Args) => Promise<Result>}
+   */
+  const reader =
+    (query) =>
+    (...args) =>
+      db.read((sql) => query(sql, ...args));
+
+  /**
+   * @template Result
+   * @param {(sql: Sql) => Promise<Result>} work
+   */
+  async function change(work) {
+    const result = await db.write(work);
+    changed.emit();
+    return result;
+  }
+
+  return {
+    now,
+    openImage: device.files.open,
+    /** Calls back after each write that a screen could show, draft changes aside. */
+    onChange: changed.subscribe,
+    onDraftChange: drafts.subscribe,
+    getDraftState: drafts.getState,
+
+    readTodayCounts: reader(due.readTodayCounts),
+    readToday: reader(due.readToday),
+    readDueCount: reader(due.readDueCount),
+    readNextDue: reader(due.readNextDue),
+    readUpcomingCounts: reader(due.readUpcomingCounts),
+    readDueOn: reader(due.readDueOn),
+    readHistory: reader(readHistory),
+    findItems: reader(findItems),
+    readFirstDay: reader(readFirstDay),
+    readItem: reader(readItem),
+    readReviews: reader(reviews.readReviews),
+    readNames: reader(readNames),
+
+    ...capture,
+    /**
+     * @param {string} itemId
+     * @param {Stars} stars
+     */
+    rate: (itemId, stars) => change((sql) => reviews.rate(sql, itemId, stars, now())),
+    /** @param {reviews.Rating} rating */
+    undoRating: (rating) => change((sql) => reviews.undoRating(sql, rating)),
+    /** @param {string} itemId */
+    resetSchedule: (itemId) => change((sql) => reviews.resetSchedule(sql, itemId, now())),
+    /** @param {string} itemId */
+    markCompleted: (itemId) => change((sql) => reviews.markCompleted(sql, itemId, now())),
+  };
+}
