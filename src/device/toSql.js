@@ -1,0 +1,18 @@
+import { storageFull } from './storageFull';
+
+/**
+ * Reduces an op-sqlite connection to one function. Its `transaction` is left unused: it commits on
+ * the JavaScript thread, and lets a plain `execute` land inside.
+ *
+ * @param {import('@op-engineering/op-sqlite').DB} db
+ * @returns {(statement: string, params?: (string | number | null)[]) => Promise<any[]>}
+ */
+export function toSql(db) {
+  return async (statement, params) => {
+    try {
+      return (await db.execute(statement, params)).rows;
+    } catch (error) {
+      throw String(error).includes('disk is full') ? storageFull(error) : error;
+    }
+  };
+}
