@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useToday } from './hooks/useToday';
+import { Icon } from './Icon';
+import { StoredImage } from './images/StoredImage';
+import { StarRow } from './StarRow';
+import { SubjectLabel } from './SubjectLabel';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { counted, describeDay, describeDue } from './wording';
+
+/** @import { HistoryRow } from '../notebook/history' */
+/** @import { Row } from '../notebook/rows' */
+
+/** From the edge of a list to its red margin line. */
+export const MARGIN_WIDTH = 100;
+
+/**
+ * @param {Row | HistoryRow} row
+ * @param {string} today
+ * @param {boolean} [showsState]
+ */
+function describeStatus(row, today, showsState) {
+  if ('stars' in row) {
+    return { text: `Reviewed ${describeDay(row.day, today)}`, isOverdue: false };
+  }
+  const due = describeDue(row, today);
+  return showsState && row.state === 'active' ? { ...due, text: `Active · ${due.text}` } : due;
+}
+
+/** The row of every list: an item, or in History a review of one. */
+export const ItemRow = memo(
+  /** @param {{ row: Row | HistoryRow, showsState?: boolean, onOpen: (id: string) => void }} props */
+  function Row({ row, showsState, onOpen }) {
+    const styles = useStyles();
+    const status = describeStatus(row, useToday(), showsState);
+    const title = row.questionText.replace(/\s+/g, ' ') || 'Photo question';
+    const stars = 'stars' in row && row.stars;
+    const name = [title, row.subject, status.text, stars && counted(stars, 'star')];
+
+    return (
+      <Tappable
+        aria-label={name.filter(Boolean).join(', ')}
+        onPress={() => onOpen(row.id)}
+        style={styles.row}
+      >
+        <View style={styles.margin}>
+          {row.thumbnailPath ? (
+            <View style={styles.thumbnail}>
+              <StoredImage path={row.thumbnailPath} contentFit="contain" />
+            </View>
+          ) : (
+            <Icon name="text" tone="outline" />
+          )}
+        </View>
+        <View style={styles.writing}>
+          <Text numberOfLines={2}>{title}</Text>
+          <SubjectLabel item={row} numberOfLines={1} />
+          <View style={styles.status}>
+            {stars && <StarRow stars={stars} />}
+            <Text
+              variant="caption"
+              tone={status.isOverdue ? 'red' : 'pencil'}
+              style={styles.shrink}
+            >
+              {status.text}
+            </Text>
+          </View>
+        </View>
+      </Tappable>
+    );
+  },
+);
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  margin: { width: MARGIN_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { width: 80, height: 60 },
+  writing: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  shrink: { flexShrink: 1 },
+}));

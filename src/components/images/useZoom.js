@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+import { settled, UNZOOMED, zoomed } from './viewport';
+import { useLatest } from '../hooks/useLatest';
+
+/** @import { Point, Size } from '../../notebook/geometry' */
+/** @import { Viewport } from './viewport' */
+
+const BUTTON_SCALE = 2.5;
+
+/**
+ * Pinch zoom for content in a frame. Two fingers also move it.
+ *
+ * @param {Size} content Its size at scale 1.
+ * @param {(scale: number) => Size} frameAt The frame may grow as the content does.
+ * @param {number} margin
+ */
+export function useZoom(content, frameAt, margin) {
+  const [wanted, setWanted] = useState(UNZOOMED);
+  /** @param {Viewport} each */
+  const settle = (each) => settled(each, content, frameAt(each.scale), margin);
+  const viewport = settle(wanted);
+  const latest = useLatest({ viewport, settle });
+
+  const controls = useMemo(() => {
+    /** @type {(factor: number, from: Point, to?: Point) => void} */
+    const zoomBy = (factor, from, to) =>
+      setWanted((current) => zoomed(latest.current.settle(current), factor, from, to));
+
+    let start = { viewport: UNZOOMED, focus: { x: 0, y: 0 } };
+    const pinch = Gesture.Pinch()
+      .runOnJS(true)
+      .withTestId('pinch')
+      .onStart(({ focalX, focalY }) => {
+        start = { viewport: latest.current.viewport, focus: { x: focalX, y: focalY } };
+      })
+      .onUpdate(({ scale, focalX, focalY, numberOfPointers }) => {
+        // When one finger lifts, the focus jumps to the other.
+        if (numberOfPointers > 1) {
+          setWanted(zoomed(start.viewport, scale, start.focus, { x: focalX, y: focalY }));
+        }
+      });
+
+    return {
+      pinch,
+      zoomBy,
+      /** @param {Point} point Zooms in on it, or all the way out. */
+      toggleAt: (point) => zoomBy(latest.current.viewport.scale > 1 ? 0 : BUTTON_SCALE, point),
+    };
+  }, [latest]);
+
+  return { viewport, isZoomed: viewport.scale > 1, ...controls };
+}

@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { useMemo } from 'react';
+
+import { guardedScreen } from './guardedScreen';
+import { Tabs } from './Tabs';
+import { useColours } from '../components/theme';
+import { AddScreen } from '../screens/Add/AddScreen';
+import { EditorScreen } from '../screens/Editor/EditorScreen';
+import { ItemScreen } from '../screens/Item/ItemScreen';
+import { MetadataScreen } from '../screens/Metadata/MetadataScreen';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
+
+/** @import { StackNavigationOptions } from '@react-navigation/stack' */
+
+/** @type {ReturnType<typeof createStackNavigator<import('./routes').StackRoutes>>} */
+const Stack = createStackNavigator();
+
+/** @type {StackNavigationOptions} */
+const EVERY_SCREEN = {
+  headerShown: false,
+  // Android's default fades each view separately, which shows an answer through its mask.
+  ...TransitionPresets.SlideFromRightIOS,
+  // With these two a covered list keeps its height, and so its place. Without, it renders every row.
+  cardStyle: { flex: 1 },
+  detachPreviousScreen: false,
+};
+
+/** @type {StackNavigationOptions} */
+const SHEET = { presentation: 'transparentModal', animation: 'none', cardOverlayEnabled: false };
+
+// On iOS a swipe from the left edge goes back, which would take the left handles from the Editor.
+const NO_SWIPE = { gestureEnabled: false };
+
+export function Navigation() {
+  const { paper } = useColours();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }),
+    [paper],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guardedScreen}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Add" component={AddScreen} options={SHEET} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE} />
+        <Stack.Screen name="Metadata" component={MetadataScreen} options={NO_SWIPE} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Item" component={ItemScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,24 @@
+/** Route names and their parameters. Declared globally, so that screens need not import upward. */
+
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+import type { SideKind } from '../notebook/sides';
+
+export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Add: { kind: SideKind } | undefined;
+  Editor: undefined;
+  Metadata: undefined;
+  Review: { itemId: string; isAlone?: boolean };
+  Item: { itemId: string };
+};
+
+declare global {
+  type ScreenProps<Name extends keyof StackRoutes> = { route: RouteProp<StackRoutes, Name> };
+
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

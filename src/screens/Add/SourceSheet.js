@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useTask } from '../../components/hooks/useTask';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { RADIUS, themedStyles, useColours } from '../../components/theme';
+import { readClipboard } from '../../device/clipboard';
+import { choosePhoto, takePhoto } from '../../device/picker';
+import { LIMITS } from '../../notebook/limits';
+
+/** @import { IconName } from '../../components/Icon' */
+/** @import { Outcome } from '../../device/sources' */
+/** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' }} Content */
+/** @typedef {Exclude<Outcome, Content | { type: 'cancelled' }>} Refusal */
+/** @typedef {{ label: string, icon: IconName, ask: () => Promise<Outcome | Content> }} Source */
+
+/** @type {Source[]} */
+const SOURCES = [
+  { label: 'Camera', icon: 'camera-outline', ask: () => takePhoto(LIMITS.imageEdge) },
+  { label: 'Photos', icon: 'image-outline', ask: () => choosePhoto(LIMITS.imageEdge) },
+  { label: 'Paste', icon: 'content-paste', ask: readClipboard },
+];
+
+/** @type {Source} */
+const TYPING = { label: 'Type', icon: 'keyboard-outline', ask: async () => ({ type: 'typing' }) };
+
+// Four fit across a 320 pt screen. With larger text they wrap.
+const SOURCE_WIDTH = 66;
+
+const REFUSALS = {
+  empty: 'Nothing to paste',
+  unavailable: 'No camera is available. You can add the question another way.',
+  unreadable: 'This file is not an image that can be opened. Choose a JPEG or PNG.',
+  camera: 'Camera access is off. Allow it in system settings, or add the question another way.',
+  photos: 'Photo access is off. Allow it in system settings, or add the question another way.',
+  clipboard:
+    'Clipboard access is off. Allow it in this site’s settings, or add the question another way.',
+};
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {boolean} props.offersTyping
+ * @param {(content: Content) => Promise<void>} props.onContent
+ * @param {() => void} props.onClose
+ */
+export function SourceSheet({ title, offersTyping, onContent, onClose }) {
+  const styles = useStyles();
+  const colours = useColours();
+  const { fontScale } = useWindowDimensions();
+  const task = useTask();
+  const [active, setActive] = useState(/** @type {Source | null} */ (null));
+  const [isStoring, setIsStoring] = useState(false);
+  const [refusal, setRefusal] = useState(/** @type {Refusal | null} */ (null));
+
+  /** @param {Source} source */
+  async function takeFrom(source) {
+    setActive(source);
+    setRefusal(null);
+    const outcome = await source.ask();
+    if (outcome.type === 'image' || outcome.type === 'text' || outcome.type === 'typing') {
+      setIsStoring(true);
+      await onContent(outcome).finally(() => setIsStoring(false));
+    } else if (outcome.type !== 'cancelled') {
+      setRefusal(outcome);
+    }
+  }
+
+  const denial = refusal?.type === 'denied' ? refusal : null;
+  const message =
+    refusal && REFUSALS[refusal.type === 'denied' ? refusal.permission : refusal.type];
+
+  return (
+    <Sheet title={title} onClose={() => !isStoring && onClose()}>
+      <Notice message={message ?? task.error} />
+      {denial?.openSettings && <Button label="Open settings" onPress={denial.openSettings} />}
+      <View style={styles.sources}>
+        {(offersTyping ? [...SOURCES, TYPING] : SOURCES).map((source) => (
+          <Tappable
+            key={source.label}
+            aria-label={source.label}
+            onPress={() => task.run(() => takeFrom(source))}
+            style={[styles.source, { flexBasis: SOURCE_WIDTH * fontScale }]}
+          >
+            {task.isBusy && source === active ? (
+              <ActivityIndicator aria-label="Working" color={colours.pen} style={styles.spinner} />
+            ) : (
+              <Icon name={source.icon} size={28} tone="pen" />
+            )}
+            <Text variant="label">{source.label}</Text>
+          </Tappable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  source: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 18,
+    paddingHorizontal: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colours.rule,
+  },
+  spinner: { height: 28 },
+}));

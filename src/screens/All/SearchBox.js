@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { TextBox } from '../../components/TextBox';
+import { GUTTER } from '../../components/theme';
+import { LIMITS } from '../../notebook/limits';
+
+/** @param {{ value: string, onChange: (text: string) => void }} props */
+export function SearchBox({ value, onChange }) {
+  return (
+    <View style={styles.box}>
+      <TextBox
+        aria-label="Search"
+        placeholder="Search"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        limit={LIMITS.search}
+        value={value}
+        onChangeText={onChange}
+        accessory={
+          value ? <IconButton icon="close" label="Clear text" onPress={() => onChange('')} /> : null
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { paddingHorizontal: GUTTER } });

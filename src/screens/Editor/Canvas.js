@@ -1,0 +1,123 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { CORNERS, EDGES } from './dragging';
+import { Handles, Shade } from './Handles';
+import { framingFor, startCropDrag, startMaskDrag, toShown } from './tools';
+import { useDrag } from './useDrag';
+import { MaskedImage } from '../../components/images/MaskedImage';
+import { useZoom } from '../../components/images/useZoom';
+import { toFrame, viewportStyle } from '../../components/images/viewport';
+import { ZoomButton } from '../../components/images/ZoomButton';
+import { GUTTER, themedStyles } from '../../components/theme';
+import { fit, framedSize, toPixels, WHOLE } from '../../notebook/geometry';
+
+/** @import { Side } from '../../notebook/sides' */
+
+// Keeps the handles clear of the screen's edges, where the system's back gesture starts.
+const MARGIN = 28;
+const WHEEL_PIXELS_TO_DOUBLE = 300;
+
+/**
+ * @param {object} props
+ * @param {Side} props.side
+ * @param {import('./tools').Tool} props.tool
+ * @param {boolean} props.isA4
+ * @param {string | null} props.selectedId
+ * @param {(maskId: string | null) => void} props.onSelect
+ * @param {(side: Side) => void} props.onChange
+ * @param {import('react').ReactNode} props.options The tool's controls, shown beside the zoom.
+ */
+export function Canvas({ side, tool, isA4, selectedId, onSelect, onChange, options }) {
+  const styles = useStyles();
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const framing = framingFor(side, tool);
+  const room = {
+    width: Math.max(frame.width - 2 * MARGIN, 1),
+    height: Math.max(frame.height - 2 * MARGIN, 1),
+  };
+  const shown = { framing, size: fit(framedSize(framing), room) };
+  const { viewport, isZoomed, pinch, zoomBy, toggleAt } = useZoom(shown.size, () => frame, MARGIN);
+
+  // Another tool or a turn shows a different picture, where the old zoom means nothing.
+  useLayoutEffect(() => zoomBy(0, { x: 0, y: 0 }), [zoomBy, tool, side.turns]);
+
+  const { pan, preview } = useDrag({
+    viewport,
+    start(from) {
+      const start = { side, shown, scale: viewport.scale, from, isA4, selectedId };
+      const drag = tool === 'Crop' ? startCropDrag(start) : startMaskDrag(start);
+      onSelect(drag.maskId);
+      return drag;
+    },
+    commit: onChange,
+  });
+  const gesture = useMemo(() => Gesture.Simultaneous(pan, pinch), [pan, pinch]);
+
+  const { crop, masks } = preview ?? side;
+  const active = tool === 'Crop' ? crop : masks.find(({ id }) => id === selectedId);
+  const outline = frame.width > 0 && active && toFrame(toShown(active, shown), viewport);
+  const focus = outline || toPixels(WHOLE, frame);
+
+  // A mouse cannot pinch. Phones never call this.
+  const wheel = {
+    /** @param {import('react').WheelEvent} event */
+    onWheel({ deltaY, clientX, clientY, currentTarget }) {
+      const { left, top } = currentTarget.getBoundingClientRect();
+      zoomBy(2 ** (-deltaY / WHEEL_PIXELS_TO_DOUBLE), { x: clientX - left, y: clientY - top });
+    },
+  };
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="canvas"
+          collapsable={false}
+          style={styles.canvas}
+          onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+          {...wheel}
+        >
+          <View style={viewportStyle(viewport)}>
+            <MaskedImage
+              isOriginal
+              path={side.originalPath}
+              label="Photo"
+              masks={masks}
+              {...shown}
+            />
+          </View>
+          {outline && tool === 'Crop' && (
+            <>
+              <Shade image={toFrame(toPixels(WHOLE, shown.size), viewport)} crop={outline} />
+              <Handles testID="crop" rect={outline} grips={[...CORNERS, ...EDGES]} size={20} />
+            </>
+          )}
+          {outline && tool === 'Mask' && (
+            <Handles testID="selection" rect={outline} grips={CORNERS} size={14} />
+          )}
+        </View>
+      </GestureDetector>
+      <View style={styles.options}>
+        <View style={styles.toolOptions}>{options}</View>
+        <ZoomButton
+          isZoomed={isZoomed}
+          onPress={() => toggleAt({ x: focus.x + focus.w / 2, y: focus.y + focus.h / 2 })}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  canvas: { flex: 1, overflow: 'hidden', direction: 'ltr', backgroundColor: colours.tint },
+  options: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingStart: GUTTER,
+    paddingEnd: 8,
+  },
+  toolOptions: { flex: 1 },
+}));

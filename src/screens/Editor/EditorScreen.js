@@ -1,0 +1,106 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Canvas } from './Canvas';
+import { ToolButton } from './ToolButton';
+import { CropOptions, MaskOptions } from './ToolOptions';
+import { useEdits } from './useEdits';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { useDraft } from '../../components/hooks/useDraft';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+
+/** @import { Side } from '../../notebook/sides' */
+
+/** Crops, turns and masks the draft's open side. */
+export function EditorScreen() {
+  const { draft, warning } = useDraft();
+  const navigation = useNavigation();
+  const [sideId] = useState(draft.openSideId);
+  const [isOverForm] = useState(() =>
+    navigation.getState()?.routes.some(({ name }) => name === 'Metadata'),
+  );
+  const side = draft.sides.find(({ id }) => id === sideId);
+
+  return (
+    <>
+      {side && (
+        <Editor
+          side={side}
+          warning={warning}
+          onNext={() => navigation.dispatch(StackActions.popTo('Metadata'))}
+        />
+      )}
+      {/* Going back to the form loses nothing, so it does not ask. */}
+      {!isOverForm && <DiscardGuard isEdit={draft.isEdit} />}
+    </>
+  );
+}
+
+/** @param {{ side: Side, warning: string | null, onNext: () => void }} props */
+function Editor({ side, warning, onNext }) {
+  const edits = useEdits(side);
+  const [tool, setTool] = useState(/** @type {import('./tools').Tool} */ ('Crop'));
+  const [selectedId, setSelectedId] = useState(/** @type {string | null} */ (null));
+  const selected = side.masks.find(({ id }) => id === selectedId);
+  const isQuestion = side.kind === 'question';
+
+  const toolbar = (
+    <>
+      <Notice message={warning} />
+      <View style={styles.tools}>
+        <ToolButton
+          label="Crop"
+          icon="crop"
+          isOn={tool === 'Crop'}
+          onPress={() => setTool('Crop')}
+        />
+        {/* An answer image is hidden whole until Reveal. */}
+        {isQuestion && (
+          <ToolButton
+            label="Mask"
+            icon="rectangle"
+            isOn={tool === 'Mask'}
+            onPress={() => setTool('Mask')}
+          />
+        )}
+        <ToolButton label="Rotate" icon="rotate-right" onPress={edits.rotate} />
+        <ToolButton label="Undo" icon="undo" disabled={!edits.canUndo} onPress={edits.undo} />
+        <ToolButton
+          label="Revert"
+          icon="restore"
+          disabled={!edits.canRevert}
+          onPress={edits.revert}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title={isQuestion ? 'Question' : 'Answer'}
+      action={<Button look="main" label="Next" onPress={onNext} />}
+      footer={toolbar}
+    >
+      <Canvas
+        side={side}
+        tool={tool}
+        isA4={edits.isA4}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+        onChange={edits.change}
+        options={
+          tool === 'Crop' ? (
+            <CropOptions isA4={edits.isA4} onChange={edits.setShape} />
+          ) : (
+            <MaskOptions onDelete={selected && (() => edits.deleteMask(selected.id))} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
+import { TIGHT_FONT_SCALE } from '../../components/theme';
+
+/** @param {{ children: string }} props */
+function Hint({ children }) {
+  return (
+    <Text
+      variant="caption"
+      tone="pencil"
+      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+      style={styles.hint}
+    >
+      {children}
+    </Text>
+  );
+}
+
+/** @param {{ isA4: boolean, onChange: (isA4: boolean) => void }} props */
+export function CropOptions({ isA4, onChange }) {
+  return (
+    <View style={styles.row}>
+      <Segments
+        label="Shape"
+        options={['Free', 'A4']}
+        value={isA4 ? 'A4' : 'Free'}
+        onChange={(shape) => onChange(shape === 'A4')}
+      />
+      <Hint>Drag around what to keep.</Hint>
+    </View>
+  );
+}
+
+/** @param {{ onDelete?: () => void }} props Given while a mask is selected. */
+export function MaskOptions({ onDelete }) {
+  return (
+    <View style={styles.row}>
+      {onDelete && <Chip label="Delete mask" icon="trash-can-outline" onPress={onDelete} />}
+      <Hint>{onDelete ? 'Drag it, or its corners.' : 'Drag over each answer to hide it.'}</Hint>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  hint: { flex: 1 },
+});

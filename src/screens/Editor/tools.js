@@ -1,0 +1,119 @@
+/** What a drag does with each tool. A drag reads the side once, and converts only what it moves. */
+
+import { a4RatioFor, BODY, dragged, drawn, gripAt } from './dragging';
+import { fromPixels, toFramed, toOriginal, toPixels, WHOLE } from '../../notebook/geometry';
+import { newId } from '../../notebook/newId';
+
+/** @import { Framing, Point, Rect, Size } from '../../notebook/geometry' */
+/** @import { Side } from '../../notebook/sides' */
+/** @typedef {'Crop' | 'Mask'} Tool */
+
+/**
+ * The image as the Editor shows it, at scale 1.
+ * @typedef {{ framing: Framing, size: Size }} Shown
+ */
+
+/**
+ * A drag under way.
+ * @typedef {object} Drag
+ * @property {string | null} maskId The mask that it holds or draws.
+ * @property {(to: Point) => Side} sideAt The side if the finger lifted there.
+ */
+
+// In points on the screen, whatever the zoom.
+const REACH = 24;
+const SMALLEST_CROP = 20;
+const SMALLEST_MASK = 10;
+
+// A shorter drag was meant as a tap.
+const SHORTEST_DRAWING = 10;
+
+/**
+ * Crop shows the whole photo. Mask shows the crop alone, as large as it fits.
+ * @param {Side} side
+ * @param {Tool} tool
+ * @returns {Framing}
+ */
+export const framingFor = (side, tool) => (tool === 'Crop' ? { ...side, crop: WHOLE } : side);
+
+/**
+ * @param {Rect} rect
+ * @param {Shown} shown
+ */
+export const toShown = (rect, { framing, size }) => toPixels(toFramed(rect, framing), size);
+
+/**
+ * @param {Rect} rect
+ * @param {Shown} shown
+ */
+export const fromShown = (rect, { framing, size }) => toOriginal(fromPixels(rect, size), framing);
+
+/** @type {(from: Point, to: Point) => Point} */
+const between = (from, to) => ({ x: to.x - from.x, y: to.y - from.y });
+
+/** @type {(delta: Point, scale: number) => boolean} */
+const isTap = (delta, scale) => Math.hypot(delta.x, delta.y) * scale < SHORTEST_DRAWING;
+
+/**
+ * Takes an edge or a corner of the crop, or moves it. Outside it, or while nothing is cropped yet,
+ * the drag draws a new one.
+ *
+ * @param {{ side: Side, shown: Shown, scale: number, from: Point, isA4: boolean }} start
+ * @returns {Drag}
+ */
+export function startCropDrag({ side, shown, scale, from, isA4 }) {
+  const rect = toShown(side.crop, shown);
+  const grip = gripAt(rect, from, REACH / scale);
+  const isWhole = side.crop.w === 1 && side.crop.h === 1;
+  const draws = !grip || (isWhole && grip.x === 0 && grip.y === 0);
+
+  return {
+    maskId: null,
+    sideAt(to) {
+      const delta = between(from, to);
+      const shape = draws ? { w: Math.abs(delta.x), h: Math.abs(delta.y) } : rect;
+      const ratio = isA4 ? a4RatioFor(shape) : undefined;
+      const rules = { bounds: shown.size, smallest: SMALLEST_CROP / scale, ratio };
+      const crop = draws
+        ? !isTap(delta, scale) && drawn(from, to, rules)
+        : dragged(rect, grip, delta, rules);
+      return crop ? { ...side, crop: fromShown(crop, shown) } : side;
+    },
+  };
+}
+
+/**
+ * Takes a corner of the selected mask, or moves the top mask under the finger, or draws a new one.
+ *
+ * @param {{ side: Side, shown: Shown, scale: number, from: Point, selectedId: string | null }} start
+ * @returns {Drag}
+ */
+export function startMaskDrag({ side, shown, scale, from, selectedId }) {
+  const rules = { bounds: shown.size, smallest: SMALLEST_MASK / scale };
+  const selected = side.masks.find(({ id }) => id === selectedId);
+  const grip = selected && gripAt(toShown(selected, shown), from, REACH / scale);
+  const corner = grip && grip.x !== 0 && grip.y !== 0 ? grip : null;
+  const held = corner
+    ? selected
+    : side.masks.findLast((mask) => gripAt(toShown(mask, shown), from, 0));
+
+  if (held) {
+    return {
+      maskId: held.id,
+      sideAt(to) {
+        const rect = dragged(toShown(held, shown), corner ?? BODY, between(from, to), rules);
+        const changed = { id: held.id, ...fromShown(rect, shown) };
+        return { ...side, masks: side.masks.map((mask) => (mask === held ? changed : mask)) };
+      },
+    };
+  }
+
+  const id = newId();
+  return {
+    maskId: id,
+    sideAt(to) {
+      const rect = !isTap(between(from, to), scale) && drawn(from, to, rules);
+      return rect ? { ...side, masks: [...side.masks, { id, ...fromShown(rect, shown) }] } : side;
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+
+import { useLatest } from '../../components/hooks/useLatest';
+import { toContent } from '../../components/images/viewport';
+
+/** @import { Viewport } from '../../components/images/viewport' */
+/** @import { Point } from '../../notebook/geometry' */
+/** @import { Side } from '../../notebook/sides' */
+/** @import { Drag } from './tools' */
+
+/**
+ * A one-finger drag on the canvas. While it lasts only `preview` changes; it is committed once,
+ * when the finger lifts, and so is one step to undo.
+ *
+ * @param {object} options
+ * @param {Viewport} options.viewport
+ * @param {(from: Point) => Drag} options.start
+ * @param {(side: Side) => void} options.commit
+ */
+export function useDrag(options) {
+  const latest = useLatest(options);
+  const [preview, setPreview] = useState(/** @type {Side | null} */ (null));
+
+  const pan = useMemo(() => {
+    /** @type {{ drag: Drag, viewport: Viewport } | null} */
+    let current = null;
+
+    /** @param {Point} point */
+    function sideAt(point) {
+      // The first finger of a pinch begins a drag too. Once the zoom moves, it was no drag.
+      const { x, y, scale } = latest.current.viewport;
+      const began = current?.viewport;
+      return began?.x === x && began.y === y && began.scale === scale
+        ? (current?.drag.sideAt(toContent(point, began)) ?? null)
+        : null;
+    }
+
+    return Gesture.Pan()
+      .runOnJS(true)
+      .withTestId('drag')
+      .maxPointers(1)
+      .minDistance(3)
+      .onBegin((point) => {
+        const { viewport, start } = latest.current;
+        current = { viewport, drag: start(toContent(point, viewport)) };
+      })
+      .onUpdate((point) => setPreview(sideAt(point)))
+      .onEnd((point, isComplete) => {
+        const side = isComplete && sideAt(point);
+        if (side) {
+          latest.current.commit(side);
+        }
+      })
+      .onFinalize(() => setPreview(null));
+  }, [latest]);
+
+  return { pan, preview };
+}

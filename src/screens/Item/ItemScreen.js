@@ -1,0 +1,62 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { EditButton } from './EditButton';
+import { Facts } from './Facts';
+import { ItemActions } from './ItemActions';
+import { PastReviews } from './PastReviews';
+import { Button } from '../../components/Button';
+import { useRead } from '../../components/hooks/useRead';
+import { useTask } from '../../components/hooks/useTask';
+import { useToday } from '../../components/hooks/useToday';
+import { ItemContent } from '../../components/ItemContent';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollingPage } from '../../components/ScrollingPage';
+import { describeDue } from '../../components/wording';
+
+/** @param {ScreenProps<'Item'>} props */
+export function ItemScreen({ route }) {
+  const { itemId } = route.params;
+  const navigation = useNavigation();
+  const today = useToday();
+  const { run, error } = useTask();
+  const [item, reviews] =
+    useRead(['item', itemId], (notebook) =>
+      Promise.all([notebook.readItem(itemId), notebook.readReviews(itemId)]),
+    ) ?? [];
+
+  const [isRevealed, setIsRevealed] = useState(false);
+  // Leaving covers the answer again.
+  useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
+
+  return (
+    <Screen
+      title="Mistake"
+      subtitle={item ? describeDue(item, today).text : undefined}
+      action={<EditButton itemId={itemId} run={run} />}
+      footer={error && <Notice message={error} />}
+    >
+      {item && reviews && (
+        <ScrollingPage>
+          {item.state === 'active' && (
+            <Button
+              look="main"
+              label="Review now"
+              onPress={() => navigation.navigate('Review', { itemId, isAlone: true })}
+            />
+          )}
+          <ItemContent item={item} isRevealed={isRevealed} />
+          <Button
+            label={isRevealed ? 'Hide' : 'Reveal'}
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+          <Facts item={item} />
+          <PastReviews reviews={reviews} />
+          <ItemActions item={item} run={run} />
+        </ScrollingPage>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useKeepInView } from '../../components/ScrollingPage';
+import { Text } from '../../components/Text';
+import { TextBox } from '../../components/TextBox';
+import { LIMITS } from '../../notebook/limits';
+
+/**
+ * A labelled input that stays in sight, with its error and its suggestions, while it is typed in.
+ *
+ * @param {Omit<import('react').ComponentProps<typeof TextBox>, 'limit'> & {
+ *   label: string,
+ *   hint?: string,
+ * }} props
+ */
+export function Field({ label, hint, children, ...input }) {
+  const view = useRef(/** @type {View | null} */ (null));
+  const keepInView = useKeepInView();
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (isFocused) {
+      keepInView(view.current);
+      return () => keepInView(null);
+    }
+  }, [isFocused, keepInView, input.error]);
+
+  return (
+    <View ref={view} collapsable={false} style={styles.field}>
+      <View style={styles.labels}>
+        <Text variant="label">{label}</Text>
+        {hint ? (
+          <Text variant="caption" tone="pencil">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <TextBox
+        {...input}
+        aria-label={label}
+        limit={LIMITS.text}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+});

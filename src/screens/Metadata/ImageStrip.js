@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useNotebook } from '../../components/hooks/useNotebook';
+import { IconButton } from '../../components/IconButton';
+import { MaskedImage } from '../../components/images/MaskedImage';
+import { Tappable } from '../../components/Tappable';
+import { RADIUS, themedStyles } from '../../components/theme';
+import { fit, framedSize } from '../../notebook/geometry';
+
+/** @import { Side, SideKind } from '../../notebook/sides' */
+
+const PREVIEW = { width: 176, height: 80 };
+
+/**
+ * The draft's question images, or its answer images, in order.
+ * @param {{ kind: SideKind, sides: Side[] }} props
+ */
+export function ImageStrip({ kind, sides }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const notebook = useNotebook();
+  const [toRemove, setToRemove] = useState(/** @type {Side | null} */ (null));
+  const images = sides.filter((side) => side.kind === kind);
+
+  /** @param {Side} side */
+  function open(side) {
+    notebook.openSide(side.id);
+    navigation.navigate('Editor');
+  }
+
+  return (
+    <View style={styles.strip}>
+      {images.map((side, index) => {
+        const name = `${kind} image ${index + 1}`;
+        return (
+          <View key={side.id} style={styles.image}>
+            <Tappable aria-label={`Open ${name}`} onPress={() => open(side)} style={styles.preview}>
+              <MaskedImage
+                isOriginal
+                path={side.originalPath}
+                framing={side}
+                masks={side.masks}
+                size={fit(framedSize(side), PREVIEW)}
+              />
+            </Tappable>
+            {index > 0 && (
+              <IconButton
+                icon="arrow-up"
+                label={`Move ${name} up`}
+                onPress={() => notebook.moveSideEarlier(side)}
+              />
+            )}
+            <IconButton
+              icon="trash-can-outline"
+              label={`Remove ${name}`}
+              onPress={() => setToRemove(side)}
+            />
+          </View>
+        );
+      })}
+      <View style={styles.add}>
+        <Chip
+          label={`Add ${kind} image`}
+          icon="camera-plus-outline"
+          onPress={() => navigation.navigate('Add', { kind })}
+        />
+      </View>
+      {toRemove && (
+        <ConfirmSheet
+          title="Remove this image?"
+          confirmLabel="Remove"
+          onConfirm={() => notebook.removeSide(toRemove).then(() => setToRemove(null))}
+          onClose={() => setToRemove(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  strip: { gap: 6 },
+  image: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colours.rule,
+  },
+  preview: { flex: 1, justifyContent: 'center', padding: 6 },
+  add: { alignItems: 'flex-start' },
+}));

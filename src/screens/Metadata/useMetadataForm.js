@@ -1,0 +1,94 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useFormik, yupToFormErrors } from 'formik';
+import { useCallback, useEffect, useRef } from 'react';
+
+import { useNotebook } from '../../components/hooks/useNotebook';
+import { validFields } from '../../notebook/fields';
+
+/** @import { TextInput } from 'react-native' */
+/** @import { Fields, FormValues } from '../../notebook/fields' */
+
+/** @type {(keyof Fields)[]} */
+const TOP_TO_BOTTOM = [
+  'questionText',
+  'subject',
+  'answerText',
+  'learningContent',
+  'reasons',
+  'tags',
+  'note',
+];
+
+/**
+ * Formik holds the values while the form is in front, and each change is copied to the draft.
+ *
+ * @param {import('../../notebook/drafts').Draft} draft
+ * @param {() => Promise<void>} onSubmit
+ */
+export function useMetadataForm(draft, onSubmit) {
+  const notebook = useNotebook();
+  const inputs = useRef(/** @type {Partial<Record<keyof Fields, TextInput | null>>} */ ({}));
+
+  /** @param {FormValues} values */
+  function validate(values) {
+    try {
+      validFields(values, draft.sides);
+      return {};
+    } catch (error) {
+      return yupToFormErrors(error);
+    }
+  }
+
+  const formik = useFormik({ initialValues: draft.values, validate, onSubmit });
+  const { values, errors, submitCount, setValues, validateForm } = formik;
+
+  useEffect(() => {
+    notebook.setValues(values);
+  }, [notebook, values]);
+
+  useEffect(() => {
+    validateForm();
+  }, [validateForm, draft.sides]);
+
+  // Back in front: the Editor has closed, and the Add sheet may have pasted text.
+  useFocusEffect(
+    useCallback(() => {
+      const current = notebook.getDraftState().draft;
+      if (current) {
+        setValues(current.values);
+        notebook.openSide(null);
+      }
+    }, [notebook, setValues]),
+  );
+
+  return {
+    values,
+
+    /** @param {Partial<FormValues>} changes */
+    change(changes) {
+      setValues((current) => ({ ...current, ...changes }));
+    },
+
+    submit() {
+      const faults = validate(values);
+      const first = TOP_TO_BOTTOM.find((name) => name in faults);
+      if (first) {
+        inputs.current[first]?.focus();
+      }
+      return formik.submitForm();
+    },
+
+    /**
+     * The props that tie an input to a field. A field that is merely empty is not scolded before
+     * the first Save.
+     * @param {keyof Fields} name
+     */
+    field: (name) => ({
+      ref(/** @type {TextInput | null} */ input) {
+        inputs.current[name] = input;
+      },
+      error:
+        submitCount > 0 || values[name] !== '' ? /** @type {string} */ (errors[name]) : undefined,
+    }),
+  };
+}

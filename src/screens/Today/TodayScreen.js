@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DraftBanner } from './DraftBanner';
+import { describeCounts, SubjectHeading } from './SubjectHeading';
+import { Button } from '../../components/Button';
+import { usePages } from '../../components/hooks/usePages';
+import { useRead } from '../../components/hooks/useRead';
+import { useToday } from '../../components/hooks/useToday';
+import { ItemRow } from '../../components/ItemRow';
+import { Message } from '../../components/Message';
+import { RuledList } from '../../components/RuledList';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { GUTTER } from '../../components/theme';
+import { formatDay } from '../../components/wording';
+
+/** @import { SubjectCount } from '../../notebook/due' */
+/** @import { Row } from '../../notebook/rows' */
+
+/**
+ * Puts a heading before each subject's rows. Subjects that are finished for today come last.
+ * @param {Row[]} rows
+ * @param {SubjectCount[]} subjects
+ * @param {number} due
+ * @returns {(Row | SubjectCount)[]}
+ */
+function withHeadings(rows, subjects, due) {
+  const grouped = rows.flatMap((row, index) => {
+    const startsSubject = row.subjectId !== rows[index - 1]?.subjectId;
+    const heading = startsSubject && subjects.find(({ id }) => id === row.subjectId);
+    return heading ? [heading, row] : [row];
+  });
+  const isAllLoaded = rows.length > 0 && rows.length >= due;
+  return isAllLoaded ? [...grouped, ...subjects.filter((each) => each.due === 0)] : grouped;
+}
+
+export function TodayScreen() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const subjects = useRead(['today counts', today], (notebook) => notebook.readTodayCounts(today));
+  const { rows, loadMore } = usePages(['today', today], (notebook, page) =>
+    notebook.readToday(today, page),
+  );
+
+  const due = subjects?.reduce((sum, subject) => sum + subject.due, 0) ?? 0;
+  const done = subjects?.reduce((sum, subject) => sum + subject.done, 0) ?? 0;
+  const entries = useMemo(
+    () => rows && subjects && withHeadings(rows, subjects, due),
+    [rows, subjects, due],
+  );
+  const review = useCallback(
+    (/** @type {string} */ itemId) => navigation.navigate('Review', { itemId }),
+    [navigation],
+  );
+
+  return (
+    <Screen isTab title="Today" subtitle={formatDay(today, 'dddd D MMMM')}>
+      <DraftBanner />
+      {due + done > 0 && (
+        <View style={styles.summary}>
+          <Text variant="heading">{describeCounts({ due, done })}</Text>
+          {rows?.[0] && (
+            <Button look="main" label="Start review" onPress={() => review(rows[0].id)} />
+          )}
+        </View>
+      )}
+      <RuledList
+        rows={entries}
+        loadMore={loadMore}
+        keyExtractor={(entry) => entry.id}
+        getItemType={(entry) => ('due' in entry ? 'heading' : 'row')}
+        renderItem={({ item: entry }) =>
+          'due' in entry ? (
+            <SubjectHeading subject={entry} />
+          ) : (
+            <ItemRow row={entry} onOpen={review} />
+          )
+        }
+        empty={
+          <Message
+            icon={done > 0 ? 'check-circle-outline' : 'notebook-outline'}
+            title="Nothing to review today"
+            detail={
+              done > 0
+                ? 'That is all for now. Upcoming shows what comes next.'
+                : 'Photograph a question you got wrong and hide its answer. It comes back until you have mastered it.'
+            }
+            action={{ label: 'Add a mistake', onPress: () => navigation.navigate('Add') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    minHeight: 68,
+    paddingVertical: 10,
+    paddingHorizontal: GUTTER,
+  },
+});

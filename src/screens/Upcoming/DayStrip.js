@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
+import { formatDay } from '../../components/wording';
+
+/** @import { Day } from '../../notebook/days' */
+
+const DayCell = memo(
+  /** @param {{ day: Day, count: number, isSelected: boolean, onSelect: (day: Day) => void }} props */
+  function Cell({ day, count, isSelected, onSelect }) {
+    const styles = useStyles();
+    return (
+      <Tappable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={`${formatDay(day, 'dddd D MMMM')}, ${count} due`}
+        onPress={() => onSelect(day)}
+        style={[styles.day, isSelected && styles.selected]}
+      >
+        <Text variant="caption" tone="pencil">
+          {formatDay(day, day.endsWith('-01') ? 'MMM' : 'ddd')}
+        </Text>
+        <Text variant="heading">{formatDay(day, 'D')}</Text>
+        <Text
+          variant="caption"
+          tone={count > 0 ? 'onPen' : 'pencil'}
+          style={[styles.count, count > 0 && styles.someDue]}
+        >
+          {count}
+        </Text>
+      </Tappable>
+    );
+  },
+);
+
+/**
+ * @param {{ days: { day: Day, count: number }[], selected: Day, onSelect: (day: Day) => void }} props
+ */
+export function DayStrip({ days, selected, onSelect }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.strip}>
+      <ScrollView horizontal role="radiogroup" aria-label="Day" contentContainerStyle={styles.days}>
+        {days.map((each) => (
+          <DayCell
+            key={each.day}
+            {...each}
+            isSelected={each.day === selected}
+            onSelect={onSelect}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  strip: { borderBottomWidth: 1, borderColor: colours.rule },
+  days: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: 10 },
+  day: {
+    alignItems: 'center',
+    gap: 2,
+    minWidth: 48,
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colours.paper,
+  },
+  selected: { borderColor: colours.pen, backgroundColor: colours.tint },
+  count: { minWidth: 24, paddingHorizontal: 4, textAlign: 'center' },
+  someDue: { borderRadius: RADIUS, fontWeight: '600', backgroundColor: colours.pen },
+}));
