@@ -5,7 +5,7 @@ import { useToday } from './hooks/useToday';
 import { Icon } from './Icon';
 import { StoredImage } from './images/StoredImage';
 import { StarRow } from './StarRow';
-import { SubjectLabel } from './SubjectLabel';
+import { describeSubject, SubjectLabel } from './SubjectLabel';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -38,7 +38,7 @@ export const ItemRow = memo(
     const status = describeStatus(row, useToday(), showsState);
     const title = row.questionText.replace(/\s+/g, ' ') || 'Photo question';
     const stars = 'stars' in row && row.stars;
-    const name = [title, row.subject, status.text, stars && counted(stars, 'star')];
+    const name = [title, describeSubject(row), status.text, stars && counted(stars, 'star')];
 
     return (
       <Tappable
@@ -56,7 +56,8 @@ export const ItemRow = memo(
           )}
         </View>
         <View style={styles.writing}>
-          <Text numberOfLines={2}>{title}</Text>
+          {/* Each line ends in a space, for tools that match a row's text to its name. */}
+          <Text numberOfLines={2}>{`${title} `}</Text>
           <SubjectLabel item={row} numberOfLines={1} />
           <View style={styles.status}>
             {stars && <StarRow stars={stars} />}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { MARGIN_WIDTH } from './ItemRow';
 import { themedStyles } from './theme';
@@ -43,7 +43,8 @@ export function RuledList({ rows, loadMore, empty, topic, ...list }) {
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // Not keyboardDismissMode: in the browser that fires on the scroll to the top too, mid-word.
+        onScrollBeginDrag={Keyboard.dismiss}
       />
     </View>
   );

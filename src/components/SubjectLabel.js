@@ -2,18 +2,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
+/** @typedef {{ subject: string, colour: string, learningContent?: string | null }} Categories */
+
+/** @param {Categories} item */
+export const describeSubject = ({ subject, learningContent }) =>
+  learningContent ? `${subject} · ${learningContent}` : subject;
+
 /**
  * A subject in its colour, with the learning content where there is one.
- * @param {import('react').ComponentProps<typeof Text> & {
- *   item: { subject: string, colour: string, learningContent?: string | null },
- * }} props
+ * @param {import('react').ComponentProps<typeof Text> & { item: Categories }} props
  */
-export function SubjectLabel({ item: { subject, colour, learningContent }, ...text }) {
+export function SubjectLabel({ item, ...text }) {
   return (
     <View style={styles.label}>
-      <View style={[styles.swatch, { backgroundColor: colour }]} />
+      <View style={[styles.swatch, { backgroundColor: item.colour }]} />
       <Text variant="caption" tone="pencil" {...text} style={styles.text}>
-        {learningContent ? `${subject} · ${learningContent}` : subject}
+        {`${describeSubject(item)} `}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNotebook } from '../hooks/useNotebook';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { themedStyles, TIGHT_FONT_SCALE } from '../theme';
+import { themedStyles } from '../theme';
 
 /**
  * @typedef {object} Props
@@ -33,11 +33,13 @@ function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFil
 
   if (hasFailed) {
     return (
-      <View style={styles.placeholder}>
-        <Icon name="image-broken-variant" size={18} tone="pencil" />
-        <Text tone="pencil" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.missing}>
-          Image unavailable
-        </Text>
+      <View testID="placeholder" style={styles.placeholder}>
+        <Icon name="image-broken-variant" tone="pencil" />
+        {label ? (
+          <Text variant="caption" tone="pencil">
+            Image unavailable
+          </Text>
+        ) : null}
       </View>
     );
   }
@@ -80,5 +82,4 @@ const useStyles = themedStyles((colours) => ({
     overflow: 'hidden',
     backgroundColor: colours.tint,
   },
-  missing: { fontSize: 12, lineHeight: 14, textAlign: 'center' },
 }));

@@ -28,19 +28,29 @@ export function useZoom(content, frameAt, margin) {
     const zoomBy = (factor, from, to) =>
       setWanted((current) => zoomed(latest.current.settle(current), factor, from, to));
 
-    let start = { viewport: UNZOOMED, focus: { x: 0, y: 0 } };
+    let focus = { x: 0, y: 0 };
+    let start = { viewport: UNZOOMED, focus };
+
+    /**
+     * The pinch's own focal point is in window coordinates in the browser, and jumps when one finger
+     * lifts. Its touches are relative to the frame everywhere.
+     * @param {{ allTouches: Point[] }} event
+     */
+    function followFingers({ allTouches: [first, second] }) {
+      if (second) {
+        focus = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+      }
+    }
+
     const pinch = Gesture.Pinch()
       .runOnJS(true)
       .withTestId('pinch')
-      .onStart(({ focalX, focalY }) => {
-        start = { viewport: latest.current.viewport, focus: { x: focalX, y: focalY } };
+      .onTouchesDown(followFingers)
+      .onTouchesMove(followFingers)
+      .onStart(() => {
+        start = { viewport: latest.current.viewport, focus };
       })
-      .onUpdate(({ scale, focalX, focalY, numberOfPointers }) => {
-        // When one finger lifts, the focus jumps to the other.
-        if (numberOfPointers > 1) {
-          setWanted(zoomed(start.viewport, scale, start.focus, { x: focalX, y: focalY }));
-        }
-      });
+      .onUpdate(({ scale }) => setWanted(zoomed(start.viewport, scale, start.focus, focus)));
 
     return {
       pinch,

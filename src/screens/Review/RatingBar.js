@@ -11,6 +11,8 @@ import { afterRating, STARS } from '../../notebook/schedule';
 
 /** @import { Schedule, Stars } from '../../notebook/schedule' */
 
+const STAR_SIZE = 16;
+
 /**
  * The five ratings, each with what it would do. The prompt under them takes Reveal's place, so the
  * second half of a double tap on Reveal lands on plain text, and that of a star misses Reveal.
@@ -30,17 +32,16 @@ export function RatingBar({ schedule, onRate }) {
           return (
             <Tappable
               key={stars}
-              aria-label={`${counted(stars, 'star')}, ${wait ? `back in ${wait}` : 'completes it'}`}
+              aria-label={`${counted(stars, 'star')}, ${wait ? `back in ${wait}` : 'finish for good'}`}
               onPress={() => onRate(stars)}
               style={styles.rating}
             >
               <View style={styles.stars}>
-                <Text variant="heading" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-                  {stars}
-                </Text>
-                <Icon name="star" size={20} tone="star" />
+                {STARS.slice(0, stars).map((star) => (
+                  <Icon key={star} name="star" size={STAR_SIZE} tone="star" />
+                ))}
               </View>
-              <Text tone="pencil" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
+              <Text maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
                 {wait || 'Finish'}
               </Text>
             </Tappable>
@@ -52,7 +53,7 @@ export function RatingBar({ schedule, onRate }) {
           How well did you know it?
         </Text>
         <Text variant="caption" tone="pencil" style={styles.centred}>
-          1 is not at all, 5 is perfectly.
+          One star is not at all. Five is perfectly.
         </Text>
       </View>
     </>
@@ -65,13 +66,20 @@ const useStyles = themedStyles((colours) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 64,
+    paddingVertical: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colours.outline,
   },
-  stars: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  outcome: { fontSize: 12, lineHeight: 16, textAlign: 'center' },
+  stars: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    width: 3 * STAR_SIZE + 2,
+    minHeight: 2 * STAR_SIZE + 4,
+  },
+  outcome: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
   prompt: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
   centred: { textAlign: 'center' },
 }));
