@@ -1,0 +1,161 @@
+import { expect, screenPixels, test } from './fixtures';
+import { AROUND_BOTH, OVER_ANSWER, picture, pixelsOf, worksheet } from '../support/pictures';
+
+/** Every frame that Chromium paints during `action`, on a slowed processor. */
+async function framesDuring(page, action) {
+  const session = await page.context().newCDPSession(page);
+  const frames = new Set();
+  session.on('Page.screencastFrame', ({ data, sessionId }) => {
+    frames.add(data);
+    session.send('Page.screencastFrameAck', { sessionId }).catch(() => {});
+  });
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await session.send('Page.startScreencast', { format: 'png', everyNthFrame: 1 });
+  await action();
+  await session.send('Page.stopScreencast');
+  return [...frames].map((data) => pixelsOf(Buffer.from(data, 'base64')));
+}
+
+async function pinch(page, { x, y }, from, to) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, gap) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: gap ? [-1, 1].map((side) => ({ id: side + 1, x: x + side * gap, y })) : [],
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= 12; step++) {
+    await touch('touchMove', from + ((to - from) * step) / 12);
+  }
+  await touch('touchEnd');
+}
+
+const centreOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+
+test.use({ hasTouch: true });
+
+test('no frame shows a masked answer: lists, the next item, zoom, resizing, detail', async ({
+  learner,
+  page,
+}) => {
+  // The first item's answer is yellow and elsewhere, and is revealed. The red one never is.
+  const corner = { x: 0.1, y: 0.1, w: 0.3, h: 0.1 };
+  const patches = [['yellow', corner]];
+  const first = picture({ width: 800, height: 600, background: 'white', patches });
+  await learner.photograph(first, { masks: [corner] });
+  await learner.save({ Subject: 'Maths', 'Question text': 'First' });
+  await learner.photograph(worksheet({ width: 3000, height: 4000 }), {
+    crop: AROUND_BOTH,
+    masks: [OVER_ANSWER],
+  });
+  await learner.tap('Open question image 1');
+  await learner.tap('Rotate');
+  await learner.tap('Next');
+  await learner.save({ 'Question text': 'Second' });
+
+  const loaded = () => learner.image('Question image 1').evaluate((image) => image.decode());
+  const frames = await framesDuring(page, async () => {
+    await page.reload();
+    await learner.tap('Start review');
+    await loaded();
+    await learner.rate(3);
+    await loaded();
+    await pinch(page, centreOf(await learner.image('Question image 1').boundingBox()), 20, 120);
+    await learner.drag([0.5, 0.4], [0.8, 0.2], { x: 0, y: 0, width: 390, height: 800 });
+    for (const [width, height] of [
+      [320, 480],
+      [1280, 500],
+      [701, 333],
+      [390, 800],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await page.screenshot();
+    }
+    await learner.tap('Zoom out');
+    await learner.tap('Undo');
+    await learner.tap('Back');
+    await learner.openTab('Upcoming');
+    await learner.openTab('All');
+    await learner.row('Second').click();
+    await loaded();
+    await learner.tap('Edit');
+    await learner.tap('Open question image 1');
+    await learner.photoBox();
+    await page.screenshot();
+  });
+
+  expect(frames.filter((frame) => frame.count('green') > 1000).length).toBeGreaterThan(5);
+  expect(frames.filter((frame) => frame.count('red') > 0)).toHaveLength(0);
+});
+
+test('a pinch in the Editor zooms about the fingers and draws nothing', async ({
+  learner,
+  page,
+}) => {
+  await learner.openTab('Add');
+  await learner.pickFile('Camera', worksheet());
+  await learner.tap('Mask');
+  const before = await learner.photoBox();
+  await pinch(page, centreOf(before), 20, 140);
+
+  const after = await learner.photoBox();
+  expect(after.width).toBeGreaterThan(before.width * 2);
+  expect(Math.abs(centreOf(after).y - centreOf(before).y)).toBeLessThan(15);
+  await expect(learner.button('Undo')).toBeDisabled();
+
+  const tiny = { x: 0.48, y: 0.49, w: 0.04, h: 0.02 };
+  await learner.dragAcross(tiny);
+  await learner.tap('Zoom out');
+  const mask = await page.getByTestId('selection').boundingBox();
+  expect((mask.x - before.x) / before.width).toBeCloseTo(tiny.x, 2);
+  expect(mask.height / before.height).toBeCloseTo(tiny.h, 2);
+});
+
+test('a mask stays on its ink through each turn, a new crop and Revert', async ({
+  learner,
+  page,
+}) => {
+  await learner.openTab('Add');
+  await learner.pickFile('Camera', worksheet());
+  await learner.tap('Mask');
+  await learner.dragAcross(OVER_ANSWER);
+  await learner.tap('Crop');
+  await learner.dragAcross({ x: 0.15, y: 0.2, w: 0.4, h: 0.35 });
+
+  for (const name of ['Rotate', 'Mask', 'Rotate', 'Rotate', 'Revert']) {
+    await learner.tap(name);
+    const pixels = await screenPixels(page);
+    expect([pixels.count('red'), pixels.count('green') > 500]).toEqual([0, true]);
+  }
+});
+
+for (const delay of [0, 120]) {
+  test(`double taps ${delay} ms apart act once, and reveal nothing`, async ({ learner, page }) => {
+    async function doubleTap(name) {
+      const { x, y } = centreOf(await learner.button(name).boundingBox());
+      await page.touchscreen.tap(x, y);
+      await page.waitForTimeout(delay);
+      await page.touchscreen.tap(x, y);
+      await page.waitForTimeout(300);
+    }
+
+    await learner.type('A', { 'Answer text': 'Secret' });
+    await learner.openTab('Add');
+    await learner.pickFile('Camera', worksheet());
+    await doubleTap('Next');
+    await learner.fill({ 'Answer text': 'Secret' });
+    await doubleTap('Save');
+    await expect(page.getByText('2 due · 0 done').first()).toBeAttached();
+    await page.reload();
+
+    await learner.tap('Start review');
+    await doubleTap('Reveal');
+    await expect(learner.text('2 left')).toBeVisible();
+    await doubleTap(/^3 stars/);
+    await expect(learner.text('1 left')).toBeVisible();
+    await expect(learner.text('Secret')).toHaveCount(0);
+    await learner.tap('Reveal');
+    await doubleTap(/^3 stars/);
+    await expect(learner.heading('2 items reviewed')).toBeVisible();
+  });
+}

@@ -1,0 +1,88 @@
+import { codec } from '../../src/device/codec';
+import { files } from '../../src/device/files';
+import { openSql } from '../../src/device/sqlite';
+import { openNotebook } from '../../src/notebook/openNotebook';
+import { bytesOf, connect } from '../support/native/opSqlite';
+import { add, fillDraft, incoming, now, reopen, tables } from '../support/notebook';
+import { phone } from '../support/phone';
+import { plain, worksheet } from '../support/pictures';
+
+let id;
+
+/** A notebook with an item, and a leftover file that the next start would clear. */
+beforeEach(async () => {
+  const notebook = await reopen();
+  id = await add(notebook, { images: [{ bytes: worksheet() }] });
+  await notebook.startNew();
+  phone.planMishap('kill', 2);
+  notebook.addImage(incoming(plain('blue')), 'question');
+  await phone.settle();
+});
+
+function changeDatabase(sql) {
+  const db = connect(phone.read('notebook.db'));
+  db.exec(sql);
+  phone.write('notebook.db', bytesOf(db));
+}
+
+test('a start clears the leftover', async () => {
+  expect(phone.imageFiles).toHaveLength(4);
+  await reopen();
+  expect(phone.imageFiles).toHaveLength(3);
+});
+
+test.each([
+  ['newer version', () => changeDatabase('PRAGMA user_version = 2')],
+  ['not a database', () => phone.write('notebook.db', Buffer.alloc(8192, 'junk'))],
+  ['malformed', () => phone.write('notebook.db', phone.read('notebook.db').subarray(0, 20_000))],
+])('a notebook refused with "%s" is left untouched, leftovers included', async (message, spoil) => {
+  spoil();
+  const disk = new Map(phone.disk);
+  await expect(reopen()).rejects.toThrow(message);
+  await phone.settle();
+  expect(phone.disk).toEqual(disk);
+});
+
+test('images outlive a database that has vanished', async () => {
+  phone.write('notebook.db', null);
+  await reopen();
+  expect(phone.imageFiles).toHaveLength(4);
+});
+
+test('the notebook and its draft open whole after the folder moves', async () => {
+  let notebook = await reopen();
+  await notebook.startNew();
+  await fillDraft(notebook, { images: [{ bytes: plain('blue') }] });
+  const item = await notebook.readItem(id);
+
+  phone.moveHome('/var/mobile/Application/B2 (new)');
+  notebook = await reopen();
+  await notebook.save();
+
+  expect(await notebook.readItem(id)).toEqual(item);
+  const { uri } = await notebook.openImage(item.sides[0].editedPath);
+  expect(phone.readUri(uri)).toBeDefined();
+  expect(tables().items).toHaveLength(2);
+});
+
+test('foreign keys are on', async () => {
+  await phone.restart();
+  const sql = await openSql();
+  expect(await sql('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
+  await openNotebook({ sql, files, codec, now });
+  await expect(sql('DELETE FROM subjects')).rejects.toThrow('FOREIGN KEY');
+});
+
+test('a first start that is killed at any write leaves a notebook that opens', async () => {
+  let write = 0;
+  for (let hasStruck = true; hasStruck; write++) {
+    phone.wipe();
+    const mishap = phone.planMishap('kill', write);
+    openNotebook({ sql: await openSql(), files, codec, now });
+    await phone.settle();
+    hasStruck = mishap.hasStruck;
+    await add(await reopen(), { questionText: 'Q' });
+    expect(tables().items).toHaveLength(1);
+  }
+  expect(write).toBeGreaterThan(20);
+});

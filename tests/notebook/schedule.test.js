@@ -1,0 +1,32 @@
+import { afterRating, freshSchedule } from '../../src/notebook/schedule';
+
+/** Rates on each due date in turn. */
+function replay(ratings) {
+  let schedule = freshSchedule('2027-01-05');
+  return ratings.map((stars) => (schedule = afterRating(schedule, stars, schedule.dueDay)));
+}
+
+test.each([
+  { ratings: [1, 2, 3, 3], intervals: [1, 1, 3, 3] },
+  { ratings: [4, 4, 4], intervals: [7, 14, 28] },
+  { ratings: [4, 4, 4, 4, 4, 4, 4], intervals: [7, 14, 28, 56, 112, 112, 112] },
+  { ratings: [5, 4, 5, 4, 5, 5], intervals: [14, 14, 56, 56, 224, 224] },
+  { ratings: [4, 4, 3, 4], intervals: [7, 14, 3, 7] },
+])('ratings $ratings give intervals $intervals', ({ ratings, intervals }) => {
+  expect(replay(ratings).map((schedule) => schedule.intervalDays)).toEqual(intervals);
+});
+
+test.each([
+  { ratings: [5, 5, 5], state: 'completed' },
+  { ratings: [1, 4, 5, 5, 5], state: 'completed' },
+  { ratings: [4, 5, 5], state: 'active' },
+  { ratings: [5, 5, 4, 5, 5], state: 'active' },
+])('ratings $ratings leave an item $state', ({ ratings, state }) => {
+  expect(replay(ratings).at(-1).state).toBe(state);
+});
+
+test('the interval counts from the day of the review, early or late', () => {
+  const schedule = { ...freshSchedule('2027-03-01'), streakHigh: 1 };
+  expect(afterRating(schedule, 4, '2027-02-20').dueDay).toBe('2027-03-06');
+  expect(afterRating(schedule, 3, '2028-02-27').dueDay).toBe('2028-03-01');
+});

@@ -1,0 +1,31 @@
+import { Platform } from 'react-native';
+
+import { phone } from '../phone';
+import { reencode } from '../pictures';
+
+const dataUri = (type, bytes) =>
+  `data:${type};base64,${bytes.toString('base64').replace(/.{64}/g, '$&\r\n')}`;
+const native = (work) => () => phone.call(() => work(phone.clipboard));
+const unsupported = () => Promise.reject(new Error('Not supported on Android'));
+
+const ios = {
+  hasImage: native((clip) => Boolean(clip?.bytes)),
+  getImageJPG: native((clip) =>
+    clip?.bytes ? dataUri('image/jpeg', reencode(clip.bytes, 'white')) : null,
+  ),
+  getString: native((clip) => clip?.text ?? null),
+};
+
+const android = {
+  hasImage: unsupported,
+  getImageJPG: unsupported,
+  getImage: native((clip) => {
+    if (clip?.type === 'image/gif') {
+      return new Promise(() => {});
+    }
+    return clip?.bytes ? dataUri(clip.type, clip.bytes) : '';
+  }),
+  getString: native((clip) => (clip ? (clip.text ?? 'null') : '')),
+};
+
+export default Platform.OS === 'ios' ? ios : android;

@@ -1,0 +1,115 @@
+import { Platform } from 'react-native';
+
+const { setImmediate } = jest.requireActual('node:timers');
+
+const never = () => new Promise(() => {});
+const nextTurn = () => new Promise(setImmediate);
+
+/** The simulated phone behind the native doubles: its disk, camera, clipboard and mishaps. */
+class Phone {
+  /** Counts the app's processes. Native calls made by an earlier one never answer. */
+  process = 0;
+  calls = 0;
+
+  wipe() {
+    this.kill();
+    this.isDead = false;
+    this.home = Platform.OS === 'ios' ? '/var/mobile/Application/A1' : '/data/user/0/app';
+    this.disk = new Map();
+    this.isFull = false;
+    this.mishap = null;
+    /** What the picker meets next: `{ bytes, name }`, or `{ error }` with one of its codes. */
+    this.nextPick = null;
+    /** `{ text }`, `{ bytes, type }`, or null when empty. */
+    this.clipboard = null;
+  }
+
+  get notebookFolder() {
+    return `${this.home}/Documents/notebook`;
+  }
+
+  /** The notebook's image files, by the paths that the database holds. */
+  get imageFiles() {
+    const folder = `${this.notebookFolder}/`;
+    const paths = [...this.disk.keys()].filter((path) => path.startsWith(`${folder}images/`));
+    return paths.map((path) => path.slice(folder.length)).sort();
+  }
+
+  read(path) {
+    return this.disk.get(`${this.notebookFolder}/${path}`);
+  }
+
+  /** Replaces a file of the notebook or, without bytes, removes it. */
+  write(path, bytes) {
+    const full = `${this.notebookFolder}/${path}`;
+    return bytes ? this.disk.set(full, bytes) : this.disk.delete(full);
+  }
+
+  readUri(uri) {
+    return this.disk.get(decodeURIComponent(uri.replace(/^file:\/\//, '')));
+  }
+
+  /** As iOS does when it updates an app. */
+  moveHome(home) {
+    this.disk = new Map(
+      [...this.disk].map(([path, data]) => [path.replace(this.home, home), data]),
+    );
+    this.home = home;
+  }
+
+  kill() {
+    this.process++;
+    this.isDead = true;
+  }
+
+  async restart() {
+    this.kill();
+    await this.settle();
+    this.isDead = false;
+    this.mishap = null;
+  }
+
+  /** Makes a coming write, counted from 0, `'fail'` or `'kill'` the app. */
+  planMishap(kind, writesBefore) {
+    this.mishap = { kind, writesBefore, hasStruck: false };
+    return this.mishap;
+  }
+
+  /**
+   * Runs native work a turn later, as the real thread does.
+   * @param write For a write: the `error` of a full disk, and what it `leaves` when cut short.
+   */
+  async call(work, write) {
+    const caller = this.process;
+    this.calls++;
+    await nextTurn();
+    if (this.isDead || caller !== this.process) {
+      return never();
+    }
+
+    const strikes = write && this.mishap && this.mishap.writesBefore-- === 0;
+    if (strikes || (write && this.isFull && !write.frees)) {
+      write.leaves?.();
+      if (strikes) {
+        this.mishap.hasStruck = true;
+      }
+      if (strikes && this.mishap.kind === 'kill') {
+        this.kill();
+        return never();
+      }
+      throw new Error(write.error);
+    }
+    return work();
+  }
+
+  /** Resolves when the app has stopped making native calls. */
+  async settle() {
+    for (let quiet = 0; quiet < 3;) {
+      const before = this.calls;
+      await nextTurn();
+      quiet = this.calls === before ? quiet + 1 : 0;
+    }
+  }
+}
+
+export const phone = new Phone();

@@ -1,0 +1,39 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+import { format } from 'node:util';
+
+import { NativeModules } from 'react-native';
+
+import { proxy } from './native/opSqlite';
+import { phone } from './phone';
+
+jest.mock('@dr.pogodin/react-native-fs', () => require('./native/fs'));
+jest.mock('@react-native-clipboard/clipboard', () => require('./native/clipboard'));
+jest.mock('@shopify/react-native-skia', () => require('./native/skia'));
+jest.mock('expo-image', () => require('./native/expoImage'));
+jest.mock('react-native-image-crop-picker', () => require('./native/picker'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+global.__OPSQLiteProxy = proxy;
+NativeModules.OPSQLite = { getConstants: () => ({}) };
+
+beforeEach(() => {
+  global.setTimeZone('Europe/London');
+  phone.wipe();
+});
+
+// A warning or an error in the console fails the test. The stack navigator's import gives this one.
+const KNOWN = /^InteractionManager has been deprecated/;
+const complaints = [];
+console.warn = console.error = (...parts) => complaints.push(format(...parts));
+
+afterEach(() => {
+  const unknown = complaints.splice(0).filter((text) => !KNOWN.test(text));
+  if (unknown.length > 0) {
+    throw new Error(unknown.join('\n\n'));
+  }
+});
