@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ZoomableImage } from './images/ZoomableImage';
@@ -66,18 +66,19 @@ function Revealed({ item }) {
 /**
  * An item's question and, once revealed, what is under its masks, its answer and its note. Until
  * then the answer and the note are not rendered at all.
- *
- * @param {{ item: Item, isRevealed: boolean }} props
  */
-export function ItemContent({ item, isRevealed }) {
-  return (
-    <View style={styles.stack}>
-      <SubjectLabel item={item} variant="label" />
-      <Side item={item} kind="question" isMasked={!isRevealed} />
-      {isRevealed && <Revealed item={item} />}
-    </View>
-  );
-}
+export const ItemContent = memo(
+  /** @param {{ item: Item, isRevealed: boolean }} props */
+  function Content({ item, isRevealed }) {
+    return (
+      <View style={styles.stack}>
+        <SubjectLabel item={item} variant="label" />
+        <Side item={item} kind="question" isMasked={!isRevealed} />
+        {isRevealed && <Revealed item={item} />}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   stack: { gap: 12 },

@@ -48,7 +48,7 @@ export const ItemRow = memo(
       >
         <View style={styles.margin}>
           {row.thumbnailPath ? (
-            <View style={styles.thumbnail}>
+            <View testID="thumbnail" style={styles.thumbnail}>
               <StoredImage path={row.thumbnailPath} contentFit="contain" />
             </View>
           ) : (

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { addDays, dayOf, startOfDay } from '../notebook/days';
+import { refreshAfter } from './hooks/useFreshInFront';
 import { NotebookContext } from './hooks/useNotebook';
 import { TodayContext } from './hooks/useToday';
 
@@ -60,7 +61,7 @@ function useLocalDay(now) {
 export function NotebookProvider({ notebook, children }) {
   const [client] = useState(createQueryClient);
   const today = useLocalDay(notebook.now);
-  useEffect(() => notebook.onChange(() => client.invalidateQueries()), [notebook, client]);
+  useEffect(() => notebook.onChange((change) => refreshAfter(client, change)), [notebook, client]);
 
   return (
     <NotebookContext value={notebook}>

@@ -8,6 +8,9 @@ import { themedStyles } from './theme';
 // Anchoring would leave a new first row out of sight above the top. The offset is kept either way.
 const NO_ANCHOR = { disabled: true };
 
+// The phones' default. The browser's is twice this, which slows the first paint.
+const DRAW_DISTANCE = 250;
+
 /**
  * A ruled page of rows that loads more as it is scrolled.
  *
@@ -39,6 +42,7 @@ export function RuledList({ rows, loadMore, empty, topic, ...list }) {
         {...list}
         ref={ref}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={NO_ANCHOR}

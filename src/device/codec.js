@@ -44,7 +44,7 @@ function hasPixels(image) {
  * @param {Drawing} drawing
  * @returns {string} Base64.
  */
-function draw(image, { size, background, placement, covers, coverColour, quality }) {
+function draw(image, { size, background, placement, isMuchSmaller, covers, coverColour, quality }) {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) {
     throw new Error('No memory to draw the image');
@@ -62,7 +62,7 @@ function draw(image, { size, background, placement, covers, coverColour, quality
       Skia.XYWHRect(0, 0, image.width(), image.height()),
       Skia.XYWHRect(x, y, w, h),
       FilterMode.Linear,
-      MipmapMode.Linear,
+      isMuchSmaller ? MipmapMode.Linear : MipmapMode.None,
     );
     canvas.restore();
 

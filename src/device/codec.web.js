@@ -2,13 +2,15 @@
 
 import { imageMeta } from 'image-meta';
 
+import { blobAt } from './blobHandle.web';
+
 /** @import { Codec, Drawing } from '../notebook/ports' */
 
 /**
  * @param {ImageBitmap} image
  * @param {Drawing} drawing
  */
-function draw(image, { size, background, placement, covers, coverColour, quality }) {
+function draw(image, { size, background, placement, isMuchSmaller, covers, coverColour, quality }) {
   const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d', { alpha: false });
   if (!context) {
@@ -17,7 +19,7 @@ function draw(image, { size, background, placement, covers, coverColour, quality
   const { x, y, w, h, degrees } = placement;
   context.fillStyle = background;
   context.fillRect(0, 0, size.width, size.height);
-  context.imageSmoothingQuality = 'medium';
+  context.imageSmoothingQuality = isMuchSmaller ? 'medium' : 'low';
   context.translate(x + w / 2, y + h / 2);
   context.rotate((degrees * Math.PI) / 180);
   context.drawImage(image, -w / 2, -h / 2, w, h);
@@ -33,7 +35,7 @@ function draw(image, { size, background, placement, covers, coverColour, quality
 /** @type {Codec} */
 export const codec = {
   async measure(uri) {
-    const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+    const bytes = new Uint8Array(await blobAt(uri).arrayBuffer());
     try {
       const { type, width, height } = imageMeta(bytes);
       return { format: type, pixels: width * height };
@@ -43,8 +45,7 @@ export const codec = {
   },
 
   async decode(uri) {
-    const blob = await (await fetch(uri)).blob();
-    const image = await createImageBitmap(blob).catch(() => null);
+    const image = await createImageBitmap(blobAt(uri)).catch(() => null);
     return (
       image && {
         width: image.width,

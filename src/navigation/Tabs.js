@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { startTransition, useEffect, useState } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { TabBar } from './TabBar';
@@ -12,12 +13,21 @@ const Tab = createBottomTabNavigator();
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 const renderTabBar = (props) => <TabBar {...props} />;
 
+const WARM_UP_MS = 250;
+
 export function Tabs() {
+  // Today starts alone. The other tabs then mount behind it, so that their first tap is instant.
+  const [isLazy, setIsLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsLazy(false)), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
       screenLayout={guardedScreen}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: isLazy }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Upcoming" component={UpcomingScreen} />

@@ -8,7 +8,7 @@ import { writeDraft } from './drafts';
  * @typedef {object} DraftState
  * @property {Draft | null} draft
  * @property {boolean} hasWork Whether discarding the draft would lose anything.
- * @property {unknown} writeError Why the latest change is in memory only, if it is.
+ * @property {boolean} hasWriteFailed Whether the latest change is in memory only.
  */
 
 /** @typedef {ReturnType<typeof createDraftStore>} DraftStore */
@@ -23,7 +23,7 @@ import { writeDraft } from './drafts';
 export function createDraftStore(db, stored) {
   const changed = createSignal();
   /** @type {DraftState} */
-  let state = { draft: stored, hasWork: stored !== null, writeError: null };
+  let state = { draft: stored, hasWork: stored !== null, hasWriteFailed: false };
   /** @type {Promise<void> | null} */
   let waitingWrite = null;
 
@@ -42,13 +42,13 @@ export function createDraftStore(db, stored) {
       })
       .then(
         () => {
-          if (state.writeError) {
-            setState({ writeError: null });
+          if (state.hasWriteFailed) {
+            setState({ hasWriteFailed: false });
           }
         },
-        (writeError) => {
+        () => {
           waitingWrite = null;
-          setState({ writeError });
+          setState({ hasWriteFailed: true });
         },
       );
     return waitingWrite;
@@ -62,10 +62,10 @@ export function createDraftStore(db, stored) {
      * Starts again with a draft that holds no work yet, or with none. Writes nothing.
      * @param {Draft | null} draft
      */
-    reset: (draft) => setState({ draft, hasWork: false, writeError: null }),
+    reset: (draft) => setState({ draft, hasWork: false, hasWriteFailed: false }),
 
     /**
-     * Never rejects: a failed write shows in `writeError`.
+     * Never rejects: a failed write shows in `hasWriteFailed`.
      * @param {(draft: Draft) => Partial<Draft>} change
      */
     async update(change) {

@@ -6,7 +6,7 @@ import { newId } from './newId';
 import { NotebookError } from './NotebookError';
 
 /** @import { Database } from './database' */
-/** @import { Bitmap, Device, IncomingImage } from './ports' */
+/** @import { Bitmap, Device, Drawing, IncomingImage } from './ports' */
 /** @import { SavedSide, Side, SideKind } from './sides' */
 
 // Images are cached by address, so a file is never rewritten and a name is never used again.
@@ -38,6 +38,23 @@ export function createImageStore(db, { files, codec }) {
     return handle && codec.decode(handle.uri).finally(handle.release);
   }
 
+  /**
+   * Writes each drawing to a new loose file, and disposes of the bitmap.
+   * @param {Bitmap} bitmap
+   * @param {Drawing[]} drawings
+   */
+  async function store(bitmap, drawings) {
+    const paths = drawings.map(newPath);
+    const [jpegs] = await Promise.all([
+      Promise.all(drawings.map(bitmap.draw)).finally(bitmap.dispose),
+      db.write((sql) => markLoose(sql, paths)),
+    ]);
+    for (const [index, path] of paths.entries()) {
+      await files.write(path, jpegs[index]);
+    }
+    return paths;
+  }
+
   return {
     /**
      * Stores an upright original of a photo.
@@ -62,15 +79,10 @@ export function createImageStore(db, { files, codec }) {
         throw unreadable(format);
       }
 
-      try {
-        const original = originalDrawing(bitmap);
-        const originalPath = newPath();
-        await db.write((sql) => markLoose(sql, [originalPath]));
-        await files.write(originalPath, await bitmap.draw(original));
-        return { id: newId(), kind, originalPath, ...unframed(original.size), masks: [] };
-      } finally {
-        bitmap.dispose();
-      }
+      const original = originalDrawing(bitmap);
+
+      const [originalPath] = await store(bitmap, [original]);
+      return { id: newId(), kind, originalPath, ...unframed(original.size), masks: [] };
     },
 
     /**
@@ -86,16 +98,11 @@ export function createImageStore(db, { files, codec }) {
         );
       }
 
-      try {
-        const editedPath = newPath();
-        const thumbnailPath = newPath();
-        await db.write((sql) => markLoose(sql, [editedPath, thumbnailPath]));
-        await files.write(editedPath, await bitmap.draw(editedDrawing(side)));
-        await files.write(thumbnailPath, await bitmap.draw(thumbnailDrawing(side)));
-        return { ...side, editedPath, thumbnailPath };
-      } finally {
-        bitmap.dispose();
-      }
+      const [editedPath, thumbnailPath] = await store(bitmap, [
+        editedDrawing(side),
+        thumbnailDrawing(side),
+      ]);
+      return { ...side, editedPath, thumbnailPath };
     },
 
     /**

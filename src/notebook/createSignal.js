@@ -1,16 +1,20 @@
-/** Makes a list of listeners. `emit` resolves when those that return a promise have finished. */
+/**
+ * Makes a list of listeners. `emit` resolves when those that return a promise have finished.
+ * @template [Event=void]
+ */
 export function createSignal() {
-  /** @type {Set<() => unknown>} */
+  /** @type {Set<(event: Event) => unknown>} */
   const listeners = new Set();
 
   return {
-    /** @param {() => unknown} listener */
+    /** @param {(event: Event) => unknown} listener */
     subscribe(listener) {
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
       };
     },
-    emit: () => Promise.allSettled([...listeners].map((listener) => listener())),
+    /** @param {Event} event */
+    emit: (event) => Promise.allSettled([...listeners].map((listener) => listener(event))),
   };
 }

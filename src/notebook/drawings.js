@@ -27,6 +27,7 @@ function drawing(framing, longEdge, masks) {
     size,
     background: '#FFFFFF',
     placement: placementOf(framing, size),
+    isMuchSmaller: width < full.width / 2,
     covers: coversOf(masks, framing, size),
     coverColour: MASK_COLOUR,
     quality: 0.88,

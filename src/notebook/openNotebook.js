@@ -13,6 +13,7 @@ import { findItems, readFirstDay } from './search';
 
 /** @import { Device, Sql } from './ports' */
 /** @import { Stars } from './schedule' */
+/** @typedef {'content' | 'schedule'} Change */
 /** @typedef {Awaited<ReturnType<typeof openNotebook>>} Notebook */
 
 /**
@@ -26,10 +27,13 @@ export async function openNotebook(device) {
   const db = createDatabase(device.sql);
   await db.read((sql) => sql('PRAGMA foreign_keys = ON'));
   await migrate(db);
+  // 2 MB, as on phones. The browser's default of 16 MB would grow with the notebook.
+  await db.read((sql) => sql('PRAGMA cache_size = -2000'));
 
+  /** @type {ReturnType<typeof createSignal<Change>>} */
   const changed = createSignal();
   const drafts = createDraftStore(db, await db.read(readDraft));
-  const capture = createCapture(db, drafts, device, changed.emit);
+  const capture = createCapture(db, drafts, device, () => changed.emit('content'));
   capture.clearLeftovers();
 
   /**
@@ -47,9 +51,9 @@ export async function openNotebook(device) {
    * @template Result
    * @param {(sql: Sql) => Promise<Result>} work
    */
-  async function change(work) {
+  async function reschedule(work) {
     const result = await db.write(work);
-    changed.emit();
+    changed.emit('schedule');
     return result;
   }
 
@@ -79,12 +83,12 @@ export async function openNotebook(device) {
      * @param {string} itemId
      * @param {Stars} stars
      */
-    rate: (itemId, stars) => change((sql) => reviews.rate(sql, itemId, stars, now())),
+    rate: (itemId, stars) => reschedule((sql) => reviews.rate(sql, itemId, stars, now())),
     /** @param {reviews.Rating} rating */
-    undoRating: (rating) => change((sql) => reviews.undoRating(sql, rating)),
+    undoRating: (rating) => reschedule((sql) => reviews.undoRating(sql, rating)),
     /** @param {string} itemId */
-    resetSchedule: (itemId) => change((sql) => reviews.resetSchedule(sql, itemId, now())),
+    resetSchedule: (itemId) => reschedule((sql) => reviews.resetSchedule(sql, itemId, now())),
     /** @param {string} itemId */
-    markCompleted: (itemId) => change((sql) => reviews.markCompleted(sql, itemId, now())),
+    markCompleted: (itemId) => reschedule((sql) => reviews.markCompleted(sql, itemId, now())),
   };
 }

@@ -40,6 +40,8 @@
  * @property {Size} size
  * @property {string} background
  * @property {Placement} placement
+ * @property {boolean} isMuchSmaller Under half size, where plain bilinear scaling breaks up thin
+ *   lines. Above that it looks the same as mipmaps and is twice as fast.
  * @property {Rect[]} covers
  * @property {string} coverColour
  * @property {number} quality From 0 to 1.

@@ -9,6 +9,8 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initCanvasKit();
+    // Tests provoke SQLite's errors on purpose, and each is thrown as well as logged.
+    globalThis.sqlite3ApiConfig = { warn() {} };
     this.global.sqlite3 = await initSqlite();
     // The sandbox's process.env is a copy, which Date does not follow.
     this.global.setTimeZone = (zone) => {

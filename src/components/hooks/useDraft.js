@@ -1,7 +1,9 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import { describeError } from '../wording';
 import { useNotebook } from './useNotebook';
+
+const NOT_STORED =
+  'Keep the app open: your latest changes could not be stored. Free some space on this device.';
 
 /**
  * The draft, for the screens that work on it. After Save or Discard it stays as it last was, so
@@ -19,8 +21,5 @@ export function useDraft() {
   if (!draft) {
     throw new Error('This screen needs a draft');
   }
-  const warning = state.writeError
-    ? `Keep the app open: your latest changes could not be stored. ${describeError(state.writeError)}`
-    : null;
-  return { draft, warning };
+  return { draft, warning: state.hasWriteFailed ? NOT_STORED : null };
 }

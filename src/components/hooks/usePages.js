@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useFreshInFront } from './useFreshInFront';
 import { useNotebook } from './useNotebook';
 
 /** @import { Notebook } from '../../notebook/openNotebook' */
@@ -20,6 +21,7 @@ const PAGE_SIZE = 40;
 export function usePages(key, read) {
   const notebook = useNotebook();
   const { data, fetchNextPage } = useInfiniteQuery({
+    ...useFreshInFront(),
     queryKey: key,
     queryFn: ({ pageParam: offset, signal }) =>
       read(notebook, { offset, limit: PAGE_SIZE, signal }),

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { useFreshInFront } from './useFreshInFront';
 import { useNotebook } from './useNotebook';
 
 /**
@@ -14,6 +15,7 @@ import { useNotebook } from './useNotebook';
 export function useRead(key, read) {
   const notebook = useNotebook();
   return useQuery({
+    ...useFreshInFront(),
     queryKey: key,
     queryFn: () => read(notebook),
     placeholderData: keepPreviousData,

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNotebook } from '../hooks/useNotebook';
@@ -23,7 +23,8 @@ function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFil
   const [uri, setUri] = useState(/** @type {string | null} */ (null));
   const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
+  // Before the paint, so that the file is read while the frame is drawn.
+  useLayoutEffect(() => {
     const opening = openImage(path).catch(() => null);
     opening.then((handle) => (handle ? setUri(handle.uri) : setHasFailed(true)));
     return () => {

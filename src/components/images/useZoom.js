@@ -30,6 +30,7 @@ export function useZoom(content, frameAt, margin) {
 
     let focus = { x: 0, y: 0 };
     let start = { viewport: UNZOOMED, focus };
+    let pinches = 0;
 
     /**
      * The pinch's own focal point is in window coordinates in the browser, and jumps when one finger
@@ -48,12 +49,14 @@ export function useZoom(content, frameAt, margin) {
       .onTouchesDown(followFingers)
       .onTouchesMove(followFingers)
       .onStart(() => {
+        pinches++;
         start = { viewport: latest.current.viewport, focus };
       })
       .onUpdate(({ scale }) => setWanted(zoomed(start.viewport, scale, start.focus, focus)));
 
     return {
       pinch,
+      countPinches: () => pinches,
       zoomBy,
       /** @param {Point} point Zooms in on it, or all the way out. */
       toggleAt: (point) => zoomBy(latest.current.viewport.scale > 1 ? 0 : BUTTON_SCALE, point),

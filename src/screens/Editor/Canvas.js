@@ -38,13 +38,18 @@ export function Canvas({ side, tool, isA4, selectedId, onSelect, onChange, optio
     height: Math.max(frame.height - 2 * MARGIN, 1),
   };
   const shown = { framing, size: fit(framedSize(framing), room) };
-  const { viewport, isZoomed, pinch, zoomBy, toggleAt } = useZoom(shown.size, () => frame, MARGIN);
+  const { viewport, isZoomed, pinch, countPinches, zoomBy, toggleAt } = useZoom(
+    shown.size,
+    () => frame,
+    MARGIN,
+  );
 
   // Another tool or a turn shows a different picture, where the old zoom means nothing.
   useLayoutEffect(() => zoomBy(0, { x: 0, y: 0 }), [zoomBy, tool, side.turns]);
 
   const { pan, preview } = useDrag({
     viewport,
+    countPinches,
     start(from) {
       const start = { side, shown, scale: viewport.scale, from, isA4, selectedId };
       const drag = tool === 'Crop' ? startCropDrag(start) : startMaskDrag(start);

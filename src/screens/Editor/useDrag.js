@@ -15,6 +15,7 @@ import { toContent } from '../../components/images/viewport';
  *
  * @param {object} options
  * @param {Viewport} options.viewport
+ * @param {() => number} options.countPinches
  * @param {(from: Point) => Drag} options.start
  * @param {(side: Side) => void} options.commit
  */
@@ -23,16 +24,15 @@ export function useDrag(options) {
   const [preview, setPreview] = useState(/** @type {Side | null} */ (null));
 
   const pan = useMemo(() => {
-    /** @type {{ drag: Drag, viewport: Viewport } | null} */
+    /** @type {{ drag: Drag, pinches: number } | null} */
     let current = null;
 
     /** @param {Point} point */
     function sideAt(point) {
-      // The first finger of a pinch begins a drag too. Once the zoom moves, it was no drag.
-      const { x, y, scale } = latest.current.viewport;
-      const began = current?.viewport;
-      return began?.x === x && began.y === y && began.scale === scale
-        ? (current?.drag.sideAt(toContent(point, began)) ?? null)
+      const { viewport, countPinches } = latest.current;
+      // The first finger of a pinch begins a drag too, which must come to nothing.
+      return current?.pinches === countPinches()
+        ? current.drag.sideAt(toContent(point, viewport))
         : null;
     }
 
@@ -42,8 +42,8 @@ export function useDrag(options) {
       .maxPointers(1)
       .minDistance(3)
       .onBegin((point) => {
-        const { viewport, start } = latest.current;
-        current = { viewport, drag: start(toContent(point, viewport)) };
+        const { viewport, countPinches, start } = latest.current;
+        current = { pinches: countPinches(), drag: start(toContent(point, viewport)) };
       })
       .onUpdate((point) => setPreview(sideAt(point)))
       .onEnd((point, isComplete) => {

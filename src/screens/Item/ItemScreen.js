@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
 import { EditButton } from './EditButton';
 import { Facts } from './Facts';
@@ -25,6 +25,9 @@ export function ItemScreen({ route }) {
     useRead(['item', itemId], (notebook) =>
       Promise.all([notebook.readItem(itemId), notebook.readReviews(itemId)]),
     ) ?? [];
+
+  // What lies below the question renders a moment later, while its image decodes.
+  const showsRest = useDeferredValue(Boolean(item));
 
   const [isRevealed, setIsRevealed] = useState(false);
   // Leaving covers the answer again.
@@ -52,9 +55,13 @@ export function ItemScreen({ route }) {
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             onPress={() => setIsRevealed(!isRevealed)}
           />
-          <Facts item={item} />
-          <PastReviews reviews={reviews} />
-          <ItemActions item={item} run={run} />
+          {showsRest && (
+            <>
+              <Facts item={item} />
+              <PastReviews reviews={reviews} />
+              <ItemActions item={item} run={run} />
+            </>
+          )}
         </ScrollingPage>
       )}
     </Screen>
