@@ -31,6 +31,8 @@ export function Button({ label, onPress, look = 'plain', icon, isBusy, style }) 
       accessibilityLabel={label}
       onPress={() => onPress()}
       loading={isBusy}
+      // Paper cuts a label at one line, and past this the longest would not fit.
+      maxFontSizeMultiplier={1.8}
       icon={icon && (() => <Icon name={icon} size={20} tone={tone} />)}
       textColor={useColours()[tone]}
       style={[styles.button, style]}

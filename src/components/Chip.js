@@ -33,8 +33,13 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: RADIUS,
-    borderColor: colours.rule,
+    borderColor: colours.outline,
   },
-  on: { borderColor: colours.pen, backgroundColor: colours.tint },
+  on: {
+    paddingHorizontal: 9,
+    borderWidth: 2,
+    borderColor: colours.pen,
+    backgroundColor: colours.tint,
+  },
   label: { flexShrink: 1, fontSize: 15 },
 }));

@@ -120,7 +120,8 @@ const useStyles = themedStyles((colours) => ({
   options: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 60,
+    // Fixed: a drag selects its mask, which changes this row, and the canvas must not move under it.
+    height: 60,
     paddingStart: GUTTER,
     paddingEnd: 8,
   },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { Segments } from '../../components/Segments';
@@ -7,15 +7,14 @@ import { TIGHT_FONT_SCALE } from '../../components/theme';
 
 /** @param {{ children: string }} props */
 function Hint({ children }) {
+  // Large text needs the room for the controls.
+  const hasRoom = useWindowDimensions().fontScale < TIGHT_FONT_SCALE;
   return (
-    <Text
-      variant="caption"
-      tone="pencil"
-      maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-      style={styles.hint}
-    >
-      {children}
-    </Text>
+    hasRoom && (
+      <Text variant="caption" tone="pencil" numberOfLines={3} style={styles.hint}>
+        {children}
+      </Text>
+    )
   );
 }
 

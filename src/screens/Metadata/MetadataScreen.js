@@ -87,7 +87,7 @@ export function MetadataScreen() {
         <OneNameField
           label="Subject"
           hint="Required"
-          placeholder="Pick one or type a new one"
+          placeholder="Pick or type one"
           offered={offered?.subjects ?? []}
           {...textField('subject')}
         />

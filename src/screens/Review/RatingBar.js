@@ -36,7 +36,7 @@ export function RatingBar({ schedule, onRate }) {
               onPress={() => onRate(stars)}
               style={styles.rating}
             >
-              <View style={styles.stars}>
+              <View style={[styles.stars, stars === 4 && styles.twoByTwo]}>
                 {STARS.slice(0, stars).map((star) => (
                   <Icon key={star} name="star" size={STAR_SIZE} tone="star" />
                 ))}
@@ -49,11 +49,16 @@ export function RatingBar({ schedule, onRate }) {
         })}
       </View>
       <View style={styles.prompt}>
-        <Text variant="label" style={styles.centred}>
+        <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.centred}>
           How well did you know it?
         </Text>
-        <Text variant="caption" tone="pencil" style={styles.centred}>
-          One star is not at all. Five is perfectly.
+        <Text
+          variant="caption"
+          tone="pencil"
+          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+          style={styles.centred}
+        >
+          From not at all to perfectly
         </Text>
       </View>
     </>
@@ -79,6 +84,7 @@ const useStyles = themedStyles((colours) => ({
     width: 3 * STAR_SIZE + 2,
     minHeight: 2 * STAR_SIZE + 4,
   },
+  twoByTwo: { width: 2 * STAR_SIZE + 2 },
   outcome: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
   prompt: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
   centred: { textAlign: 'center' },
