@@ -57,13 +57,11 @@ function draw(image, { size, background, placement, isMuchSmaller, covers, cover
     canvas.clear(Skia.Color(background));
     canvas.save();
     canvas.rotate(degrees, x + w / 2, y + h / 2);
-    canvas.drawImageRectOptions(
-      image,
-      Skia.XYWHRect(0, 0, image.width(), image.height()),
-      Skia.XYWHRect(x, y, w, h),
-      FilterMode.Linear,
-      isMuchSmaller ? MipmapMode.Linear : MipmapMode.None,
-    );
+    canvas.translate(x, y);
+    canvas.scale(w / image.width(), h / image.height());
+    // Not drawImageRectOptions: on phones its strict edges turn mipmaps off.
+    const mipmaps = isMuchSmaller ? MipmapMode.Linear : MipmapMode.None;
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
     canvas.restore();
 
     paint.setColor(Skia.Color(coverColour));

@@ -80,7 +80,6 @@ export function createImageStore(db, { files, codec }) {
       }
 
       const original = originalDrawing(bitmap);
-
       const [originalPath] = await store(bitmap, [original]);
       return { id: newId(), kind, originalPath, ...unframed(original.size), masks: [] };
     },

@@ -16,6 +16,15 @@ import { findItems, readFirstDay } from './search';
 /** @typedef {'content' | 'schedule'} Change */
 /** @typedef {Awaited<ReturnType<typeof openNotebook>>} Notebook */
 
+/** These belong to the connection, and write nothing to the file. */
+const SETTINGS = [
+  'foreign_keys = ON',
+  // Android gives SQLite no folder for temporary files.
+  'temp_store = MEMORY',
+  // 2 MB, as on phones. The browser's default of 16 MB would grow with the notebook.
+  'cache_size = -2000',
+];
+
 /**
  * Opens the notebook and gives all that the screens may do with it. A notebook that is damaged, or
  * from a newer release, rejects before anything is written or removed.
@@ -25,10 +34,10 @@ import { findItems, readFirstDay } from './search';
 export async function openNotebook(device) {
   const { now } = device;
   const db = createDatabase(device.sql);
-  await db.read((sql) => sql('PRAGMA foreign_keys = ON'));
+  for (const setting of SETTINGS) {
+    await db.read((sql) => sql(`PRAGMA ${setting}`));
+  }
   await migrate(db);
-  // 2 MB, as on phones. The browser's default of 16 MB would grow with the notebook.
-  await db.read((sql) => sql('PRAGMA cache_size = -2000'));
 
   /** @type {ReturnType<typeof createSignal<Change>>} */
   const changed = createSignal();

@@ -32,6 +32,12 @@ async function pinch(page, { x, y }, from, to) {
 
 const centreOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
+async function openInMaskTool(learner) {
+  await learner.openTab('Add');
+  await learner.pickFile('Camera', worksheet());
+  await learner.tap('Mask');
+}
+
 test.use({ hasTouch: true });
 
 test('no frame shows a masked answer: lists, the next item, zoom, resizing, detail', async ({
@@ -92,9 +98,7 @@ test('a pinch in the Editor zooms about the fingers and draws nothing', async ({
   learner,
   page,
 }) => {
-  await learner.openTab('Add');
-  await learner.pickFile('Camera', worksheet());
-  await learner.tap('Mask');
+  await openInMaskTool(learner);
   const before = await learner.photoBox();
   await pinch(page, centreOf(before), 20, 140);
 
@@ -115,9 +119,7 @@ test('a mask stays on its ink through each turn, a new crop and Revert', async (
   learner,
   page,
 }) => {
-  await learner.openTab('Add');
-  await learner.pickFile('Camera', worksheet());
-  await learner.tap('Mask');
+  await openInMaskTool(learner);
   await learner.dragAcross(OVER_ANSWER);
   await learner.tap('Crop');
   await learner.dragAcross({ x: 0.15, y: 0.2, w: 0.4, h: 0.35 });

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useFreshInFront } from './useFreshInFront';
@@ -20,7 +20,8 @@ const PAGE_SIZE = 40;
  */
 export function usePages(key, read) {
   const notebook = useNotebook();
-  const { data, fetchNextPage } = useInfiniteQuery({
+  const client = useQueryClient();
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useFreshInFront(),
     queryKey: key,
     queryFn: ({ pageParam: offset, signal }) =>
@@ -33,7 +34,11 @@ export function usePages(key, read) {
 
   return {
     rows: useMemo(() => data?.pages.flat(), [data]),
-    // Cancelling a refresh to add a page would leave the earlier pages stale.
-    loadMore: () => fetchNextPage({ cancelRefetch: false }),
+    loadMore() {
+      // Adding a page to stale ones would pass them all as fresh.
+      if (hasNextPage && !client.getQueryState(key)?.isInvalidated) {
+        fetchNextPage({ cancelRefetch: false });
+      }
+    },
   };
 }
