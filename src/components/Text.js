@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { TYPE, useColours } from './theme';
 
@@ -10,5 +10,13 @@ import { TYPE, useColours } from './theme';
  */
 export function Text({ variant = 'body', tone = 'ink', style, ...props }) {
   const colours = useColours();
-  return <NativeText {...props} style={[TYPE[variant], { color: colours[tone] }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[TYPE[variant], styles.breakable, { color: colours[tone] }, style]}
+    />
+  );
 }
+
+// In a row, the browser would otherwise let one long word push past the edge.
+const styles = StyleSheet.create({ breakable: { minWidth: 0 } });

@@ -28,6 +28,22 @@ test('the crop is resized by a corner and an edge, and moved, each one step to u
   expect(side().crop).toEqual(WHOLE);
 });
 
+test.each([
+  { x: 0.04, y: 0.04, w: 0.66, h: 0.13 },
+  { x: 0.04, y: 0.42, w: 0.66, h: 0.14 },
+])('a first drag from near the edge keeps what it goes around (%#)', async (question) => {
+  await app.dragAcross(question);
+  expect(side().crop).toEqual(near(question));
+});
+
+test('masks on consecutive lines leave each other alone', async () => {
+  const lines = [0.105, 0.185].map((y) => ({ x: 0.28, y, w: 0.37, h: 0.045 }));
+  await app.tap('Mask');
+  await app.dragAcross(lines[0]);
+  await app.dragAcross(lines[1]);
+  expect(side().masks).toMatchObject(lines.map(near));
+});
+
 test('an A4 crop keeps its shape while it is resized', async () => {
   const shape = () => (side().crop.h * 800) / (side().crop.w * 600);
   await app.choose('A4');

@@ -13,6 +13,7 @@ import { ZoomButton } from '../../components/images/ZoomButton';
 import { GUTTER, themedStyles } from '../../components/theme';
 import { fit, framedSize, toPixels, WHOLE } from '../../notebook/geometry';
 
+/** @import { Selection } from './tools' */
 /** @import { Side } from '../../notebook/sides' */
 
 // Keeps the handles clear of the screen's edges, where the system's back gesture starts.
@@ -24,12 +25,12 @@ const WHEEL_PIXELS_TO_DOUBLE = 300;
  * @param {Side} props.side
  * @param {import('./tools').Tool} props.tool
  * @param {boolean} props.isA4
- * @param {string | null} props.selectedId
- * @param {(maskId: string | null) => void} props.onSelect
+ * @param {Selection | null} props.selection
+ * @param {(selection: Selection | null) => void} props.onSelect
  * @param {(side: Side) => void} props.onChange
  * @param {import('react').ReactNode} props.options The tool's controls, shown beside the zoom.
  */
-export function Canvas({ side, tool, isA4, selectedId, onSelect, onChange, options }) {
+export function Canvas({ side, tool, isA4, selection, onSelect, onChange, options }) {
   const styles = useStyles();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const framing = framingFor(side, tool);
@@ -51,9 +52,9 @@ export function Canvas({ side, tool, isA4, selectedId, onSelect, onChange, optio
     viewport,
     countPinches,
     start(from) {
-      const start = { side, shown, scale: viewport.scale, from, isA4, selectedId };
+      const start = { side, shown, scale: viewport.scale, from, isA4, selection };
       const drag = tool === 'Crop' ? startCropDrag(start) : startMaskDrag(start);
-      onSelect(drag.maskId);
+      onSelect(drag.selection);
       return drag;
     },
     commit: onChange,
@@ -61,7 +62,7 @@ export function Canvas({ side, tool, isA4, selectedId, onSelect, onChange, optio
   const gesture = useMemo(() => Gesture.Simultaneous(pan, pinch), [pan, pinch]);
 
   const { crop, masks } = preview ?? side;
-  const active = tool === 'Crop' ? crop : masks.find(({ id }) => id === selectedId);
+  const active = tool === 'Crop' ? crop : masks.find(({ id }) => id === selection?.maskId);
   const outline = frame.width > 0 && active && toFrame(toShown(active, shown), viewport);
   const focus = outline || toPixels(WHOLE, frame);
 

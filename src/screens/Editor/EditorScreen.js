@@ -43,8 +43,10 @@ export function EditorScreen() {
 function Editor({ side, warning, onNext }) {
   const edits = useEdits(side);
   const [tool, setTool] = useState(/** @type {import('./tools').Tool} */ ('Crop'));
-  const [selectedId, setSelectedId] = useState(/** @type {string | null} */ (null));
-  const selected = side.masks.find(({ id }) => id === selectedId);
+  const [selection, setSelection] = useState(
+    /** @type {import('./tools').Selection | null} */ (null),
+  );
+  const selected = side.masks.find(({ id }) => id === selection?.maskId);
   const isQuestion = side.kind === 'question';
 
   const toolbar = (
@@ -88,8 +90,8 @@ function Editor({ side, warning, onNext }) {
         side={side}
         tool={tool}
         isA4={edits.isA4}
-        selectedId={selectedId}
-        onSelect={setSelectedId}
+        selection={selection}
+        onSelect={setSelection}
         onChange={edits.change}
         options={
           tool === 'Crop' ? (

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { handleOf } from './dragging';
 import { boxStyle } from '../../components/images/boxStyle';
 import { ON_PHOTO } from '../../components/theme';
 
@@ -15,20 +16,17 @@ export function Handles({ rect, grips, size, testID }) {
   return (
     <>
       <View testID={testID} style={[styles.outline, boxStyle(rect)]} />
-      {grips.map(({ x, y }) => (
-        <View
-          key={`${x},${y}`}
-          style={[
-            styles.handle,
-            boxStyle({
-              x: rect.x + (rect.w * (x + 1) - size) / 2,
-              y: rect.y + (rect.h * (y + 1) - size) / 2,
-              w: size,
-              h: size,
-            }),
-          ]}
-        />
-      ))}
+      {grips
+        .map((grip) => handleOf(rect, grip))
+        .map(({ x, y }, index) => (
+          <View
+            key={index}
+            style={[
+              styles.handle,
+              boxStyle({ x: x - size / 2, y: y - size / 2, w: size, h: size }),
+            ]}
+          />
+        ))}
     </>
   );
 }

@@ -47,6 +47,17 @@ export function a4Within(rect) {
 }
 
 /**
+ * Where a grip's handle is drawn.
+ * @param {Rect} rect
+ * @param {Grip} grip
+ * @returns {Point}
+ */
+export const handleOf = (rect, grip) => ({
+  x: rect.x + (rect.w * (grip.x + 1)) / 2,
+  y: rect.y + (rect.h * (grip.y + 1)) / 2,
+});
+
+/**
  * What a finger at `point` holds. Inside, an edge takes at most a third of the rectangle, so that a
  * small one can still be moved.
  *
