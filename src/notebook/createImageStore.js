@@ -44,15 +44,16 @@ export function createImageStore(db, { files, codec }) {
    * @param {Drawing[]} drawings
    */
   async function store(bitmap, drawings) {
-    const paths = drawings.map(newPath);
-    const [jpegs] = await Promise.all([
-      Promise.all(drawings.map(bitmap.draw)).finally(bitmap.dispose),
-      db.write((sql) => markLoose(sql, paths)),
-    ]);
-    for (const [index, path] of paths.entries()) {
-      await files.write(path, jpegs[index]);
+    try {
+      const paths = drawings.map(newPath);
+      await db.write((sql) => markLoose(sql, paths));
+      for (const [index, path] of paths.entries()) {
+        await files.write(path, await bitmap.draw(drawings[index]));
+      }
+      return paths;
+    } finally {
+      bitmap.dispose();
     }
-    return paths;
   }
 
   return {
