@@ -87,7 +87,7 @@ for (const [fault, source] of [
     const images = Object.keys(await readFiles(page)).filter((path) => path.endsWith('.jpg'));
     await plantFiles(page, Object.fromEntries(images.map((path) => [path, source])));
 
-    await expect(page.getByTestId('placeholder')).toBeVisible();
+    await expect(learner.row('Photo question').getByTestId('placeholder')).toBeVisible();
     await learner.tap('Start review');
     await expect(learner.text('Image unavailable')).toBeVisible();
     await learner.rate(3);
