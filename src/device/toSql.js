@@ -5,7 +5,7 @@ import { storageFull } from './storageFull';
  * the JavaScript thread, and lets a plain `execute` land inside.
  *
  * @param {import('@op-engineering/op-sqlite').DB} db
- * @returns {(statement: string, params?: (string | number | null)[]) => Promise<any[]>}
+ * @returns {import('../notebook/ports').Sql}
  */
 export function toSql(db) {
   return async (statement, params) => {

@@ -2,6 +2,7 @@ import { createImageStore } from './createImageStore';
 import { createQueue } from './createQueue';
 import { draftOf, movedEarlier, newDraft, readDraft, writeDraft } from './drafts';
 import { validFields } from './fields';
+import { isSame } from './isSame';
 import { deleteItem, readItem, writeItem } from './items';
 import { LIMITS, tooLongMessage } from './limits';
 import { readLastSubject } from './names';
@@ -14,12 +15,6 @@ import { isLongerThan } from './text';
 /** @import { FormValues } from './fields' */
 /** @import { Device, IncomingImage } from './ports' */
 /** @import { Side, SideKind } from './sides' */
-
-/**
- * @param {unknown} a Plain data.
- * @param {unknown} b
- */
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** @param {Side} side */
 const lookOf = ({ id, crop, turns, masks }) => [id, crop, turns, masks];
@@ -38,17 +33,14 @@ export function createCapture(db, drafts, device, announceChange) {
   // One job at a time, so that clearing up never meets a file whose job has yet to claim it.
   const enqueue = createQueue();
 
-  /** Resolves to whether all was cleared. What is not stays listed for the next time. */
+  /** Never rejects: what cannot be removed stays listed for the next time. */
   const clearLeftovers = () =>
     enqueue(async () => {
       // After a failed write the stored draft differs from the one in memory. Both keep their files.
       const both = [await db.read(readDraft), drafts.getState().draft];
       const sides = both.flatMap((draft) => draft?.sides ?? []);
       await images.removeLoose(sides.map((side) => side.originalPath));
-    }).then(
-      () => true,
-      () => false,
-    );
+    }).catch(() => {});
 
   /**
    * @template T
@@ -123,8 +115,7 @@ export function createCapture(db, drafts, device, announceChange) {
       }),
 
     /** @param {FormValues} values */
-    setValues: (values) =>
-      drafts.update((draft) => (isSame(values, draft.values) ? {} : { values })),
+    setValues: (values) => drafts.update(() => ({ values })),
 
     /** @param {string | null} openSideId */
     openSide: (openSideId) => drafts.update(() => ({ openSideId })),

@@ -1,5 +1,6 @@
 import { createSignal } from './createSignal';
 import { writeDraft } from './drafts';
+import { isSame } from './isSame';
 
 /** @import { Database } from './database' */
 /** @import { Draft } from './drafts' */
@@ -65,7 +66,8 @@ export function createDraftStore(db, stored) {
     reset: (draft) => setState({ draft, hasWork: false, hasWriteFailed: false }),
 
     /**
-     * Never rejects: a failed write shows in `hasWriteFailed`.
+     * A failed write does not reject: it shows in `hasWriteFailed`. A change that changes nothing is
+     * not work, and is written only to make up for such a failure.
      * @param {(draft: Draft) => Partial<Draft>} change
      */
     async update(change) {
@@ -74,6 +76,9 @@ export function createDraftStore(db, stored) {
         return;
       }
       const draft = { ...before, ...change(before) };
+      if (isSame(draft, before) && !state.hasWriteFailed) {
+        return;
+      }
       const hasWork =
         state.hasWork || draft.values !== before.values || draft.sides !== before.sides;
       setState({ draft, hasWork });

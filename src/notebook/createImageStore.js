@@ -9,15 +9,17 @@ import { NotebookError } from './NotebookError';
 /** @import { Bitmap, Device, Drawing, IncomingImage } from './ports' */
 /** @import { SavedSide, Side, SideKind } from './sides' */
 
-// Images are cached by address, so a file is never rewritten and a name is never used again.
+// An image on screen reloads only when its path changes, so no file is ever rewritten.
 const newPath = () => `images/${newId()}.jpg`;
+
+export const NOT_AN_IMAGE = 'This file is not an image that can be opened. Choose a JPEG or PNG.';
 
 /** @param {string} [format] */
 function unreadable(format) {
   return new NotebookError(
     format
       ? `This ${format.toUpperCase()} image is damaged or cannot be opened here. Save it as a JPEG or PNG, or take a screenshot of it, and add that.`
-      : 'This file is not an image that can be opened. Choose a JPEG or PNG.',
+      : NOT_AN_IMAGE,
   );
 }
 

@@ -116,6 +116,21 @@ test('a failed draft write keeps the files of the stored draft, which a kill wou
   expect(phone.imageFiles).toEqual([side.originalPath]);
 });
 
+test('a change that changes nothing is written only after a failed write', async () => {
+  const notebook = await reopen();
+  await notebook.startNew();
+  await notebook.addText('Kept', 'question');
+  const mishap = phone.planMishap('fail', 0);
+  await notebook.setValues({ ...draftIn(notebook).values });
+  await notebook.openSide(null);
+  expect(mishap.hasStruck).toBe(false);
+
+  await notebook.addText('Late', 'answer');
+  expect(mishap.hasStruck).toBe(true);
+  await notebook.openSide(null);
+  expect(draftIn(await reopen()).values.answerText).toBe('Late');
+});
+
 test('a keystroke during Save cannot bring the draft back', async () => {
   const notebook = await reopen();
   await notebook.startNew();

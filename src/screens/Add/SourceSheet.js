@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { RADIUS, themedStyles, useColours } from '../../components/theme';
 import { readClipboard } from '../../device/clipboard';
 import { choosePhoto, takePhoto } from '../../device/picker';
+import { NOT_AN_IMAGE } from '../../notebook/createImageStore';
 import { LIMITS } from '../../notebook/limits';
 
 /** @import { IconName } from '../../components/Icon' */
@@ -35,7 +36,7 @@ const SOURCE_WIDTH = 66;
 const REFUSALS = {
   empty: 'Nothing to paste',
   unavailable: 'No camera is available. You can add the question another way.',
-  unreadable: 'This file is not an image that can be opened. Choose a JPEG or PNG.',
+  unreadable: NOT_AN_IMAGE,
   camera: 'Camera access is off. Allow it in system settings, or add the question another way.',
   photos: 'Photo access is off. Allow it in system settings, or add the question another way.',
   clipboard:
