@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { AppFrame } from './components/AppFrame';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { NotebookProvider } from './components/NotebookProvider';
-import { SheetHost } from './components/SheetHost';
+import { NotebookProvider } from './components/data/NotebookProvider';
+import { AppFrame } from './components/layout/AppFrame';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { SheetHost } from './components/sheets/SheetHost';
 import { codec } from './device/codec';
 import { files } from './device/files';
 import { openSql } from './device/sqlite';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Icon } from '../components/Icon';
-import { outOfReach } from '../components/outOfReach';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
+import { Icon } from '../components/controls/Icon';
+import { Tappable } from '../components/controls/Tappable';
+import { Text } from '../components/controls/Text';
+import { outOfReach } from '../components/layout/outOfReach';
 import { themedStyles, TIGHT_FONT_SCALE } from '../components/theme';
 
 /** Add is no route of the tab navigator, so going to it opens the stack's sheet. */

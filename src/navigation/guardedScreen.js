@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 
 const START_AGAIN = CommonActions.reset({ routes: [{ name: 'Tabs' }] });
 

@@ -2,7 +2,7 @@
 
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
-import type { SideKind } from '../notebook/sides';
+import type { SideKind } from '../notebook/items/sides';
 
 export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined };
 

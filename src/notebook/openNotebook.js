@@ -1,18 +1,18 @@
-import { createCapture } from './createCapture';
-import { createDraftStore } from './createDraftStore';
-import { createSignal } from './createSignal';
-import { createDatabase } from './database';
-import { readDraft } from './drafts';
-import * as due from './due';
-import { readHistory } from './history';
-import { readItem } from './items';
-import { migrate } from './migrations';
-import { readNames } from './names';
-import * as reviews from './reviews';
-import { findItems, readFirstDay } from './search';
+import { createCapture } from './drafts/createCapture';
+import { createDraftStore } from './drafts/createDraftStore';
+import { readDraft } from './drafts/drafts';
+import { readItem } from './items/items';
+import * as due from './lists/due';
+import { readHistory } from './lists/history';
+import { findItems, readFirstDay } from './lists/search';
+import { readNames } from './names/names';
+import * as reviews from './review/reviews';
+import { createSignal } from './storage/createSignal';
+import { createDatabase } from './storage/database';
+import { migrate } from './storage/migrations';
 
 /** @import { Device, Sql } from './ports' */
-/** @import { Stars } from './schedule' */
+/** @import { Stars } from './review/schedule' */
 /** @typedef {'content' | 'schedule'} Change */
 /** @typedef {Awaited<ReturnType<typeof openNotebook>>} Notebook */
 

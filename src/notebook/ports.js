@@ -3,7 +3,7 @@
  *
  * An adapter that runs out of space rejects with an error whose `code` is `'storage-full'`.
  *
- * @import { Placement, Rect, Size } from './geometry'
+ * @import { Placement, Rect, Size } from './images/geometry'
  */
 
 /**

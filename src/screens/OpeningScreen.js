@@ -1,4 +1,4 @@
-import { Message } from '../components/Message';
+import { Message } from '../components/layout/Message';
 import { NotebookError } from '../notebook/NotebookError';
 
 /** @typedef {{ status: 'opening' | 'waiting' } | { status: 'failed', error: unknown }} Opening */

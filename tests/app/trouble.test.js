@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as wording from '../../src/components/wording';
+import * as wording from '../../src/components/language/wording';
 import * as app from '../support/app';
 import { add, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';

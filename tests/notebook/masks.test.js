@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { coversOf, toFramed, toOriginal } from '../../src/notebook/geometry';
+import { coversOf, toFramed, toOriginal } from '../../src/notebook/images/geometry';
 import { add, draftIn, reopen } from '../support/notebook';
 import { phone } from '../support/phone';
 import { contains, pixelsOf, worksheet } from '../support/pictures';

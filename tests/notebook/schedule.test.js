@@ -1,4 +1,4 @@
-import { afterRating, freshSchedule } from '../../src/notebook/schedule';
+import { afterRating, freshSchedule } from '../../src/notebook/review/schedule';
 
 /** Rates on each due date in turn. */
 function replay(ratings) {

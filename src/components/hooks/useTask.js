@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { describeError } from '../wording';
+import { describeError } from '../language/wording';
 
 /**
  * Runs what a tap starts. A tap while it runs is ignored, and a failure becomes a message.

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { boxStyle } from './boxStyle';
 import { StoredImage } from './StoredImage';
-import { coversOf, MASK_COLOUR, placementOf } from '../../notebook/geometry';
+import { coversOf, MASK_COLOUR, placementOf } from '../../notebook/images/geometry';
 
-/** @import { Framing, Rect, Size } from '../../notebook/geometry' */
+/** @import { Framing, Rect, Size } from '../../notebook/images/geometry' */
 
 const Cover = memo((/** @type {Rect} */ rect) => (
   <View testID="mask" style={[styles.cover, boxStyle(rect)]} />

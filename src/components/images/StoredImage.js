@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useNotebook } from '../hooks/useNotebook';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Icon } from '../controls/Icon';
+import { Text } from '../controls/Text';
+import { useNotebook } from '../data/useNotebook';
 import { themedStyles } from '../theme';
 
 /**

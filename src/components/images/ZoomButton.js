@@ -1,4 +1,4 @@
-import { IconButton } from '../IconButton';
+import { IconButton } from '../controls/IconButton';
 
 /**
  * Zoom for those who cannot pinch.

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { fit, framedSize } from '../../notebook/geometry';
+import { fit, framedSize } from '../../notebook/images/geometry';
 import { GUTTER, MAX_WIDTH, themedStyles } from '../theme';
 import { MaskedImage } from './MaskedImage';
 import { useZoom } from './useZoom';
@@ -24,7 +24,7 @@ function useRoom() {
 
 /**
  * A saved image that zooms in place, by pinch, double tap or button.
- * @param {{ side: import('../../notebook/sides').SavedSide, isMasked: boolean, label: string }} props
+ * @param {{ side: import('../../notebook/items/sides').SavedSide, isMasked: boolean, label: string }} props
  */
 export function ZoomableImage({ side, isMasked, label }) {
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { settled, UNZOOMED, zoomed } from './viewport';
 import { useLatest } from '../hooks/useLatest';
 
-/** @import { Point, Size } from '../../notebook/geometry' */
+/** @import { Point, Size } from '../../notebook/images/geometry' */
 /** @import { Viewport } from './viewport' */
 
 const BUTTON_SCALE = 2.5;

@@ -1,6 +1,6 @@
-import { clamp } from '../../notebook/geometry';
+import { clamp } from '../../notebook/images/geometry';
 
-/** @import { Point, Rect, Size } from '../../notebook/geometry' */
+/** @import { Point, Rect, Size } from '../../notebook/images/geometry' */
 
 /**
  * How content sits in its frame: its scale, and where its top left corner is.

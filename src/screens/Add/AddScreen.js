@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { SourceSheet } from './SourceSheet';
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { WaitingDraftSheet } from '../../components/WaitingDraftSheet';
+import { useNotebook } from '../../components/data/useNotebook';
+import { WaitingDraftSheet } from '../../components/drafts/WaitingDraftSheet';
 
 /**
  * The Add sheet. Without a `kind` it starts a new item; with one it adds to the open draft.

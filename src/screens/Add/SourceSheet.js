@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/controls/Text';
 import { useTask } from '../../components/hooks/useTask';
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Notice } from '../../components/layout/Notice';
+import { Sheet } from '../../components/sheets/Sheet';
 import { RADIUS, themedStyles, useColours } from '../../components/theme';
 import { readClipboard } from '../../device/clipboard';
 import { choosePhoto, takePhoto } from '../../device/picker';
-import { NOT_AN_IMAGE } from '../../notebook/createImageStore';
+import { NOT_AN_IMAGE } from '../../notebook/images/createImageStore';
 import { LIMITS } from '../../notebook/limits';
 
-/** @import { IconName } from '../../components/Icon' */
+/** @import { IconName } from '../../components/controls/Icon' */
 /** @import { Outcome } from '../../device/sources' */
 /** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' }} Content */
 /** @typedef {Exclude<Outcome, Content | { type: 'cancelled' }>} Refusal */

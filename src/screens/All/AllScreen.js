@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { FilterBar } from './FilterBar';
 import { SearchBox } from './SearchBox';
 import { useFilters } from './useFilters';
-import { usePages } from '../../components/hooks/usePages';
-import { ItemList } from '../../components/ItemList';
-import { Message } from '../../components/Message';
-import { Screen } from '../../components/Screen';
+import { usePages } from '../../components/data/usePages';
+import { ItemList } from '../../components/items/ItemList';
+import { Message } from '../../components/layout/Message';
+import { Screen } from '../../components/layout/Screen';
 import { themedStyles } from '../../components/theme';
 
 export function AllScreen() {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FilterSheet } from './FilterSheet';
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/controls/Chip';
 import { GUTTER } from '../../components/theme';
 
 /** @param {{ menus: import('./useFilters').Menu[] }} props */

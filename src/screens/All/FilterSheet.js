@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/controls/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/controls/Text';
+import { Sheet } from '../../components/sheets/Sheet';
 import { themedStyles } from '../../components/theme';
 
 const ROW_HEIGHT = 48;

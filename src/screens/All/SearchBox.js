@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { TextBox } from '../../components/TextBox';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextBox } from '../../components/controls/TextBox';
 import { GUTTER } from '../../components/theme';
 import { LIMITS } from '../../notebook/limits';
 

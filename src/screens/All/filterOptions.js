@@ -1,9 +1,9 @@
-import { formatDay } from '../../components/wording';
+import { formatDay } from '../../components/language/wording';
 import { addDays, monthsBetween } from '../../notebook/days';
 
 /** @import { Day } from '../../notebook/days' */
-/** @import { Name } from '../../notebook/names' */
-/** @typedef {{ label: string, filters: import('../../notebook/search').Filters }} Option */
+/** @import { Name } from '../../notebook/names/names' */
+/** @typedef {{ label: string, filters: import('../../notebook/lists/search').Filters }} Option */
 /** @typedef {(typeof FILTER_NAMES)[number]} FilterName */
 
 export const FILTER_NAMES = /** @type {const} */ (['Subject', 'Tag', 'State', 'Created']);

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { FILTER_NAMES, filterOptions } from './filterOptions';
-import { useRead } from '../../components/hooks/useRead';
-import { useToday } from '../../components/hooks/useToday';
+import { useRead } from '../../components/data/useRead';
+import { useToday } from '../../components/data/useToday';
 
-/** @import { Filters } from '../../notebook/search' */
+/** @import { Filters } from '../../notebook/lists/search' */
 /** @import { FilterName, Option } from './filterOptions' */
 
 /**

@@ -11,10 +11,10 @@ import { useZoom } from '../../components/images/useZoom';
 import { toFrame, viewportStyle } from '../../components/images/viewport';
 import { ZoomButton } from '../../components/images/ZoomButton';
 import { GUTTER, themedStyles } from '../../components/theme';
-import { fit, framedSize, toPixels, WHOLE } from '../../notebook/geometry';
+import { fit, framedSize, toPixels, WHOLE } from '../../notebook/images/geometry';
 
 /** @import { Selection } from './tools' */
-/** @import { Side } from '../../notebook/sides' */
+/** @import { Side } from '../../notebook/items/sides' */
 
 // Keeps the handles clear of the screen's edges, where the system's back gesture starts.
 const MARGIN = 28;

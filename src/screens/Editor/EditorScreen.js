@@ -6,13 +6,13 @@ import { Canvas } from './Canvas';
 import { ToolButton } from './ToolButton';
 import { CropOptions, MaskOptions } from './ToolOptions';
 import { useEdits } from './useEdits';
-import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { useDraft } from '../../components/hooks/useDraft';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { DiscardGuard } from '../../components/drafts/DiscardGuard';
+import { useDraft } from '../../components/drafts/useDraft';
+import { Notice } from '../../components/layout/Notice';
+import { Screen } from '../../components/layout/Screen';
 
-/** @import { Side } from '../../notebook/sides' */
+/** @import { Side } from '../../notebook/items/sides' */
 
 /** Crops, turns and masks the draft's open side. */
 export function EditorScreen() {

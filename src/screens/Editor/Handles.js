@@ -4,7 +4,7 @@ import { handleOf } from './dragging';
 import { boxStyle } from '../../components/images/boxStyle';
 import { ON_PHOTO } from '../../components/theme';
 
-/** @import { Rect } from '../../notebook/geometry' */
+/** @import { Rect } from '../../notebook/images/geometry' */
 
 /**
  * A rectangle's outline and handles. They only show where to take hold: the canvas does the

@@ -1,12 +1,12 @@
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/controls/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/controls/Text';
 import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
 
 /**
  * @param {object} props
  * @param {string} props.label
- * @param {import('../../components/Icon').IconName} props.icon
+ * @param {import('../../components/controls/Icon').IconName} props.icon
  * @param {() => void} props.onPress
  * @param {boolean} [props.isOn] For a tool that stays chosen.
  * @param {boolean} [props.disabled]

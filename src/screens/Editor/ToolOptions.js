@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
+import { Chip } from '../../components/controls/Chip';
+import { Segments } from '../../components/controls/Segments';
+import { Text } from '../../components/controls/Text';
 import { TIGHT_FONT_SCALE } from '../../components/theme';
 
 /** @param {{ children: string }} props */

@@ -1,11 +1,11 @@
 /** What a drag does with each tool. A drag reads the side once, and converts only what it moves. */
 
 import { a4RatioFor, BODY, dragged, drawn, gripAt, handleOf } from './dragging';
-import { fromPixels, toFramed, toOriginal, toPixels, WHOLE } from '../../notebook/geometry';
-import { newId } from '../../notebook/newId';
+import { fromPixels, toFramed, toOriginal, toPixels, WHOLE } from '../../notebook/images/geometry';
+import { newId } from '../../notebook/storage/newId';
 
-/** @import { Framing, Point, Rect, Size } from '../../notebook/geometry' */
-/** @import { Side } from '../../notebook/sides' */
+/** @import { Framing, Point, Rect, Size } from '../../notebook/images/geometry' */
+/** @import { Side } from '../../notebook/items/sides' */
 /** @typedef {'Crop' | 'Mask'} Tool */
 
 /**

@@ -5,8 +5,8 @@ import { useLatest } from '../../components/hooks/useLatest';
 import { toContent } from '../../components/images/viewport';
 
 /** @import { Viewport } from '../../components/images/viewport' */
-/** @import { Point } from '../../notebook/geometry' */
-/** @import { Side } from '../../notebook/sides' */
+/** @import { Point } from '../../notebook/images/geometry' */
+/** @import { Side } from '../../notebook/items/sides' */
 /** @import { Drag } from './tools' */
 
 /**

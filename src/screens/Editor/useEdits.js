@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { a4Within } from './dragging';
 import { framingFor, fromShown, toShown } from './tools';
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { framedSize, WHOLE } from '../../notebook/geometry';
+import { useNotebook } from '../../components/data/useNotebook';
+import { framedSize, WHOLE } from '../../notebook/images/geometry';
 
-/** @import { Side } from '../../notebook/sides' */
+/** @import { Side } from '../../notebook/items/sides' */
 
 /**
  * The Editor's changes to a side of the draft, each one step to undo.

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { WaitingDraftSheet } from '../../components/WaitingDraftSheet';
+import { Button } from '../../components/controls/Button';
+import { useNotebook } from '../../components/data/useNotebook';
+import { WaitingDraftSheet } from '../../components/drafts/WaitingDraftSheet';
 
 /** @param {{ itemId: string, run: (work: () => Promise<unknown>) => void }} props */
 export function EditButton({ itemId, run }) {

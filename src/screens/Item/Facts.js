@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { formatDay, formatTime } from '../../components/wording';
+import { Text } from '../../components/controls/Text';
+import { formatDay, formatTime } from '../../components/language/wording';
+import { Section } from '../../components/layout/Section';
 
-/** @param {{ item: import('../../notebook/items').Item }} props */
+/** @param {{ item: import('../../notebook/items/items').Item }} props */
 export function Facts({ item }) {
   const isActive = item.state === 'active';
   const facts = [

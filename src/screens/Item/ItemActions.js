@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/controls/Button';
+import { useNotebook } from '../../components/data/useNotebook';
+import { Section } from '../../components/layout/Section';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 /**
  * @param {object} props
- * @param {import('../../notebook/items').Item} props.item
+ * @param {import('../../notebook/items/items').Item} props.item
  * @param {(work: () => Promise<unknown>) => void} props.run
  */
 export function ItemActions({ item: { id, state }, run }) {

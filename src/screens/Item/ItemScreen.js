@@ -5,15 +5,15 @@ import { EditButton } from './EditButton';
 import { Facts } from './Facts';
 import { ItemActions } from './ItemActions';
 import { PastReviews } from './PastReviews';
-import { Button } from '../../components/Button';
-import { useRead } from '../../components/hooks/useRead';
+import { Button } from '../../components/controls/Button';
+import { useRead } from '../../components/data/useRead';
+import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
-import { useToday } from '../../components/hooks/useToday';
-import { ItemContent } from '../../components/ItemContent';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScrollingPage } from '../../components/ScrollingPage';
-import { describeDue } from '../../components/wording';
+import { ItemContent } from '../../components/items/ItemContent';
+import { describeDue } from '../../components/language/wording';
+import { Notice } from '../../components/layout/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollingPage } from '../../components/layout/ScrollingPage';
 
 /** @param {ScreenProps<'Item'>} props */
 export function ItemScreen({ route }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Section } from '../../components/Section';
-import { StarRow } from '../../components/StarRow';
-import { Text } from '../../components/Text';
-import { counted, formatDay } from '../../components/wording';
+import { Text } from '../../components/controls/Text';
+import { StarRow } from '../../components/items/StarRow';
+import { counted, formatDay } from '../../components/language/wording';
+import { Section } from '../../components/layout/Section';
 
-/** @param {{ reviews: import('../../notebook/reviews').Review[] }} props */
+/** @param {{ reviews: import('../../notebook/review/reviews').Review[] }} props */
 export function PastReviews({ reviews }) {
   return (
     <Section title="History">

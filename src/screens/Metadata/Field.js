@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeepInView } from '../../components/ScrollingPage';
-import { Text } from '../../components/Text';
-import { TextBox } from '../../components/TextBox';
+import { Text } from '../../components/controls/Text';
+import { TextBox } from '../../components/controls/TextBox';
+import { useKeepInView } from '../../components/layout/ScrollingPage';
 import { LIMITS } from '../../notebook/limits';
 
 /**

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { IconButton } from '../../components/IconButton';
+import { Chip } from '../../components/controls/Chip';
+import { IconButton } from '../../components/controls/IconButton';
+import { Tappable } from '../../components/controls/Tappable';
+import { useNotebook } from '../../components/data/useNotebook';
 import { MaskedImage } from '../../components/images/MaskedImage';
-import { Tappable } from '../../components/Tappable';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { RADIUS, themedStyles } from '../../components/theme';
-import { fit, framedSize } from '../../notebook/geometry';
+import { fit, framedSize } from '../../notebook/images/geometry';
 
-/** @import { Side, SideKind } from '../../notebook/sides' */
+/** @import { Side, SideKind } from '../../notebook/items/sides' */
 
 const PREVIEW = { width: 176, height: 80 };
 

@@ -7,15 +7,15 @@ import { ImageStrip } from './ImageStrip';
 import { ManyNamesField, OneNameField } from './NameFields';
 import { useMetadataForm } from './useMetadataForm';
 import { useOfferedNames } from './useOfferedNames';
-import { Button } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { useDraft } from '../../components/hooks/useDraft';
-import { useNotebook } from '../../components/hooks/useNotebook';
+import { Button } from '../../components/controls/Button';
+import { useNotebook } from '../../components/data/useNotebook';
+import { DiscardGuard } from '../../components/drafts/DiscardGuard';
+import { useDraft } from '../../components/drafts/useDraft';
 import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScrollingPage } from '../../components/ScrollingPage';
-import { cleanFields } from '../../notebook/fields';
+import { Notice } from '../../components/layout/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { cleanFields } from '../../notebook/items/fields';
 
 export function MetadataScreen() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../components/Chip';
-import { foldForSearch, nameKey } from '../../notebook/text';
+import { Chip } from '../../components/controls/Chip';
+import { foldForSearch, nameKey } from '../../notebook/text/text';
 
 const MOST_OFFERED = 12;
 

@@ -1,6 +1,6 @@
 import { Field } from './Field';
 import { NameChips } from './NameChips';
-import { nameKey } from '../../notebook/text';
+import { nameKey } from '../../notebook/text/text';
 
 /** @typedef {import('react').ComponentProps<typeof Field> & { value: string, offered: string[] }} Props */
 

@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useFormik, yupToFormErrors } from 'formik';
 import { useCallback, useEffect, useRef } from 'react';
 
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { validFields } from '../../notebook/fields';
+import { useNotebook } from '../../components/data/useNotebook';
+import { validFields } from '../../notebook/items/fields';
 
 /** @import { TextInput } from 'react-native' */
-/** @import { Fields, FormValues } from '../../notebook/fields' */
+/** @import { Fields, FormValues } from '../../notebook/items/fields' */
 
 /** @type {(keyof Fields)[]} */
 const TOP_TO_BOTTOM = [
@@ -22,7 +22,7 @@ const TOP_TO_BOTTOM = [
 /**
  * Formik holds the values while the form is in front, and each change is copied to the draft.
  *
- * @param {import('../../notebook/drafts').Draft} draft
+ * @param {import('../../notebook/drafts/drafts').Draft} draft
  * @param {() => Promise<void>} onSubmit
  */
 export function useMetadataForm(draft, onSubmit) {

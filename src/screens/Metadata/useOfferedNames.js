@@ -1,7 +1,7 @@
-import { useRead } from '../../components/hooks/useRead';
-import { nameKey } from '../../notebook/text';
+import { useRead } from '../../components/data/useRead';
+import { nameKey } from '../../notebook/text/text';
 
-/** @import { Name } from '../../notebook/names' */
+/** @import { Name } from '../../notebook/names/names' */
 
 // Suggestions for a young notebook. None is stored until an item uses it.
 const COMMON_SUBJECTS = ['Maths', 'English', 'Physics', 'Chemistry', 'Biology', 'History'];

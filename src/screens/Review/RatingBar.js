@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import { BUTTON_HEIGHT } from '../../components/Button';
-import { useToday } from '../../components/hooks/useToday';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { BUTTON_HEIGHT } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/controls/Text';
+import { useToday } from '../../components/data/useToday';
+import { counted } from '../../components/language/wording';
 import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
-import { counted } from '../../components/wording';
-import { afterRating, STARS } from '../../notebook/schedule';
+import { afterRating, STARS } from '../../notebook/review/schedule';
 
-/** @import { Schedule, Stars } from '../../notebook/schedule' */
+/** @import { Schedule, Stars } from '../../notebook/review/schedule' */
 
 const STAR_SIZE = 16;
 

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { RatingBar } from './RatingBar';
 import { Summary } from './Summary';
 import { useSession } from './useSession';
-import { Button } from '../../components/Button';
-import { useRead } from '../../components/hooks/useRead';
-import { useToday } from '../../components/hooks/useToday';
-import { ItemContent } from '../../components/ItemContent';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScrollingPage } from '../../components/ScrollingPage';
+import { Button } from '../../components/controls/Button';
+import { useRead } from '../../components/data/useRead';
+import { useToday } from '../../components/data/useToday';
+import { ItemContent } from '../../components/items/ItemContent';
+import { Notice } from '../../components/layout/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollingPage } from '../../components/layout/ScrollingPage';
 
 /** @param {ScreenProps<'Review'>} props */
 export function ReviewScreen({ route }) {

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { useToday } from '../../components/hooks/useToday';
-import { Icon } from '../../components/Icon';
-import { StarRow } from '../../components/StarRow';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/controls/Icon';
+import { Text } from '../../components/controls/Text';
+import { useToday } from '../../components/data/useToday';
+import { StarRow } from '../../components/items/StarRow';
+import { counted, describeDay } from '../../components/language/wording';
 import { themedStyles } from '../../components/theme';
-import { counted, describeDay } from '../../components/wording';
-import { STARS } from '../../notebook/schedule';
+import { STARS } from '../../notebook/review/schedule';
 
-/** @param {{ ratings: import('../../notebook/reviews').Rating[] }} props */
+/** @param {{ ratings: import('../../notebook/review/reviews').Rating[] }} props */
 export function Summary({ ratings }) {
   const styles = useStyles();
   const today = useToday();

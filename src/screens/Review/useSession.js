@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { useNotebook } from '../../components/hooks/useNotebook';
+import { useNotebook } from '../../components/data/useNotebook';
+import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
-import { useToday } from '../../components/hooks/useToday';
 
-/** @import { Item } from '../../notebook/items' */
-/** @import { Rating } from '../../notebook/reviews' */
+/** @import { Item } from '../../notebook/items/items' */
+/** @import { Rating } from '../../notebook/review/reviews' */
 
 /**
  * The item and whether it is revealed are one value, so the next item cannot arrive uncovered.
@@ -40,7 +40,7 @@ export function useSession(firstItemId, isAlone) {
 
     reveal: () => setSession({ ...session, isRevealed: true }),
 
-    /** @param {import('../../notebook/schedule').Stars} stars */
+    /** @param {import('../../notebook/review/schedule').Stars} stars */
     rate: (stars) =>
       run(async () => {
         if (item) {

@@ -2,10 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 
-import { useNotebook } from '../../components/hooks/useNotebook';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/controls/Text';
+import { useNotebook } from '../../components/data/useNotebook';
+import { WaitingDraft } from '../../components/drafts/WaitingDraft';
 import { GUTTER, themedStyles } from '../../components/theme';
-import { WaitingDraft } from '../../components/WaitingDraft';
 
 /** Shows while a draft waits, as it does after the app was closed before Save. */
 export function DraftBanner() {

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { SubjectLabel } from '../../components/SubjectLabel';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/controls/Text';
+import { SubjectLabel } from '../../components/items/SubjectLabel';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /** @param {{ due: number, done: number }} counts */
 export const describeCounts = ({ due, done }) =>
   `${due.toLocaleString('en')} due · ${done.toLocaleString('en')} done`;
 
-/** @param {{ subject: import('../../notebook/due').SubjectCount }} props */
+/** @param {{ subject: import('../../notebook/lists/due').SubjectCount }} props */
 export function SubjectHeading({ subject }) {
   const styles = useStyles();
   const counts = describeCounts(subject);

@@ -4,20 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { DraftBanner } from './DraftBanner';
 import { describeCounts, SubjectHeading } from './SubjectHeading';
-import { Button } from '../../components/Button';
-import { usePages } from '../../components/hooks/usePages';
-import { useRead } from '../../components/hooks/useRead';
-import { useToday } from '../../components/hooks/useToday';
-import { ItemRow } from '../../components/ItemRow';
-import { Message } from '../../components/Message';
-import { RuledList } from '../../components/RuledList';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Text } from '../../components/controls/Text';
+import { usePages } from '../../components/data/usePages';
+import { useRead } from '../../components/data/useRead';
+import { useToday } from '../../components/data/useToday';
+import { ItemRow } from '../../components/items/ItemRow';
+import { RuledList } from '../../components/items/RuledList';
+import { formatDay } from '../../components/language/wording';
+import { Message } from '../../components/layout/Message';
+import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
-import { formatDay } from '../../components/wording';
 
-/** @import { SubjectCount } from '../../notebook/due' */
-/** @import { Row } from '../../notebook/rows' */
+/** @import { SubjectCount } from '../../notebook/lists/due' */
+/** @import { Row } from '../../notebook/lists/rows' */
 
 /**
  * Puts a heading before each subject's rows. Subjects that are finished for today come last.

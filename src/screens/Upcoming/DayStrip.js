@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
+import { Tappable } from '../../components/controls/Tappable';
+import { Text } from '../../components/controls/Text';
+import { formatDay } from '../../components/language/wording';
 import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
-import { formatDay } from '../../components/wording';
 
 /** @import { Day } from '../../notebook/days' */
 

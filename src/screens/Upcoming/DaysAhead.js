@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { DayStrip } from './DayStrip';
-import { usePages } from '../../components/hooks/usePages';
-import { useRead } from '../../components/hooks/useRead';
-import { useToday } from '../../components/hooks/useToday';
-import { ItemList } from '../../components/ItemList';
-import { Message } from '../../components/Message';
-import { formatDay } from '../../components/wording';
+import { usePages } from '../../components/data/usePages';
+import { useRead } from '../../components/data/useRead';
+import { useToday } from '../../components/data/useToday';
+import { ItemList } from '../../components/items/ItemList';
+import { formatDay } from '../../components/language/wording';
+import { Message } from '../../components/layout/Message';
 
 export function DaysAhead() {
   const today = useToday();

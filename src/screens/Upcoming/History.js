@@ -1,6 +1,6 @@
-import { usePages } from '../../components/hooks/usePages';
-import { ItemList } from '../../components/ItemList';
-import { Message } from '../../components/Message';
+import { usePages } from '../../components/data/usePages';
+import { ItemList } from '../../components/items/ItemList';
+import { Message } from '../../components/layout/Message';
 
 export function History() {
   const pages = usePages(['history'], (notebook, page) => notebook.readHistory(page));

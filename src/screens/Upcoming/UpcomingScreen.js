@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { DaysAhead } from './DaysAhead';
 import { History } from './History';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
+import { Segments } from '../../components/controls/Segments';
+import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
 
 const SEGMENTS = /** @type {const} */ (['Next 30 days', 'History']);

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { RADIUS, themedStyles } from '../theme';
+
+/**
+ * One choice among a few, all in view.
+ * @template {string} T
+ * @param {{ label: string, options: readonly T[], value: T, onChange: (value: T) => void }} props
+ */
+export function Segments({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Tappable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.chosen]}
+        >
+          <Text variant="label" tone={option === value ? 'pen' : 'pencil'}>
+            {option}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  group: { flexDirection: 'row' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderColor: colours.rule,
+  },
+  chosen: { borderColor: colours.pen, borderRadius: RADIUS, backgroundColor: colours.tint },
+}));

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { ItemRow } from './ItemRow';
+import { RuledList } from './RuledList';
+
+/** @typedef {import('../../notebook/lists/rows').Row | import('../../notebook/lists/history').HistoryRow} AnyRow */
+
+/** @param {AnyRow} row */
+const keyOf = (row) => ('reviewId' in row ? row.reviewId : row.id);
+
+/**
+ * A list whose rows open Item detail.
+ * @param {object} props
+ * @param {AnyRow[] | undefined} props.rows
+ * @param {() => void} props.loadMore
+ * @param {import('react').ReactNode} props.empty
+ * @param {unknown} [props.topic]
+ * @param {boolean} [props.showsState]
+ */
+export function ItemList({ showsState, ...list }) {
+  const navigation = useNavigation();
+  const open = useCallback(
+    (/** @type {string} */ itemId) => navigation.navigate('Item', { itemId }),
+    [navigation],
+  );
+
+  return (
+    <RuledList
+      {...list}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <ItemRow row={item} showsState={showsState} onOpen={open} />}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { StarRow } from './StarRow';
+import { describeSubject, SubjectLabel } from './SubjectLabel';
+import { Icon } from '../controls/Icon';
+import { Tappable } from '../controls/Tappable';
+import { Text } from '../controls/Text';
+import { useToday } from '../data/useToday';
+import { StoredImage } from '../images/StoredImage';
+import { counted, describeDay, describeDue } from '../language/wording';
+import { themedStyles } from '../theme';
+
+/** @import { HistoryRow } from '../../notebook/lists/history' */
+/** @import { Row } from '../../notebook/lists/rows' */
+
+/** From the edge of a list to its red margin line. */
+export const MARGIN_WIDTH = 100;
+
+/**
+ * @param {Row | HistoryRow} row
+ * @param {string} today
+ * @param {boolean} [showsState]
+ */
+function describeStatus(row, today, showsState) {
+  if ('stars' in row) {
+    return { text: `Reviewed ${describeDay(row.day, today)}`, isOverdue: false };
+  }
+  const due = describeDue(row, today);
+  return showsState && row.state === 'active' ? { ...due, text: `Active · ${due.text}` } : due;
+}
+
+/** The row of every list: an item, or in History a review of one. */
+export const ItemRow = memo(
+  /** @param {{ row: Row | HistoryRow, showsState?: boolean, onOpen: (id: string) => void }} props */
+  function Row({ row, showsState, onOpen }) {
+    const styles = useStyles();
+    const status = describeStatus(row, useToday(), showsState);
+    const title = row.questionText.replace(/\s+/g, ' ') || 'Photo question';
+    const stars = 'stars' in row && row.stars;
+    const name = [title, describeSubject(row), status.text, stars && counted(stars, 'star')];
+
+    return (
+      <Tappable
+        aria-label={name.filter(Boolean).join(', ')}
+        onPress={() => onOpen(row.id)}
+        style={styles.row}
+      >
+        <View style={styles.margin}>
+          {row.thumbnailPath ? (
+            <View testID="thumbnail" style={styles.thumbnail}>
+              <StoredImage path={row.thumbnailPath} contentFit="contain" />
+            </View>
+          ) : (
+            <Icon name="text" tone="outline" />
+          )}
+        </View>
+        <View style={styles.writing}>
+          {/* Each line ends in a space, for tools that match a row's text to its name. */}
+          <Text numberOfLines={2}>{`${title} `}</Text>
+          <SubjectLabel item={row} numberOfLines={1} />
+          <View style={styles.status}>
+            {stars && <StarRow stars={stars} />}
+            <Text
+              variant="caption"
+              tone={status.isOverdue ? 'red' : 'pencil'}
+              style={styles.shrink}
+            >
+              {status.text}
+            </Text>
+          </View>
+        </View>
+      </Tappable>
+    );
+  },
+);
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  margin: { width: MARGIN_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { width: 80, height: 60 },
+  writing: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  shrink: { flexShrink: 1 },
+}));

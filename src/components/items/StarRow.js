@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+
+import { STARS } from '../../notebook/review/schedule';
+import { Icon } from '../controls/Icon';
+import { counted } from '../language/wording';
+
+/**
+ * A rating that was given.
+ * @param {{ stars: number }} props
+ */
+export function StarRow({ stars }) {
+  return (
+    <View accessible role="img" aria-label={counted(stars, 'star')} style={styles.row}>
+      {STARS.map((star) =>
+        star <= stars ? (
+          <Icon key={star} name="star" size={16} tone="star" />
+        ) : (
+          <Icon key={star} name="star-outline" size={16} tone="outline" />
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

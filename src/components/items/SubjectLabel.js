@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../controls/Text';
+
+/** @typedef {{ subject: string, colour: string, learningContent?: string | null }} Categories */
+
+/** @param {Categories} item */
+export const describeSubject = ({ subject, learningContent }) =>
+  learningContent ? `${subject} · ${learningContent}` : subject;
+
+/**
+ * A subject in its colour, with the learning content where there is one.
+ * @param {import('react').ComponentProps<typeof Text> & { item: Categories }} props
+ */
+export function SubjectLabel({ item, ...text }) {
+  return (
+    <View style={styles.label}>
+      <View style={[styles.swatch, { backgroundColor: item.colour }]} />
+      <Text variant="caption" tone="pencil" {...text} style={styles.text}>
+        {`${describeSubject(item)} `}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  swatch: { width: 9, height: 9 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+/** @import { Day } from '../days' */
+/** @import { Sql } from '../ports' */
+/** @import { ItemState } from '../review/schedule' */
+
+/**
+ * `signal` drops a read that is no longer wanted when its turn comes, such as a search for "ab"
+ * once "abc" is typed.
+ * @typedef {{ offset: number, limit: number, signal?: AbortSignal }} Page
+ */
+
+/**
+ * An item as lists show it. It holds nothing that is hidden until Reveal.
+ * @typedef {object} Row
+ * @property {string} id
+ * @property {string} questionText Its first 500 characters.
+ * @property {string | null} thumbnailPath The first question image, with its masks painted in.
+ * @property {string} subjectId
+ * @property {string} subject
+ * @property {string} colour
+ * @property {string | null} learningContent
+ * @property {ItemState} state
+ * @property {Day} dueDay
+ */
+
+/**
+ * Reads one page of a list. `choice` picks and orders items from an index alone; only the page's
+ * own items are then looked up, so skipped rows cost little.
+ *
+ * @param {Sql} sql
+ * @param {string} choice An ordered SELECT of `itemSeq`. Its other columns join the rows.
+ * @param {(string | number)[]} params
+ * @param {Page} page
+ * @returns {Promise<any[]>}
+ */
+export async function readRows(sql, choice, params, { offset, limit, signal }) {
+  if (signal?.aborted) {
+    return [];
+  }
+  // CROSS JOIN makes SQLite walk the page in the outer loop, which keeps its order.
+  return sql(
+    `SELECT page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay,
+            i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath
+     FROM (${choice} LIMIT ? OFFSET ?) page
+     CROSS JOIN items i ON i.seq = page.itemSeq
+     CROSS JOIN subjects s ON s.id = i.subjectId
+     LEFT JOIN learningContents c ON c.id = i.learningContentId
+     LEFT JOIN sides d ON d.itemSeq = i.seq AND d.position = 0 AND d.kind = 'question'`,
+    [...params, limit, offset],
+  );
+}
