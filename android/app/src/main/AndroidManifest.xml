@@ -14,6 +14,8 @@
     android:label="@string/app_name"
     android:icon="@mipmap/ic_launcher"
     android:allowBackup="true"
+    android:fullBackupContent="@xml/backup_rules"
+    android:dataExtractionRules="@xml/data_extraction_rules"
     android:localeConfig="@xml/locales_config"
     android:theme="@style/AppTheme"
     android:supportsRtl="true">
