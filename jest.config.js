@@ -20,5 +20,8 @@ const onPhone = (platform, folders) => ({
 
 module.exports = {
   testTimeout: 120_000,
-  projects: [onPhone('ios', ['notebook', 'screens', 'app']), onPhone('android', ['app'])],
+  projects: [
+    onPhone('ios', ['notebook', 'device', 'screens', 'app']),
+    onPhone('android', ['device', 'app']),
+  ],
 };

@@ -1,5 +1,6 @@
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   FilterMode,
   ImageFormat,
@@ -7,10 +8,16 @@ import {
   Skia,
 } from '@shopify/react-native-skia';
 
-/** @import { SkImage } from '@shopify/react-native-skia' */
+/** @import { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia' */
 /** @import { Codec, Drawing } from '../notebook/ports' */
 
 const FORMAT_IN_URI = /^data:image\/(\w+)|^file:.*\.(\w+)$/;
+const ONE_PIXEL = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Premul,
+};
 
 /**
  * Skia reads only the header here, and decodes when the pixels are first needed.
@@ -30,51 +37,87 @@ async function load(uri) {
 }
 
 /**
- * Drawing an image with a sound header and a broken body would leave the page blank, silently.
+ * Skia draws a broken or truncated image without complaint. The rows it could not decode are left
+ * transparent, which gives a JPEG away. They lie along any edge, depending on the orientation.
  * @param {SkImage} image
  */
-function hasPixels(image) {
-  const corner = { width: 1, height: 1 };
-  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  return Boolean(image.readPixels(0, 0, { ...corner, ...format }));
+function isWhole(image) {
+  const isOpaque = image.getImageInfo().alphaType === AlphaType.Opaque;
+  const corners = [
+    image.readPixels(0, 0, ONE_PIXEL),
+    image.readPixels(image.width() - 1, image.height() - 1, ONE_PIXEL),
+  ];
+  return corners.every((rgba) => rgba && (!isOpaque || rgba[3] > 0));
+}
+
+/** @type {SkSurface | null} */
+let sharedSurface = null;
+
+/**
+ * One surface serves every drawing. A canvas cannot be disposed of and keeps its surface alive, so
+ * a surface for each would hold 17 MB a page until the garbage collector ran.
+ * @param {Drawing['size']} size
+ */
+function surfaceFor({ width, height }) {
+  const edge = Math.max(width, height);
+  if (!sharedSurface || sharedSurface.width() < edge) {
+    sharedSurface?.dispose();
+    sharedSurface = Skia.Surface.Make(edge, edge);
+  }
+  if (!sharedSurface) {
+    throw new Error('No memory to draw the image');
+  }
+  return sharedSurface;
+}
+
+/**
+ * @param {SkCanvas} canvas
+ * @param {SkImage} image
+ * @param {Drawing} drawing
+ */
+function paint(canvas, image, { background, placement, isMuchSmaller, covers, coverColour }) {
+  const { x, y, w, h, degrees } = placement;
+  canvas.clear(Skia.Color(background));
+  canvas.save();
+  canvas.rotate(degrees, x + w / 2, y + h / 2);
+  canvas.translate(x, y);
+  canvas.scale(w / image.width(), h / image.height());
+  // Not drawImageRectOptions: on phones its strict edges turn mipmaps off.
+  const mipmaps = isMuchSmaller ? MipmapMode.Linear : MipmapMode.None;
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
+  canvas.restore();
+
+  const fill = Skia.Paint();
+  fill.setColor(Skia.Color(coverColour));
+  for (const cover of covers) {
+    canvas.drawRect(Skia.XYWHRect(cover.x, cover.y, cover.w, cover.h), fill);
+  }
+  fill.dispose();
 }
 
 /**
  * @param {SkImage} image
  * @param {Drawing} drawing
- * @returns {string} Base64.
+ * @returns {Uint8Array}
  */
-function draw(image, { size, background, placement, isMuchSmaller, covers, coverColour, quality }) {
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) {
-    throw new Error('No memory to draw the image');
-  }
-  const paint = Skia.Paint();
+function draw(image, drawing) {
+  const surface = surfaceFor(drawing.size);
+  const canvas = surface.getCanvas();
+  const bounds = Skia.XYWHRect(0, 0, drawing.size.width, drawing.size.height);
+  const untouched = canvas.save();
   let snapshot;
   try {
-    const canvas = surface.getCanvas();
-    const { x, y, w, h, degrees } = placement;
-    canvas.clear(Skia.Color(background));
-    canvas.save();
-    canvas.rotate(degrees, x + w / 2, y + h / 2);
-    canvas.translate(x, y);
-    canvas.scale(w / image.width(), h / image.height());
-    // Not drawImageRectOptions: on phones its strict edges turn mipmaps off.
-    const mipmaps = isMuchSmaller ? MipmapMode.Linear : MipmapMode.None;
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
-    canvas.restore();
-
-    paint.setColor(Skia.Color(coverColour));
-    for (const cover of covers) {
-      canvas.drawRect(Skia.XYWHRect(cover.x, cover.y, cover.w, cover.h), paint);
+    canvas.clipRect(bounds, ClipOp.Intersect, false);
+    paint(canvas, image, drawing);
+    snapshot = surface.makeImageSnapshot(bounds);
+    const jpeg = snapshot.encodeToBytes(ImageFormat.JPEG, drawing.quality * 100);
+    if (!jpeg) {
+      throw new Error('No memory to encode the image');
     }
-    snapshot = surface.makeImageSnapshot();
-    return snapshot.encodeToBase64(ImageFormat.JPEG, quality * 100);
+    return jpeg;
   } finally {
-    // A page is about 17 MB of native memory, which the garbage collector is slow to notice.
     snapshot?.dispose();
-    paint.dispose();
-    surface.dispose();
+    canvas.restoreToCount(untouched);
   }
 }
 
@@ -90,7 +133,7 @@ export const codec = {
 
   async decode(uri) {
     const image = await load(uri);
-    if (!image || !hasPixels(image)) {
+    if (!image || !isWhole(image)) {
       image?.dispose();
       return null;
     }

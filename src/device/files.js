@@ -1,3 +1,4 @@
+/* global btoa */
 import { exists, getFSInfo, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 
 import { notebookFolder } from './folder';
@@ -18,7 +19,11 @@ export const files = {
       throw storageFull();
     }
     await mkdir(absolute(path.slice(0, path.lastIndexOf('/'))));
-    await writeFile(absolute(path), jpeg, 'base64');
+    await writeFile(
+      absolute(path),
+      btoa(Array.from(jpeg, (byte) => String.fromCharCode(byte)).join('')),
+      'base64',
+    );
   },
 
   /** @param {string} path */
