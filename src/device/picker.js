@@ -2,10 +2,11 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { Linking, Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 
-import { storageFull } from './storageFull';
+import { removeShrunkCopies, shrinkIfLarge } from './shrink';
 import { uriOfFile } from './uriOfFile';
 
 /** @import { Image } from 'react-native-image-crop-picker' */
+/** @import { IncomingImage } from '../notebook/ports' */
 /** @import { Outcome } from './sources' */
 
 // The picker's own crop stretches images on Android and drops the angle. The Editor crops instead.
@@ -21,8 +22,13 @@ const OUTCOME_OF_ERROR = {
   E_CAMERA_IS_NOT_AVAILABLE: { type: 'unavailable' },
   E_CANNOT_LAUNCH_CAMERA: { type: 'unavailable' },
   E_PICKER_CANNOT_RUN_CAMERA_ON_SIMULATOR: { type: 'unavailable' },
-  E_NO_IMAGE_DATA_FOUND: { type: 'unreadable' },
+  E_NO_IMAGE_DATA_FOUND: { type: 'not-delivered' },
+  E_CANNOT_SAVE_IMAGE: { type: 'not-stored' },
 };
+
+/** Android's camera writes to an `image-….jpg` that the picker first creates here, empty. */
+const cameraFolder = () => `${fs.ExternalDirectoryPath}/Pictures`;
+const CAMERA_FILE = /^image-.*\.jpg$/;
 
 /** @param {number} edge */
 const shrunkTo = (edge) => ({
@@ -42,40 +48,83 @@ function removeCopies() {
       : [
           `${fs.CachesDirectoryPath}/react-native-image-crop-picker`,
           `${fs.ExternalCachesDirectoryPath}/temp`,
-          `${fs.ExternalDirectoryPath}/Pictures`,
+          cameraFolder(),
         ];
   // Most of them do not exist, and the next photo tries again.
-  return Promise.allSettled(folders.map((folder) => fs.unlink(folder)));
+  return Promise.allSettled([...folders.map((folder) => fs.unlink(folder)), removeShrunkCopies()]);
+}
+
+/**
+ * @param {Pick<Image, 'path' | 'size' | 'mime'>} file
+ * @param {number} edge
+ * @returns {Promise<Outcome>}
+ */
+async function outcomeOfFile({ path, size, mime }, edge) {
+  const uri = await uriOfFile(path.replace(/^file:\/\//, ''));
+  return uri
+    ? shrinkIfLarge({ uri, byteLength: size, release: removeCopies }, mime, edge)
+    : { type: 'unreadable' };
 }
 
 /**
  * @param {Promise<Image>} picking
+ * @param {number} edge
  * @returns {Promise<Outcome>}
  */
-async function outcomeOf(picking) {
+async function outcomeOf(picking, edge) {
+  /** @type {Outcome | undefined} */
+  let outcome;
   try {
-    const { path, size } = await picking;
-    const uri = await uriOfFile(path.replace(/^file:\/\//, ''));
-    return uri
-      ? { type: 'image', image: { uri, byteLength: size, release: removeCopies } }
-      : { type: 'unreadable' };
+    outcome = await outcomeOfFile(await picking, edge);
   } catch (error) {
-    const { code } = /** @type {{ code: string }} */ (error);
-    if (code in OUTCOME_OF_ERROR) {
-      return OUTCOME_OF_ERROR[code];
+    outcome = OUTCOME_OF_ERROR[/** @type {{ code: string }} */ (error).code];
+    if (!outcome) {
+      throw error;
     }
-    throw code === 'E_CANNOT_SAVE_IMAGE' ? storageFull(error) : error;
+  } finally {
+    // An image's copies go when it is released.
+    if (outcome?.type !== 'image') {
+      await removeCopies();
+    }
   }
+  return outcome;
 }
 
 /** @param {number} edge The long edge wanted. The platform shrinks photos off the JavaScript thread. */
 export const takePhoto = (edge) =>
-  outcomeOf(ImagePicker.openCamera({ ...PHOTO, ...shrunkTo(edge) }));
+  outcomeOf(ImagePicker.openCamera({ ...PHOTO, ...shrunkTo(edge) }), edge);
 
 /** @param {number} edge */
 export function choosePhoto(edge) {
-  // Android shrinks a PNG into a JPEG with black where it was transparent. iOS hands over a small
-  // HEIC unconverted, which Skia does not decode, unless a JPEG is forced.
+  // Android's picker shrinks a PNG into a JPEG with black where it was transparent, so there it is
+  // left to shrinkIfLarge. iOS hands over a small HEIC unconverted, which Skia does not decode,
+  // unless a JPEG is forced.
   const shrink = Platform.OS === 'ios' && { ...shrunkTo(edge), forceJpg: true };
-  return outcomeOf(ImagePicker.openPicker({ ...PHOTO, ...shrink }));
+  return outcomeOf(ImagePicker.openPicker({ ...PHOTO, ...shrink }), edge);
+}
+
+async function findLeftPhoto() {
+  // The folder is missing unless something was left.
+  const files = Platform.OS === 'android' ? await fs.readDir(cameraFolder()).catch(() => []) : [];
+  return files
+    .filter(({ name, size }) => CAMERA_FILE.test(name) && size > 0)
+    .sort((a, b) => Number(b.mtime) - Number(a.mtime))
+    .at(0);
+}
+
+/**
+ * The photo that was taken while Android had killed the app behind the camera. Call it once, at
+ * start: it also removes whatever else an earlier run left.
+ * @param {number} edge
+ * @returns {Promise<IncomingImage | null>}
+ */
+export async function recoverPhoto(edge) {
+  const file = await findLeftPhoto();
+  const outcome = file && (await outcomeOfFile({ ...file, mime: 'image/jpeg' }, edge));
+  if (outcome?.type === 'image') {
+    return outcome.image;
+  }
+  // A photo that met a full disk waits for the next start.
+  await (outcome?.type === 'not-stored' ? removeShrunkCopies() : removeCopies());
+  return null;
 }

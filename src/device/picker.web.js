@@ -27,3 +27,6 @@ export const takePhoto = () => chooseFile({ capture: 'environment' });
 
 /** @type {typeof import('./picker').choosePhoto} */
 export const choosePhoto = () => chooseFile({});
+
+/** @type {typeof import('./picker').recoverPhoto} */
+export const recoverPhoto = async () => null;

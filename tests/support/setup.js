@@ -5,13 +5,17 @@ import { format } from 'node:util';
 
 import { NativeModules } from 'react-native';
 
+import { decoder } from './native/expoImage';
 import { proxy } from './native/opSqlite';
 import { phone } from './phone';
 
-jest.mock('@dr.pogodin/react-native-fs', () => require('./native/fs'));
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  Object.assign(require('./native/fs'), require('./native/fsFolders')),
+);
 jest.mock('@react-native-clipboard/clipboard', () => require('./native/clipboard'));
 jest.mock('@shopify/react-native-skia', () => require('./native/skia'));
 jest.mock('expo-image', () => require('./native/expoImage'));
+jest.mock('expo-image-manipulator', () => require('./native/imageManipulator'));
 jest.mock('react-native-image-crop-picker', () => require('./native/picker'));
 jest.mock(
   'react-native-safe-area-context',
@@ -24,6 +28,7 @@ NativeModules.OPSQLite = { getConstants: () => ({}) };
 beforeEach(() => {
   global.setTimeZone('Europe/London');
   phone.wipe();
+  decoder.reset();
 });
 
 // A warning or an error in the console fails the test. The stack navigator's import gives this one.

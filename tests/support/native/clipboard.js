@@ -6,6 +6,7 @@ import { reencode } from '../pictures';
 const dataUri = (type, bytes) =>
   `data:${type};base64,${bytes.toString('base64').replace(/.{64}/g, '$&\r\n')}`;
 const native = (work) => () => phone.call(() => work(phone.clipboard));
+const never = () => new Promise(() => {});
 const unsupported = () => Promise.reject(new Error('Not supported on Android'));
 
 const ios = {
@@ -16,15 +17,17 @@ const ios = {
   getString: native((clip) => clip?.text ?? null),
 };
 
+/** A clip with `isSlow` keeps the one native thread busy, so later calls go unanswered too. */
 const android = {
   hasImage: unsupported,
   getImageJPG: unsupported,
   getImage: native((clip) => {
-    if (clip?.type === 'image/gif') {
-      return new Promise(() => {});
+    if (clip?.isSlow || clip?.type === 'image/gif') {
+      return never();
     }
     return clip?.bytes ? dataUri(clip.type, clip.bytes) : '';
   }),
+  hasString: native((clip) => (clip?.isSlow ? never() : Boolean(clip))),
   getString: native((clip) => (clip ? (clip.text ?? 'null') : '')),
 };
 

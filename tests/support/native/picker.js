@@ -6,10 +6,18 @@ import { reencode } from '../pictures';
 
 const refusal = (code) => Object.assign(new Error(code), { code });
 
+const pictures = () => `${fs.ExternalDirectoryPath}/Pictures`;
+
+/** What Android's camera leaves when the app is killed behind it: empty, if no photo was taken. */
+export function leaveBehindCamera(bytes) {
+  phone.disk.set(`${pictures()}/image-${phone.disk.size}.jpg`, bytes ?? Buffer.alloc(0));
+}
+
 function answer(path, bytes, scheme = '') {
   phone.disk.set(path, bytes);
+  const mime = bytes.includes('PNG\r\n') ? 'image/png' : 'image/jpeg';
   // Its sizes ignore EXIF, so the app must not rely on them.
-  return { path: scheme + path, size: bytes.length, width: 1, height: 1 };
+  return { path: scheme + path, mime, size: bytes.length, width: 1, height: 1 };
 }
 
 function pickOnIos({ bytes, asJpeg }, options) {
@@ -22,13 +30,11 @@ function pickOnIos({ bytes, asJpeg }, options) {
 }
 
 function pickOnAndroid({ bytes, name = 'IMG 0001.jpg', asJpeg }, options, isCamera) {
-  const pictures = `${fs.ExternalDirectoryPath}/Pictures`;
   if (isCamera) {
-    phone.disk.set(`${pictures}/image-full-size.jpg`, bytes);
-    return answer(`${pictures}/resized.jpg`, bytes, 'file://');
+    return answer(`${pictures()}/resized.jpg`, bytes, 'file://');
   }
   if (asJpeg || options.compressImageMaxWidth) {
-    return answer(`${pictures}/resized.jpg`, asJpeg ?? reencode(bytes, 'black'), 'file://');
+    return answer(`${pictures()}/resized.jpg`, asJpeg ?? reencode(bytes, 'black'), 'file://');
   }
   // Before Android 10 this is the learner's own file, not a copy.
   return answer(`/storage/emulated/0/DCIM/${name}`, bytes, 'file://');
@@ -37,6 +43,9 @@ function pickOnAndroid({ bytes, name = 'IMG 0001.jpg', asJpeg }, options, isCame
 const pick = (isCamera) => (options) =>
   phone.call(() => {
     const { nextPick } = phone;
+    if (isCamera && Platform.OS === 'android') {
+      leaveBehindCamera(nextPick.bytes);
+    }
     if (nextPick.error || options.cropping) {
       throw refusal(nextPick.error ?? 'E_CROPPER_IMAGE_NOT_FOUND');
     }

@@ -1,0 +1,72 @@
+/**
+ * Skia decodes an image whole, on the JavaScript thread: 800 MB for 200 megapixels. The platform's
+ * decoders can skip pixels as they read, on a thread of their own, so large images go there first.
+ */
+
+import * as fs from '@dr.pogodin/react-native-fs';
+import { Image } from 'expo-image';
+
+import { codec } from './codec';
+
+/** @import { IncomingImage } from '../notebook/ports' */
+/** @import { Outcome } from './sources' */
+
+// Even for a header, Skia on Android reads the whole file into a Java buffer that grows by doubling.
+const SKIA_MAX_BYTES = 20e6;
+const SKIA_MAX_PIXELS = 25e6;
+
+/** Never rejects: the folder is missing unless an image was shrunk. */
+export const removeShrunkCopies = () =>
+  fs.unlink(`${fs.CachesDirectoryPath}/ImageManipulator`).catch(() => {});
+
+/**
+ * Writes an upright copy. expo-image decodes, since the manipulator would do so at full size.
+ * @param {string} uri
+ * @param {string} mimeType
+ * @param {number} edge
+ */
+async function writeShrunkCopy(uri, mimeType, edge) {
+  const { ImageManipulator, SaveFormat } = require('expo-image-manipulator');
+  // Android remembers decoded images by address, and the picker may use a path twice.
+  const source = { uri: uri.startsWith('file:') ? `${uri}?${Date.now()}` : uri };
+  const format = mimeType === 'image/jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
+
+  let decoded, context, rendered;
+  try {
+    decoded = await Image.loadAsync(source, { maxWidth: edge, maxHeight: edge });
+    context = ImageManipulator.manipulate(decoded);
+    rendered = await context.renderAsync();
+    const copy = await rendered.saveAsync({ format, compress: 0.95 });
+    return { uri: copy.uri, byteLength: (await fs.stat(copy.uri)).size };
+  } finally {
+    [rendered, context, decoded].forEach((native) => native?.release());
+    // loadAsync always keeps a copy there. Nothing else in the app uses that cache.
+    await Image.clearDiskCache();
+  }
+}
+
+/**
+ * Gives the image itself, or a copy that fits `edge` and keeps any transparency.
+ * @param {IncomingImage} image Its `release` must call `removeShrunkCopies`.
+ * @param {string} mimeType
+ * @param {number} edge
+ * @returns {Promise<Outcome>}
+ */
+export async function shrinkIfLarge(image, mimeType, edge) {
+  const pixels =
+    image.byteLength > SKIA_MAX_BYTES ? Infinity : (await codec.measure(image.uri)).pixels;
+  if (pixels <= edge * edge) {
+    return { type: 'image', image };
+  }
+
+  try {
+    const copy = await writeShrunkCopy(image.uri, mimeType, edge);
+    // Android's encoder swallows the error of a full disk.
+    return copy.byteLength > 0
+      ? { type: 'image', image: { ...image, ...copy } }
+      : { type: 'not-stored' };
+  } catch {
+    // Skia can still take a GIF, which the manipulator refuses, or say that the file is damaged.
+    return pixels <= SKIA_MAX_PIXELS ? { type: 'image', image } : { type: 'too-large' };
+  }
+}
