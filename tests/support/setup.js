@@ -5,7 +5,9 @@ import { format } from 'node:util';
 
 import { NativeModules } from 'react-native';
 
+import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
+import { NotifeeApiModule, notifications } from './native/notifications';
 import { proxy } from './native/opSqlite';
 import { phone } from './phone';
 
@@ -24,11 +26,14 @@ jest.mock(
 
 global.__OPSQLiteProxy = proxy;
 NativeModules.OPSQLite = { getConstants: () => ({}) };
+Object.assign(NativeModules, { NotifeeApiModule, RNDocumentPicker, RNShare });
 
-beforeEach(() => {
+beforeEach(async () => {
+  // Reminders that the last test was still writing must not land in this one.
+  await phone.settle();
   global.setTimeZone('Europe/London');
   phone.wipe();
-  decoder.reset();
+  [decoder, documents, notifications].forEach((double) => double.reset());
 });
 
 // A warning or an error in the console fails the test. The stack navigator's import gives this one.

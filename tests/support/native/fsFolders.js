@@ -7,8 +7,8 @@ import { phone } from '../phone';
 const refusal = (code, message) => Object.assign(new Error(message), { code });
 const missing = (path) => refusal('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
 
-/** It drops `file://` without unescaping the rest. On iOS, /var is a link to /private/var. */
-const normalise = (path) => path.replace(/^file:\/\//, '').replace(/^\/private\//, '/');
+/** It drops `file://` without unescaping the rest. */
+const normalise = (path) => path.replace(/^file:\/\//, '');
 
 function bytesAt(path) {
   const bytes = phone.disk.get(normalise(path));
