@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 
+import { checkProject } from './native-projects.mjs';
 import { run } from './run.mjs';
 
 const OUT = 'build/phones';
@@ -13,13 +14,23 @@ const NATIVE = {
   '@dr.pogodin/react-native-fs': 'ReactNativeFs',
   '@op-engineering/op-sqlite': 'OPSQLite',
   '@react-native-clipboard/clipboard': 'rnclipboard',
+  '@react-native-documents/picker': 'rndocumentpickerCGen',
   '@react-native-vector-icons/material-design-icons': null,
   '@shopify/react-native-skia': 'rnskia',
   'react-native-gesture-handler': 'rngesturehandler',
   'react-native-image-crop-picker': 'ImageCropPicker',
+  'react-native-notify-kit': 'NotifeeSpec',
   'react-native-safe-area-context': 'safeareacontext',
   'react-native-screens': 'rnscreens',
+  'react-native-share': 'RNShareSpec',
 };
+
+const EXPO_MODULES = [
+  'expo-file-system',
+  'expo-image',
+  'expo-image-manipulator',
+  'expo-localization',
+];
 
 const json = (command, args) => JSON.parse(run(command, args, { capture: true }));
 
@@ -47,7 +58,9 @@ function checkAutolinking(platform) {
     }
   }
   const modules = linker('resolve').modules.map((module) => module.packageName);
-  assert.ok(modules.includes('expo-image'), 'expo-image is linked');
+  for (const library of EXPO_MODULES) {
+    assert.ok(modules.includes(library), `${library} is linked`);
+  }
 }
 
 function checkCodegen(platform) {
@@ -64,8 +77,9 @@ function checkCodegen(platform) {
 rmSync(OUT, { recursive: true, force: true });
 mkdirSync(OUT, { recursive: true });
 for (const platform of ['ios', 'android']) {
+  await checkProject[platform]();
   bundleAndCompile(platform);
   checkAutolinking(platform);
   checkCodegen(platform);
-  console.log(`${platform}: bundle, Hermes, autolinking and codegen are sound`);
+  console.log(`${platform}: project, bundle, Hermes, autolinking and codegen are sound`);
 }
