@@ -1,6 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const { dependencies } = require('./package.json');
+
 /** Each layer may import only those after it. `notebook` and `device` do not import each other. */
 const LAYERS = ['App.js', 'navigation', 'screens', 'components', 'notebook', 'device'];
 const screens = fs.readdirSync(path.join(__dirname, 'src/screens'));
@@ -19,13 +21,14 @@ const zones = [
   })),
 ];
 
-const NATIVE_LIBRARIES = [
-  '@dr.pogodin/*',
-  '@op-engineering/*',
-  '@react-native-clipboard/*',
-  '@shopify/react-native-skia',
-  'react-native-image-crop-picker',
-];
+/** Every dependency that brings native code, as the phones' linkers would find it. */
+const NATIVE_LIBRARIES = Object.keys(dependencies).filter(
+  (name) =>
+    name !== 'react-native' &&
+    fs
+      .readdirSync(path.join(__dirname, 'node_modules', name))
+      .some((entry) => /^(android|ios|expo-module\.config\.json|.*\.podspec)$/.test(entry)),
+);
 
 module.exports = {
   root: true,
@@ -57,7 +60,7 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {
-            paths: [{ name: 'react-native', importNames: ['Platform'] }],
+            paths: [{ name: 'react-native', importNames: ['Platform', 'NativeModules'] }],
             patterns: [{ group: NATIVE_LIBRARIES, message: 'Go through src/device.' }],
           },
         ],
@@ -68,7 +71,7 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          { paths: ['react', 'react-native'], patterns: ['expo*', '@*/*'] },
+          { paths: ['react', 'react-native'], patterns: [...NATIVE_LIBRARIES, '@react-*/*'] },
         ],
       },
     },

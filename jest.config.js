@@ -21,7 +21,7 @@ const onPhone = (platform, folders) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    onPhone('ios', ['notebook', 'device', 'screens', 'app']),
+    onPhone('ios', ['notebook', 'device', 'components', 'screens', 'app']),
     onPhone('android', ['device', 'app']),
   ],
 };

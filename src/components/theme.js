@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 const LIGHT = {
-  paper: '#FAFCFF',
+  page: '#FAFCFF',
   raised: '#FFFFFF',
   tint: '#E9F0FB',
-  ink: '#17213B',
-  pencil: '#55617A',
+  text: '#17213B',
+  muted: '#55617A',
   rule: '#CBD9EF',
   outline: '#7886A1',
-  pen: '#1F3F94',
-  onPen: '#FFFFFF',
+  accent: '#1F3F94',
+  onAccent: '#FFFFFF',
   margin: '#E5837D',
   red: '#B3261E',
   star: '#A86400',
@@ -23,15 +23,15 @@ const LIGHT = {
 
 /** @type {Colours} */
 const DARK = {
-  paper: '#10151F',
+  page: '#10151F',
   raised: '#1A2130',
   tint: '#212C42',
-  ink: '#E6ECF7',
-  pencil: '#A2AEC5',
+  text: '#E6ECF7',
+  muted: '#A2AEC5',
   rule: '#2C3953',
   outline: '#6F7E9B',
-  pen: '#A5BEFA',
-  onPen: '#10151F',
+  accent: '#A5BEFA',
+  onAccent: '#10151F',
   margin: '#96494B',
   red: '#FFA9A1',
   star: '#F2BE5C',
@@ -61,14 +61,20 @@ export const TYPE = StyleSheet.create({
  * @param {typeof MD3LightTheme} base
  * @param {Colours} colours
  */
-function paperTheme(base, { pen, onPen, outline, ink, scrim }) {
-  const colors = { primary: pen, onPrimary: onPen, outline, onSurface: ink, backdrop: scrim };
+function materialTheme(base, { accent, onAccent, outline, text, page }) {
+  const colors = {
+    primary: accent,
+    onPrimary: onAccent,
+    outline,
+    onSurface: text,
+    background: page,
+  };
   return { ...base, colors: { ...base.colors, ...colors } };
 }
 
-export const PAPER_THEMES = {
-  light: paperTheme(MD3LightTheme, LIGHT),
-  dark: paperTheme(MD3DarkTheme, DARK),
+export const MATERIAL_THEMES = {
+  light: materialTheme(MD3LightTheme, LIGHT),
+  dark: materialTheme(MD3DarkTheme, DARK),
 };
 
 export const useColours = () => (useTheme().dark ? DARK : LIGHT);

@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 
 /** @import { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia' */
-/** @import { Codec, Drawing } from '../notebook/ports' */
+/** @import { Codec, JpegRecipe } from '../notebook/ports' */
 
 const FORMAT_IN_URI = /^data:image\/(\w+)|^file:.*\.(\w+)$/;
 const ONE_PIXEL = {
@@ -54,9 +54,9 @@ function isWhole(image) {
 let sharedSurface = null;
 
 /**
- * One surface serves every drawing. A canvas cannot be disposed of and keeps its surface alive, so
+ * One surface serves every image. A canvas cannot be disposed of and keeps its surface alive, so
  * a surface for each would hold 17 MB a page until the garbage collector ran.
- * @param {Drawing['size']} size
+ * @param {JpegRecipe['size']} size
  */
 function surfaceFor({ width, height }) {
   const edge = Math.max(width, height);
@@ -73,7 +73,7 @@ function surfaceFor({ width, height }) {
 /**
  * @param {SkCanvas} canvas
  * @param {SkImage} image
- * @param {Drawing} drawing
+ * @param {JpegRecipe} recipe
  */
 function paint(canvas, image, { background, placement, isMuchSmaller, covers, coverColour }) {
   const { x, y, w, h, degrees } = placement;
@@ -97,20 +97,20 @@ function paint(canvas, image, { background, placement, isMuchSmaller, covers, co
 
 /**
  * @param {SkImage} image
- * @param {Drawing} drawing
+ * @param {JpegRecipe} recipe
  * @returns {Uint8Array}
  */
-function draw(image, drawing) {
-  const surface = surfaceFor(drawing.size);
+function draw(image, recipe) {
+  const surface = surfaceFor(recipe.size);
   const canvas = surface.getCanvas();
-  const bounds = Skia.XYWHRect(0, 0, drawing.size.width, drawing.size.height);
+  const bounds = Skia.XYWHRect(0, 0, recipe.size.width, recipe.size.height);
   const untouched = canvas.save();
   let snapshot;
   try {
     canvas.clipRect(bounds, ClipOp.Intersect, false);
-    paint(canvas, image, drawing);
+    paint(canvas, image, recipe);
     snapshot = surface.makeImageSnapshot(bounds);
-    const jpeg = snapshot.encodeToBytes(ImageFormat.JPEG, drawing.quality * 100);
+    const jpeg = snapshot.encodeToBytes(ImageFormat.JPEG, recipe.quality * 100);
     if (!jpeg) {
       throw new Error('No memory to encode the image');
     }
@@ -140,7 +140,7 @@ export const codec = {
     return {
       width: image.width(),
       height: image.height(),
-      draw: async (drawing) => draw(image, drawing),
+      draw: async (recipe) => draw(image, recipe),
       dispose: () => image.dispose(),
     };
   },

@@ -4,13 +4,16 @@ import { imageMeta } from 'image-meta';
 
 import { blobAt } from './blobHandle.web';
 
-/** @import { Codec, Drawing } from '../notebook/ports' */
+/** @import { Codec, JpegRecipe } from '../notebook/ports' */
 
 /**
  * @param {ImageBitmap} image
- * @param {Drawing} drawing
+ * @param {JpegRecipe} recipe
  */
-function draw(image, { size, background, placement, isMuchSmaller, covers, coverColour, quality }) {
+async function draw(
+  image,
+  { size, background, placement, isMuchSmaller, covers, coverColour, quality },
+) {
   const canvas = new OffscreenCanvas(size.width, size.height);
   const context = canvas.getContext('2d', { alpha: false });
   if (!context) {
@@ -29,7 +32,8 @@ function draw(image, { size, background, placement, isMuchSmaller, covers, cover
   for (const cover of covers) {
     context.fillRect(cover.x, cover.y, cover.w, cover.h);
   }
-  return canvas.convertToBlob({ type: 'image/jpeg', quality });
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await jpeg.arrayBuffer());
 }
 
 /** @type {Codec} */
@@ -50,7 +54,7 @@ export const codec = {
       image && {
         width: image.width,
         height: image.height,
-        draw: (drawing) => draw(image, drawing),
+        draw: (recipe) => draw(image, recipe),
         dispose: () => image.close(),
       }
     );

@@ -1,44 +1,26 @@
-/* global btoa */
-import { exists, getFSInfo, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
 
+import { openBytes, writeBytes } from './bytes';
 import { notebookFolder } from './folder';
-import { storageFull } from './storageFull';
-import { uriOfFile } from './uriOfFile';
+import { uriOf } from './uriOfFile';
 
 /** @param {string} path */
 const absolute = (path) => `${notebookFolder()}/${path}`;
 
+/** @param {string} path Absolute. */
+const entriesOf = async (path) => ((await exists(path)) ? readDir(path) : []);
+
+/** @type {import('../notebook/ports').Files} */
 export const files = {
-  /**
-   * @param {string} path
-   * @param {any} jpeg Base64, from the codec.
-   */
-  async write(path, jpeg) {
-    // iOS reports a full disk as a missing file, so ask first. Base64's extra third is the margin.
-    if ((await getFSInfo()).freeSpace < jpeg.length) {
-      throw storageFull();
-    }
-    await mkdir(absolute(path.slice(0, path.lastIndexOf('/'))));
-    await writeFile(
-      absolute(path),
-      btoa(Array.from(jpeg, (byte) => String.fromCharCode(byte)).join('')),
-      'base64',
-    );
-  },
+  write: (path, bytes) => writeBytes(uriOf(absolute(path)), bytes, { isNew: true }),
 
-  /** @param {string} path */
-  async open(path) {
-    const uri = await uriOfFile(absolute(path));
-    if (!uri) {
-      throw new Error(`Missing file: ${path}`);
-    }
-    return { uri, release() {} };
-  },
+  open: (path) => openBytes(uriOf(absolute(path))),
 
-  /** @param {string} path */
   async remove(path) {
     if (await exists(absolute(path))) {
       await unlink(absolute(path));
     }
   },
+
+  hasAny: async (folder) => (await entriesOf(absolute(folder))).length > 0,
 };

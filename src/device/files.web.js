@@ -1,53 +1,51 @@
-import { blobHandle } from './blobHandle.web';
-import { storageFull } from './storageFull';
-
-/** @type {Map<string, FileSystemDirectoryHandle>} */
-const folders = new Map();
+import { openBlob } from './bytes.web';
+import { inThisNotebook } from './folder.web';
+import { nullIfMissing, privateFolder, rethrowWriteError } from './privateFolders.web';
 
 /**
- * Finds a `folder/name` path in the origin's private file system.
  * @param {string} path
+ * @param {{ create?: boolean }} [options]
  */
-async function locate(path) {
+async function locate(path, options) {
   const [folderName, name] = path.split('/');
-  let folder = folders.get(folderName);
-  if (!folder) {
-    const root = await navigator.storage.getDirectory();
-    folder = await root.getDirectoryHandle(folderName, { create: true });
-    folders.set(folderName, folder);
-  }
-  return { folder, name };
+  return { folder: await privateFolder(inThisNotebook(folderName), options), name };
 }
 
 /**
- * @param {unknown} error
- * @param {string} name
+ * @param {string} path
+ * @param {{ create?: boolean }} [options]
  */
-const isNamed = (error, name) => error instanceof DOMException && error.name === name;
+async function handleAt(path, options) {
+  const { folder, name } = await locate(path, options);
+  return folder.getFileHandle(name, options);
+}
 
-/** @type {typeof import('./files').files} */
+/** @type {import('../notebook/ports').Files} */
 export const files = {
-  async write(path, jpeg) {
+  async write(path, bytes) {
     try {
-      const { folder, name } = await locate(path);
-      const file = await folder.getFileHandle(name, { create: true });
-      await jpeg.stream().pipeTo(await file.createWritable());
+      const stream = await (await handleAt(path, { create: true })).createWritable();
+      await stream.write(/** @type {Uint8Array<ArrayBuffer>} */ (bytes));
+      await stream.close();
     } catch (error) {
-      throw isNamed(error, 'QuotaExceededError') ? storageFull(error) : error;
+      rethrowWriteError(error);
     }
   },
 
-  async open(path) {
-    const { folder, name } = await locate(path);
-    return blobHandle(await (await folder.getFileHandle(name)).getFile());
-  },
+  open: (path) =>
+    handleAt(path)
+      .then((handle) => handle.getFile())
+      .then(openBlob, nullIfMissing),
 
   async remove(path) {
-    const { folder, name } = await locate(path);
-    await folder.removeEntry(name).catch((error) => {
-      if (!isNamed(error, 'NotFoundError')) {
-        throw error;
-      }
-    });
+    await locate(path)
+      .then(({ folder, name }) => folder.removeEntry(name))
+      .catch(nullIfMissing);
+  },
+
+  async hasAny(name) {
+    const folder = await privateFolder(inThisNotebook(name)).catch(nullIfMissing);
+    // @ts-expect-error The typings leave out a folder's iterators.
+    return folder !== null && !(await folder.keys().next()).done;
   },
 };

@@ -46,7 +46,7 @@ async function bringTo(address, path) {
     return fs.copyFile(address, path);
   }
   // iOS has made the app a copy already, so a move needs no more room.
-  const source = decodeURIComponent(address);
+  const source = decodeURIComponent(address.slice('file://'.length));
   await fs.moveFile(source, path).catch(async (error) => {
     await remove(source);
     throw error;

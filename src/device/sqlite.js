@@ -10,5 +10,5 @@ import { toSql } from './toSql';
  */
 export async function openSql(_onWaiting) {
   await mkdir(notebookFolder());
-  return toSql(await openAsync({ name: 'notebook.db', location: notebookFolder() }));
+  return toSql(openAsync({ name: 'notebook.db', location: notebookFolder() }));
 }

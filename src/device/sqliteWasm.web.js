@@ -17,7 +17,10 @@ export default async function initSqlite() {
     const safe = { ...options, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
     for (let attempt = 1; ; attempt++) {
       try {
-        return await install(safe);
+        const pool = await install(safe);
+        // A database that was set aside keeps its slot. The next one needs two, with its journal.
+        await pool.reserveMinimumCapacity(pool.getFileCount() + 2);
+        return pool;
       } catch (error) {
         if (attempt === OPEN_ATTEMPTS) {
           throw error;

@@ -1,11 +1,13 @@
 import { exists } from '@dr.pogodin/react-native-fs';
 
 /**
- * The address of a file, or null when it is missing. On Android, Skia's read never settles for a
- * missing file or for an address with a bare space.
+ * On Android, Skia's read never settles for an address with a bare space.
  * @param {string} path Absolute.
  */
-export async function uriOfFile(path) {
-  const escaped = path.split('/').map(encodeURIComponent).join('/');
-  return (await exists(path)) ? `file://${escaped}` : null;
-}
+export const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+/**
+ * The address of a file, or null when it is missing. Skia's read never settles then either.
+ * @param {string} path Absolute.
+ */
+export const uriOfFile = async (path) => ((await exists(path)) ? uriOf(path) : null);

@@ -1,9 +1,14 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import { useMemo } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { Tabs } from './Tabs';
+import { useBackButton } from '../components/hooks/useBackButton';
 import { useColours } from '../components/theme';
 import { AddScreen } from '../screens/Add/AddScreen';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
@@ -33,14 +38,24 @@ const SHEET = { presentation: 'transparentModal', animation: 'none', cardOverlay
 const NO_SWIPE = { gestureEnabled: false };
 
 export function Navigation() {
-  const { paper } = useColours();
+  const { page } = useColours();
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }),
-    [paper],
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
   );
 
+  const root = useNavigationContainerRef();
+  // React Navigation does the same for Android, but not for the browser.
+  useBackButton(() => {
+    const canGoBack = root.canGoBack();
+    if (canGoBack) {
+      root.goBack();
+    }
+    return canGoBack;
+  });
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={root} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guardedScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Add" component={AddScreen} options={SHEET} />

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../components/controls/Icon';
 import { Tappable } from '../components/controls/Tappable';
 import { Text } from '../components/controls/Text';
-import { outOfReach } from '../components/layout/outOfReach';
-import { themedStyles, TIGHT_FONT_SCALE } from '../components/theme';
+import { inertWhen } from '../components/layout/inertWhen';
+import { usePageLayout } from '../components/layout/usePageLayout';
+import { MAX_WIDTH, themedStyles, TIGHT_FONT_SCALE } from '../components/theme';
 
 /** Add is no route of the tab navigator, so going to it opens the stack's sheet. */
 const TABS = /** @type {const} */ ([
@@ -17,7 +19,9 @@ const TABS = /** @type {const} */ ([
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { isLow } = usePageLayout();
   const isCovered = !useIsFocused();
   const current = state.routes[state.index].name;
 
@@ -25,23 +29,23 @@ export function TabBar({ state, navigation, insets }) {
     <View
       role="tablist"
       style={[styles.bar, { paddingBottom: insets.bottom }]}
-      {...outOfReach(isCovered)}
+      {...inertWhen(isCovered)}
     >
       {TABS.map(({ name, icon }) => {
         const isCurrent = name === current;
-        const tone = isCurrent || name === 'Add' ? 'pen' : 'pencil';
+        const tone = isCurrent || name === 'Add' ? 'accent' : 'muted';
         return (
           <Tappable
             key={name}
             role="tab"
-            aria-label={name}
+            aria-label={t(`tabs.${name}`)}
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isCurrent && styles.current]}
+            style={[styles.tab, isLow && styles.lowTab, isCurrent && styles.current]}
           >
             <Icon name={icon} tone={tone} />
             <Text variant="caption" tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-              {name}
+              {t(`tabs.${name}`)}
             </Text>
           </Tappable>
         );
@@ -53,17 +57,20 @@ export function TabBar({ state, navigation, insets }) {
 const useStyles = themedStyles((colours) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     borderTopWidth: 1,
     borderColor: colours.rule,
     backgroundColor: colours.raised,
   },
   tab: {
     flex: 1,
+    maxWidth: MAX_WIDTH / TABS.length,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,
     borderTopWidth: 3,
     borderColor: colours.raised,
   },
-  current: { borderColor: colours.pen },
+  lowTab: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  current: { borderColor: colours.accent },
 }));

@@ -2,6 +2,7 @@
 
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
+import type { OpenedAs } from '../notebook/drafts/drafts';
 import type { SideKind } from '../notebook/items/sides';
 
 export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined };
@@ -9,9 +10,9 @@ export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind } | undefined;
-  Editor: undefined;
+  Editor: { sideId: string; openedAs: OpenedAs };
   Metadata: undefined;
-  Review: { itemId: string; isAlone?: boolean };
+  Review: { itemId: string; isSingleItem?: boolean };
   Item: { itemId: string };
 };
 

@@ -1,4 +1,57 @@
-/** A refusal whose message is written for the learner. */
+/**
+ * What can go wrong that is no bug. The interface has a sentence for each. Adapters give the first
+ * two, as the `code` of an ordinary error.
+ */
+const CODES = /** @type {const} */ ([
+  'storage-full',
+  'database-damaged',
+  'database-missing',
+  'database-newer',
+  'draft-waiting',
+  'item-deleted',
+  'item-inactive',
+  'undo-too-late',
+  'question-required',
+  'subject-required',
+  'too-long',
+  'reason-too-long',
+  'tag-too-long',
+  'too-many-reasons',
+  'too-many-tags',
+  'not-an-image',
+  'image-unreadable',
+  'image-too-heavy',
+  'image-too-large',
+  'original-lost',
+]);
+
+/** @typedef {(typeof CODES)[number]} FaultCode */
+/** @typedef {{ code: FaultCode, details?: Record<string, string | number> }} Fault */
+
+/** A refusal that the learner can act on. */
 export class NotebookError extends Error {
   name = 'NotebookError';
+
+  /**
+   * @param {FaultCode} code
+   * @param {Fault['details']} [details] What its sentence needs, such as a limit.
+   */
+  constructor(code, details) {
+    super(code);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/**
+ * @param {any} error
+ * @returns {Fault | null} Null for what is unexpected.
+ */
+export const faultOf = (error) => (CODES.includes(error?.code) ? error : null);
+
+/** @param {unknown} error */
+export function logUnexpected(error) {
+  if (!faultOf(error)) {
+    console.error(error);
+  }
 }

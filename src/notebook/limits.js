@@ -14,7 +14,3 @@ export const LIMITS = {
   /** The long edge of a stored image, in pixels. */
   imageEdge: 2400,
 };
-
-/** @param {number} limit */
-export const tooLongMessage = (limit) =>
-  `That is too long. The limit is ${limit.toLocaleString('en')} characters.`;

@@ -1,103 +1,84 @@
 import { createCapture } from './drafts/createCapture';
 import { createDraftStore } from './drafts/createDraftStore';
 import { readDraft } from './drafts/drafts';
-import { readItem } from './items/items';
-import * as due from './lists/due';
-import { readHistory } from './lists/history';
-import { findItems, readFirstDay } from './lists/search';
-import { readNames } from './names/names';
+import { createImageStore } from './images/createImageStore';
+import { createItemWriter } from './items/createItemWriter';
+import { logUnexpected } from './NotebookError';
+import { createReads } from './reads';
 import * as reviews from './review/reviews';
-import { createSignal } from './storage/createSignal';
-import { createDatabase } from './storage/database';
-import { migrate } from './storage/migrations';
+import { createFileKeeper } from './storage/createFileKeeper';
+import { createReserve } from './storage/createReserve';
+import { openDatabase } from './storage/openDatabase';
+import { restoreSpareCopies } from './storage/spareCopies';
 
-/** @import { Device, Sql } from './ports' */
-/** @import { Stars } from './review/schedule' */
-/** @typedef {'content' | 'schedule'} Change */
+/** @import { Device } from './ports' */
+/** @import { Database, Transaction } from './storage/database' */
 /** @typedef {Awaited<ReturnType<typeof openNotebook>>} Notebook */
 
-/** These belong to the connection, and write nothing to the file. */
-const SETTINGS = [
-  'foreign_keys = ON',
-  // Android gives SQLite no folder for temporary files.
-  'temp_store = MEMORY',
-  // 2 MB, as on phones. The browser's default of 16 MB would grow with the notebook.
-  'cache_size = -2000',
-];
+/**
+ * What the notebook is built from. Each part is handed those that it needs.
+ * @typedef {object} Parts
+ * @property {Device} device
+ * @property {Database} db
+ * @property {ReturnType<typeof createReserve>} reserve
+ * @property {import('./drafts/createDraftStore').DraftStore} drafts
+ * @property {import('./storage/createFileKeeper').FileKeeper} keeper
+ * @property {import('./images/createImageStore').ImageStore} images
+ * @property {import('./items/createItemWriter').ItemWriter} writer
+ */
 
 /**
- * Opens the notebook and gives all that the screens may do with it. A notebook that is damaged, or
- * from a newer release, rejects before anything is written or removed.
- *
+ * Opens the notebook and gives all that the screens may do with it.
  * @param {Device} device
  */
 export async function openNotebook(device) {
-  const { now } = device;
-  const db = createDatabase(device.sql);
-  for (const setting of SETTINGS) {
-    await db.read((sql) => sql(`PRAGMA ${setting}`));
-  }
-  await migrate(db);
+  const { files, now } = device;
+  const db = await openDatabase(device);
+  await restoreSpareCopies(db, files, now()).catch(logUnexpected);
+  const stored = await db.read(readDraft);
 
-  /** @type {ReturnType<typeof createSignal<Change>>} */
-  const changed = createSignal();
-  const drafts = createDraftStore(db, await db.read(readDraft));
-  const capture = createCapture(db, drafts, device, () => changed.emit('content'));
-  capture.clearLeftovers();
+  const reserve = createReserve(db, files);
+  const drafts = createDraftStore({ db, reserve }, stored.draft);
+  const keeper = createFileKeeper({ db, device, reserve, readHeldFiles: drafts.readHeldFiles });
+  const images = createImageStore({ db, device, keeper });
+  const writer = createItemWriter({ db, device, drafts, images, keeper, reserve });
+  /** @type {Parts} */
+  const parts = { device, db, reserve, drafts, keeper, images, writer };
+  const { salvageDraft, ...capture } = createCapture(parts);
+
+  if (stored.isUnreadable) {
+    await salvageDraft();
+  } else {
+    keeper.clearLeftovers();
+  }
 
   /**
    * @template {unknown[]} Args
    * @template Result
-   * @param {(sql: Sql, ...args: Args) => Promise<Result>} query
+   * @param {(tx: Transaction, now: number, ...args: Args) => Promise<Result>} work
    * @returns {(...args: Args) => Promise<Result>}
    */
-  const reader =
-    (query) =>
+  const write =
+    (work) =>
     (...args) =>
-      db.read((sql) => query(sql, ...args));
-
-  /**
-   * @template Result
-   * @param {(sql: Sql) => Promise<Result>} work
-   */
-  async function reschedule(work) {
-    const result = await db.write(work);
-    changed.emit('schedule');
-    return result;
-  }
+      db.write((tx) => work(tx, now(), ...args));
 
   return {
     now,
-    openImage: device.files.open,
+    openImage: images.open,
     /** Calls back after each write that a screen could show, draft changes aside. */
-    onChange: changed.subscribe,
+    onChange: db.onChange,
+    /** Calls back when a read or a write meets a damaged part of the database. */
+    onDamage: db.onDamage,
     onDraftChange: drafts.subscribe,
     getDraftState: drafts.getState,
 
-    readTodayCounts: reader(due.readTodayCounts),
-    readToday: reader(due.readToday),
-    readDueCount: reader(due.readDueCount),
-    readNextDue: reader(due.readNextDue),
-    readUpcomingCounts: reader(due.readUpcomingCounts),
-    readDueOn: reader(due.readDueOn),
-    readHistory: reader(readHistory),
-    findItems: reader(findItems),
-    readFirstDay: reader(readFirstDay),
-    readItem: reader(readItem),
-    readReviews: reader(reviews.readReviews),
-    readNames: reader(readNames),
-
+    ...createReads(db),
     ...capture,
-    /**
-     * @param {string} itemId
-     * @param {Stars} stars
-     */
-    rate: (itemId, stars) => reschedule((sql) => reviews.rate(sql, itemId, stars, now())),
-    /** @param {reviews.Rating} rating */
-    undoRating: (rating) => reschedule((sql) => reviews.undoRating(sql, rating)),
-    /** @param {string} itemId */
-    resetSchedule: (itemId) => reschedule((sql) => reviews.resetSchedule(sql, itemId, now())),
-    /** @param {string} itemId */
-    markCompleted: (itemId) => reschedule((sql) => reviews.markCompleted(sql, itemId, now())),
+    deleteItems: writer.deleteItems,
+    rate: write(reviews.rate),
+    resetSchedule: write(reviews.resetSchedule),
+    markCompleted: write(reviews.markCompleted),
+    undoRescheduling: write(reviews.undoRescheduling),
   };
 }

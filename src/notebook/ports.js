@@ -1,14 +1,17 @@
 /**
  * What the notebook is handed. `src/device` supplies these for the phone and for the browser.
  *
- * An adapter that runs out of space rejects with an error whose `code` is `'storage-full'`.
+ * An adapter rejects with an error whose `code` is `'storage-full'` when it runs out of space, and
+ * `'database-damaged'` when SQLite finds its file unsound.
  *
- * @import { Placement, Rect, Size } from './images/geometry'
+ * @import { PixelRect, Placement, Size } from './images/geometry'
  */
+
+/** @typedef {string | number | Uint8Array | null} SqlValue */
 
 /**
  * Runs one statement and gives its rows.
- * @typedef {(statement: string, params?: (string | number | null)[]) => Promise<any[]>} Sql
+ * @typedef {(statement: string, params?: SqlValue[]) => Promise<any[]>} Sql
  */
 
 /**
@@ -22,34 +25,35 @@
  */
 
 /**
- * An encoded JPEG, in whatever form the platform's codec and files pass between them.
- * @typedef {any} Jpeg
+ * A file that can be read in parts until it is released.
+ * @typedef {IncomingImage & { read: (offset: number, length: number) => Promise<Uint8Array> }} OpenFile
  */
 
 /**
- * Paths are relative to the notebook's folder.
+ * Paths are `folder/name`, relative to the notebook's own folder.
  * @typedef {object} Files
- * @property {(path: string, jpeg: Jpeg) => Promise<void>} write
- * @property {(path: string) => Promise<ImageHandle>} open Rejects when the file is missing.
+ * @property {(path: string, bytes: Uint8Array) => Promise<void>} write
+ * @property {(path: string) => Promise<OpenFile | null>} open Null when the file is missing.
  * @property {(path: string) => Promise<void>} remove A missing file is not an error.
+ * @property {(folder: string) => Promise<boolean>} hasAny
  */
 
 /**
  * One JPEG to make: a background, the image at its placement, then solid covers. In pixels.
- * @typedef {object} Drawing
+ * @typedef {object} JpegRecipe
  * @property {Size} size
  * @property {string} background
  * @property {Placement} placement
  * @property {boolean} isMuchSmaller Under half size, where plain bilinear scaling breaks up thin
  *   lines. Above that it looks the same as mipmaps and is twice as fast.
- * @property {Rect[]} covers
+ * @property {PixelRect[]} covers
  * @property {string} coverColour
  * @property {number} quality From 0 to 1.
  */
 
 /**
  * Decoded, upright pixels.
- * @typedef {Size & { draw: (drawing: Drawing) => Promise<Jpeg>, dispose: () => void }} Bitmap
+ * @typedef {Size & { draw: (recipe: JpegRecipe) => Promise<Uint8Array>, dispose: () => void }} Bitmap
  */
 
 /**

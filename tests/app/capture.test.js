@@ -153,6 +153,8 @@ describe('sources', () => {
 
   test.each([
     [{ error: 'E_CAMERA_IS_NOT_AVAILABLE' }, /^No camera is available/],
+    [{ error: 'E_CANNOT_SAVE_IMAGE' }, /could not be prepared.*storage/],
+    [{ error: 'E_NO_IMAGE_DATA_FOUND' }, /kept in the cloud/],
     [{ bytes: Buffer.from('text') }, /damaged or cannot be opened/],
   ])('trouble %# is named', async (nextPick, text) => {
     await app.pick('Camera', nextPick);

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import * as app from '../support/app';
+import { leaveBehindCamera } from '../support/native/picker';
 import { tables } from '../support/notebook';
 import { phone } from '../support/phone';
-import { AROUND_BOTH, OVER_ANSWER, worksheet } from '../support/pictures';
+import { AROUND_BOTH, OVER_ANSWER, plain, worksheet } from '../support/pictures';
 
 beforeEach(app.launch);
 
@@ -33,23 +35,24 @@ test('a kill in the Editor, and one in the form, lose nothing', async () => {
   expect(app.findsButton('Resume')).toBeNull();
 });
 
-test('Discard at the next start removes the draft and its photo', async () => {
+test('Discard at the next start asks, then removes the draft and its photo', async () => {
   await app.photograph(worksheet());
   await app.launch();
+  await app.tap('Discard');
+  await app.tap('Cancel');
+  expect(tables().draft).toHaveLength(1);
+
+  await app.tap('Discard');
   await app.tap('Discard');
   expect(app.findsButton('Resume')).toBeNull();
   expect([tables().draft, phone.imageFiles]).toEqual([[], []]);
 });
 
-test('Back asks before discarding, from the Editor and from the form', async () => {
+test('Back asks before discarding', async () => {
   await app.openTab('Add');
   await app.pick('Camera', { bytes: worksheet() });
   await app.tap('Back');
   await app.tap('Keep editing');
-  await app.tap('Next');
-
-  await app.tap('Open question image 1');
-  await app.tap('Back');
   await app.tap('Back');
   expect(phone.imageFiles).toHaveLength(1);
   await app.tap('Discard');
@@ -75,6 +78,7 @@ test('starting another item while a draft waits asks first', async () => {
 
   await app.openTab('Add');
   await app.tap('Discard');
+  await app.tap('Discard');
   await app.tap('Type');
   expect(app.findsButton('Open question image 1')).toBeNull();
 });
@@ -97,3 +101,23 @@ test.each(['a photo', 'text'])('on a full disk, saving %s fails, then succeeds',
   await app.save();
   expect(app.rows()).toEqual(['Typed while full, Maths, Due today']);
 });
+
+if (Platform.OS === 'android') {
+  test('a photo taken while the app was killed behind the camera begins a draft', async () => {
+    leaveBehindCamera(plain('blue'));
+    await app.launch();
+    await app.tap('Resume');
+    expect(app.imagesOnScreen()[0].at(0.5, 0.5)).toBe('blue');
+    expect([...phone.disk.keys()].filter((path) => path.includes('Pictures'))).toEqual([]);
+  });
+
+  test('such a photo of an answer joins its draft as an answer', async () => {
+    await app.photograph(worksheet());
+    await app.tap('Add answer image');
+    leaveBehindCamera(plain('red'));
+    await app.launch();
+    await app.tap('Resume');
+    await app.tap('Next');
+    expect(app.button('Open answer image 1')).toBeOnTheScreen();
+  });
+}

@@ -58,6 +58,25 @@ describe('All', () => {
     expect(titles()).toHaveLength(2);
   });
 
+  test('a filter whose subject has gone does not come back with it', async () => {
+    await app.tap('Subject filter: any');
+    await app.choose('German');
+    await app.tap(/^Über/);
+    await app.tap('Delete');
+    await app.tap('Delete');
+    await app.type('Wieder', { Subject: 'German' });
+    await app.openTab('All');
+    expect(titles().sort()).toEqual(['Photo question', 'Wieder']);
+  });
+
+  test('the message about a search that is too long goes with the text', async () => {
+    await app.fill({ Search: 'uber' });
+    await app.fill({ Search: 'x'.repeat(201) });
+    expect(screen.getByRole('alert')).toHaveTextContent(/too long/);
+    await app.tap('Clear text');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('shows the last search, however quickly it follows others', async () => {
     for (const text of ['uber', 'nowhere', 'uber']) {
       fireEvent.changeText(app.field('Search'), text);
@@ -98,6 +117,35 @@ describe('Item detail', () => {
     expect(titles()).toEqual(['Über', 'Photo question']);
     expect(tables().items[1]).toMatchObject({ streakHigh: 0, streakFive: 0, dueDay: '2027-01-05' });
     expect(tables().reviews).toHaveLength(1);
+  });
+
+  test.each([
+    ['Mark completed', 'Marked as completed.'],
+    ['Reset schedule', 'Schedule reset. It is due today.'],
+  ])('%s says what it did, and Undo restores the item exactly', async (action, message) => {
+    const before = tables();
+    await app.wait(1000);
+    await app.tap(action);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    await app.tap('Undo');
+    expect([tables(), app.findsButton('Undo')]).toEqual([before, null]);
+  });
+
+  test('a new mask is on every covered screen before the form uncovers one', async () => {
+    await app.tap('Edit');
+    await app.tap('Open question image 1');
+    app.layOutCanvas();
+    await app.tap('Mask');
+    await app.dragAcross({ x: 0.17, y: 0.22, w: 0.66, h: 0.16 });
+    await app.tap('Next');
+    const [{ editedPath, thumbnailPath }] = tables().sides.slice(-1);
+    await app.save();
+
+    expect(app.visiblePixels('green')).toBe(0);
+    const shown = screen.getAllByTestId('image', { includeHiddenElements: true });
+    const uris = shown.map((image) => image.props.source.uri).join();
+    expect([uris.includes(editedPath), uris.includes(thumbnailPath)]).toEqual([false, false]);
+    expect(uris).toContain(tables().sides.at(-1).thumbnailPath);
   });
 
   test('Edit crops wider again and changes the metadata, and the schedule stays', async () => {

@@ -167,3 +167,33 @@ test.each([
   await app.wait(2000);
   expect(app.rows()).toEqual(['Q, Maths, Due today']);
 });
+
+test('the summary’s next review is the notebook’s, not the session’s', async () => {
+  const notebook = await reopen();
+  await notebook.rate(await add(notebook, { questionText: 'Soon' }), 3);
+  await launchWith({ questionText: 'Q' });
+  await app.tap('Start review');
+  await app.rate(5);
+  expect(screen.getByText('Next review: 8 Jan.')).toBeOnTheScreen();
+});
+
+test('the summary of one item says that others are still due', async () => {
+  await launchWith({ questionText: 'A' }, { questionText: 'B' });
+  await app.openTab('All');
+  await app.tap(/^A,/);
+  await app.tap('Review now');
+  await app.rate(5);
+  expect(screen.getByText('1 item is still due.')).toBeOnTheScreen();
+});
+
+test('a session over midnight counts an item once, by its last rating', async () => {
+  setNow('2027-01-05T23:59:58');
+  await launchWith({ questionText: 'A' }, { questionText: 'B' });
+  await app.tap('Start review');
+  await app.rate(1);
+  await app.wait(3000);
+  await app.rate(3);
+  await app.rate(3);
+  expect(screen.getByText('2 items reviewed')).toBeOnTheScreen();
+  expect(screen.getByText('Next review: 9 Jan.')).toBeOnTheScreen();
+});

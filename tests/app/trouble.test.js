@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import * as wording from '../../src/components/language/wording';
+import * as dates from '../../src/components/language/dates';
 import * as app from '../support/app';
-import { add, reopen, tables } from '../support/notebook';
+import { connect } from '../support/native/opSqlite';
+import { add, changeDatabase, reopen, setNow, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { plain } from '../support/pictures';
 
@@ -11,11 +12,21 @@ beforeEach(async () => {
   for (const colour of ['red', 'green', 'blue']) {
     await add(notebook, { questionText: colour, images: [{ bytes: plain(colour) }] });
   }
+  setNow('2027-01-05T11:00');
+  await reopen();
 });
 
-test('a missing and a damaged image show placeholders on those items alone', async () => {
+test('a thumbnail that is missing, or looks whole and does not decode, is made again', async () => {
   const [missing, damaged] = tables().sides;
-  for (const path of ['thumbnailPath', 'editedPath']) {
+  phone.write(missing.thumbnailPath, null);
+  phone.write(damaged.thumbnailPath, Buffer.from('ffd80000ffd9', 'hex'));
+  await app.launch();
+  expect(app.imagesOnScreen().map((image) => image.at(0.5, 0.5))).toEqual(['red', 'green', 'blue']);
+});
+
+test('images whose originals are lost too show placeholders on those items alone', async () => {
+  const [missing, damaged] = tables().sides;
+  for (const path of ['thumbnailPath', 'editedPath', 'originalPath']) {
     phone.write(missing[path], null);
     phone.write(damaged[path], Buffer.from('junk'));
   }
@@ -30,12 +41,58 @@ test('a missing and a damaged image show placeholders on those items alone', asy
   expect(screen.queryByText('Image unavailable')).toBeNull();
 });
 
-test('a database that will not open shows a message and is not touched', async () => {
-  phone.write('notebook.db', Buffer.alloc(4096, 'junk'));
+test.each([
+  [/database is damaged/, Buffer.alloc(4096, 'junk')],
+  [/database is missing or empty/, null],
+])('a notebook that will not open says %s, and can be set aside whole', async (cause, bytes) => {
+  phone.write('notebook.db', bytes);
   const disk = new Map(phone.disk);
   await app.launch();
-  expect(screen.getByText('Your notebook could not be opened')).toBeOnTheScreen();
+  await app.tap('Try again');
+  expect(screen.getByText(cause)).toBeOnTheScreen();
   expect(phone.disk).toEqual(disk);
+
+  await app.tap('Start a new notebook');
+  await app.tap('Set it aside');
+  await app.type('Afresh');
+  expect(app.rows()).toEqual(['Afresh, Maths, Due today']);
+  const aside = [...phone.disk].filter(([path]) => path.includes('set-aside'));
+  const unmoved = aside.map(([path, data]) => [path.replace(/-set-aside-\d+/, ''), data]);
+  expect(new Map(unmoved)).toEqual(
+    new Map([...disk].filter(([path]) => path.includes('notebook'))),
+  );
+});
+
+test('a damaged page is called damage, and there is a way on and a way out', async () => {
+  const db = connect(phone.read('notebook.db'));
+  const page = db.selectValue(`SELECT rootpage FROM sqlite_schema WHERE name = 'reviewsByItem'`);
+  const size = db.selectValue('PRAGMA page_size');
+  phone.write(
+    'notebook.db',
+    Buffer.from(phone.read('notebook.db')).fill(7, (page - 1) * size, page * size),
+  );
+  await app.launch();
+  await app.tap('Start review');
+  await app.rate(3);
+  await app.tap('Carry on');
+  expect(screen.getByRole('alert')).toHaveTextContent(/database is damaged/);
+
+  await app.tap(/^3 stars/);
+  await app.tap('See how to start again');
+  expect(app.button('Start a new notebook')).toBeOnTheScreen();
+});
+
+test('an unexpected error is logged, and storage is not blamed', async () => {
+  changeDatabase(
+    `CREATE TRIGGER bug BEFORE INSERT ON reviews BEGIN SELECT raise(FAIL, 'A bug'); END`,
+  );
+  await app.launch();
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await app.tap('Start review');
+  await app.rate(3);
+  expect(`${log.mock.calls}`).toContain('A bug');
+  log.mockRestore();
+  expect(screen.getByText('Something unexpected went wrong. Try again.')).toBeOnTheScreen();
 });
 
 test('a notebook from a newer version says to update', async () => {
@@ -51,7 +108,7 @@ test('a render error shows a way back', async () => {
   await app.launch();
   await app.openTab('All');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(wording, 'formatTime').mockImplementation(() => {
+  const broken = jest.spyOn(dates, 'formatTime').mockImplementation(() => {
     throw new Error('A bug');
   });
   await app.tap(/^red/);

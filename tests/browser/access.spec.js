@@ -44,10 +44,12 @@ for (const colorScheme of ['light', 'dark']) {
       await tap('Save');
       await check('form with an error', page.getByRole('alert'));
       await tap('Back');
+      await tap('Back');
       await check('discard', button('Keep editing'));
       await page.reload();
       await check('waiting draft', button('Resume'));
       await tap('Resume');
+      await tap('Next');
       await learner.save({ Subject: 'Maths', 'Answer text': 'A', Tags: 't', Note: 'N' });
       await check('Today', button('Start review'));
       await tap('Start review');

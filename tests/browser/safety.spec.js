@@ -34,11 +34,36 @@ test('with storage full, Save shows an error, then succeeds once there is room',
   const session = await context.newCDPSession(page);
   await session.send('Storage.overrideQuotaForOrigin', { origin: site, quotaSize: 1 });
   await learner.tap('Save');
-  await expect(page.getByRole('alert')).toContainText('storage');
+  await expect(learner.text(/^There is not enough storage/)).toBeVisible();
 
   await session.send('Storage.overrideQuotaForOrigin', { origin: site });
   await learner.save();
   await expect(learner.row('Photo question')).toHaveCount(1);
+});
+
+test('with storage all but full, an edit can be left and an item deleted', async ({
+  learner,
+  page,
+  context,
+  site,
+}) => {
+  await learner.type('Q');
+  await learner.openTab('All');
+  await learner.tap(/^Q,/);
+  await learner.tap('Edit');
+  await learner.fill({ Note: 'Unwanted' });
+  await page.waitForTimeout(500);
+  await page.reload();
+  await learner.tap('Resume');
+
+  const session = await context.newCDPSession(page);
+  const { usage } = await session.send('Storage.getUsageAndQuota', { origin: site });
+  await session.send('Storage.overrideQuotaForOrigin', { origin: site, quotaSize: usage + 20_000 });
+  await learner.tap('Back');
+  await learner.tap('Discard');
+  await learner.tap('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(learner.heading('Nothing to review today')).toBeVisible();
 });
 
 test('a second tab waits, harms nothing, and takes over', async ({ learner, page, context }) => {
@@ -68,12 +93,21 @@ test('quick reloads keep the notebook, and the app asks that storage persist', a
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
 });
 
-test('a damaged database shows a message and is left as it is', async ({ learner, page }) => {
+test('a damaged database is left as it is, also when a new notebook is started', async ({
+  learner,
+  page,
+}) => {
   await learner.photograph(worksheet());
   await learner.save({ Subject: 'Maths' });
   const files = { ...(await readFiles(page)), 'notebook.db': Buffer.alloc(8192, 'junk') };
   await plantFiles(page, { 'notebook.db': dataUrl(files['notebook.db']) });
   await expect(learner.heading('Your notebook could not be opened')).toBeVisible();
+  await learner.tap('Start a new notebook');
+  await learner.tap('Set it aside');
+  await learner.photograph(worksheet());
+  await learner.save({ Subject: 'Afresh' });
+  await page.reload();
+  await expect(learner.row('Afresh')).toBeVisible();
   expect(await readFiles(page)).toEqual(files);
 });
 
@@ -81,9 +115,16 @@ for (const [fault, source] of [
   ['missing', null],
   ['damaged', dataUrl(Buffer.from('junk'))],
 ]) {
-  test(`a ${fault} image shows a placeholder`, async ({ learner, page }) => {
+  test(`a ${fault} image shows a placeholder when its original is too`, async ({
+    learner,
+    page,
+  }) => {
     await learner.photograph(worksheet());
     await learner.save({ Subject: 'Maths' });
+    // Past the time for which the database holds a spare copy.
+    await page.clock.fastForward('05:00');
+    await learner.type('Later');
+    await page.waitForTimeout(500);
     const images = Object.keys(await readFiles(page)).filter((path) => path.endsWith('.jpg'));
     await plantFiles(page, Object.fromEntries(images.map((path) => [path, source])));
 

@@ -3,23 +3,16 @@
  * Every later release must open it whole. Never regenerate it: a new format gets a new fixture.
  */
 
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import expected from '../fixtures/format-1/expected.json';
-import { add, draftIn, EVERYTHING, reopen, tables } from '../support/notebook';
+import { add, draftIn, EVERYTHING, plantFixture, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { pixelsOf } from '../support/pictures';
 
-const FOLDER = path.join(__dirname, '../fixtures/format-1');
-const IMAGES = readdirSync(`${FOLDER}/images`).map((name) => `images/${name}`);
 const [german, maths] = expected.items;
-let notebook;
+let notebook, images;
 
 beforeEach(async () => {
-  for (const file of ['notebook.db', ...IMAGES]) {
-    phone.write(file, readFileSync(`${FOLDER}/${file}`));
-  }
+  images = plantFixture('format-1');
   notebook = await reopen();
 });
 
@@ -54,7 +47,7 @@ test('every image is there, with its size and its ink', async () => {
     ...Array(3).fill('120×80 yellow'),
     '150×200 green,red',
   ]);
-  expect(phone.imageFiles).toEqual(IMAGES.sort());
+  expect(phone.imageFiles).toEqual(images.sort());
 });
 
 test('it can be searched, reviewed and added to', async () => {

@@ -23,7 +23,7 @@ const OPERATIONS = {
     await notebook.startEdit(id);
     const [question, answer] = draftIn(notebook).sides;
     await notebook.replaceSide({ ...question, turns: 1 });
-    await notebook.removeSide(answer);
+    await notebook.removeSide(answer.id);
     await fillDraft(notebook, { images: [photo()], subject: 'Physics', tags: [] });
     return (opened) => opened.save();
   },
@@ -35,12 +35,12 @@ const OPERATIONS = {
   rate: async (_notebook, id) => (opened) => opened.rate(id, 4),
   async undo(notebook, id) {
     const rating = await notebook.rate(id, 5);
-    return (opened) => opened.undoRating(rating);
+    return (opened) => opened.undoRescheduling(rating);
   },
   async delete(notebook, id) {
     await notebook.startNew();
     await fillDraft(notebook, { images: [photo()] });
-    return (opened) => opened.deleteItem(id);
+    return (opened) => opened.deleteItems([id]);
   },
 };
 
@@ -89,7 +89,7 @@ describe.each(['fail', 'kill'])('%s', (kind) => {
       let allowed = [before, after];
       operate(notebook).then(
         // A draft change that cannot be stored is kept in memory, with a warning.
-        () => (allowed = notebook.getDraftState().hasWriteFailed ? [before] : [after]),
+        () => (allowed = notebook.getDraftState().writeError ? [before] : [after]),
         () => (allowed = [before]),
       );
       await phone.settle();
@@ -105,12 +105,12 @@ describe.each(['fail', 'kill'])('%s', (kind) => {
 test('a failed draft write keeps the files of the stored draft, which a kill would bring back', async () => {
   const notebook = await reopen();
   await notebook.startNew();
-  await fillDraft(notebook, { images: [photo()] });
+  await fillDraft(notebook, { images: [photo()], note: 'N' });
   await phone.settle();
 
   phone.planMishap('fail', 0);
-  await notebook.removeSide(draftIn(notebook).sides[0]);
-  await notebook.clearLeftovers();
+  await notebook.removeSide(draftIn(notebook).sides[0].id);
+  await phone.settle();
 
   const [side] = draftIn(await reopen()).sides;
   expect(phone.imageFiles).toEqual([side.originalPath]);

@@ -20,7 +20,7 @@ const STEPS = {
   },
   async rate(model, notebook, { stars }, item) {
     if (!item.isActive) {
-      return expect(notebook.rate(item.id, stars)).rejects.toThrow('no longer active');
+      return expect(notebook.rate(item.id, stars)).rejects.toThrow('item-inactive');
     }
     const undo = { rating: await notebook.rate(item.id, stars), item, was: { ...item } };
     item.ratings = [...item.ratings, stars];
@@ -31,8 +31,8 @@ const STEPS = {
   },
   async undo(model, notebook) {
     if (model.undo) {
-      await notebook.undoRating(model.undo.rating);
-      await expect(notebook.undoRating(model.undo.rating)).rejects.toThrow('Only the last');
+      await notebook.undoRescheduling(model.undo.rating);
+      await expect(notebook.undoRescheduling(model.undo.rating)).rejects.toThrow('undo-too-late');
       Object.assign(model.undo.item, model.undo.was);
       model.reviews.shift();
     }
@@ -50,7 +50,7 @@ const STEPS = {
     item.isActive = false;
   },
   async delete(model, notebook, _choice, item) {
-    await notebook.deleteItem(item.id);
+    await notebook.deleteItems([item.id]);
     model.items = model.items.filter((each) => each !== item);
     model.reviews = model.reviews.filter(({ id }) => id !== item.id);
   },

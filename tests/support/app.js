@@ -186,3 +186,10 @@ export function visiblePixels(colour) {
   });
   return uncovered.length;
 }
+
+/** The SQL that the app runs from now on. */
+export function watchStatements() {
+  const statements = [];
+  phone.onStatement = (statement) => statements.push(statement);
+  return statements;
+}

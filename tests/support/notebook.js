@@ -1,11 +1,15 @@
 /** The notebook on the phone's own adapters, without the interface. */
 
-import { connect } from './native/opSqlite';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
 import { codec } from '../../src/device/codec';
 import { files } from '../../src/device/files';
 import { openSql } from '../../src/device/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
+import { openDatabase } from '../../src/notebook/storage/openDatabase';
 
 export const TODAY = '2027-01-05';
 export const EVERYTHING = { offset: 0, limit: 10_000 };
@@ -22,11 +26,37 @@ export const now = () => clock.now;
 beforeEach(() => setNow(`${TODAY}T10:00`));
 
 /** Opens the notebook in a new process, as after a kill. */
-export async function reopen() {
-  await phone.restart();
+export async function reopen({ restarts = true } = {}) {
+  if (restarts) {
+    await phone.restart();
+  }
   const notebook = await openNotebook({ sql: await openSql(), files, codec, now });
   await phone.settle();
   return notebook;
+}
+
+/** The database alone, in a new process. */
+export async function openDatabaseAlone() {
+  await phone.restart();
+  return openDatabase({ sql: await openSql(), files });
+}
+
+/** Changes the database on the disk, behind the app's back. It shows at the next start. */
+export function changeDatabase(sql) {
+  const db = connect(phone.read('notebook.db'));
+  db.exec(sql);
+  phone.write('notebook.db', bytesOf(db));
+  phone.kill();
+}
+
+/** Puts a notebook from tests/fixtures on the phone, and gives the paths of its images. */
+export function plantFixture(name) {
+  const folder = path.join(__dirname, '../fixtures', name);
+  const images = readdirSync(`${folder}/images`).map((file) => `images/${file}`);
+  for (const file of ['notebook.db', ...images]) {
+    phone.write(file, readFileSync(`${folder}/${file}`));
+  }
+  return images;
 }
 
 export function incoming(bytes) {
@@ -67,13 +97,17 @@ export async function edit(notebook, itemId, content) {
   return saveWith(notebook, content);
 }
 
-/** Every committed row, by table, read from the disk behind the app's back. */
-export function tables() {
+/**
+ * Every committed row, by table, read from the disk behind the app's back. Spare copies come
+ * and go with the clock, so they are left out unless asked for.
+ */
+export function tables({ withSpares = false } = {}) {
   const db = connect(phone.read('notebook.db'));
   const read = (name) =>
     Array.from(db.selectObjects(`SELECT * FROM ${name}`), (row) => ({ ...row }));
   const names = db.selectValues(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
-  const all = Object.fromEntries(names.map((name) => [name, read(name)]));
+  const wanted = names.filter((name) => withSpares || name !== 'spareCopies');
+  const all = Object.fromEntries(wanted.map((name) => [name, read(name)]));
   db.close();
   return all;
 }

@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 
 const { setImmediate } = jest.requireActual('node:timers');
 
+/** No real code runs on after a kill, so what this makes the app log is not held against it. */
+export const KILLED = new Error('The app has been killed');
+
 const never = () => new Promise(() => {});
 const nextTurn = () => new Promise(setImmediate);
 
@@ -16,12 +19,26 @@ class Phone {
     this.isDead = false;
     this.home = Platform.OS === 'ios' ? '/var/mobile/Application/A1' : '/data/user/0/app';
     this.disk = new Map();
+    /** Nothing more fits, whatever is removed. */
     this.isFull = false;
+    this.capacity = 1e10;
+    this.languages = ['en'];
     this.mishap = null;
+    this.onStatement = null;
     /** What the picker meets next: `{ bytes, name }`, or `{ error }` with one of its codes. */
     this.nextPick = null;
     /** `{ text }`, `{ bytes, type }`, or null when empty. */
     this.clipboard = null;
+  }
+
+  get freeSpace() {
+    const used = [...this.disk.values()].reduce((sum, bytes) => sum + bytes.length, 0);
+    return this.isFull ? 0 : Math.max(this.capacity - used, 0);
+  }
+
+  /** Fills the disk with other apps' files. What the app removes is free again. */
+  leaveFree(bytes) {
+    this.capacity -= this.freeSpace - bytes;
   }
 
   get notebookFolder() {
@@ -76,30 +93,40 @@ class Phone {
   }
 
   /**
-   * Runs native work a turn later, as the real thread does.
-   * @param write For a write: the `error` of a full disk, and what it `leaves` when cut short.
+   * Runs native work at once. In an app that has been killed it throws, having done nothing.
+   * @param write For a write: the `bytes` that it needs, the `error` of a full disk, and what it
+   *   `leaves` when cut short.
    */
-  async call(work, write) {
-    const caller = this.process;
+  callNow(work, write) {
     this.calls++;
-    await nextTurn();
-    if (this.isDead || caller !== this.process) {
-      return never();
+    if (this.isDead) {
+      throw KILLED;
     }
-
     const strikes = write && this.mishap && this.mishap.writesBefore-- === 0;
-    if (strikes || (write && this.isFull && !write.frees)) {
+    if (strikes || (write && !write.frees && this.freeSpace < (write.bytes ?? 1))) {
       write.leaves?.();
       if (strikes) {
         this.mishap.hasStruck = true;
       }
       if (strikes && this.mishap.kind === 'kill') {
         this.kill();
-        return never();
+        throw KILLED;
       }
       throw new Error(write.error);
     }
     return work();
+  }
+
+  /** Runs native work a turn later, as the real thread does. A killed app gets no answer. */
+  async call(work, write) {
+    const caller = this.process;
+    this.calls++;
+    await nextTurn();
+    try {
+      return caller === this.process ? this.callNow(work, write) : never();
+    } catch (error) {
+      return error === KILLED ? never() : Promise.reject(error);
+    }
   }
 
   /** Resolves when the app has stopped making native calls. */

@@ -9,13 +9,18 @@ import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
 import { NotifeeApiModule, notifications } from './native/notifications';
 import { proxy } from './native/opSqlite';
-import { phone } from './phone';
+import { KILLED, phone } from './phone';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   Object.assign(require('./native/fs'), require('./native/fsFolders')),
 );
 jest.mock('@react-native-clipboard/clipboard', () => require('./native/clipboard'));
 jest.mock('@shopify/react-native-skia', () => require('./native/skia'));
+jest.mock('expo-file-system', () => require('./native/expoFileSystem'));
+jest.mock('expo-localization', () => ({
+  getLocales: () =>
+    (require('./phone').phone.languages ?? []).map((languageCode) => ({ languageCode })),
+}));
 jest.mock('expo-image', () => require('./native/expoImage'));
 jest.mock('expo-image-manipulator', () => require('./native/imageManipulator'));
 jest.mock('react-native-image-crop-picker', () => require('./native/picker'));
@@ -36,10 +41,12 @@ beforeEach(async () => {
   [decoder, documents, notifications].forEach((double) => double.reset());
 });
 
-// A warning or an error in the console fails the test. The stack navigator's import gives this one.
-const KNOWN = /^InteractionManager has been deprecated/;
+// A warning or an error in the console fails the test. The stack navigator's import gives the first
+// of these, and a removal that a test made fail the second.
+const KNOWN = /^InteractionManager has been deprecated|^Error: EIO/;
 const complaints = [];
-console.warn = console.error = (...parts) => complaints.push(format(...parts));
+console.warn = console.error = (...parts) =>
+  parts[0] === KILLED || complaints.push(format(...parts));
 
 afterEach(() => {
   const unknown = complaints.splice(0).filter((text) => !KNOWN.test(text));

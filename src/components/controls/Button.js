@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
+import { useShieldedPress } from './DoubleTapShield';
 import { Icon } from './Icon';
 import { RADIUS, TYPE, useColours } from '../theme';
 
@@ -12,12 +13,17 @@ const MODES = /** @type {const} */ ({
   quiet: 'text',
   danger: 'outlined',
 });
-const TONES = /** @type {const} */ ({ main: 'onPen', plain: 'pen', quiet: 'pen', danger: 'red' });
+const TONES = /** @type {const} */ ({
+  main: 'onAccent',
+  plain: 'accent',
+  quiet: 'accent',
+  danger: 'red',
+});
 
 /**
  * @param {object} props
  * @param {string} props.label
- * @param {() => void} props.onPress
+ * @param {() => unknown} props.onPress
  * @param {keyof typeof MODES} [props.look]
  * @param {import('./Icon').IconName} [props.icon]
  * @param {boolean} [props.isBusy]
@@ -29,7 +35,7 @@ export function Button({ label, onPress, look = 'plain', icon, isBusy, style }) 
     <PaperButton
       mode={MODES[look]}
       accessibilityLabel={label}
-      onPress={() => onPress()}
+      onPress={useShieldedPress(onPress)}
       loading={isBusy}
       // Paper cuts a label at one line, and past this the longest would not fit.
       maxFontSizeMultiplier={1.8}

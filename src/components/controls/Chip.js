@@ -12,7 +12,7 @@ import { RADIUS, themedStyles } from '../theme';
  */
 export function Chip({ label, isOn, icon, ...props }) {
   const styles = useStyles();
-  const tone = isOn ? 'pen' : 'ink';
+  const tone = isOn ? 'accent' : 'text';
   return (
     <Tappable aria-label={label} {...props} style={[styles.chip, isOn && styles.on]}>
       <Text tone={tone} style={styles.label}>
@@ -38,7 +38,7 @@ const useStyles = themedStyles((colours) => ({
   on: {
     paddingHorizontal: 9,
     borderWidth: 2,
-    borderColor: colours.pen,
+    borderColor: colours.accent,
     backgroundColor: colours.tint,
   },
   label: { flexShrink: 1, fontSize: 15 },

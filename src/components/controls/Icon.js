@@ -1,5 +1,4 @@
-import Glyph from '@react-native-vector-icons/material-design-icons/static';
-
+import { Glyph } from '../../device/nativeViews';
 import { useColours } from '../theme';
 
 /** @typedef {import('react').ComponentProps<typeof Glyph>['name']} IconName */
@@ -8,6 +7,6 @@ import { useColours } from '../theme';
  * Decoration only: the control around it carries the name.
  * @param {{ name: IconName, size?: number, tone?: keyof import('../theme').Colours }} props
  */
-export function Icon({ name, size = 24, tone = 'ink' }) {
+export function Icon({ name, size = 24, tone = 'text' }) {
   return <Glyph aria-hidden name={name} size={size} color={useColours()[tone]} />;
 }

@@ -4,11 +4,16 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { RADIUS } from '../theme';
 
-/** @param {{ icon: import('./Icon').IconName, label: string, onPress: () => void }} props */
-export function IconButton({ icon, label, onPress }) {
+/**
+ * @param {import('react').ComponentProps<typeof Tappable> & {
+ *   icon: import('./Icon').IconName,
+ *   label: string,
+ * }} props
+ */
+export function IconButton({ icon, label, ...props }) {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon name={icon} tone="pen" />
+    <Tappable aria-label={label} {...props} style={styles.button}>
+      <Icon name={icon} tone="accent" />
     </Tappable>
   );
 }

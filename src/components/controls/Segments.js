@@ -7,25 +7,31 @@ import { RADIUS, themedStyles } from '../theme';
 /**
  * One choice among a few, all in view.
  * @template {string} T
- * @param {{ label: string, options: readonly T[], value: T, onChange: (value: T) => void }} props
+ * @param {object} props
+ * @param {string} props.label
+ * @param {Record<T, string>} props.options The label of each value.
+ * @param {T} props.value
+ * @param {(value: T) => void} props.onChange
  */
 export function Segments({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <Tappable
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.chosen]}
-        >
-          <Text variant="label" tone={option === value ? 'pen' : 'pencil'}>
-            {option}
-          </Text>
-        </Tappable>
-      ))}
+      {
+        /** @type {T[]} */ (Object.keys(options)).map((option) => (
+          <Tappable
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, option === value && styles.chosen]}
+          >
+            <Text variant="label" tone={option === value ? 'accent' : 'muted'}>
+              {options[option]}
+            </Text>
+          </Tappable>
+        ))
+      }
     </View>
   );
 }
@@ -41,5 +47,5 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     borderColor: colours.rule,
   },
-  chosen: { borderColor: colours.pen, borderRadius: RADIUS, backgroundColor: colours.tint },
+  chosen: { borderColor: colours.accent, borderRadius: RADIUS, backgroundColor: colours.tint },
 }));

@@ -8,7 +8,7 @@ import { TYPE, useColours } from '../theme';
  *   tone?: keyof import('../theme').Colours,
  * }} props
  */
-export function Text({ variant = 'body', tone = 'ink', style, ...props }) {
+export function Text({ variant = 'body', tone = 'text', style, ...props }) {
   const colours = useColours();
   return (
     <NativeText

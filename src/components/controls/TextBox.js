@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { tooLongMessage } from '../../notebook/limits';
-import { isLongerThan } from '../../notebook/text/text';
+import { isLongerThan } from '../../notebook/text/isLongerThan';
 import { Notice } from '../layout/Notice';
 import { RADIUS, themedStyles, TOUCH, useColours } from '../theme';
 
@@ -13,21 +13,26 @@ import { RADIUS, themedStyles, TOUCH, useColours } from '../theme';
  * @param {import('react-native').TextInputProps & {
  *   ref?: import('react').Ref<TextInput>,
  *   limit: number,
- *   error?: string,
+ *   error?: string | null,
  *   accessory?: import('react').ReactNode,
  *   onChangeText: (text: string) => void,
  * }} props
  */
 export function TextBox({ limit, error, accessory, onChangeText, ...input }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
-  const [wasRefused, setWasRefused] = useState(false);
-  const message = wasRefused ? tooLongMessage(limit) : error;
+  // The message is about the value that was kept, and goes when that changes by any means.
+  const [refusal, setRefusal] = useState(/** @type {{ kept?: string } | null} */ (null));
+  if (refusal && refusal.kept !== input.value) {
+    setRefusal(null);
+  }
+  const message = refusal ? t('errors.too-long', { limit }) : error;
 
   /** @param {string} text */
   function change(text) {
     const isTooLong = isLongerThan(text, limit);
-    setWasRefused(isTooLong);
+    setRefusal(isTooLong ? { kept: input.value } : null);
     if (!isTooLong) {
       onChangeText(text);
     }
@@ -39,7 +44,7 @@ export function TextBox({ limit, error, accessory, onChangeText, ...input }) {
         <TextInput
           {...input}
           onChangeText={change}
-          placeholderTextColor={colours.pencil}
+          placeholderTextColor={colours.muted}
           style={[
             styles.input,
             input.multiline && styles.lines,
@@ -64,8 +69,8 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderColor: colours.outline,
     backgroundColor: colours.raised,
-    outlineColor: colours.pen,
-    color: colours.ink,
+    outlineColor: colours.accent,
+    color: colours.text,
     fontSize: 16,
   },
   // Past this height it scrolls inside, so the caret stays above the keyboard.

@@ -2,7 +2,7 @@ import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { refreshAfter } from './useFreshInFront';
+import { refreshAfter } from './refreshing';
 import { NotebookContext } from './useNotebook';
 import { TodayContext } from './useToday';
 import { addDays, dayOf, startOfDay } from '../../notebook/days';
@@ -55,7 +55,7 @@ function useLocalDay(now) {
 }
 
 /**
- * Gives the screens the notebook and today's date, and reads again what they show after each write.
+ * Gives the screens the notebook and today's date, and reads again what they show when a write outdates it.
  * @param {{ notebook: Notebook, children: import('react').ReactNode }} props
  */
 export function NotebookProvider({ notebook, children }) {

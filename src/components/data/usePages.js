@@ -1,31 +1,31 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useFreshInFront } from './useFreshInFront';
+import { useRefreshOnReturn } from './refreshing';
 import { useNotebook } from './useNotebook';
 
-/** @import { Notebook } from '../../notebook/openNotebook' */
 /** @import { Page } from '../../notebook/lists/rows' */
+/** @import { Read, Reads } from '../../notebook/reads' */
 
 const PAGE_SIZE = 40;
 
 /**
- * `useRead` for a list, a page at a time. Each key has its own result, so a slow search cannot
- * overwrite a later one.
+ * `useRead` for a list, a page at a time. Each set of arguments has its own result, so a slow
+ * search cannot overwrite a later one.
  *
- * @template T
- * @param {unknown[]} key
- * @param {(notebook: Notebook, page: Page) => Promise<T[]>} read
- * @returns {{ rows: T[] | undefined, loadMore: () => void }}
+ * @template {keyof Reads} Name
+ * @param {Name} name A read whose last parameter is the page.
+ * @param {Parameters<Reads[Name]> extends [...infer Args, Page] ? Args : never} args
+ * @returns {{ rows: Awaited<ReturnType<Reads[Name]>> | undefined, loadMore: () => void }}
  */
-export function usePages(key, read) {
-  const notebook = useNotebook();
+export function usePages(name, ...args) {
+  const read = /** @type {Read<any[], any>} */ (useNotebook()[name]);
   const client = useQueryClient();
+  const queryKey = [name, ...args];
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...useFreshInFront(),
-    queryKey: key,
-    queryFn: ({ pageParam: offset, signal }) =>
-      read(notebook, { offset, limit: PAGE_SIZE, signal }),
+    ...useRefreshOnReturn(read.dependsOn),
+    queryKey,
+    queryFn: ({ pageParam: offset, signal }) => read(...args, { offset, limit: PAGE_SIZE, signal }),
     initialPageParam: 0,
     getNextPageParam: (last, _all, offset) =>
       last.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
@@ -33,10 +33,10 @@ export function usePages(key, read) {
   });
 
   return {
-    rows: useMemo(() => data?.pages.flat(), [data]),
+    rows: useMemo(() => /** @type {any} */ (data?.pages.flat()), [data]),
     loadMore() {
       // Adding a page to stale ones would pass them all as fresh.
-      if (hasNextPage && !client.getQueryState(key)?.isInvalidated) {
+      if (hasNextPage && !client.getQueryState(queryKey)?.isInvalidated) {
         fetchNextPage({ cancelRefetch: false });
       }
     },

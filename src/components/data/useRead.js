@@ -1,23 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useFreshInFront } from './useFreshInFront';
+import { useRefreshOnReturn } from './refreshing';
 import { useNotebook } from './useNotebook';
 
+/** @import { Read, Reads } from '../../notebook/reads' */
+
 /**
- * Reads from the notebook, and again after each write. Undefined until the first result; when the
- * key changes, the last result stays until the next is in.
+ * Reads from the notebook, and again after each write that the read depends on. Undefined until
+ * the first result; when the arguments change, the last result stays until the next is in.
  *
- * @template T
- * @param {unknown[]} key Names the read and holds everything that it depends on.
- * @param {(notebook: import('../../notebook/openNotebook').Notebook) => Promise<T>} read
- * @returns {T | undefined}
+ * @template {keyof Reads} Name
+ * @param {Name} name
+ * @param {Parameters<Reads[Name]>} args
+ * @returns {Awaited<ReturnType<Reads[Name]>> | undefined}
  */
-export function useRead(key, read) {
-  const notebook = useNotebook();
+export function useRead(name, ...args) {
+  const read = /** @type {Read<any[], any>} */ (useNotebook()[name]);
   return useQuery({
-    ...useFreshInFront(),
-    queryKey: key,
-    queryFn: () => read(notebook),
+    ...useRefreshOnReturn(read.dependsOn),
+    queryKey: [name, ...args],
+    queryFn: () => read(...args),
     placeholderData: keepPreviousData,
   }).data;
 }

@@ -1,45 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { leaveDraft } from './captureRoutes';
+import { DiscardSheet } from './DiscardSheet';
 import { useNotebook } from '../data/useNotebook';
-import { ConfirmSheet } from '../sheets/ConfirmSheet';
-
-const BACK_ACTIONS = ['GO_BACK', 'POP'];
+import { useBackGuard } from '../hooks/useBackGuard';
 
 /**
- * Asks before Back throws the draft away.
- * @param {{ isEdit: boolean }} props
+ * Makes Back wait for Save, and ask before it throws the draft away.
+ * @param {object} props
+ * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {boolean} [props.staysInDraft] Back leads to another of the draft's screens.
  */
-export function DiscardGuard({ isEdit }) {
+export function DiscardGuard({ draft, staysInDraft = false }) {
+  const { t } = useTranslation();
   const notebook = useNotebook();
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (BACK_ACTIONS.includes(event.data.action.type) && notebook.getDraftState().hasWork) {
-          event.preventDefault();
-          setIsAsking(true);
-        }
-      }),
-    [navigation, notebook],
-  );
-
-  async function discard() {
-    await notebook.discard();
+  function leave() {
     setIsAsking(false);
-    navigation.goBack();
+    navigation.dispatch(leaveDraft(draft));
   }
+
+  useBackGuard(() => {
+    const { hasWork, isSaving } = notebook.getDraftState();
+    if (isSaving || staysInDraft) {
+      return !isSaving;
+    }
+    if (hasWork) {
+      setIsAsking(true);
+    } else {
+      queueMicrotask(leave);
+    }
+    return false;
+  });
 
   return (
     isAsking && (
-      <ConfirmSheet
-        title={isEdit ? 'Discard your changes?' : 'Discard this mistake?'}
-        detail={isEdit ? 'The item will stay as it was.' : 'It has not been saved yet.'}
-        confirmLabel="Discard"
-        onConfirm={discard}
-        closeLabel="Keep editing"
+      <DiscardSheet
+        isEdit={draft.isEdit}
+        onDiscarded={leave}
+        closeLabel={t('common.keepEditing')}
         onClose={() => setIsAsking(false)}
       />
     )

@@ -1,60 +1,47 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../controls/Button';
 import { Text } from '../controls/Text';
-import { useNotebook } from '../data/useNotebook';
-import { useTask } from '../hooks/useTask';
-import { counted } from '../language/wording';
 import { Notice } from '../layout/Notice';
-
-/** @param {import('../../notebook/drafts/drafts').Draft} draft */
-function describeDraft({ isEdit, values, sides }) {
-  const images = sides.length > 0 && counted(sides.length, 'image');
-  return [isEdit ? 'Edit' : 'New', values.subject.trim(), images, values.questionText.trim()]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 /**
  * Offers Resume or Discard for a draft that was left unfinished.
  *
  * @param {object} props
- * @param {(screen: 'Editor' | 'Metadata') => void} props.onResume Gets the screen where it stopped.
- * @param {() => unknown} [props.onDiscarded]
+ * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {() => void} props.onResume
+ * @param {() => void} props.onDiscard
  */
-export function WaitingDraft({ onResume, onDiscarded }) {
-  const notebook = useNotebook();
-  const task = useTask();
-  const { draft } = notebook.getDraftState();
-
-  async function discard() {
-    await notebook.discard();
-    await onDiscarded?.();
-  }
+export function WaitingDraft({
+  draft: { isEdit, isSalvaged, values, sides },
+  onResume,
+  onDiscard,
+}) {
+  const { t } = useTranslation();
+  const summary = [
+    t(isEdit ? 'draft.edit' : 'draft.new'),
+    values.subject.trim(),
+    sides.length > 0 && t('counts.images', { count: sides.length }),
+    values.questionText.trim(),
+  ];
 
   return (
-    draft && (
-      <View style={styles.draft}>
-        <Text tone="pencil" numberOfLines={2}>
-          {describeDraft(draft)}
-        </Text>
-        <Notice message={task.error} />
-        <View style={styles.buttons}>
-          <Button
-            look="main"
-            label="Resume"
-            style={styles.button}
-            onPress={() => onResume(draft.openSideId ? 'Editor' : 'Metadata')}
-          />
-          <Button
-            look="danger"
-            label="Discard"
-            style={styles.button}
-            onPress={() => task.run(discard)}
-          />
-        </View>
+    <View style={styles.draft}>
+      <Text tone="muted" numberOfLines={2}>
+        {summary.filter(Boolean).join(' · ')}
+      </Text>
+      {isSalvaged && <Notice message={t('draft.salvaged')} />}
+      <View style={styles.buttons}>
+        <Button look="main" label={t('draft.resume')} style={styles.button} onPress={onResume} />
+        <Button
+          look="danger"
+          label={t('common.discard')}
+          style={styles.button}
+          onPress={onDiscard}
+        />
       </View>
-    )
+    </View>
   );
 }
 

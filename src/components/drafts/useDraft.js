@@ -1,25 +1,19 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useNotebook } from '../data/useNotebook';
+import { useLastPresent } from '../hooks/useLastPresent';
+import { describeError } from '../language/describeError';
 
-const NOT_STORED =
-  'Keep the app open: your latest changes could not be stored. Free some space on this device.';
-
-/**
- * The draft, for the screens that work on it. After Save or Discard it stays as it last was, so
- * that the screen does not empty while it slides away.
- */
+/** The draft, for the screens that work on it. */
 export function useDraft() {
+  const { t } = useTranslation();
   const notebook = useNotebook();
   const state = useSyncExternalStore(notebook.onDraftChange, notebook.getDraftState);
-  const [last, setLast] = useState(state.draft);
-  if (state.draft && state.draft !== last) {
-    setLast(state.draft);
-  }
-
-  const draft = state.draft ?? last;
+  const draft = useLastPresent(state.draft);
   if (!draft) {
     throw new Error('This screen needs a draft');
   }
-  return { draft, warning: state.hasWriteFailed ? NOT_STORED : null };
+  const cause = describeError(t, state.writeError);
+  return { draft, isSaving: state.isSaving, warning: cause && t('draft.notStored', { cause }) };
 }

@@ -1,32 +1,39 @@
 import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { describeError } from '../language/wording';
+import { logUnexpected } from '../../notebook/NotebookError';
+import { describeError } from '../language/describeError';
+
+/** @typedef {(work: () => Promise<unknown>) => Promise<void>} RunTask */
 
 /**
  * Runs what a tap starts. A tap while it runs is ignored, and a failure becomes a message.
  */
 export function useTask() {
+  const { t } = useTranslation();
   // A ref, because both halves of a double tap can arrive before the next render.
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState(/** @type {string | null} */ (null));
+  const [failure, setFailure] = useState(/** @type {unknown} */ (null));
 
-  const run = useCallback(async (/** @type {() => Promise<unknown>} */ work) => {
+  /** @type {RunTask} */
+  const run = useCallback(async (work) => {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
     setIsBusy(true);
-    setError(null);
+    setFailure(null);
     try {
       await work();
-    } catch (failure) {
-      setError(describeError(failure));
+    } catch (error) {
+      logUnexpected(error);
+      setFailure(error);
     } finally {
       isRunning.current = false;
       setIsBusy(false);
     }
   }, []);
 
-  return { run, isBusy, error };
+  return { run, isBusy, error: describeError(t, failure) };
 }

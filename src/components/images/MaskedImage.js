@@ -5,9 +5,9 @@ import { boxStyle } from './boxStyle';
 import { StoredImage } from './StoredImage';
 import { coversOf, MASK_COLOUR, placementOf } from '../../notebook/images/geometry';
 
-/** @import { Framing, Rect, Size } from '../../notebook/images/geometry' */
+/** @import { Framing, PixelRect, Size, UnitRect } from '../../notebook/images/geometry' */
 
-const Cover = memo((/** @type {Rect} */ rect) => (
+const Cover = memo((/** @type {PixelRect} */ rect) => (
   <View testID="mask" style={[styles.cover, boxStyle(rect)]} />
 ));
 
@@ -19,7 +19,7 @@ const Cover = memo((/** @type {Rect} */ rect) => (
  * @param {string} props.path
  * @param {boolean} [props.isOriginal] The file is the whole original, to be cropped and turned here.
  * @param {Framing} props.framing
- * @param {Rect[]} props.masks
+ * @param {UnitRect[]} props.masks
  * @param {Size} props.size
  * @param {string} [props.label]
  */

@@ -1,7 +1,9 @@
-import { Image } from 'expo-image';
 import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Image } from '../../device/nativeViews';
+import { logUnexpected } from '../../notebook/NotebookError';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { useNotebook } from '../data/useNotebook';
@@ -12,37 +14,50 @@ import { themedStyles } from '../theme';
  * @property {string} path
  * @property {string} [label] Leave out where the control around the image names it.
  * @property {'fill' | 'contain'} contentFit
- * @property {import('expo-image').ImageProps['style']} [style] By default it fills its parent.
+ * @property {import('react').ComponentProps<typeof Image>['style']} [style] By default it fills its parent.
  * @property {import('react').ReactNode} [children] Drawn over the image, from before it loads.
  */
 
+/** @param {{ isExplained: boolean }} props */
+function Placeholder({ isExplained }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View testID="placeholder" style={styles.placeholder}>
+      <Icon name="image-broken-variant" tone="muted" />
+      {isExplained && (
+        <Text variant="caption" tone="muted">
+          {t('content.imageUnavailable')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** @param {Props} props */
 function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFill, children }) {
-  const styles = useStyles();
   const { openImage } = useNotebook();
-  const [uri, setUri] = useState(/** @type {string | null} */ (null));
-  const [hasFailed, setHasFailed] = useState(false);
+  // Undefined while it opens, and null when there is nothing to show.
+  const [uri, setUri] = useState(/** @type {string | null | undefined} */ (undefined));
+  const [isDamaged, setIsDamaged] = useState(false);
 
   // Before the paint, so that the file is read while the frame is drawn.
   useLayoutEffect(() => {
-    const opening = openImage(path).catch(() => null);
-    opening.then((handle) => (handle ? setUri(handle.uri) : setHasFailed(true)));
+    const opening = openImage(path, { isDamaged }).catch(logUnexpected);
+    opening.then((file) => setUri(file?.uri ?? null));
     return () => {
-      opening.then((handle) => handle?.release());
+      opening.then((file) => file?.release());
     };
-  }, [openImage, path]);
+  }, [openImage, path, isDamaged]);
 
-  if (hasFailed) {
-    return (
-      <View testID="placeholder" style={styles.placeholder}>
-        <Icon name="image-broken-variant" tone="pencil" />
-        {label ? (
-          <Text variant="caption" tone="pencil">
-            Image unavailable
-          </Text>
-        ) : null}
-      </View>
-    );
+  /** Has the file made again, once. */
+  function fail() {
+    setUri(isDamaged ? null : undefined);
+    setIsDamaged(true);
+  }
+
+  if (uri === null) {
+    return <Placeholder isExplained={label !== ''} />;
   }
   return (
     <>
@@ -59,7 +74,7 @@ function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFil
           cachePolicy="none"
           // Zoom needs every pixel.
           allowDownscaling={false}
-          onError={() => setHasFailed(true)}
+          onError={fail}
         />
       )}
       {children}

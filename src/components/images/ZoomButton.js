@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { IconButton } from '../controls/IconButton';
 
 /**
@@ -5,9 +7,13 @@ import { IconButton } from '../controls/IconButton';
  * @param {{ isZoomed: boolean, onPress: () => void }} props
  */
 export function ZoomButton({ isZoomed, onPress }) {
-  return isZoomed ? (
-    <IconButton icon="magnify-minus-outline" label="Zoom out" onPress={onPress} />
-  ) : (
-    <IconButton icon="magnify-plus-outline" label="Zoom in" onPress={onPress} />
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      isRepeatable
+      icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      label={t(isZoomed ? 'content.zoomOut' : 'content.zoomIn')}
+      onPress={onPress}
+    />
   );
 }

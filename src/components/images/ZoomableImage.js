@@ -1,54 +1,70 @@
-import { useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
-import { fit, framedSize } from '../../notebook/images/geometry';
-import { GUTTER, MAX_WIDTH, themedStyles } from '../theme';
+import { boxStyle } from './boxStyle';
 import { MaskedImage } from './MaskedImage';
 import { useZoom } from './useZoom';
-import { viewportStyle } from './viewport';
+import { isWithin, toFrame, viewportStyle } from './viewport';
 import { ZoomButton } from './ZoomButton';
+import { Gesture, GestureDetector } from '../../device/nativeViews';
+import { fit, framedSize, maskedArea, toPixels } from '../../notebook/images/geometry';
+import { useKeptInView, useScrollBy } from '../layout/ScrollingPage';
+import { usePageLayout } from '../layout/usePageLayout';
+import { GUTTER, themedStyles } from '../theme';
 
 const SHARE_OF_WINDOW_HEIGHT = 0.62;
 
-/** The room for an image on a page. Worked out, since measuring would cost each item a frame. */
+/** The room for an image on a page. */
 function useRoom() {
-  const window = useWindowDimensions();
-  const { left, right } = useSafeAreaInsets();
+  const { isLow, bodyWidth, height } = usePageLayout();
   return {
-    width: Math.min(window.width, MAX_WIDTH) - left - right - 2 * GUTTER,
-    height: window.height * SHARE_OF_WINDOW_HEIGHT,
+    width: bodyWidth - 2 * GUTTER,
+    height: isLow ? height - 2 * GUTTER : height * SHARE_OF_WINDOW_HEIGHT,
   };
 }
 
 /**
- * A saved image that zooms in place, by pinch, double tap or button.
+ * A saved image that zooms in place, by pinch, double tap or button. When its masks come off, what
+ * they hid is brought into sight.
  * @param {{ side: import('../../notebook/items/sides').SavedSide, isMasked: boolean, label: string }} props
  */
 export function ZoomableImage({ side, isMasked, label }) {
   const styles = useStyles();
   const room = useRoom();
+  const scrollBy = useScrollBy();
   const size = fit(framedSize(side), room);
   /** @param {number} scale A question is often a thin strip, so the frame grows with the zoom. */
   const frameAt = (scale) => ({ ...room, height: Math.min(size.height * scale, room.height) });
-  const { viewport, isZoomed, pinch, zoomBy, toggleAt } = useZoom(size, frameAt, 0);
+  const { viewport, isZoomed, pinch, panBy, resetZoom, toggleAt } = useZoom(size, frameAt, 0);
+  const frame = frameAt(viewport.scale);
+
+  const area = maskedArea(side.masks, side);
+  const answer = area && toFrame(toPixels(area, size), viewport);
+  const answerRef = useKeptInView(!isMasked && answer !== null);
+  const [wasMasked, setWasMasked] = useState(isMasked);
+  if (isMasked !== wasMasked) {
+    setWasMasked(isMasked);
+    if (!isMasked && answer && !isWithin(answer, frame)) {
+      resetZoom();
+    }
+  }
 
   const gesture = useMemo(() => {
-    // Until it is zoomed, a finger on the image scrolls the page.
+    // A finger on the image scrolls the page until it is zoomed, and again from its edge.
     const pan = Gesture.Pan()
       .runOnJS(true)
       .enabled(isZoomed)
       .maxPointers(1)
-      .onChange(({ changeX, changeY }) => zoomBy(1, { x: 0, y: 0 }, { x: changeX, y: changeY }));
+      .onChange(({ changeX, changeY }) => scrollBy(-panBy({ x: changeX, y: changeY }).y));
     const doubleTap = Gesture.Tap().runOnJS(true).numberOfTaps(2).maxDistance(12).onStart(toggleAt);
     return Gesture.Simultaneous(pinch, pan, doubleTap);
-  }, [isZoomed, pinch, zoomBy, toggleAt]);
+  }, [isZoomed, pinch, panBy, scrollBy, toggleAt]);
 
   return (
     <View style={styles.figure}>
       <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-        <View collapsable={false} style={[styles.frame, frameAt(viewport.scale)]}>
+        <View collapsable={false} style={[styles.frame, frame]}>
+          {answer && <View ref={answerRef} collapsable={false} style={boxStyle(answer)} />}
           <View style={viewportStyle(viewport)}>
             <MaskedImage
               path={side.editedPath}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
 
 import { settled, UNZOOMED, zoomed } from './viewport';
+import { Gesture } from '../../device/nativeViews';
 import { useLatest } from '../hooks/useLatest';
 
 /** @import { Point, Size } from '../../notebook/images/geometry' */
@@ -27,6 +27,8 @@ export function useZoom(content, frameAt, margin) {
     /** @type {(factor: number, from: Point, to?: Point) => void} */
     const zoomBy = (factor, from, to) =>
       setWanted((current) => zoomed(latest.current.settle(current), factor, from, to));
+
+    const resetZoom = () => setWanted(UNZOOMED);
 
     let focus = { x: 0, y: 0 };
     let start = { viewport: UNZOOMED, focus };
@@ -58,8 +60,22 @@ export function useZoom(content, frameAt, margin) {
       pinch,
       countPinches: () => pinches,
       zoomBy,
+      resetZoom,
+
+      /**
+       * @param {Point} delta
+       * @returns {Point} What is left of it where the content stops at its edge.
+       */
+      panBy(delta) {
+        const from = latest.current.viewport;
+        const to = latest.current.settle({ ...from, x: from.x + delta.x, y: from.y + delta.y });
+        zoomBy(1, { x: 0, y: 0 }, delta);
+        return { x: from.x + delta.x - to.x, y: from.y + delta.y - to.y };
+      },
+
       /** @param {Point} point Zooms in on it, or all the way out. */
-      toggleAt: (point) => zoomBy(latest.current.viewport.scale > 1 ? 0 : BUTTON_SCALE, point),
+      toggleAt: (point) =>
+        latest.current.viewport.scale > 1 ? resetZoom() : zoomBy(BUTTON_SCALE, point),
     };
   }, [latest]);
 

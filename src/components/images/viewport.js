@@ -1,6 +1,6 @@
 import { clamp } from '../../notebook/images/geometry';
 
-/** @import { Point, Rect, Size } from '../../notebook/images/geometry' */
+/** @import { Point, PixelRect, Size } from '../../notebook/images/geometry' */
 
 /**
  * How content sits in its frame: its scale, and where its top left corner is.
@@ -56,9 +56,9 @@ export const toContent = (point, { scale, x, y }) => ({
 });
 
 /**
- * @param {Rect} rect In the content.
+ * @param {PixelRect} rect In the content.
  * @param {Viewport} viewport
- * @returns {Rect}
+ * @returns {PixelRect}
  */
 export const toFrame = (rect, { scale, x, y }) => ({
   x: x + rect.x * scale,
@@ -66,6 +66,13 @@ export const toFrame = (rect, { scale, x, y }) => ({
   w: rect.w * scale,
   h: rect.h * scale,
 });
+
+/**
+ * @param {PixelRect} rect
+ * @param {Size} frame
+ */
+export const isWithin = ({ x, y, w, h }, { width, height }) =>
+  x >= 0 && y >= 0 && x + w <= width && y + h <= height;
 
 /**
  * The style that shows content through a viewport.

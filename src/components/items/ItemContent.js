@@ -1,17 +1,20 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SubjectLabel } from './SubjectLabel';
+import { maskedArea } from '../../notebook/images/geometry';
 import { Text } from '../controls/Text';
 import { ZoomableImage } from '../images/ZoomableImage';
-import { useKeepInView } from '../layout/ScrollingPage';
+import { useKeptInView } from '../layout/ScrollingPage';
 import { Section } from '../layout/Section';
 
-/** @import { Item } from '../../notebook/items/items' */
+/** @import { Item } from '../../notebook/items/readItems' */
 /** @import { SideKind } from '../../notebook/items/sides' */
 
 /** @param {{ item: Item, kind: SideKind, isMasked: boolean }} props */
 function Side({ item, kind, isMasked }) {
+  const { t } = useTranslation();
   const text = item[`${kind}Text`];
   const images = item.sides.filter((side) => side.kind === kind);
   return (
@@ -21,7 +24,7 @@ function Side({ item, kind, isMasked }) {
           key={side.editedPath}
           side={side}
           isMasked={isMasked}
-          label={`${kind === 'question' ? 'Question' : 'Answer'} image ${index + 1}`}
+          label={t(`content.image.${kind}`, { number: index + 1 })}
         />
       ))}
       {text ? (
@@ -35,27 +38,22 @@ function Side({ item, kind, isMasked }) {
 
 /** @param {{ item: Item }} props */
 function Revealed({ item }) {
-  const view = useRef(/** @type {View | null} */ (null));
-  const keepInView = useKeepInView();
-  const hasMasks = item.sides.some((side) => side.masks.length > 0);
+  const { t } = useTranslation();
+  const hasMasks = item.sides.some((side) => maskedArea(side.masks, side));
   const hasAnswer = Boolean(item.answerText) || item.sides.some((side) => side.kind === 'answer');
-
-  // Where there were masks, the learner is looking at them: leave the page where it is.
-  useEffect(() => {
-    keepInView(hasMasks ? null : view.current);
-    return () => keepInView(null);
-  }, [keepInView, hasMasks]);
+  const showsAnswer = hasAnswer || !hasMasks;
+  const view = useKeptInView(showsAnswer || item.note !== '');
 
   return (
     <View ref={view} collapsable={false} style={styles.stack}>
-      {(hasAnswer || !hasMasks) && (
-        <Section title="Answer">
+      {showsAnswer && (
+        <Section title={t('sides.answer')}>
           <Side item={item} kind="answer" isMasked={false} />
-          {!hasAnswer && <Text tone="pencil">No answer was recorded.</Text>}
+          {!hasAnswer && <Text tone="muted">{t('content.noAnswer')}</Text>}
         </Section>
       )}
       {item.note ? (
-        <Section title="Note">
+        <Section title={t('fields.note')}>
           <Text selectable>{item.note}</Text>
         </Section>
       ) : null}

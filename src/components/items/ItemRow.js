@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StarRow } from './StarRow';
@@ -8,7 +9,7 @@ import { Tappable } from '../controls/Tappable';
 import { Text } from '../controls/Text';
 import { useToday } from '../data/useToday';
 import { StoredImage } from '../images/StoredImage';
-import { counted, describeDay, describeDue } from '../language/wording';
+import { describeDay, describeDue } from '../language/dates';
 import { themedStyles } from '../theme';
 
 /** @import { HistoryRow } from '../../notebook/lists/history' */
@@ -18,27 +19,36 @@ import { themedStyles } from '../theme';
 export const MARGIN_WIDTH = 100;
 
 /**
+ * @param {import('i18next').TFunction} t
  * @param {Row | HistoryRow} row
  * @param {string} today
  * @param {boolean} [showsState]
  */
-function describeStatus(row, today, showsState) {
+function describeStatus(t, row, today, showsState) {
   if ('stars' in row) {
-    return { text: `Reviewed ${describeDay(row.day, today)}`, isOverdue: false };
+    return { text: t('row.reviewed', { day: describeDay(t, row.day, today) }), isOverdue: false };
   }
-  const due = describeDue(row, today);
-  return showsState && row.state === 'active' ? { ...due, text: `Active · ${due.text}` } : due;
+  const due = describeDue(t, row, today);
+  return showsState && row.state === 'active'
+    ? { ...due, text: `${t('states.active')} · ${due.text}` }
+    : due;
 }
 
 /** The row of every list: an item, or in History a review of one. */
 export const ItemRow = memo(
   /** @param {{ row: Row | HistoryRow, showsState?: boolean, onOpen: (id: string) => void }} props */
   function Row({ row, showsState, onOpen }) {
+    const { t } = useTranslation();
     const styles = useStyles();
-    const status = describeStatus(row, useToday(), showsState);
-    const title = row.questionText.replace(/\s+/g, ' ') || 'Photo question';
+    const status = describeStatus(t, row, useToday(), showsState);
+    const title = row.questionText.replace(/\s+/g, ' ') || t('row.photoQuestion');
     const stars = 'stars' in row && row.stars;
-    const name = [title, describeSubject(row), status.text, stars && counted(stars, 'star')];
+    const name = [
+      title,
+      describeSubject(row),
+      status.text,
+      stars && t('counts.stars', { count: stars }),
+    ];
 
     return (
       <Tappable
@@ -61,11 +71,7 @@ export const ItemRow = memo(
           <SubjectLabel item={row} numberOfLines={1} />
           <View style={styles.status}>
             {stars && <StarRow stars={stars} />}
-            <Text
-              variant="caption"
-              tone={status.isOverdue ? 'red' : 'pencil'}
-              style={styles.shrink}
-            >
+            <Text variant="caption" tone={status.isOverdue ? 'red' : 'muted'} style={styles.shrink}>
               {status.text}
             </Text>
           </View>

@@ -1,16 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STARS } from '../../notebook/review/schedule';
 import { Icon } from '../controls/Icon';
-import { counted } from '../language/wording';
 
 /**
  * A rating that was given.
  * @param {{ stars: number }} props
  */
 export function StarRow({ stars }) {
+  const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={counted(stars, 'star')} style={styles.row}>
+    <View accessible role="img" aria-label={t('counts.stars', { count: stars })} style={styles.row}>
       {STARS.map((star) =>
         star <= stars ? (
           <Icon key={star} name="star" size={16} tone="star" />

@@ -16,7 +16,7 @@ export function SubjectLabel({ item, ...text }) {
   return (
     <View style={styles.label}>
       <View style={[styles.swatch, { backgroundColor: item.colour }]} />
-      <Text variant="caption" tone="pencil" {...text} style={styles.text}>
+      <Text variant="caption" tone="muted" {...text} style={styles.text}>
         {`${describeSubject(item)} `}
       </Text>
     </View>

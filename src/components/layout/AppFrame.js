@@ -1,39 +1,33 @@
-import { StatusBar, useColorScheme, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { MAX_WIDTH, PAPER_THEMES, themedStyles } from '../theme';
-
-/** @typedef {{ children: import('react').ReactNode }} Props */
-
-/** @param {Props} props */
-function Column({ children }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.desk}>
-      <GestureHandlerRootView style={styles.column}>{children}</GestureHandlerRootView>
-    </View>
-  );
-}
+import {
+  GestureHandlerRootView,
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from '../../device/nativeViews';
+import { DoubleTapShield } from '../controls/DoubleTapShield';
+import { MATERIAL_THEMES } from '../theme';
 
 /**
- * What every screen stands in: the theme, the safe area, gestures, and a readable width.
- * @param {Props} props
+ * What every screen stands in: the theme, the safe area and gestures.
+ * @param {{ children: import('react').ReactNode }} props
  */
 export function AppFrame({ children }) {
   const isDark = useColorScheme() === 'dark';
+  const theme = isDark ? MATERIAL_THEMES.dark : MATERIAL_THEMES.light;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ThemeProvider theme={isDark ? PAPER_THEMES.dark : PAPER_THEMES.light}>
+      <ThemeProvider theme={theme}>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <Column>{children}</Column>
+        <GestureHandlerRootView
+          style={[styles.window, { backgroundColor: theme.colors.background }]}
+        >
+          <DoubleTapShield>{children}</DoubleTapShield>
+        </GestureHandlerRootView>
       </ThemeProvider>
     </SafeAreaProvider>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  desk: { flex: 1, alignItems: 'center', backgroundColor: colours.tint },
-  column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, backgroundColor: colours.paper },
-}));
+const styles = StyleSheet.create({ window: { flex: 1, overflow: 'hidden' } });

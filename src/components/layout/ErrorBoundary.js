@@ -1,36 +1,46 @@
 import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Message } from './Message';
+import { faultOf } from '../../notebook/NotebookError';
+import { describeError } from '../language/describeError';
+
+/** @param {{ error: unknown, onLeave: () => void }} props */
+function ErrorPage({ error, onLeave }) {
+  const { t } = useTranslation();
+  return (
+    <Message
+      icon="alert-circle-outline"
+      title={t('trouble.pageFailed')}
+      detail={describeError(t, faultOf(error)) ?? t('trouble.pageFailedDetail')}
+      action={{ label: t('trouble.backToToday'), onPress: onLeave }}
+    />
+  );
+}
 
 /**
- * Shows a way back in place of children that fail to render or to read the notebook.
+ * Shows a way back in place of children that fail to render or to read the notebook. React logs
+ * the error.
  * @extends {Component<
  *   { onLeave?: () => void, children: import('react').ReactNode },
- *   { hasFailed: boolean },
+ *   { error: unknown },
  * >}
  */
 export class ErrorBoundary extends Component {
-  state = { hasFailed: false };
+  state = { error: null };
 
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
+  /** @param {unknown} error */
+  static getDerivedStateFromError(error) {
+    return { error };
   }
 
   leave = () => {
     this.props.onLeave?.();
-    this.setState({ hasFailed: false });
+    this.setState({ error: null });
   };
 
   render() {
-    return this.state.hasFailed ? (
-      <Message
-        icon="alert-circle-outline"
-        title="Something went wrong"
-        detail="This page could not be shown. Nothing in your notebook has changed."
-        action={{ label: 'Back to Today', onPress: this.leave }}
-      />
-    ) : (
-      this.props.children
-    );
+    const { error } = this.state;
+    return error ? <ErrorPage error={error} onLeave={this.leave} /> : this.props.children;
   }
 }

@@ -11,18 +11,20 @@ import { Text } from '../controls/Text';
  * @param {string} props.title
  * @param {string} props.detail
  * @param {{ label: string, onPress: () => void }} [props.action]
+ * @param {import('react').ReactNode} [props.children] Lesser actions.
  */
-export function Message({ icon, title, detail, action }) {
+export function Message({ icon, title, detail, action, children }) {
   return (
     <ScrollView contentContainerStyle={styles.message} keyboardShouldPersistTaps="handled">
       <Icon name={icon} size={44} tone="outline" />
       <Text role="heading" variant="heading" style={styles.centred}>
         {title}
       </Text>
-      <Text tone="pencil" style={styles.centred}>
+      <Text tone="muted" style={styles.centred}>
         {detail}
       </Text>
       {action && <Button look="main" style={styles.action} {...action} />}
+      {children}
     </ScrollView>
   );
 }

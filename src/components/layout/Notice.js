@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from './useAnnouncement';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 
@@ -9,12 +9,7 @@ import { Text } from '../controls/Text';
  * @param {{ message?: string | null }} props
  */
 export function Notice({ message }) {
-  // Phones do not read an alert out by themselves.
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return message ? (
     <View accessible role="alert" style={styles.notice}>

@@ -1,8 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { outOfReach } from './outOfReach';
+import { inertWhen } from './inertWhen';
+import { PageShapeContext, usePageLayout } from './usePageLayout';
+import { useSafeAreaInsets } from '../../device/nativeViews';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../controls/Text';
 import { GUTTER, themedStyles } from '../theme';
@@ -10,20 +12,34 @@ import { GUTTER, themedStyles } from '../theme';
 /** @import { ReactNode } from 'react' */
 
 /**
- * A page: owns the safe area, the header, and a footer that stays above the keyboard.
+ * A page: owns the safe area, the width, the header, and a footer that stays above the keyboard.
+ * It fills the window, so that nothing shows of a screen that it covers.
  *
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.subtitle]
  * @param {boolean} [props.isTab] A tab has no Back, and the tab bar clears the home bar for it.
+ * @param {import('./usePageLayout').PageShape} [props.shape]
+ * @param {boolean} [props.isLocked] The body takes no touch and no key.
  * @param {ReactNode} [props.action] At the end of the header.
  * @param {ReactNode} [props.footer]
  * @param {ReactNode} [props.children]
  */
-export function Screen({ title, subtitle, isTab, action, footer, children }) {
+export function Screen({
+  title,
+  subtitle,
+  isTab,
+  shape = 'column',
+  isLocked = false,
+  action,
+  footer,
+  children,
+}) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { isLow, railWidth, maxWidth } = usePageLayout(shape);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -31,36 +47,53 @@ export function Screen({ title, subtitle, isTab, action, footer, children }) {
     paddingRight: right,
     paddingBottom: isTab ? 0 : bottom,
   };
+  // Only styles change with the window, so turning the phone keeps every child's state.
+  const inRail = railWidth > 0 && [styles.inRail, { width: railWidth }];
 
   return (
-    <View style={[styles.page, safeArea]} {...outOfReach(!isFocused)}>
+    <View style={[styles.window, safeArea]} {...inertWhen(!isFocused)}>
       {/* Android draws edge to edge and no longer resizes for the keyboard, so both phones pad. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.header, !isTab && styles.headerWithBack]}>
-          {!isTab && <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
-          <View style={styles.titles}>
-            <Text role="heading" variant={isTab ? 'title' : 'heading'} maxFontSizeMultiplier={1.5}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="pencil">
-                {subtitle}
+      <KeyboardAvoidingView behavior="padding" style={[styles.page, { maxWidth }]}>
+        <View style={inRail}>
+          <View style={[styles.header, isLow && styles.lowHeader, !isTab && styles.headerWithBack]}>
+            {!isTab && (
+              <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+            )}
+            <View style={styles.titles}>
+              <Text
+                role="heading"
+                variant={isTab ? 'title' : 'heading'}
+                maxFontSizeMultiplier={1.5}
+              >
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="caption" tone="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {action}
           </View>
-          {action}
+          <View style={styles.secondRule} />
         </View>
-        <View style={styles.secondRule} />
-        <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View
+          style={[styles.body, inRail && [styles.besideRail, { marginEnd: railWidth }]]}
+          {...inertWhen(isLocked)}
+        >
+          <PageShapeContext value={shape}>{children}</PageShapeContext>
+        </View>
+        {footer ? (
+          <View style={[styles.footer, inRail, inRail && styles.atFoot]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  page: { flex: 1, backgroundColor: colours.paper },
-  fill: { flex: 1 },
+  window: { flex: 1, alignItems: 'center', backgroundColor: colours.page },
+  page: { flex: 1, width: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,6 +104,7 @@ const useStyles = themedStyles((colours) => ({
     borderBottomWidth: 1,
     borderColor: colours.outline,
   },
+  lowHeader: { minHeight: 48, paddingVertical: 2 },
   headerWithBack: { paddingLeft: 6 },
   titles: {
     flex: 1,
@@ -80,6 +114,7 @@ const useStyles = themedStyles((colours) => ({
     columnGap: 10,
   },
   secondRule: { height: 3, borderBottomWidth: 1, borderColor: colours.rule },
+  body: { flex: 1 },
   footer: {
     gap: 8,
     paddingVertical: 10,
@@ -88,4 +123,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.rule,
     backgroundColor: colours.raised,
   },
+  inRail: { position: 'absolute', end: 0 },
+  besideRail: { borderEndWidth: 1, borderColor: colours.rule },
+  atFoot: { bottom: 0 },
 }));

@@ -1,59 +1,148 @@
-import { createContext, use, useCallback, useRef } from 'react';
+import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { offsetToShow, offsetToShowMore } from './scrolling';
+import { Chip } from '../controls/Chip';
 import { GUTTER } from '../theme';
 
-/** @typedef {(view: View | null) => void} KeepInView */
+/** @import { Span } from './scrolling' */
 
-const KeepInViewContext = createContext(/** @type {KeepInView} */ (() => {}));
+/**
+ * @typedef {object} Page
+ * @property {(view: View) => () => void} keepInView Until what it returns is called.
+ * @property {(distance: number) => void} scrollBy
+ */
 
-/** Scrolls a view into sight, now and whenever the keyboard resizes the page. Null lets go. */
-export const useKeepInView = () => use(KeepInViewContext);
+const PageContext = createContext(
+  /** @type {Page} */ ({ keepInView: () => () => {}, scrollBy() {} }),
+);
 
-/** @param {{ children: import('react').ReactNode }} props */
-export function ScrollingPage({ children }) {
+export const useScrollBy = () => use(PageContext).scrollBy;
+
+/**
+ * Gives a ref. While `isKept`, its view is scrolled into sight: at first, when the page is resized,
+ * and when `cause` changes.
+ * @param {boolean} isKept
+ * @param {unknown} [cause]
+ */
+export function useKeptInView(isKept, cause) {
+  const { keepInView } = use(PageContext);
+  const ref = useRef(/** @type {View | null} */ (null));
+  useEffect(
+    () => (isKept && ref.current ? keepInView(ref.current) : undefined),
+    [keepInView, isKept, cause],
+  );
+  return ref;
+}
+
+/**
+ * @param {View} view
+ * @param {View} content
+ * @returns {Promise<Span>}
+ */
+const spanOf = (view, content) =>
+  new Promise((resolve) =>
+    view.measureLayout(content, (_x, top, _width, height) =>
+      resolve({ top, bottom: top + height }),
+    ),
+  );
+
+/**
+ * @param {object} props
+ * @param {string} [props.moreLabel] Offered while a view that is kept in sight runs on below.
+ * @param {import('react').ReactNode} props.children
+ */
+export function ScrollingPage({ moreLabel, children }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const content = useRef(/** @type {View | null} */ (null));
-  const kept = useRef(/** @type {View | null} */ (null));
-  const visible = useRef({ top: 0, height: 0 });
+  const [hasMore, setHasMore] = useState(false);
 
-  const keepInView = useCallback((/** @type {View | null} */ view) => {
-    kept.current = view;
-    if (!view || !content.current) {
-      return;
+  const page = useMemo(() => {
+    /** @type {Set<View>} */
+    const kept = new Set();
+    /** @type {Span[]} */
+    let spans = [];
+    let visible = { top: 0, bottom: 0 };
+
+    /** @param {number} top */
+    function noteOffset(top, height = visible.bottom - visible.top) {
+      visible = { top, bottom: top + height };
+      setHasMore(offsetToShowMore(spans, visible) !== null);
     }
-    view.measureLayout(content.current, (_x, y, _width, height) => {
-      const showsBottom = y + height + GUTTER - visible.current.height;
-      const showsTop = y - GUTTER;
-      // Move as little as possible. Where it cannot all fit, its top matters most.
-      const top = Math.min(Math.max(visible.current.top, showsBottom), showsTop);
-      if (top !== visible.current.top) {
-        scroller.current?.scrollTo({ y: top });
+
+    /** @param {number | null} y */
+    function scrollTo(y, animated = true) {
+      if (y !== null && y !== visible.top) {
+        scroller.current?.scrollTo({ y, animated });
+        noteOffset(y);
       }
-    });
+    }
+
+    async function measure() {
+      const parent = content.current;
+      const measured = parent
+        ? await Promise.all([...kept].map((view) => spanOf(view, parent)))
+        : [];
+      spans = measured.sort((a, b) => a.top - b.top);
+      noteOffset(visible.top);
+    }
+
+    async function showKept() {
+      await measure();
+      scrollTo(spans.length > 0 ? offsetToShow(spans, visible) : null);
+    }
+
+    return {
+      noteOffset,
+      measure,
+      showMore: () => scrollTo(offsetToShowMore(spans, visible)),
+      /** @param {number} height */
+      resize(height) {
+        noteOffset(visible.top, height);
+        showKept();
+      },
+      /** @param {number} distance */
+      scrollBy: (distance) => scrollTo(Math.max(0, visible.top + distance), false),
+      /** @param {View} view */
+      keepInView(view) {
+        kept.add(view);
+        // After the other views of this render have joined.
+        queueMicrotask(showKept);
+        return () => {
+          kept.delete(view);
+          spans = [];
+          setHasMore(false);
+        };
+      },
+    };
   }, []);
 
   return (
-    <ScrollView
-      ref={scroller}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => {
-        visible.current.top = nativeEvent.contentOffset.y;
-      }}
-      onLayout={({ nativeEvent }) => {
-        visible.current.height = nativeEvent.layout.height;
-        keepInView(kept.current);
-      }}
-    >
-      <View ref={content} collapsable={false} style={styles.content}>
-        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
-      </View>
-    </ScrollView>
+    <View style={styles.page}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => page.noteOffset(nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => page.resize(nativeEvent.layout.height)}
+        onContentSizeChange={page.measure}
+      >
+        <View ref={content} collapsable={false} style={styles.content}>
+          <PageContext value={page}>{children}</PageContext>
+        </View>
+      </ScrollView>
+      {moreLabel && hasMore && (
+        <View style={styles.more}>
+          <Chip isOn label={moreLabel} icon="arrow-down" onPress={page.showMore} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   content: { gap: 20, padding: GUTTER },
+  more: { position: 'absolute', bottom: 8, alignSelf: 'center' },
 });

@@ -11,7 +11,7 @@ export function Section({ title, children }) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="label" tone="pen">
+      <Text role="heading" variant="label" tone="accent">
         {title}
       </Text>
       {children}

@@ -1,12 +1,22 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { useCoverApp } from './SheetHost';
+import { useSafeAreaInsets } from '../../device/nativeViews';
 import { Button } from '../controls/Button';
+import { useShieldedPress } from '../controls/DoubleTapShield';
 import { Text } from '../controls/Text';
-import { GUTTER, themedStyles } from '../theme';
+import { useBackButton } from '../hooks/useBackButton';
+import { GUTTER, MAX_WIDTH, themedStyles, TOUCH } from '../theme';
 
 /**
  * A panel at the foot of the screen, open while it is mounted. It is no native modal, because iOS
@@ -19,44 +29,64 @@ import { GUTTER, themedStyles } from '../theme';
  * @param {string} [props.detail]
  * @param {() => void} props.onClose
  * @param {string} [props.closeLabel]
- * @param {import('react').ReactNode} props.children
+ * @param {import('react').ReactNode} [props.children]
  */
-export function Sheet({ title, detail, onClose, closeLabel = 'Cancel', children }) {
+export function Sheet({ title, detail, onClose, closeLabel, children }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const pressBackdrop = useShieldedPress(onClose);
   useCoverApp();
   useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(() => {
+    onClose();
+    return true;
+  });
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Close"
-        style={styles.atFoot}
-        contentContainerStyle={styles.sheet}
-      >
-        <ScrollView role="dialog" aria-modal aria-label={title}>
-          <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {detail ? <Text tone="pencil">{detail}</Text> : null}
-            {children}
-            <Button label={closeLabel} onPress={onClose} />
-          </View>
-        </ScrollView>
-      </Modal>
+      <KeyboardAvoidingView behavior="padding" style={styles.cover} onAccessibilityEscape={onClose}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={pressBackdrop}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[styles.sheet, { marginTop: top + TOUCH }]}>
+          <ScrollView
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {detail ? <Text tone="muted">{detail}</Text> : null}
+              {children}
+              <Button label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  atFoot: { justifyContent: 'flex-end', marginBottom: 0 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colours.scrim,
+  },
   sheet: {
-    maxHeight: '92%',
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTH,
     borderTopWidth: 3,
-    borderColor: colours.pen,
+    borderColor: colours.accent,
     backgroundColor: colours.raised,
   },
   content: { gap: 12, padding: GUTTER },

@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { outOfReach } from '../layout/outOfReach';
+import { inertWhen } from '../layout/inertWhen';
 
 /** @typedef {import('react').Dispatch<import('react').SetStateAction<number>>} SetCount */
 
@@ -16,7 +16,7 @@ export function SheetHost({ children }) {
   const [openSheets, setOpenSheets] = useState(0);
   return (
     <Portal.Host>
-      <View style={styles.fill} {...outOfReach(openSheets > 0)}>
+      <View style={styles.fill} {...inertWhen(openSheets > 0)}>
         <CountContext value={setOpenSheets}>{children}</CountContext>
       </View>
     </Portal.Host>

@@ -1,103 +1,100 @@
-import { draftOf, movedEarlier, newDraft, readDraft, writeDraft } from './drafts';
-import { createImageStore } from '../images/createImageStore';
+import { draftOf, movedEarlier, newDraft, writeDraft } from './drafts';
 import { validFields } from '../items/fields';
-import { deleteItem, readItem, writeItem } from '../items/items';
-import { LIMITS, tooLongMessage } from '../limits';
+import { readItem } from '../items/readItems';
+import { LIMITS } from '../limits';
 import { readLastSubject } from '../names/names';
 import { NotebookError } from '../NotebookError';
-import { createQueue } from '../storage/createQueue';
-import { isSame } from '../storage/isSame';
-import { isLongerThan } from '../text/text';
+import { readLooseFiles } from '../storage/looseFiles';
+import { isLongerThan } from '../text/isLongerThan';
 
-/** @import { DraftStore } from './createDraftStore' */
-/** @import { Database } from '../storage/database' */
-/** @import { Draft } from './drafts' */
+/** @import { Draft, OpenedAs } from './drafts' */
 /** @import { FormValues } from '../items/fields' */
-/** @import { Device, IncomingImage } from '../ports' */
 /** @import { Side, SideKind } from '../items/sides' */
-
-/** @param {Side} side */
-const lookOf = ({ id, crop, turns, masks }) => [id, crop, turns, masks];
+/** @import { Parts } from '../openNotebook' */
+/** @import { IncomingImage } from '../ports' */
 
 /**
- * Takes an item from its first photo or word, through the draft, into the notebook and out again:
- * every write that involves files.
- *
- * @param {Database} db
- * @param {DraftStore} drafts
- * @param {Device} device
- * @param {() => Promise<unknown>} announceChange
+ * Takes an item from its first photo or word, through the draft, to the writer.
+ * @param {Pick<Parts, 'db' | 'drafts' | 'images' | 'keeper' | 'writer'>} parts
  */
-export function createCapture(db, drafts, device, announceChange) {
-  const images = createImageStore(db, device);
-  // One job at a time, so that clearing up never meets a file whose job has yet to claim it.
-  const enqueue = createQueue();
-
-  /** Never rejects: what cannot be removed stays listed for the next time. */
-  const clearLeftovers = () =>
-    enqueue(async () => {
-      // After a failed write the stored draft differs from the one in memory. Both keep their files.
-      const both = [await db.read(readDraft), drafts.getState().draft];
-      const sides = both.flatMap((draft) => draft?.sides ?? []);
-      await images.removeLoose(sides.map((side) => side.originalPath));
-    }).catch(() => {});
-
-  /**
-   * @template T
-   * @param {() => Promise<T>} job
-   */
-  function withFiles(job) {
-    const result = enqueue(job);
-    clearLeftovers();
-    return result;
-  }
-
+export function createCapture({ db, drafts, images, keeper, writer }) {
   /** @param {Draft} draft */
   function begin(draft) {
     if (drafts.getState().hasWork) {
-      throw new NotebookError('Finish or discard your unfinished item first.');
+      throw new NotebookError('draft-waiting');
     }
     drafts.reset(draft);
   }
 
-  /** @param {Draft} draft */
-  async function renderChangedSides({ itemId, sides }) {
-    const before = (await db.read((sql) => readItem(sql, itemId)))?.sides ?? [];
-    const rendered = [];
-    for (const side of sides) {
-      const same = before.find((old) => isSame(lookOf(old), lookOf(side)));
-      rendered.push(same ?? (await images.render(side)));
-    }
-    return rendered;
-  }
+  /** Begins a new item, in the subject of the last one. */
+  const startNew = async () => begin(newDraft(await db.read(readLastSubject)));
+
+  /**
+   * Adds an image to the draft and opens it for the Editor.
+   * @param {IncomingImage} image Released here, whatever happens.
+   * @param {SideKind} kind
+   * @param {OpenedAs} [openedAs]
+   */
+  const addImage = (image, kind, openedAs = 'added') =>
+    keeper
+      .run(() =>
+        images.import(image, kind, (side) =>
+          drafts.update(({ sides, firstSideId }) => ({
+            sides: [...sides, side],
+            firstSideId: openedAs === 'first' ? side.id : firstSideId,
+            openSideId: side.id,
+            openedAs,
+          })),
+        ),
+      )
+      .finally(image.release);
 
   return {
-    clearLeftovers,
-
-    /** Begins a new item, in the subject of the last one. */
-    async startNew() {
-      begin(newDraft(await db.read(readLastSubject)));
-    },
+    startNew,
+    addImage,
 
     /** @param {string} itemId */
     async startEdit(itemId) {
       const item = await db.read((sql) => readItem(sql, itemId));
       if (!item) {
-        throw new NotebookError('This item has been deleted.');
+        throw new NotebookError('item-deleted');
       }
       begin(draftOf(item));
     },
 
     /**
-     * Adds an image to the draft and opens it for the Editor.
-     * @param {IncomingImage} image Released here, whatever happens.
-     * @param {SideKind} kind
+     * Offers a photo that was taken while the app was not there to receive it. It joins the draft
+     * that waits, or begins one.
+     * @param {IncomingImage} image
      */
-    addImage: (image, kind) =>
-      withFiles(async () => {
-        const side = await images.import(image, kind);
-        await drafts.update(({ sides }) => ({ sides: [...sides, side], openSideId: side.id }));
-      }).finally(image.release),
+    async adoptPhoto(image) {
+      const { draft } = drafts.getState();
+      if (!draft) {
+        await startNew();
+      }
+      await addImage(image, draft?.awaitedKind ?? 'question', draft ? 'added' : 'first');
+    },
+
+    /**
+     * Notes what the next photo is of, in case the app is killed behind the camera.
+     * @param {SideKind} awaitedKind
+     */
+    awaitImage: (awaitedKind) => drafts.update(() => ({ awaitedKind })),
+
+    /** Replaces an unreadable draft with one that holds its photos, which are the loose files. */
+    salvageDraft: () =>
+      keeper.run(async () => {
+        /** @type {(Side | null)[]} */
+        const found = [];
+        for (const path of await db.read(readLooseFiles)) {
+          found.push(await images.sideOn(path));
+        }
+        const sides = found.filter((side) => side !== null);
+        await startNew();
+        await (sides.length > 0
+          ? drafts.update(() => ({ sides, isSalvaged: true }))
+          : drafts.discard());
+      }),
 
     /**
      * Adds pasted text after what the question or the answer holds.
@@ -109,7 +106,7 @@ export function createCapture(db, drafts, device, announceChange) {
         const field = /** @type {const} */ (`${kind}Text`);
         const joined = values[field] ? `${values[field]}\n${text}` : text;
         if (isLongerThan(joined, LIMITS.text)) {
-          throw new NotebookError(tooLongMessage(LIMITS.text));
+          throw new NotebookError('too-long', { limit: LIMITS.text });
         }
         return { values: { ...values, [field]: joined } };
       }),
@@ -117,8 +114,13 @@ export function createCapture(db, drafts, device, announceChange) {
     /** @param {FormValues} values */
     setValues: (values) => drafts.update(() => ({ values })),
 
-    /** @param {string | null} openSideId */
-    openSide: (openSideId) => drafts.update(() => ({ openSideId })),
+    /**
+     * Notes where the learner is, for Resume.
+     * @param {string | null} openSideId Null at the form.
+     * @param {OpenedAs} [openedAs]
+     */
+    openSide: (openSideId, openedAs = 'reopened') =>
+      drafts.update(() => ({ openSideId, openedAs })),
 
     /** @param {Side} side */
     replaceSide: (side) =>
@@ -129,52 +131,20 @@ export function createCapture(db, drafts, device, announceChange) {
     /** @param {Side} side */
     moveSideEarlier: (side) => drafts.update(({ sides }) => ({ sides: movedEarlier(sides, side) })),
 
-    /** @param {Side} side */
-    removeSide: (side) =>
-      drafts.update(({ sides }) => ({ sides: sides.filter(({ id }) => id !== side.id) })),
+    /** @param {string} sideId */
+    removeSide: (sideId) =>
+      keeper.run(() =>
+        drafts.update(({ sides }) => ({ sides: sides.filter(({ id }) => id !== sideId) })),
+      ),
 
-    /** Turns the draft into an item in one transaction. If anything fails, the draft stays. */
+    /** Turns the draft into an item in one transaction. */
     save: () =>
-      withFiles(async () => {
-        const { draft } = drafts.getState();
-        if (!draft) {
-          return;
-        }
-        const fields = validFields(draft.values, draft.sides);
-        const sides = await renderChangedSides(draft);
-        await db.write(async (sql) => {
-          await writeItem(sql, { id: draft.itemId, fields, sides }, device.now());
-          await writeDraft(sql, null);
-        });
-        // Screens must hold the new masks before the form uncovers them.
-        const announced = announceChange();
-        drafts.reset(null);
-        await announced;
-      }),
+      drafts.handOver(({ itemId, values, sides }) =>
+        writer.saveItems(async () => [{ id: itemId, fields: validFields(values, sides), sides }], {
+          first: (tx) => writeDraft(tx, null),
+        }),
+      ),
 
-    discard: () =>
-      withFiles(async () => {
-        await db.write((sql) => writeDraft(sql, null));
-        drafts.reset(null);
-      }),
-
-    /**
-     * Deletes an item, its files, and an unfinished edit of it.
-     * @param {string} itemId
-     */
-    deleteItem: (itemId) =>
-      withFiles(async () => {
-        const isBeingEdited = drafts.getState().draft?.itemId === itemId;
-        await db.write(async (sql) => {
-          await deleteItem(sql, itemId);
-          if (isBeingEdited) {
-            await writeDraft(sql, null);
-          }
-        });
-        if (isBeingEdited) {
-          drafts.reset(null);
-        }
-        announceChange();
-      }),
+    discard: () => keeper.run(drafts.discard),
   };
 }

@@ -1,30 +1,38 @@
-import { writeDraft } from './drafts';
-import { createSignal } from '../storage/createSignal';
-import { isSame } from '../storage/isSame';
+import { dequal } from 'dequal/lite';
 
-/** @import { Database } from '../storage/database' */
+import { readDraft, writeDraft } from './drafts';
+import { logUnexpected } from '../NotebookError';
+import { createSignal } from '../storage/createSignal';
+
 /** @import { Draft } from './drafts' */
+/** @import { Parts } from '../openNotebook' */
 
 /**
  * @typedef {object} DraftState
  * @property {Draft | null} draft
  * @property {boolean} hasWork Whether discarding the draft would lose anything.
- * @property {boolean} hasWriteFailed Whether the latest change is in memory only.
+ * @property {boolean} isSaving While it is, the draft takes no change.
+ * @property {unknown} writeError Why the latest change is in memory only, or null.
  */
 
 /** @typedef {ReturnType<typeof createDraftStore>} DraftStore */
+
+/** @param {Draft | null} draft */
+const workIn = (draft) => [draft?.values, draft?.sides];
 
 /**
  * Holds the draft in memory for the screens and copies each change to the database, so that it
  * outlives both a kill and a full disk.
  *
- * @param {Database} db
+ * @param {Pick<Parts, 'db' | 'reserve'>} parts
  * @param {Draft | null} stored
  */
-export function createDraftStore(db, stored) {
+export function createDraftStore({ db, reserve }, stored) {
   const changed = createSignal();
   /** @type {DraftState} */
-  let state = { draft: stored, hasWork: stored !== null, hasWriteFailed: false };
+  let state = { draft: stored, hasWork: stored !== null, isSaving: false, writeError: null };
+  /** @type {Draft | null} The draft before any work, unless it was resumed. */
+  let untouched = null;
   /** @type {Promise<void> | null} */
   let waitingWrite = null;
 
@@ -36,54 +44,89 @@ export function createDraftStore(db, stored) {
 
   /** Keystrokes that arrive while a write waits its turn share that write. */
   function persist() {
-    waitingWrite ??= db
-      .write((sql) => {
+    waitingWrite ??= (state.hasWork ? db : reserve)
+      .write((tx) => {
         waitingWrite = null;
-        return writeDraft(sql, state.hasWork ? state.draft : null);
+        return writeDraft(tx, state.hasWork ? state.draft : null);
       })
       .then(
         () => {
-          if (state.hasWriteFailed) {
-            setState({ hasWriteFailed: false });
+          if (state.writeError) {
+            setState({ writeError: null });
           }
         },
-        () => {
+        (writeError) => {
           waitingWrite = null;
-          setState({ hasWriteFailed: true });
+          logUnexpected(writeError);
+          setState({ writeError });
         },
       );
     return waitingWrite;
   }
 
+  /**
+   * Starts again with a draft that holds no work yet, or with none. Writes nothing.
+   * @param {Draft | null} draft
+   */
+  function reset(draft) {
+    untouched = draft;
+    setState({ draft, hasWork: false, isSaving: false, writeError: null });
+  }
+
   return {
     subscribe: changed.subscribe,
     getState: () => state,
+    reset,
+
+    /** After a failed write the stored draft differs from the one in memory. Both keep their files. */
+    async readHeldFiles() {
+      const both = [(await db.read(readDraft)).draft, state.draft];
+      return both.flatMap((draft) => draft?.sides ?? []).map((side) => side.originalPath);
+    },
 
     /**
-     * Starts again with a draft that holds no work yet, or with none. Writes nothing.
-     * @param {Draft | null} draft
-     */
-    reset: (draft) => setState({ draft, hasWork: false, hasWriteFailed: false }),
-
-    /**
-     * A failed write does not reject: it shows in `hasWriteFailed`. A change that changes nothing is
-     * not work, and is written only to make up for such a failure.
+     * A failed write does not reject: it shows in `writeError`. A change that changes nothing is
+     * written only to make up for such a failure.
      * @param {(draft: Draft) => Partial<Draft>} change
      */
     async update(change) {
-      const before = state.draft;
-      if (!before) {
+      const { draft: before, hasWork: hadWork } = state;
+      if (!before || state.isSaving) {
         return;
       }
       const draft = { ...before, ...change(before) };
-      if (isSame(draft, before) && !state.hasWriteFailed) {
+      if (dequal(draft, before) && !state.writeError) {
         return;
       }
-      const hasWork =
-        state.hasWork || draft.values !== before.values || draft.sides !== before.sides;
+      const hasWork = !dequal(workIn(draft), workIn(untouched));
       setState({ draft, hasWork });
-      if (hasWork) {
+      if (hasWork || hadWork) {
         await persist();
+      }
+    },
+
+    /** Lets go even if nothing can be written: the worst is that the next start offers it again. */
+    async discard() {
+      if (!state.isSaving) {
+        reset(null);
+        await persist();
+      }
+    },
+
+    /**
+     * Holds the draft still for `save`, which must remove the stored one. If it fails the draft stays.
+     * @param {(draft: Draft) => Promise<unknown>} save
+     */
+    async handOver(save) {
+      if (state.draft && !state.isSaving) {
+        setState({ isSaving: true });
+        try {
+          await save(state.draft);
+          reset(null);
+        } catch (error) {
+          setState({ isSaving: false });
+          throw error;
+        }
       }
     },
   };

@@ -1,12 +1,21 @@
 /** The one unfinished item, as plain data and as a row. */
 
-import { EMPTY_FORM } from '../items/fields';
+import { array, boolean, number, object, string } from 'yup';
+
+import { EMPTY_FORM, fieldsOf } from '../items/fields';
+import { withoutRenditions } from '../items/sides';
 import { newId } from '../storage/newId';
 
 /** @import { FormValues } from '../items/fields' */
-/** @import { Item } from '../items/items' */
+/** @import { Item } from '../items/readItems' */
+/** @import { Side, SideKind } from '../items/sides' */
 /** @import { Sql } from '../ports' */
-/** @import { Side } from '../items/sides' */
+
+/**
+ * How the Editor came to a side: the item began with it, it was just added from the form, or it was
+ * tapped there. That decides where Back leads.
+ * @typedef {'first' | 'added' | 'reopened'} OpenedAs
+ */
 
 /**
  * @typedef {object} Draft
@@ -14,8 +23,15 @@ import { newId } from '../storage/newId';
  * @property {boolean} isEdit Whether that item is in the notebook already.
  * @property {FormValues} values
  * @property {Side[]} sides
+ * @property {string | null} firstSideId The photo that the item began with.
  * @property {string | null} openSideId The side that is open in the Editor.
+ * @property {OpenedAs} openedAs
+ * @property {SideKind} [awaitedKind] What the photo that was last asked for is of.
+ * @property {boolean} [isSalvaged] It holds the photos of a draft that could not be read.
  */
+
+/** @type {Pick<Draft, 'firstSideId' | 'openSideId' | 'openedAs'>} */
+const AT_THE_FORM = { firstSideId: null, openSideId: null, openedAs: 'reopened' };
 
 /**
  * @param {string} subject
@@ -23,7 +39,7 @@ import { newId } from '../storage/newId';
  */
 export function newDraft(subject) {
   const values = { ...EMPTY_FORM, subject };
-  return { itemId: newId(), isEdit: false, values, sides: [], openSideId: null };
+  return { itemId: newId(), isEdit: false, values, sides: [], ...AT_THE_FORM };
 }
 
 /**
@@ -31,15 +47,9 @@ export function newDraft(subject) {
  * @returns {Draft}
  */
 export function draftOf(item) {
-  const { subject, learningContent, reasons, tags, questionText, answerText, note } = item;
-  const fields = { subject, learningContent, reasons, tags, questionText, answerText, note };
-  return {
-    itemId: item.id,
-    isEdit: true,
-    values: { ...EMPTY_FORM, ...fields },
-    sides: item.sides.map(({ editedPath, thumbnailPath, ...side }) => side),
-    openSideId: null,
-  };
+  const values = { ...EMPTY_FORM, ...fieldsOf(item) };
+  const sides = item.sides.map(withoutRenditions);
+  return { itemId: item.id, isEdit: true, values, sides, ...AT_THE_FORM };
 }
 
 /**
@@ -54,13 +64,50 @@ export function movedEarlier(sides, side) {
   return sides.map((each, at) => (at === index ? other : each === other ? sides[index] : each));
 }
 
+const text = string().defined();
+const size = number().required();
+const rect = object({ x: size, y: size, w: size, h: size }).required();
+
+/** What the screens rely on. */
+const draftSchema = object({
+  itemId: text,
+  isEdit: boolean().required(),
+  values: object(
+    Object.fromEntries(
+      Object.entries(EMPTY_FORM).map(([field, empty]) => [
+        field,
+        Array.isArray(empty) ? array(text).required() : text,
+      ]),
+    ),
+  ).required(),
+  sides: array(
+    object({
+      id: text,
+      kind: text.oneOf(['question', 'answer']),
+      originalPath: text,
+      width: size,
+      height: size,
+      turns: size,
+      crop: rect,
+      masks: array(rect).required(),
+    }),
+  ).required(),
+})
+  .strict()
+  .required();
+
 /**
  * @param {Sql} sql
- * @returns {Promise<Draft | null>}
+ * @returns {Promise<{ draft: Draft | null, isUnreadable: boolean }>}
  */
 export async function readDraft(sql) {
-  const [row] = await sql('SELECT json FROM draft');
-  return row ? JSON.parse(row.json) : null;
+  const [row] = await sql(`SELECT iif(json_valid(json, 1), json, 'null') AS json FROM draft`);
+  const draft = row && JSON.parse(row.json);
+  const isReadable = draftSchema.isValidSync(draft);
+  return {
+    draft: isReadable ? /** @type {Draft} */ (draft) : null,
+    isUnreadable: Boolean(row) && !isReadable,
+  };
 }
 
 /**

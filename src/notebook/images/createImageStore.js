@@ -1,91 +1,117 @@
-import { editedDrawing, originalDrawing, thumbnailDrawing } from './drawings';
 import { unframed } from './geometry';
+import { originalRecipe, RENDITIONS } from './renditions';
+import { readSideRenderedAs } from '../items/sides';
 import { LIMITS } from '../limits';
-import { NotebookError } from '../NotebookError';
-import { markLoose, readLooseFiles, unmarkLoose } from '../storage/looseFiles';
+import { logUnexpected, NotebookError } from '../NotebookError';
 import { newId } from '../storage/newId';
+import { openWholeJpeg } from '../storage/openWholeJpeg';
+import { keepSpareCopy } from '../storage/spareCopies';
 
-/** @import { Database } from '../storage/database' */
-/** @import { Bitmap, Device, Drawing, IncomingImage } from '../ports' */
+/** @import { Size } from './geometry' */
 /** @import { SavedSide, Side, SideKind } from '../items/sides' */
-
-// An image on screen reloads only when its path changes, so no file is ever rewritten.
-const newPath = () => `images/${newId()}.jpg`;
-
-export const NOT_AN_IMAGE = 'This file is not an image that can be opened. Choose a JPEG or PNG.';
-
-/** @param {string} [format] */
-function unreadable(format) {
-  return new NotebookError(
-    format
-      ? `This ${format.toUpperCase()} image is damaged or cannot be opened here. Save it as a JPEG or PNG, or take a screenshot of it, and add that.`
-      : NOT_AN_IMAGE,
-  );
-}
+/** @import { Parts } from '../openNotebook' */
+/** @import { Bitmap, IncomingImage } from '../ports' */
+/** @typedef {ReturnType<typeof createImageStore>} ImageStore */
 
 /**
- * Makes and removes the notebook's image files. What it writes is loose until an item is saved
- * with it.
- *
- * @param {Database} db
- * @param {Pick<Device, 'files' | 'codec'>} device
+ * @param {string} originalPath
+ * @param {Size} size
+ * @param {SideKind} kind
+ * @returns {Side}
  */
-export function createImageStore(db, { files, codec }) {
+const newSide = (originalPath, size, kind) => ({
+  id: newId(),
+  kind,
+  originalPath,
+  ...unframed(size),
+  masks: [],
+});
+
+/**
+ * Makes the notebook's image files. All but `open` belong inside a job of the keeper.
+ * @param {Pick<Parts, 'db' | 'device' | 'keeper'>} parts
+ */
+export function createImageStore({ db, device: { files, codec, now }, keeper }) {
   /**
+   * Lends the pixels of a file to `work`. Null when the file is missing or damaged.
+   * @template T
    * @param {string} path
-   * @returns {Promise<Bitmap | null>}
+   * @param {(bitmap: Bitmap) => Promise<T>} work
    */
-  async function decodeFile(path) {
-    const handle = await files.open(path).catch(() => null);
-    return handle && codec.decode(handle.uri).finally(handle.release);
+  async function withBitmap(path, work) {
+    const file = await openWholeJpeg(files, path);
+    const bitmap = file && (await codec.decode(file.uri).finally(file.release));
+    return bitmap && work(bitmap).finally(bitmap.dispose);
+  }
+
+  /** @param {IncomingImage} image */
+  async function decodeIncoming({ uri, byteLength }) {
+    if (byteLength > LIMITS.imageMegabytes * 1e6) {
+      throw new NotebookError('image-too-heavy', { limit: LIMITS.imageMegabytes });
+    }
+    const { format, pixels } = await codec.measure(uri);
+    if (pixels > LIMITS.imageMegapixels * 1e6) {
+      throw new NotebookError('image-too-large', { limit: LIMITS.imageMegapixels });
+    }
+    const bitmap = pixels > 0 && (await codec.decode(uri));
+    if (!bitmap) {
+      throw format
+        ? new NotebookError('image-unreadable', { format: format.toUpperCase() })
+        : new NotebookError('not-an-image');
+    }
+    return bitmap;
   }
 
   /**
-   * Writes each drawing to a new loose file, and disposes of the bitmap.
-   * @param {Bitmap} bitmap
-   * @param {Drawing[]} drawings
+   * Makes an edited image or a thumbnail again, where it was. Null without an intact original.
+   * @param {string} path
    */
-  async function store(bitmap, drawings) {
-    try {
-      const paths = drawings.map(newPath);
-      await db.write((sql) => markLoose(sql, paths));
-      for (const [index, path] of paths.entries()) {
-        await files.write(path, await bitmap.draw(drawings[index]));
-      }
-      return paths;
-    } finally {
-      bitmap.dispose();
+  async function remake(path) {
+    const side = await db.read((sql) => readSideRenderedAs(sql, path));
+    if (!side) {
+      return null;
     }
+    const recipe = RENDITIONS[side.editedPath === path ? 'editedPath' : 'thumbnailPath'](side);
+    return withBitmap(side.originalPath, async (bitmap) => {
+      await files.write(path, await bitmap.draw(recipe));
+      return files.open(path);
+    });
   }
 
   return {
+    remake,
+
+    /**
+     * Opens an image for showing, and first makes it again if it is missing or cut short.
+     * @param {string} path
+     * @param {{ isDamaged?: boolean }} [known] It looked whole, and did not decode.
+     */
+    open: async (path, { isDamaged } = {}) =>
+      (!isDamaged && (await openWholeJpeg(files, path))) || keeper.run(() => remake(path)),
+
     /**
      * Stores an upright original of a photo.
      * @param {IncomingImage} image
      * @param {SideKind} kind
-     * @returns {Promise<Side>}
+     * @param {(side: Side) => Promise<void>} adopt Comes before the spare copy, which can wait.
      */
-    async import({ uri, byteLength }, kind) {
-      if (byteLength > LIMITS.imageMegabytes * 1e6) {
-        throw new NotebookError(
-          `This file is over ${LIMITS.imageMegabytes} MB. Choose a smaller image.`,
-        );
-      }
-      const { format, pixels } = await codec.measure(uri);
-      if (pixels > LIMITS.imageMegapixels * 1e6) {
-        throw new NotebookError(
-          `This image is over ${LIMITS.imageMegapixels} megapixels. Choose a smaller one.`,
-        );
-      }
-      const bitmap = pixels > 0 && (await codec.decode(uri));
-      if (!bitmap) {
-        throw unreadable(format);
-      }
-
-      const original = originalDrawing(bitmap);
-      const [originalPath] = await store(bitmap, [original]);
-      return { id: newId(), kind, originalPath, ...unframed(original.size), masks: [] };
+    async import(image, kind, adopt) {
+      const bitmap = await decodeIncoming(image);
+      const recipe = originalRecipe(bitmap);
+      const [[path], jpeg] = await Promise.all([
+        keeper.newPaths(1),
+        bitmap.draw(recipe).finally(bitmap.dispose),
+      ]);
+      await files.write(path, jpeg);
+      await adopt(newSide(path, recipe.size, kind));
+      db.write((tx) => keepSpareCopy(tx, path, jpeg, now())).catch(logUnexpected);
     },
+
+    /**
+     * A question side on an original that is stored already, or null if it does not decode.
+     * @param {string} path
+     */
+    sideOn: (path) => withBitmap(path, async (bitmap) => newSide(path, bitmap, 'question')),
 
     /**
      * Makes a side's edited image and thumbnail from its original.
@@ -93,30 +119,16 @@ export function createImageStore(db, { files, codec }) {
      * @returns {Promise<SavedSide>}
      */
     async render(side) {
-      const bitmap = await decodeFile(side.originalPath);
-      if (!bitmap) {
-        throw new NotebookError(
-          `One of the ${side.kind} images is missing or damaged. Remove it and add it again.`,
-        );
+      const saved = await withBitmap(side.originalPath, async (bitmap) => {
+        const [editedPath, thumbnailPath] = await keeper.newPaths(2);
+        await files.write(editedPath, await bitmap.draw(RENDITIONS.editedPath(side)));
+        await files.write(thumbnailPath, await bitmap.draw(RENDITIONS.thumbnailPath(side)));
+        return { ...side, editedPath, thumbnailPath };
+      });
+      if (!saved) {
+        throw new NotebookError('original-lost');
       }
-
-      const [editedPath, thumbnailPath] = await store(bitmap, [
-        editedDrawing(side),
-        thumbnailDrawing(side),
-      ]);
-      return { ...side, editedPath, thumbnailPath };
-    },
-
-    /**
-     * Removes the loose files.
-     * @param {string[]} except
-     */
-    async removeLoose(except) {
-      const paths = (await db.read(readLooseFiles)).filter((path) => !except.includes(path));
-      if (paths.length > 0) {
-        await Promise.all(paths.map(files.remove));
-        await db.write((sql) => unmarkLoose(sql, paths));
-      }
+      return saved;
     },
   };
 }

@@ -7,21 +7,28 @@
  * - **pixels**: a framed rectangle times the size at which it is drawn.
  *
  * @typedef {{ x: number, y: number }} Point
- * @typedef {{ x: number, y: number, w: number, h: number }} Rect
+ * @typedef {{ x: number, y: number, w: number, h: number }} Box
  * @typedef {{ width: number, height: number }} Size
  */
 
 /**
+ * A rectangle from 0 to 1, in original or framed space, and one in pixels. `unit` is never set: it
+ * lets the type checker refuse one where the other belongs.
+ * @typedef {Box & { unit?: 'fraction' }} UnitRect
+ * @typedef {Box & { unit?: 'pixel' }} PixelRect
+ */
+
+/**
  * The original's size in pixels, a crop, and clockwise quarter turns from 0 to 3.
- * @typedef {Size & { crop: Rect, turns: number }} Framing
+ * @typedef {Size & { crop: UnitRect, turns: number }} Framing
  */
 
 /**
  * Where to draw a whole image: in this box, turned about the box's centre.
- * @typedef {Rect & { degrees: number }} Placement
+ * @typedef {PixelRect & { degrees: number }} Placement
  */
 
-/** @type {Rect} */
+/** @type {UnitRect} */
 export const WHOLE = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Solid, and the same in light and dark: a mask lies on a photograph of paper. */
@@ -41,9 +48,15 @@ export const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 export const unframed = ({ width, height }) => ({ width, height, crop: WHOLE, turns: 0 });
 
 /**
- * @param {Rect} rect
+ * Whether a framing crops or turns anything.
+ * @param {Framing} framing
+ */
+export const isFramed = ({ crop, turns }) => turns !== 0 || crop.w < 1 || crop.h < 1;
+
+/**
+ * @param {UnitRect} rect
  * @param {number} turns
- * @returns {Rect}
+ * @returns {UnitRect}
  */
 function turn({ x, y, w, h }, turns) {
   return turns % 4 === 0 ? { x, y, w, h } : turn({ x: 1 - y - h, y: x, w: h, h: w }, turns - 1);
@@ -52,7 +65,7 @@ function turn({ x, y, w, h }, turns) {
 /**
  * The crop on whole pixels of the original, so that cutting it out blurs nothing.
  * @param {Framing} framing
- * @returns {Rect}
+ * @returns {PixelRect}
  */
 function pixelCrop({ width, height, crop }) {
   const x = clamp(Math.round(crop.x * width), 0, width - 1);
@@ -74,7 +87,7 @@ export function framedSize(framing) {
 
 /**
  * Original space to framed space. What the crop cuts off falls outside 0–1.
- * @param {Rect} rect
+ * @param {UnitRect} rect
  * @param {Framing} framing
  */
 export function toFramed(rect, framing) {
@@ -88,7 +101,7 @@ export function toFramed(rect, framing) {
 
 /**
  * Framed space back to original space.
- * @param {Rect} rect
+ * @param {UnitRect} rect
  * @param {Framing} framing
  */
 export function toOriginal(rect, framing) {
@@ -101,18 +114,18 @@ export function toOriginal(rect, framing) {
 }
 
 /**
- * @param {Rect} rect
+ * @param {UnitRect} rect
  * @param {Size} size
- * @returns {Rect}
+ * @returns {PixelRect}
  */
 export function toPixels({ x, y, w, h }, { width, height }) {
   return { x: x * width, y: y * height, w: w * width, h: h * height };
 }
 
 /**
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Size} size
- * @returns {Rect}
+ * @returns {UnitRect}
  */
 export function fromPixels({ x, y, w, h }, { width, height }) {
   return { x: x / width, y: y / height, w: w / width, h: h / height };
@@ -146,10 +159,10 @@ export function placementOf(framing, size) {
  * The pixels to paint over each mask. Scaling an image smears ink into the next pixel, so a cover
  * is rounded outwards and is one pixel larger all round.
  *
- * @param {Rect[]} masks In original space.
+ * @param {UnitRect[]} masks In original space.
  * @param {Framing} framing
  * @param {Size} size
- * @returns {Rect[]}
+ * @returns {PixelRect[]}
  */
 export function coversOf(masks, framing, size) {
   return masks.map((mask) => {
@@ -158,4 +171,24 @@ export function coversOf(masks, framing, size) {
     const top = Math.floor(y) - 1;
     return { x: left, y: top, w: Math.ceil(x + w) + 1 - left, h: Math.ceil(y + h) + 1 - top };
   });
+}
+
+/**
+ * The smallest rectangle around what the crop leaves of the masks, or null if it leaves nothing.
+ * @param {UnitRect[]} masks In original space.
+ * @param {Framing} framing
+ * @returns {UnitRect | null} In framed space.
+ */
+export function maskedArea(masks, framing) {
+  const shown = masks
+    .map((mask) => toFramed(mask, framing))
+    .filter(({ x, y, w, h }) => x < 1 && y < 1 && x + w > 0 && y + h > 0);
+  if (shown.length === 0) {
+    return null;
+  }
+  const x = Math.max(0, Math.min(...shown.map((mask) => mask.x)));
+  const y = Math.max(0, Math.min(...shown.map((mask) => mask.y)));
+  const right = Math.min(1, Math.max(...shown.map((mask) => mask.x + mask.w)));
+  const bottom = Math.min(1, Math.max(...shown.map((mask) => mask.y + mask.h)));
+  return { x, y, w: right - x, h: bottom - y };
 }

@@ -1,7 +1,11 @@
-import { array, object, string } from 'yup';
+import { array, object, string, ValidationError } from 'yup';
 
-import { LIMITS, tooLongMessage } from '../limits';
-import { cleanName, cleanText, isLongerThan, nameKey } from '../text/text';
+import { LIMITS } from '../limits';
+import { NotebookError } from '../NotebookError';
+import { cleanName, cleanText, distinctNames, splitTags } from '../text/cleaning';
+import { isLongerThan } from '../text/isLongerThan';
+
+/** @import { Fault, FaultCode } from '../NotebookError' */
 
 /**
  * What is written on an item.
@@ -33,13 +37,13 @@ export const EMPTY_FORM = {
   note: '',
 };
 
-/** @param {string[]} names */
-function distinct(names) {
-  const byKey = new Map();
-  for (const name of names.map(cleanName).filter(Boolean)) {
-    byKey.set(nameKey(name), byKey.get(nameKey(name)) ?? name);
-  }
-  return /** @type {string[]} */ ([...byKey.values()]);
+/**
+ * @param {Fields} item
+ * @returns {Fields}
+ */
+export function fieldsOf(item) {
+  const { subject, learningContent, reasons, tags, questionText, answerText, note } = item;
+  return { subject, learningContent, reasons, tags, questionText, answerText, note };
 }
 
 /**
@@ -50,57 +54,82 @@ export function cleanFields(values) {
   return {
     subject: cleanName(values.subject),
     learningContent: cleanName(values.learningContent),
-    // A reason is a phrase and may hold a comma. Tags are listed with commas.
-    reasons: distinct([...values.reasons, values.newReason]),
-    tags: distinct([...values.tags, ...values.newTag.split(/[,，、،\n]/)]),
+    // A reason is a phrase and may hold a comma.
+    reasons: distinctNames([...values.reasons, values.newReason]),
+    tags: distinctNames([...values.tags, values.newTag].flatMap(splitTags)),
     questionText: cleanText(values.questionText),
     answerText: cleanText(values.answerText),
     note: cleanText(values.note),
   };
 }
 
+/**
+ * A rule's message is a fault, which the interface puts into words.
+ * @param {FaultCode} code
+ * @param {number} [limit]
+ */
+const fault = (code, limit) => () => ({ code, details: { limit } });
+
 /** @param {number} limit */
 const textUpTo = (limit) =>
-  string().test('length', tooLongMessage(limit), (text = '') => !isLongerThan(text, limit));
+  string().test('length', fault('too-long', limit), (text = '') => !isLongerThan(text, limit));
 
 /**
- * @param {string} noun
  * @param {number} limit
+ * @param {FaultCode} tooLong
+ * @param {FaultCode} tooMany
  */
-const namesUpTo = (noun, limit) =>
+const namesUpTo = (limit, tooLong, tooMany) =>
   array(string().defined())
-    .max(LIMITS.namesPerItem, `An item can have up to ${LIMITS.namesPerItem} ${noun}s.`)
+    .max(LIMITS.namesPerItem, fault(tooMany, LIMITS.namesPerItem))
     .test(
       'length',
-      `A ${noun} can have up to ${limit} characters.`,
+      fault(tooLong, limit),
       (names = []) => !names.some((name) => isLongerThan(name, limit)),
     );
 
-/**
- * The rules for cleaned fields, shared by the form and by Save. Validate with the context
- * `{ hasQuestionImage }`.
- */
+/** The rules for cleaned fields. Validate with the context `{ hasQuestionImage }`. */
 const fieldsSchema = object({
   questionText: textUpTo(LIMITS.text).when('$hasQuestionImage', {
     is: false,
-    then: (text) => text.required('Type the question or add a photo of it.'),
+    then: (text) => text.required(fault('question-required')),
   }),
-  subject: textUpTo(LIMITS.subject).required('Choose a subject or type a new one.'),
+  subject: textUpTo(LIMITS.subject).required(fault('subject-required')),
   learningContent: textUpTo(LIMITS.learningContent),
   answerText: textUpTo(LIMITS.text),
-  reasons: namesUpTo('reason', LIMITS.reason),
-  tags: namesUpTo('tag', LIMITS.tag),
+  reasons: namesUpTo(LIMITS.reason, 'reason-too-long', 'too-many-reasons'),
+  tags: namesUpTo(LIMITS.tag, 'tag-too-long', 'too-many-tags'),
   note: textUpTo(LIMITS.text),
 });
 
 /**
- * Throws yup's `ValidationError`, with every fault, or gives the fields to store.
+ * What is wrong with each field of the form.
+ * @param {FormValues} values
+ * @param {{ kind: string }[]} sides
+ * @returns {Partial<Record<keyof Fields, Fault>>}
+ */
+export function faultsIn(values, sides) {
+  const context = { hasQuestionImage: sides.some((side) => side.kind === 'question') };
+  try {
+    fieldsSchema.validateSync(cleanFields(values), { abortEarly: false, context });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
+}
+
+/**
+ * The fields to store. Throws the first fault.
  * @param {FormValues} values
  * @param {{ kind: string }[]} sides
  */
 export function validFields(values, sides) {
-  const fields = cleanFields(values);
-  const hasQuestionImage = sides.some((side) => side.kind === 'question');
-  fieldsSchema.validateSync(fields, { abortEarly: false, context: { hasQuestionImage } });
-  return fields;
+  const [first] = Object.values(faultsIn(values, sides));
+  if (first) {
+    throw new NotebookError(first.code, first.details);
+  }
+  return cleanFields(values);
 }

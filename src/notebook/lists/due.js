@@ -1,8 +1,8 @@
 /** What is due: Today, the review queue and the days ahead. Overdue items count under today. */
 
-import { addDays } from '../days';
 import { readRows } from './rows';
-import { readItem } from '../items/items';
+import { addDays } from '../days';
+import { readItem } from '../items/readItems';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
@@ -77,6 +77,16 @@ export async function readDueCount(sql, today) {
     [today],
   );
   return count;
+}
+
+/**
+ * The day of the notebook's next review, or null when no item is active.
+ * @param {Sql} sql
+ * @returns {Promise<Day | null>}
+ */
+export async function readSoonestDue(sql) {
+  const [{ day }] = await sql(`SELECT min(dueDay) AS day FROM items WHERE state = 'active'`);
+  return day;
 }
 
 /**

@@ -13,6 +13,7 @@ import { readRows } from './rows';
  * @returns {Promise<HistoryRow[]>}
  */
 export function readHistory(sql, page) {
-  const choice = 'SELECT itemSeq, id AS reviewId, day, stars FROM reviews ORDER BY seq DESC';
+  const choice = `SELECT itemSeq, id AS reviewId, day, stars FROM reviews
+                  ORDER BY reviewedAt DESC, seq DESC`;
   return readRows(sql, choice, [], page);
 }

@@ -1,6 +1,7 @@
-import { addDays, dayOf, startOfDay } from '../days';
 import { readRows } from './rows';
-import { searchWords } from '../text/text';
+import { addDays, dayOf, startOfDay } from '../days';
+import { NAME_KINDS } from '../names/kinds';
+import { searchWords } from '../text/folding';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
@@ -18,13 +19,23 @@ import { searchWords } from '../text/text';
  */
 
 /**
- * The items that pass the filters, newest first.
- * @param {Sql} sql
- * @param {Filters} filters
- * @param {Page} page
- * @returns {Promise<Row[]>}
+ * A word is in an item's text or in one of its names. Names are searched in their own tables, so a
+ * rename needs no rewriting. SQLite runs each search of a table once, and looks at an item's names
+ * only where one matched. Unlike LIKE, instr gives no character a special meaning.
  */
-export function findItems(sql, { search = '', subjectId, tagId, state, created }, page) {
+const HAS_WORD = `(instr(f.text, ?) ${Object.entries(NAME_KINDS)
+  .map(([kind, { usedIn, column, item }]) => {
+    const matching = `(SELECT id FROM ${kind} WHERE instr(searchKey, ?))`;
+    return `OR EXISTS ${matching} AND EXISTS (
+      SELECT 1 FROM ${usedIn} u WHERE u.${item} = i.seq AND +u.${column} IN ${matching})`;
+  })
+  .join(' ')})`;
+
+/**
+ * The FROM and WHERE of the items `i` that pass the filters.
+ * @param {Filters} filters
+ */
+function passing({ search = '', subjectId, tagId, state, created }) {
   const words = searchWords(search);
   /** @type {[condition: string, value: string | number | undefined][]} */
   const candidates = [
@@ -34,20 +45,31 @@ export function findItems(sql, { search = '', subjectId, tagId, state, created }
     ['i.createdAt < ?', created && startOfDay(addDays(created.to, 1))],
     // The plus keeps SQLite walking the index in order instead of sorting every tagged item.
     ['+i.seq IN (SELECT itemSeq FROM itemTags WHERE tagId = ?)', tagId],
-    // Unlike LIKE, instr gives no character a special meaning.
-    ...words.map((word) => /** @type {[string, string]} */ (['instr(f.text, ?) > 0', word])),
+    ...words.map((word) => /** @type {[string, string]} */ ([HAS_WORD, word])),
   ];
   const used = candidates.filter(([, value]) => value !== undefined);
 
-  return readRows(
-    sql,
-    `SELECT i.seq AS itemSeq FROM items i
-     ${words.length > 0 ? 'CROSS JOIN itemSearch f ON f.itemSeq = i.seq' : ''}
-     WHERE ${used.map(([condition]) => condition).join(' AND ') || 'TRUE'}
-     ORDER BY i.createdAt DESC, i.seq DESC`,
-    used.map(([, value]) => /** @type {string | number} */ (value)),
-    page,
-  );
+  return {
+    clauses: `FROM items i ${words.length > 0 ? 'CROSS JOIN itemSearch f ON f.itemSeq = i.seq' : ''}
+              WHERE ${used.map(([condition]) => condition).join(' AND ') || 'TRUE'}`,
+    // A condition takes its value at each of its places.
+    params: used.flatMap(([condition, value]) =>
+      Array(condition.split('?').length - 1).fill(value),
+    ),
+  };
+}
+
+/**
+ * The items that pass the filters, newest first.
+ * @param {Sql} sql
+ * @param {Filters} filters
+ * @param {Page} page
+ * @returns {Promise<Row[]>}
+ */
+export function findItems(sql, filters, page) {
+  const { clauses, params } = passing(filters);
+  const choice = `SELECT i.seq AS itemSeq ${clauses} ORDER BY i.createdAt DESC, i.seq DESC`;
+  return readRows(sql, choice, params, page);
 }
 
 /**

@@ -1,126 +1,128 @@
-/** Subjects, learning contents, reasons and tags. Each exists only while an item uses it. */
+/**
+ * Subjects, learning contents, reasons and tags. One typed on an item lasts while an item uses it.
+ * One that `isKept` outlives its items.
+ */
 
-import { insert, update } from '../storage/database';
+import { NAME_KINDS, SUBJECT_COLOURS } from './kinds';
 import { newId } from '../storage/newId';
-import { nameKey } from '../text/text';
+import { insert, LIST, list } from '../storage/statements';
+import { nameKey } from '../text/cleaning';
+import { searchFormOf } from '../text/folding';
 
-/** @import { Fields } from '../items/fields' */
+/** @import { NameKind } from './kinds' */
 /** @import { Sql } from '../ports' */
-/** @typedef {{ table: string, usedIn: string, column: string, item: string }} Kind */
-
-const SUBJECT = { table: 'subjects', usedIn: 'items', column: 'subjectId', item: 'seq' };
-const CONTENT = { ...SUBJECT, table: 'learningContents', column: 'learningContentId' };
-const REASON = { table: 'reasons', usedIn: 'itemReasons', column: 'reasonId', item: 'itemSeq' };
-const TAG = { table: 'tags', usedIn: 'itemTags', column: 'tagId', item: 'itemSeq' };
-
-// Mid-tones that show on light and on dark paper.
-const COLOURS = ['#3D7BE0', '#E07B2E', '#2E9E6B', '#B45BCF', '#D9536F', '#1F9DB0', '#A88E12'];
-
-/**
- * Finds a name or creates it. The first spelling stands, unless this item is its only user: then
- * an edit can correct "maths" to "Maths".
- *
- * @param {Sql} sql
- * @param {Kind} kind
- * @param {string} name
- * @param {{ itemSeq: number, now: number, subjectId?: string }} owner
- * @returns {Promise<string>} Its id.
- */
-async function ensure(sql, kind, name, { itemSeq, now, subjectId }) {
-  const { table, usedIn, column, item } = kind;
-  /** @type {Record<string, string>} */
-  const identity = { nameKey: nameKey(name), ...(subjectId && { subjectId }) };
-  const matches = Object.keys(identity).map((key) => `${key} = ?`);
-  const [found] = await sql(
-    `SELECT id, EXISTS (SELECT 1 FROM ${usedIn} WHERE ${column} = n.id AND ${item} != ?) AS shared
-     FROM ${table} n WHERE ${matches.join(' AND ')}`,
-    [itemSeq, ...Object.values(identity)],
-  );
-
-  if (found) {
-    if (!found.shared) {
-      await update(sql, table, found.id, { name });
-    }
-    return found.id;
-  }
-  const id = newId();
-  const colour = kind === SUBJECT ? { colour: await nextColour(sql) } : null;
-  await insert(sql, table, { id, name, createdAt: now, ...identity, ...colour });
-  return id;
-}
-
-/** @param {Sql} sql */
-async function nextColour(sql) {
-  const taken = (await sql('SELECT colour FROM subjects')).map((subject) => subject.colour);
-  return (
-    COLOURS.find((colour) => !taken.includes(colour)) ?? COLOURS[taken.length % COLOURS.length]
-  );
-}
-
-/**
- * @param {Sql} sql
- * @param {number} itemSeq
- * @param {Fields} fields
- * @param {number} now
- */
-export async function ensureCategories(sql, itemSeq, { subject, learningContent }, now) {
-  const subjectId = await ensure(sql, SUBJECT, subject, { itemSeq, now });
-  const learningContentId = learningContent
-    ? await ensure(sql, CONTENT, learningContent, { itemSeq, now, subjectId })
-    : null;
-  return { subjectId, learningContentId };
-}
-
-/**
- * @param {Sql} sql
- * @param {number} itemSeq
- * @param {Fields} fields
- * @param {number} now
- */
-export async function writeReasonsAndTags(sql, itemSeq, { reasons, tags }, now) {
-  for (const { kind, names } of [
-    { kind: REASON, names: reasons },
-    { kind: TAG, names: tags },
-  ]) {
-    await sql(`DELETE FROM ${kind.usedIn} WHERE itemSeq = ?`, [itemSeq]);
-    for (const [position, name] of names.entries()) {
-      const id = await ensure(sql, kind, name, { itemSeq, now });
-      await insert(sql, kind.usedIn, { itemSeq, position, [kind.column]: id });
-    }
-  }
-}
-
-/**
- * @param {Sql} sql
- * @param {number} itemSeq
- * @returns {Promise<Pick<Fields, 'reasons' | 'tags'>>}
- */
-export async function readReasonsAndTags(sql, itemSeq) {
-  /** @param {Kind} kind */
-  async function read({ table, usedIn, column }) {
-    const rows = await sql(
-      `SELECT name FROM ${usedIn} JOIN ${table} ON id = ${column}
-       WHERE itemSeq = ? ORDER BY position`,
-      [itemSeq],
-    );
-    return rows.map((row) => row.name);
-  }
-  return { reasons: await read(REASON), tags: await read(TAG) };
-}
-
-/** @param {Sql} sql */
-export async function deleteUnusedNames(sql) {
-  for (const { table, usedIn, column } of [TAG, REASON, CONTENT, SUBJECT]) {
-    await sql(
-      `DELETE FROM ${table} WHERE NOT EXISTS (SELECT 1 FROM ${usedIn} WHERE ${column} = ${table}.id)`,
-    );
-  }
-}
-
+/** @import { Transaction } from '../storage/database' */
 /** @typedef {{ id: string, name: string }} Name */
 
 /**
- * Every name in use, alphabetically.
+ * A name to find or, with whatever else is given here, to create.
+ * @typedef {object} WantedName
+ * @property {string} name
+ * @property {string} [subjectId] Of a learning content.
+ * @property {string} [id]
+ * @property {string} [colour] Of a subject.
+ * @property {number} [isKept]
+ * @property {number} [createdAt]
+ */
+
+/**
+ * The columns that follow from a name's spelling.
+ * @param {string} name
+ */
+export const spelt = (name) => ({ name, nameKey: nameKey(name), searchKey: searchFormOf(name) });
+
+/**
+ * Gives each colour in turn, the unused ones first.
+ * @param {Sql} sql
+ */
+async function colourGiver(sql) {
+  const all = Object.values(SUBJECT_COLOURS);
+  const taken = (await sql('SELECT colour FROM subjects')).map((subject) => subject.colour);
+  return () => {
+    const colour = all.find((each) => !taken.includes(each)) ?? all[taken.length % all.length];
+    taken.push(colour);
+    return colour;
+  };
+}
+
+/**
+ * Finds names, and creates those that are new. One that exists keeps its spelling.
+ * @param {Transaction} tx
+ * @param {NameKind} kind
+ * @param {WantedName[]} wanted
+ * @param {number} now
+ * @returns {Promise<string[]>} The id of each.
+ */
+export async function ensureNames(tx, kind, wanted, now) {
+  if (wanted.length === 0) {
+    return [];
+  }
+  const keys = wanted.map(({ name }) => nameKey(name));
+  const found = await tx(`SELECT * FROM ${kind} WHERE nameKey IN ${LIST}`, [list(keys)]);
+  const idOf = new Map(found.map((row) => [`${row.subjectId} ${row.nameKey}`, row.id]));
+
+  /** @type {(WantedName & { id: string })[]} */
+  const created = [];
+  const ids = wanted.map((each, index) => {
+    const identity = `${each.subjectId} ${keys[index]}`;
+    if (!idOf.has(identity)) {
+      const id = each.id ?? newId();
+      idOf.set(identity, id);
+      created.push({ isKept: 0, createdAt: now, ...each, id, ...spelt(each.name) });
+    }
+    return idOf.get(identity);
+  });
+
+  if (created.length > 0) {
+    if (kind === 'subjects') {
+      const nextColour = await colourGiver(tx);
+      created.forEach((subject) => (subject.colour ??= nextColour()));
+    }
+    await insert(tx, kind, created);
+    tx.report('names');
+  }
+  return ids;
+}
+
+/**
+ * Changes the capitals of names that an item has, for every item: "biology" to "Biology".
+ * @param {Transaction} tx
+ * @param {number} itemSeq
+ * @param {Record<NameKind, string[]>} spellings
+ */
+export async function respellNamesOf(tx, itemSeq, spellings) {
+  for (const [kind, { usedIn, column, item }] of Object.entries(NAME_KINDS)) {
+    for (const spelling of spellings[/** @type {NameKind} */ (kind)]) {
+      const { name, nameKey: key, searchKey } = spelt(spelling);
+      const changed = await tx(
+        `UPDATE ${kind} SET name = ?, searchKey = ? WHERE nameKey = ? AND name != ?
+         AND id IN (SELECT ${column} FROM ${usedIn} WHERE ${item} = ?) RETURNING id`,
+        [name, searchKey, key, name, itemSeq],
+      );
+      if (changed.length > 0) {
+        tx.report('names');
+      }
+    }
+  }
+}
+
+/** @param {Transaction} tx */
+export async function deleteUnusedNames(tx) {
+  for (const [kind, { usedIn, column }] of Object.entries(NAME_KINDS)) {
+    const holdsNoContent =
+      kind === 'subjects' ? 'AND id NOT IN (SELECT subjectId FROM learningContents)' : '';
+    const deleted = await tx(
+      `DELETE FROM ${kind} WHERE NOT isKept ${holdsNoContent}
+       AND NOT EXISTS (SELECT 1 FROM ${usedIn} WHERE ${column} = ${kind}.id) RETURNING id`,
+    );
+    if (deleted.length > 0) {
+      tx.report('names');
+    }
+  }
+}
+
+/**
+ * Every name, alphabetically.
  * @param {Sql} sql
  * @returns {Promise<{
  *   subjects: Name[],
@@ -130,16 +132,16 @@ export async function deleteUnusedNames(sql) {
  * }>}
  */
 export async function readNames(sql) {
-  /** @param {Kind} kind */
-  const read = ({ table }) => sql(`SELECT id, name FROM ${table} ORDER BY nameKey`);
+  /** @param {NameKind} kind */
+  const read = (kind) => sql(`SELECT id, name FROM ${kind} ORDER BY nameKey`);
   return {
-    subjects: await read(SUBJECT),
+    subjects: await read('subjects'),
     learningContents: await sql(
       `SELECT c.id, c.name, s.nameKey AS subjectKey
        FROM learningContents c JOIN subjects s ON s.id = c.subjectId ORDER BY c.nameKey`,
     ),
-    reasons: await read(REASON),
-    tags: await read(TAG),
+    reasons: await read('reasons'),
+    tags: await read('tags'),
   };
 }
 

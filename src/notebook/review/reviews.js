@@ -1,92 +1,119 @@
 /** Every write that moves an item's schedule, and the record of its ratings. */
 
+import { afterRating, freshSchedule } from './schedule';
 import { dayOf } from '../days';
 import { NotebookError } from '../NotebookError';
-import { afterRating, freshSchedule } from './schedule';
-import { insert, update } from '../storage/database';
 import { newId } from '../storage/newId';
+import { insert, update } from '../storage/statements';
 
+/** @import { Schedule, Stars } from './schedule' */
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
-/** @import { Schedule, Stars } from './schedule' */
+/** @import { Transaction } from '../storage/database' */
 
-/** @typedef {{ id: string, day: Day, stars: Stars, intervalAfter: number }} Review */
+/** @typedef {{ id: string, reviewedAt: number, day: Day, stars: Stars, intervalAfter: number }} Review */
 
 /**
- * What a rating did, with all that Undo needs.
- * @typedef {object} Rating
+ * What a write did to a schedule, with all that Undo needs.
+ * @typedef {object} Rescheduling
  * @property {string} itemId
- * @property {string} reviewId
- * @property {Stars} stars
  * @property {Schedule & { updatedAt: number }} before
  * @property {Schedule} after
+ * @property {string} [reviewId]
  */
 
+/** @typedef {Rescheduling & { stars: Stars }} Rating */
+
+const SCHEDULE = /** @type {const} */ ([
+  'state',
+  'stars',
+  'intervalDays',
+  'streakHigh',
+  'streakFive',
+  'dueDay',
+]);
+
 /**
- * @param {Sql} sql
+ * @param {Transaction} tx
+ * @param {string} itemId
+ * @param {number} now
+ * @param {(before: Schedule) => Partial<Schedule>} change
+ */
+async function reschedule(tx, itemId, now, change) {
+  const [row] = await tx(`SELECT seq, updatedAt, ${SCHEDULE.join(', ')} FROM items WHERE id = ?`, [
+    itemId,
+  ]);
+  if (!row) {
+    throw new NotebookError('item-deleted');
+  }
+  const { seq, updatedAt, ...schedule } = row;
+  /** @type {Schedule} */
+  const after = { ...schedule, ...change(schedule) };
+  await update(tx, 'items', itemId, { ...after, updatedAt: now });
+  tx.report('schedule');
+  return { seq, itemId, before: { ...schedule, updatedAt }, after };
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {number} now
  * @param {string} itemId
  * @param {Stars} stars
- * @param {number} now
  * @returns {Promise<Rating>}
  */
-export async function rate(sql, itemId, stars, now) {
-  const [row] = await sql(
-    `SELECT seq, state, stars, intervalDays, streakHigh, streakFive, dueDay, updatedAt
-     FROM items WHERE id = ? AND state = 'active'`,
-    [itemId],
-  );
-  if (!row) {
-    throw new NotebookError('This item is no longer active, so it cannot be rated.');
-  }
-  const { seq: itemSeq, ...before } = row;
+export async function rate(tx, now, itemId, stars) {
   const day = dayOf(now);
-  const after = afterRating(before, stars, day);
-  const reviewId = newId();
-
-  await update(sql, 'items', itemId, { ...after, updatedAt: now });
-  await insert(sql, 'reviews', {
-    id: reviewId,
-    itemSeq,
-    reviewedAt: now,
-    day,
-    stars,
-    intervalAfter: after.intervalDays,
+  const { seq, ...rescheduling } = await reschedule(tx, itemId, now, (before) => {
+    if (before.state !== 'active') {
+      throw new NotebookError('item-inactive');
+    }
+    return afterRating(before, stars, day);
   });
-  return { itemId, reviewId, stars, before, after };
+  const reviewId = newId();
+  const intervalAfter = rescheduling.after.intervalDays;
+  await insert(tx, 'reviews', [
+    { id: reviewId, itemSeq: seq, reviewedAt: now, day, stars, intervalAfter },
+  ]);
+  return { ...rescheduling, reviewId, stars };
 }
 
 /**
- * Takes back the notebook's latest rating.
- * @param {Sql} sql
- * @param {Rating} rating
- */
-export async function undoRating(sql, { itemId, reviewId, before }) {
-  const removed = await sql(
-    'DELETE FROM reviews WHERE seq = (SELECT max(seq) FROM reviews) AND id = ? RETURNING id',
-    [reviewId],
-  );
-  if (removed.length === 0) {
-    throw new NotebookError('Only the last rating can be undone.');
-  }
-  await update(sql, 'items', itemId, before);
-}
-
-/**
- * @param {Sql} sql
- * @param {string} itemId
+ * @param {Transaction} tx
  * @param {number} now
+ * @param {string} itemId
+ * @returns {Promise<Rescheduling>}
  */
-export async function resetSchedule(sql, itemId, now) {
-  await update(sql, 'items', itemId, { ...freshSchedule(dayOf(now)), updatedAt: now });
-}
+export const resetSchedule = (tx, now, itemId) =>
+  reschedule(tx, itemId, now, () => freshSchedule(dayOf(now)));
 
 /**
- * @param {Sql} sql
- * @param {string} itemId
+ * @param {Transaction} tx
  * @param {number} now
+ * @param {string} itemId
+ * @returns {Promise<Rescheduling>}
  */
-export async function markCompleted(sql, itemId, now) {
-  await update(sql, 'items', itemId, { state: 'completed', updatedAt: now });
+export const markCompleted = (tx, now, itemId) =>
+  reschedule(tx, itemId, now, () => ({ state: 'completed' }));
+
+/**
+ * Takes back the last rating, or a reset or a completion that nothing has followed.
+ * @param {Transaction} tx
+ * @param {number} _now
+ * @param {Rescheduling} rescheduling
+ */
+export async function undoRescheduling(tx, _now, { itemId, reviewId, before, after }) {
+  const removed =
+    reviewId &&
+    (await tx(
+      'DELETE FROM reviews WHERE seq = (SELECT max(seq) FROM reviews) AND id = ? RETURNING id',
+      [reviewId],
+    ));
+  await reschedule(tx, itemId, before.updatedAt, (current) => {
+    if (removed?.length === 0 || SCHEDULE.some((field) => current[field] !== after[field])) {
+      throw new NotebookError('undo-too-late');
+    }
+    return before;
+  });
 }
 
 /**
@@ -96,8 +123,8 @@ export async function markCompleted(sql, itemId, now) {
  */
 export function readReviews(sql, itemId) {
   return sql(
-    `SELECT id, day, stars, intervalAfter FROM reviews
-     WHERE itemSeq = (SELECT seq FROM items WHERE id = ?) ORDER BY seq DESC`,
+    `SELECT id, reviewedAt, day, stars, intervalAfter FROM reviews
+     WHERE itemSeq = (SELECT seq FROM items WHERE id = ?) ORDER BY reviewedAt DESC, seq DESC`,
     [itemId],
   );
 }

@@ -1,31 +1,39 @@
 /**
- * A file cannot join a transaction, so `looseFiles` lists each file that no item owns: from before
- * it is written until the transaction that saves it, and from the transaction that drops it until
- * it is removed. Clearing up reads this list and never the folder. It costs nothing in a large
- * notebook, and it cannot delete a photo that the database has never heard of.
+ * A file cannot join a transaction, so `looseFiles` lists each file that no side names: from before
+ * it is written until the transaction that saves it, and from the transaction that drops its last
+ * user until it is removed. Clearing up reads this list and never the folder. It costs nothing in a
+ * large notebook, and it cannot delete a photo that the database has never heard of.
  */
+
+import { LIST, list } from './statements';
 
 /** @import { Sql } from '../ports' */
 
+/** The columns of `sides` that name a file. Any number of sides may name the same one. */
+export const FILE_COLUMNS = /** @type {const} */ (['originalPath', 'editedPath', 'thumbnailPath']);
+
 /**
+ * Lists those of the files that no side names.
  * @param {Sql} sql
  * @param {string[]} paths
  */
 export function markLoose(sql, paths) {
-  return sql('INSERT OR IGNORE INTO looseFiles SELECT value FROM json_each(?)', [
-    JSON.stringify(paths),
-  ]);
+  const unnamed = FILE_COLUMNS.map(
+    (column) => `NOT EXISTS (SELECT 1 FROM sides WHERE ${column} = value)`,
+  );
+  return sql(
+    `INSERT OR IGNORE INTO looseFiles SELECT value FROM json_each(?) WHERE ${unnamed.join(' AND ')}`,
+    [list(paths)],
+  );
 }
 
 /**
- * Takes files off the list, because an item owns them now or because they are gone.
+ * Takes files off the list, because a side names them now or because they are gone.
  * @param {Sql} sql
  * @param {string[]} paths
  */
 export function unmarkLoose(sql, paths) {
-  return sql('DELETE FROM looseFiles WHERE path IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(paths),
-  ]);
+  return sql(`DELETE FROM looseFiles WHERE path IN ${LIST}`, [list(paths)]);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SourceSheet } from './SourceSheet';
 import { useNotebook } from '../../components/data/useNotebook';
@@ -11,14 +12,19 @@ import { WaitingDraftSheet } from '../../components/drafts/WaitingDraftSheet';
  */
 export function AddScreen({ route }) {
   const kind = route.params?.kind;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const [isDraftInTheWay, setIsDraftInTheWay] = useState(
-    () => !kind && notebook.getDraftState().hasWork,
-  );
+  const [waiting, setWaiting] = useState(() => {
+    const { draft, hasWork } = notebook.getDraftState();
+    return !kind && hasWork ? draft : null;
+  });
 
-  /** @param {'Editor' | 'Metadata'} screen */
-  const goOnTo = (screen) => navigation.dispatch(StackActions.popTo(screen));
+  useEffect(() => {
+    if (kind) {
+      notebook.awaitImage(kind);
+    }
+  }, [notebook, kind]);
 
   /** @param {import('./SourceSheet').Content} content */
   async function add(content) {
@@ -26,22 +32,27 @@ export function AddScreen({ route }) {
       await notebook.startNew();
     }
     if (content.type === 'image') {
-      await notebook.addImage(content.image, kind ?? 'question');
-    } else if (content.type === 'text') {
+      const openedAs = kind ? 'added' : 'first';
+      await notebook.addImage(content.image, kind ?? 'question', openedAs);
+      const sideId = notebook.getDraftState().draft?.openSideId;
+      navigation.dispatch(StackActions.replace('Editor', { sideId, openedAs }));
+      return;
+    }
+    if (content.type === 'text') {
       await notebook.addText(content.text, kind ?? 'question');
     }
-    goOnTo(content.type === 'image' ? 'Editor' : 'Metadata');
+    navigation.dispatch(StackActions.popTo('Metadata'));
   }
 
-  return isDraftInTheWay ? (
+  return waiting ? (
     <WaitingDraftSheet
-      onResume={goOnTo}
-      onDiscarded={() => setIsDraftInTheWay(false)}
+      draft={waiting}
+      onDiscarded={() => setWaiting(null)}
       onClose={navigation.goBack}
     />
   ) : (
     <SourceSheet
-      title={kind ? `Add to the ${kind}` : 'Add a mistake'}
+      title={kind ? t(`add.to.${kind}`) : t('common.addMistake')}
       offersTyping={!kind}
       onContent={add}
       onClose={navigation.goBack}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
@@ -11,37 +12,26 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { RADIUS, themedStyles, useColours } from '../../components/theme';
 import { readClipboard } from '../../device/clipboard';
 import { choosePhoto, takePhoto } from '../../device/picker';
-import { NOT_AN_IMAGE } from '../../notebook/images/createImageStore';
 import { LIMITS } from '../../notebook/limits';
 
 /** @import { IconName } from '../../components/controls/Icon' */
 /** @import { Outcome } from '../../device/sources' */
 /** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' }} Content */
 /** @typedef {Exclude<Outcome, Content | { type: 'cancelled' }>} Refusal */
-/** @typedef {{ label: string, icon: IconName, ask: () => Promise<Outcome | Content> }} Source */
+/** @typedef {{ name: 'camera' | 'photos' | 'paste' | 'type', icon: IconName, ask: () => Promise<Outcome | Content> }} Source */
 
 /** @type {Source[]} */
 const SOURCES = [
-  { label: 'Camera', icon: 'camera-outline', ask: () => takePhoto(LIMITS.imageEdge) },
-  { label: 'Photos', icon: 'image-outline', ask: () => choosePhoto(LIMITS.imageEdge) },
-  { label: 'Paste', icon: 'content-paste', ask: readClipboard },
+  { name: 'camera', icon: 'camera-outline', ask: () => takePhoto(LIMITS.imageEdge) },
+  { name: 'photos', icon: 'image-outline', ask: () => choosePhoto(LIMITS.imageEdge) },
+  { name: 'paste', icon: 'content-paste', ask: () => readClipboard(LIMITS.imageEdge) },
 ];
 
 /** @type {Source} */
-const TYPING = { label: 'Type', icon: 'keyboard-outline', ask: async () => ({ type: 'typing' }) };
+const TYPING = { name: 'type', icon: 'keyboard-outline', ask: async () => ({ type: 'typing' }) };
 
 // Four fit across a 320 pt screen. With larger text they wrap.
 const SOURCE_WIDTH = 66;
-
-const REFUSALS = {
-  empty: 'Nothing to paste',
-  unavailable: 'No camera is available. You can add the question another way.',
-  unreadable: NOT_AN_IMAGE,
-  camera: 'Camera access is off. Allow it in system settings, or add the question another way.',
-  photos: 'Photo access is off. Allow it in system settings, or add the question another way.',
-  clipboard:
-    'Clipboard access is off. Allow it in this site’s settings, or add the question another way.',
-};
 
 /**
  * @param {object} props
@@ -51,6 +41,7 @@ const REFUSALS = {
  * @param {() => void} props.onClose
  */
 export function SourceSheet({ title, offersTyping, onContent, onClose }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
   const { fontScale } = useWindowDimensions();
@@ -74,26 +65,32 @@ export function SourceSheet({ title, offersTyping, onContent, onClose }) {
 
   const denial = refusal?.type === 'denied' ? refusal : null;
   const message =
-    refusal && REFUSALS[refusal.type === 'denied' ? refusal.permission : refusal.type];
+    refusal && t(`add.refusals.${refusal.type === 'denied' ? refusal.permission : refusal.type}`);
 
   return (
     <Sheet title={title} onClose={() => !isStoring && onClose()}>
       <Notice message={message ?? task.error} />
-      {denial?.openSettings && <Button label="Open settings" onPress={denial.openSettings} />}
+      {denial?.openSettings && (
+        <Button label={t('common.openSettings')} onPress={denial.openSettings} />
+      )}
       <View style={styles.sources}>
         {(offersTyping ? [...SOURCES, TYPING] : SOURCES).map((source) => (
           <Tappable
-            key={source.label}
-            aria-label={source.label}
+            key={source.name}
+            aria-label={t(`add.sources.${source.name}`)}
             onPress={() => task.run(() => takeFrom(source))}
             style={[styles.source, { flexBasis: SOURCE_WIDTH * fontScale }]}
           >
             {task.isBusy && source === active ? (
-              <ActivityIndicator aria-label="Working" color={colours.pen} style={styles.spinner} />
+              <ActivityIndicator
+                aria-label={t('common.working')}
+                color={colours.accent}
+                style={styles.spinner}
+              />
             ) : (
-              <Icon name={source.icon} size={28} tone="pen" />
+              <Icon name={source.icon} size={28} tone="accent" />
             )}
-            <Text variant="label">{source.label}</Text>
+            <Text variant="label">{t(`add.sources.${source.name}`)}</Text>
           </Tappable>
         ))}
       </View>

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FilterSheet } from './FilterSheet';
 import { Chip } from '../../components/controls/Chip';
+import { ChoiceSheet } from '../../components/sheets/ChoiceSheet';
 import { GUTTER } from '../../components/theme';
 
 /** @param {{ menus: import('./useFilters').Menu[] }} props */
 export function FilterBar({ menus }) {
+  const { t } = useTranslation();
   const [openName, setOpenName] = useState('');
   const open = menus.find(({ name }) => name === openName);
 
@@ -18,18 +20,36 @@ export function FilterBar({ menus }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {menus.map(({ name, chosen }) => (
-          <Chip
-            key={name}
-            label={chosen?.label ?? name}
-            aria-label={`${name} filter: ${chosen?.label ?? 'any'}`}
-            isOn={Boolean(chosen)}
-            icon="menu-down"
-            onPress={() => setOpenName(name)}
-          />
-        ))}
+        {menus.map(({ name, chosen }) => {
+          const filter = t(`all.filters.${name}`);
+          return (
+            <Chip
+              key={name}
+              label={chosen?.label ?? filter}
+              aria-label={
+                chosen
+                  ? t('all.filterSet', { filter, choice: chosen.label })
+                  : t('all.filterUnset', { filter })
+              }
+              isOn={Boolean(chosen)}
+              icon="menu-down"
+              onPress={() => setOpenName(name)}
+            />
+          );
+        })}
       </ScrollView>
-      {open && <FilterSheet menu={open} onClose={() => setOpenName('')} />}
+      {open && (
+        <ChoiceSheet
+          title={t(`all.filters.${open.name}`)}
+          options={[{ id: undefined, label: t('all.any') }, ...open.options]}
+          chosenId={open.chosen?.id}
+          onChoose={(id) => {
+            open.choose(id);
+            setOpenName('');
+          }}
+          onClose={() => setOpenName('')}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
@@ -7,11 +8,12 @@ import { LIMITS } from '../../notebook/limits';
 
 /** @param {{ value: string, onChange: (text: string) => void }} props */
 export function SearchBox({ value, onChange }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.box}>
       <TextBox
-        aria-label="Search"
-        placeholder="Search"
+        aria-label={t('all.search')}
+        placeholder={t('all.search')}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
@@ -19,7 +21,9 @@ export function SearchBox({ value, onChange }) {
         value={value}
         onChangeText={onChange}
         accessory={
-          value ? <IconButton icon="close" label="Clear text" onPress={() => onChange('')} /> : null
+          value ? (
+            <IconButton icon="close" label={t('all.clearText')} onPress={() => onChange('')} />
+          ) : null
         }
       />
     </View>

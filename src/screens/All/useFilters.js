@@ -1,41 +1,35 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { FILTER_NAMES, filterOptions } from './filterOptions';
-import { useRead } from '../../components/data/useRead';
-import { useToday } from '../../components/data/useToday';
+import { FILTER_NAMES, useFilterOptions } from './useFilterOptions';
 
+/** @import { FilterName, Option } from './useFilterOptions' */
 /** @import { Filters } from '../../notebook/lists/search' */
-/** @import { FilterName, Option } from './filterOptions' */
 
 /**
  * @typedef {object} Menu
  * @property {FilterName} name
  * @property {Option[]} options
  * @property {Option | undefined} chosen
- * @property {(option: Option | undefined) => void} choose
+ * @property {(id: string | undefined) => void} choose
  */
 
 /**
- * The search and filters of All. A choice is kept by its label and looked up afresh, so "Today"
- * moves on at midnight and a subject that is deleted stops filtering.
+ * The search and filters of All. A choice is kept by its id and looked up afresh, so "Today" moves
+ * on at midnight. One that is no longer offered is forgotten, and cannot come back by itself.
  */
 export function useFilters() {
-  const today = useToday();
+  const options = useFilterOptions();
   const [search, setSearch] = useState('');
-  const [labels, setLabels] = useState(/** @type {Partial<Record<FilterName, string>>} */ ({}));
-  const names = useRead(['names'], (notebook) => notebook.readNames());
-  const firstDay = useRead(['first day'], (notebook) => notebook.readFirstDay());
+  const [ids, setIds] = useState(/** @type {Partial<Record<FilterName, string>>} */ ({}));
 
   /** @type {Menu[]} */
-  const menus = useMemo(() => {
-    const options = filterOptions(names ?? { subjects: [], tags: [] }, firstDay ?? today, today);
-    return FILTER_NAMES.map((name) => ({
-      name,
-      options: options[name],
-      chosen: options[name].find(({ label }) => label === labels[name]),
-      choose: (option) => setLabels({ ...labels, [name]: option?.label }),
-    }));
-  }, [names, firstDay, today, labels]);
+  const menus = FILTER_NAMES.map((name) => ({
+    name,
+    options: options[name],
+    chosen: options[name].find(({ id }) => id === ids[name]),
+    choose: (id) => setIds({ ...ids, [name]: id }),
+  }));
+  menus.find(({ name, chosen }) => ids[name] && !chosen)?.choose(undefined);
 
   return {
     search,
@@ -43,10 +37,9 @@ export function useFilters() {
     menus,
     /** @type {Filters} */
     filters: Object.assign({ search }, ...menus.map(({ chosen }) => chosen?.filters)),
-    hasItems: firstDay !== null,
     clear() {
       setSearch('');
-      setLabels({});
+      setIds({});
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { CORNERS, EDGES } from './dragging';
 import { Handles, Shade } from './Handles';
@@ -10,7 +10,9 @@ import { MaskedImage } from '../../components/images/MaskedImage';
 import { useZoom } from '../../components/images/useZoom';
 import { toFrame, viewportStyle } from '../../components/images/viewport';
 import { ZoomButton } from '../../components/images/ZoomButton';
+import { usePageLayout } from '../../components/layout/usePageLayout';
 import { GUTTER, themedStyles } from '../../components/theme';
+import { Gesture, GestureDetector } from '../../device/nativeViews';
 import { fit, framedSize, toPixels, WHOLE } from '../../notebook/images/geometry';
 
 /** @import { Selection } from './tools' */
@@ -18,6 +20,8 @@ import { fit, framedSize, toPixels, WHOLE } from '../../notebook/images/geometry
 
 // Keeps the handles clear of the screen's edges, where the system's back gesture starts.
 const MARGIN = 28;
+// Above and below the photo, on a phone on its side.
+const LOW_MARGIN = 12;
 const WHEEL_PIXELS_TO_DOUBLE = 300;
 
 /**
@@ -31,29 +35,31 @@ const WHEEL_PIXELS_TO_DOUBLE = 300;
  * @param {import('react').ReactNode} props.options The tool's controls, shown beside the zoom.
  */
 export function Canvas({ side, tool, isA4, selection, onSelect, onChange, options }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const { isLow } = usePageLayout();
   const framing = framingFor(side, tool);
   const room = {
     width: Math.max(frame.width - 2 * MARGIN, 1),
-    height: Math.max(frame.height - 2 * MARGIN, 1),
+    height: Math.max(frame.height - 2 * (isLow ? LOW_MARGIN : MARGIN), 1),
   };
   const shown = { framing, size: fit(framedSize(framing), room) };
-  const { viewport, isZoomed, pinch, countPinches, zoomBy, toggleAt } = useZoom(
+  const { viewport, isZoomed, pinch, countPinches, zoomBy, resetZoom, toggleAt } = useZoom(
     shown.size,
     () => frame,
-    MARGIN,
+    isLow ? LOW_MARGIN : MARGIN,
   );
 
   // Another tool or a turn shows a different picture, where the old zoom means nothing.
-  useLayoutEffect(() => zoomBy(0, { x: 0, y: 0 }), [zoomBy, tool, side.turns]);
+  useLayoutEffect(resetZoom, [resetZoom, tool, side.turns]);
 
   const { pan, preview } = useDrag({
     viewport,
     countPinches,
     start(from) {
       const start = { side, shown, scale: viewport.scale, from, isA4, selection };
-      const drag = tool === 'Crop' ? startCropDrag(start) : startMaskDrag(start);
+      const drag = tool === 'crop' ? startCropDrag(start) : startMaskDrag(start);
       onSelect(drag.selection);
       return drag;
     },
@@ -62,7 +68,7 @@ export function Canvas({ side, tool, isA4, selection, onSelect, onChange, option
   const gesture = useMemo(() => Gesture.Simultaneous(pan, pinch), [pan, pinch]);
 
   const { crop, masks } = preview ?? side;
-  const active = tool === 'Crop' ? crop : masks.find(({ id }) => id === selection?.maskId);
+  const active = tool === 'crop' ? crop : masks.find(({ id }) => id === selection?.maskId);
   const outline = frame.width > 0 && active && toFrame(toShown(active, shown), viewport);
   const focus = outline || toPixels(WHOLE, frame);
 
@@ -89,18 +95,18 @@ export function Canvas({ side, tool, isA4, selection, onSelect, onChange, option
             <MaskedImage
               isOriginal
               path={side.originalPath}
-              label="Photo"
+              label={t('editor.photo')}
               masks={masks}
               {...shown}
             />
           </View>
-          {outline && tool === 'Crop' && (
+          {outline && tool === 'crop' && (
             <>
               <Shade image={toFrame(toPixels(WHOLE, shown.size), viewport)} crop={outline} />
               <Handles testID="crop" rect={outline} grips={[...CORNERS, ...EDGES]} size={20} />
             </>
           )}
-          {outline && tool === 'Mask' && (
+          {outline && tool === 'mask' && (
             <Handles testID="selection" rect={outline} grips={CORNERS} size={14} />
           )}
         </View>

@@ -4,13 +4,13 @@ import { handleOf } from './dragging';
 import { boxStyle } from '../../components/images/boxStyle';
 import { ON_PHOTO } from '../../components/theme';
 
-/** @import { Rect } from '../../notebook/images/geometry' */
+/** @import { PixelRect } from '../../notebook/images/geometry' */
 
 /**
  * A rectangle's outline and handles. They only show where to take hold: the canvas does the
  * hit-testing, with a thumb's reach around each.
  *
- * @param {{ rect: Rect, grips: import('./dragging').Grip[], size: number, testID: string }} props
+ * @param {{ rect: PixelRect, grips: import('./dragging').Grip[], size: number, testID: string }} props
  */
 export function Handles({ rect, grips, size, testID }) {
   return (
@@ -33,7 +33,7 @@ export function Handles({ rect, grips, size, testID }) {
 
 /**
  * Darkens what the crop cuts off.
- * @param {{ image: Rect, crop: Rect }} props
+ * @param {{ image: PixelRect, crop: PixelRect }} props
  */
 export function Shade({ image, crop }) {
   const [right, bottom] = [crop.x + crop.w, crop.y + crop.h];

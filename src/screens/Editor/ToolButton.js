@@ -13,7 +13,7 @@ import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
  */
 export function ToolButton({ label, icon, onPress, isOn, disabled }) {
   const styles = useStyles();
-  const tone = disabled ? 'outline' : isOn ? 'pen' : 'ink';
+  const tone = disabled ? 'outline' : isOn ? 'accent' : 'text';
   return (
     <Tappable
       aria-label={label}
@@ -21,7 +21,8 @@ export function ToolButton({ label, icon, onPress, isOn, disabled }) {
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable
+      onPress={onPress}
       style={[styles.tool, isOn && styles.on]}
     >
       <Icon name={icon} tone={tone} />
@@ -41,5 +42,5 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderColor: colours.raised,
   },
-  on: { borderColor: colours.pen, backgroundColor: colours.tint },
+  on: { borderColor: colours.accent, backgroundColor: colours.tint },
 }));

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/controls/Chip';
@@ -11,7 +12,7 @@ function Hint({ children }) {
   const hasRoom = useWindowDimensions().fontScale < TIGHT_FONT_SCALE;
   return (
     hasRoom && (
-      <Text variant="caption" tone="pencil" numberOfLines={3} style={styles.hint}>
+      <Text variant="caption" tone="muted" numberOfLines={3} style={styles.hint}>
         {children}
       </Text>
     )
@@ -20,25 +21,29 @@ function Hint({ children }) {
 
 /** @param {{ isA4: boolean, onChange: (isA4: boolean) => void }} props */
 export function CropOptions({ isA4, onChange }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <Segments
-        label="Shape"
-        options={['Free', 'A4']}
-        value={isA4 ? 'A4' : 'Free'}
-        onChange={(shape) => onChange(shape === 'A4')}
+        label={t('editor.shape')}
+        options={{ free: t('editor.free'), a4: t('editor.a4') }}
+        value={isA4 ? 'a4' : 'free'}
+        onChange={(shape) => onChange(shape === 'a4')}
       />
-      <Hint>Drag around what to keep.</Hint>
+      <Hint>{t('editor.cropHint')}</Hint>
     </View>
   );
 }
 
 /** @param {{ onDelete?: () => void }} props Given while a mask is selected. */
 export function MaskOptions({ onDelete }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      {onDelete && <Chip label="Delete mask" icon="trash-can-outline" onPress={onDelete} />}
-      <Hint>{onDelete ? 'Drag it, or its corners.' : 'Drag over each answer to hide it.'}</Hint>
+      {onDelete && (
+        <Chip label={t('editor.deleteMask')} icon="trash-can-outline" onPress={onDelete} />
+      )}
+      <Hint>{t(onDelete ? 'editor.selectedMaskHint' : 'editor.maskHint')}</Hint>
     </View>
   );
 }

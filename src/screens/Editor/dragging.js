@@ -2,7 +2,7 @@
 
 import { clamp, fit } from '../../notebook/images/geometry';
 
-/** @import { Point, Rect, Size } from '../../notebook/images/geometry' */
+/** @import { Point, PixelRect, Size } from '../../notebook/images/geometry' */
 
 /**
  * The part of a rectangle that is held. On each axis -1 is the near edge, 1 the far edge and 0
@@ -37,8 +37,8 @@ export const a4RatioFor = ({ w, h }) => (w > h ? Math.SQRT2 : Math.SQRT1_2);
 
 /**
  * The largest A4 rectangle in the middle of this one.
- * @param {Rect} rect
- * @returns {Rect}
+ * @param {PixelRect} rect
+ * @returns {PixelRect}
  */
 export function a4Within(rect) {
   const a4 = { width: a4RatioFor(rect), height: 1 };
@@ -48,7 +48,7 @@ export function a4Within(rect) {
 
 /**
  * Where a grip's handle is drawn.
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Grip} grip
  * @returns {Point}
  */
@@ -61,7 +61,7 @@ export const handleOf = (rect, grip) => ({
  * What a finger at `point` holds. Inside, an edge takes at most a third of the rectangle, so that a
  * small one can still be moved.
  *
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Point} point
  * @param {number} reach
  * @returns {Grip | null}
@@ -81,10 +81,10 @@ export function gripAt(rect, point, reach) {
 }
 
 /**
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Point} delta
  * @param {Size} bounds
- * @returns {Rect}
+ * @returns {PixelRect}
  */
 function moved({ x, y, w, h }, delta, { width, height }) {
   // A mask that the crop cuts through may stay that far out.
@@ -118,11 +118,11 @@ function stretch(start, length, end, delta, limit, smallest) {
 }
 
 /**
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Grip} grip
  * @param {Point} delta
  * @param {Rules} rules
- * @returns {Rect}
+ * @returns {PixelRect}
  */
 export function dragged(rect, grip, delta, { bounds, smallest, ratio }) {
   if (grip.x === 0 && grip.y === 0) {
@@ -145,7 +145,7 @@ export function dragged(rect, grip, delta, { bounds, smallest, ratio }) {
  * @param {Point} from
  * @param {Point} to
  * @param {Rules} rules
- * @returns {Rect | null}
+ * @returns {PixelRect | null}
  */
 export function drawn(from, to, rules) {
   const x = clamp(from.x, 0, rules.bounds.width);

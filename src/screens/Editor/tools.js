@@ -4,9 +4,9 @@ import { a4RatioFor, BODY, dragged, drawn, gripAt, handleOf } from './dragging';
 import { fromPixels, toFramed, toOriginal, toPixels, WHOLE } from '../../notebook/images/geometry';
 import { newId } from '../../notebook/storage/newId';
 
-/** @import { Framing, Point, Rect, Size } from '../../notebook/images/geometry' */
+/** @import { Framing, PixelRect, Point, Size, UnitRect } from '../../notebook/images/geometry' */
 /** @import { Side } from '../../notebook/items/sides' */
-/** @typedef {'Crop' | 'Mask'} Tool */
+/** @typedef {'crop' | 'mask'} Tool */
 
 /**
  * The image as the Editor shows it, at scale 1.
@@ -38,16 +38,16 @@ const SHORTEST_DRAWING = 10;
  * @param {Tool} tool
  * @returns {Framing}
  */
-export const framingFor = (side, tool) => (tool === 'Crop' ? { ...side, crop: WHOLE } : side);
+export const framingFor = (side, tool) => (tool === 'crop' ? { ...side, crop: WHOLE } : side);
 
 /**
- * @param {Rect} rect
+ * @param {UnitRect} rect
  * @param {Shown} shown
  */
 export const toShown = (rect, { framing, size }) => toPixels(toFramed(rect, framing), size);
 
 /**
- * @param {Rect} rect
+ * @param {PixelRect} rect
  * @param {Shown} shown
  */
 export const fromShown = (rect, { framing, size }) => toOriginal(fromPixels(rect, size), framing);
@@ -58,7 +58,7 @@ const between = (from, to) => ({ x: to.x - from.x, y: to.y - from.y });
 /** @type {(delta: Point, scale: number) => boolean} */
 const isTap = (delta, scale) => Math.hypot(delta.x, delta.y) * scale < SHORTEST_DRAWING;
 
-/** @type {(rect: Rect, grip: Point, point: Point, scale: number) => boolean} */
+/** @type {(rect: PixelRect, grip: Point, point: Point, scale: number) => boolean} */
 function touchesHandle(rect, grip, point, scale) {
   const { x, y } = between(handleOf(rect, grip), point);
   return (

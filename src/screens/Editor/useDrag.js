@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
 
 import { useLatest } from '../../components/hooks/useLatest';
 import { toContent } from '../../components/images/viewport';
+import { Gesture } from '../../device/nativeViews';
 
 /** @import { Viewport } from '../../components/images/viewport' */
 /** @import { Point } from '../../notebook/images/geometry' */

@@ -1,9 +1,10 @@
+import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 
 import { a4Within } from './dragging';
 import { framingFor, fromShown, toShown } from './tools';
 import { useNotebook } from '../../components/data/useNotebook';
-import { framedSize, WHOLE } from '../../notebook/images/geometry';
+import { framedSize, isFramed, WHOLE } from '../../notebook/images/geometry';
 
 /** @import { Side } from '../../notebook/items/sides' */
 
@@ -14,12 +15,16 @@ import { framedSize, WHOLE } from '../../notebook/images/geometry';
 export function useEdits(side) {
   const notebook = useNotebook();
   const [isA4, setIsA4] = useState(false);
-  const [past, setPast] = useState(/** @type {{ side: Side, isA4: boolean }[]} */ ([]));
+  const [steps, setPast] = useState(
+    /** @type {{ side: Side, next: Side, isA4: boolean }[]} */ ([]),
+  );
+  // Steps back would also take back what was done since in another Editor, over the form.
+  const past = dequal(steps.at(-1)?.next, side) ? steps : [];
 
   /** @param {Side} next */
   function change(next) {
     if (next !== side) {
-      setPast([...past, { side, isA4 }]);
+      setPast([...past, { side, next, isA4 }]);
       notebook.replaceSide(next);
     }
   }
@@ -28,7 +33,7 @@ export function useEdits(side) {
     change,
     isA4,
     canUndo: past.length > 0,
-    canRevert: side.turns !== 0 || side.crop.w < 1 || side.crop.h < 1,
+    canRevert: isFramed(side),
 
     undo() {
       const last = past.at(-1);
@@ -42,7 +47,7 @@ export function useEdits(side) {
     /** @param {boolean} wantsA4 */
     setShape(wantsA4) {
       if (wantsA4 && !isA4) {
-        const framing = framingFor(side, 'Crop');
+        const framing = framingFor(side, 'crop');
         const shown = { framing, size: framedSize(framing) };
         change({ ...side, crop: fromShown(a4Within(toShown(side.crop, shown)), shown) });
       }

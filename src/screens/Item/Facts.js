@@ -1,27 +1,29 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
-import { formatDay, formatTime } from '../../components/language/wording';
+import { formatDay, formatTime } from '../../components/language/dates';
 import { Section } from '../../components/layout/Section';
 
-/** @param {{ item: import('../../notebook/items/items').Item }} props */
+/** @param {{ item: import('../../notebook/items/readItems').Item }} props */
 export function Facts({ item }) {
+  const { t } = useTranslation();
   const isActive = item.state === 'active';
   const facts = [
-    ['State', isActive ? 'Active' : 'Completed'],
-    ['Next review', isActive ? formatDay(item.dueDay, 'ddd D MMM YYYY') : ''],
-    ['Reasons', item.reasons.join('\n')],
-    ['Tags', item.tags.join(', ')],
-    ['Created', formatTime(item.createdAt)],
+    [t('item.state'), t(`states.${item.state}`)],
+    [t('item.nextReview'), isActive ? formatDay(t, item.dueDay, 'weekdayAndDate') : ''],
+    [t('fields.reasons'), item.reasons.join('\n')],
+    [t('fields.tags'), item.tags.join(', ')],
+    [t('item.created'), formatTime(t, item.createdAt)],
   ];
 
   return (
-    <Section title="Details">
+    <Section title={t('item.details')}>
       {facts
         .filter(([, value]) => value)
         .map(([label, value]) => (
           <View key={label} accessible style={styles.fact}>
-            <Text tone="pencil" style={styles.label}>
+            <Text tone="muted" style={styles.label}>
               {label}
             </Text>
             <Text style={styles.value}>{value}</Text>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
 import { useNotebook } from '../../components/data/useNotebook';
@@ -8,45 +9,39 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 /**
  * @param {object} props
- * @param {import('../../notebook/items/items').Item} props.item
- * @param {(work: () => Promise<unknown>) => void} props.run
+ * @param {import('../../notebook/items/readItems').Item} props.item
+ * @param {() => void} props.onReset
+ * @param {() => void} props.onComplete
  */
-export function ItemActions({ item: { id, state }, run }) {
+export function ItemActions({ item: { id, state }, onReset, onComplete }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteItem() {
-    await notebook.deleteItem(id);
+    await notebook.deleteItems([id]);
     setIsConfirming(false);
     navigation.goBack();
   }
 
   return (
-    <Section title="Manage">
-      <Button
-        label="Reset schedule"
-        icon="restart"
-        onPress={() => run(() => notebook.resetSchedule(id))}
-      />
+    <Section title={t('item.manage')}>
+      <Button label={t('item.reset')} icon="restart" onPress={onReset} />
       {state === 'active' && (
-        <Button
-          label="Mark completed"
-          icon="check"
-          onPress={() => run(() => notebook.markCompleted(id))}
-        />
+        <Button label={t('item.complete')} icon="check" onPress={onComplete} />
       )}
       <Button
         look="danger"
-        label="Delete"
+        label={t('common.delete')}
         icon="trash-can-outline"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet
-          title="Delete this item?"
-          detail="Its images and review history go with it. This cannot be undone."
-          confirmLabel="Delete"
+          title={t('item.deleteTitle')}
+          detail={t('item.deleteDetail')}
+          confirmLabel={t('common.delete')}
           onConfirm={deleteItem}
           onClose={() => setIsConfirming(false)}
         />

@@ -1,30 +1,34 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { EditButton } from './EditButton';
 import { Facts } from './Facts';
 import { ItemActions } from './ItemActions';
 import { PastReviews } from './PastReviews';
+import { useRescheduling } from './useRescheduling';
 import { Button } from '../../components/controls/Button';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
+import { useLastPresent } from '../../components/hooks/useLastPresent';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemContent } from '../../components/items/ItemContent';
-import { describeDue } from '../../components/language/wording';
+import { describeDue } from '../../components/language/dates';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { Status } from '../../components/layout/Status';
 
 /** @param {ScreenProps<'Item'>} props */
 export function ItemScreen({ route }) {
   const { itemId } = route.params;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const { run, error } = useTask();
-  const [item, reviews] =
-    useRead(['item', itemId], (notebook) =>
-      Promise.all([notebook.readItem(itemId), notebook.readReviews(itemId)]),
-    ) ?? [];
+  const { last, reset, complete, undo } = useRescheduling(itemId, run);
+  const item = useLastPresent(useRead('readItem', itemId));
+  const reviews = useRead('readReviews', itemId);
 
   // What lies below the question renders a moment later, while its image decodes.
   const showsRest = useDeferredValue(Boolean(item));
@@ -33,33 +37,46 @@ export function ItemScreen({ route }) {
   // Leaving covers the answer again.
   useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
 
+  const outcome = last && (
+    <Status message={t(last.after.state === 'active' ? 'item.wasReset' : 'item.wasCompleted')}>
+      <Button look="quiet" label={t('common.undo')} icon="undo" onPress={undo} />
+    </Status>
+  );
+
   return (
     <Screen
-      title="Mistake"
-      subtitle={item ? describeDue(item, today).text : undefined}
+      title={t('item.title')}
+      subtitle={item ? describeDue(t, item, today).text : undefined}
       action={<EditButton itemId={itemId} run={run} />}
-      footer={error && <Notice message={error} />}
+      footer={
+        (error || outcome) && (
+          <>
+            <Notice message={error} />
+            {outcome}
+          </>
+        )
+      }
     >
-      {item && reviews && (
-        <ScrollingPage>
+      {item && (
+        <ScrollingPage moreLabel={t('content.moreOfAnswer')}>
           {item.state === 'active' && (
             <Button
               look="main"
-              label="Review now"
-              onPress={() => navigation.navigate('Review', { itemId, isAlone: true })}
+              label={t('item.reviewNow')}
+              onPress={() => navigation.navigate('Review', { itemId, isSingleItem: true })}
             />
           )}
           <ItemContent item={item} isRevealed={isRevealed} />
           <Button
-            label={isRevealed ? 'Hide' : 'Reveal'}
+            label={t(isRevealed ? 'item.hide' : 'common.reveal')}
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             onPress={() => setIsRevealed(!isRevealed)}
           />
-          {showsRest && (
+          {showsRest && reviews && (
             <>
               <Facts item={item} />
               <PastReviews reviews={reviews} />
-              <ItemActions item={item} run={run} />
+              <ItemActions item={item} onReset={reset} onComplete={complete} />
             </>
           )}
         </ScrollingPage>

@@ -1,21 +1,23 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
 import { StarRow } from '../../components/items/StarRow';
-import { counted, formatDay } from '../../components/language/wording';
+import { formatDay } from '../../components/language/dates';
 import { Section } from '../../components/layout/Section';
 
 /** @param {{ reviews: import('../../notebook/review/reviews').Review[] }} props */
 export function PastReviews({ reviews }) {
+  const { t } = useTranslation();
   return (
-    <Section title="History">
-      {reviews.length === 0 && <Text tone="pencil">Not reviewed yet.</Text>}
+    <Section title={t('item.history')}>
+      {reviews.length === 0 && <Text tone="muted">{t('item.notReviewed')}</Text>}
       {reviews.map(({ id, day, stars, intervalAfter }) => (
         <View key={id} style={styles.review}>
           <StarRow stars={stars} />
-          <Text style={styles.day}>{formatDay(day, 'D MMM YYYY')}</Text>
-          <Text variant="caption" tone="pencil">
-            {`+${counted(intervalAfter, 'day')}`}
+          <Text style={styles.day}>{formatDay(t, day, 'date')}</Text>
+          <Text variant="caption" tone="muted">
+            {`+${t('counts.days', { count: intervalAfter })}`}
           </Text>
         </View>
       ))}

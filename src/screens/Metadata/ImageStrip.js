@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/controls/Chip';
@@ -20,25 +21,26 @@ const PREVIEW = { width: 176, height: 80 };
  * @param {{ kind: SideKind, sides: Side[] }} props
  */
 export function ImageStrip({ kind, sides }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const notebook = useNotebook();
   const [toRemove, setToRemove] = useState(/** @type {Side | null} */ (null));
   const images = sides.filter((side) => side.kind === kind);
 
-  /** @param {Side} side */
-  function open(side) {
-    notebook.openSide(side.id);
-    navigation.navigate('Editor');
-  }
-
   return (
     <View style={styles.strip}>
       {images.map((side, index) => {
-        const name = `${kind} image ${index + 1}`;
+        const image = t(`form.image.${kind}`, { number: index + 1 });
         return (
           <View key={side.id} style={styles.image}>
-            <Tappable aria-label={`Open ${name}`} onPress={() => open(side)} style={styles.preview}>
+            <Tappable
+              aria-label={t('form.openImage', { image })}
+              onPress={() =>
+                navigation.navigate('Editor', { sideId: side.id, openedAs: 'reopened' })
+              }
+              style={styles.preview}
+            >
               <MaskedImage
                 isOriginal
                 path={side.originalPath}
@@ -50,13 +52,13 @@ export function ImageStrip({ kind, sides }) {
             {index > 0 && (
               <IconButton
                 icon="arrow-up"
-                label={`Move ${name} up`}
+                label={t('form.moveImageUp', { image })}
                 onPress={() => notebook.moveSideEarlier(side)}
               />
             )}
             <IconButton
               icon="trash-can-outline"
-              label={`Remove ${name}`}
+              label={t('form.removeImage', { image })}
               onPress={() => setToRemove(side)}
             />
           </View>
@@ -64,16 +66,16 @@ export function ImageStrip({ kind, sides }) {
       })}
       <View style={styles.add}>
         <Chip
-          label={`Add ${kind} image`}
+          label={t(`form.addImage.${kind}`)}
           icon="camera-plus-outline"
           onPress={() => navigation.navigate('Add', { kind })}
         />
       </View>
       {toRemove && (
         <ConfirmSheet
-          title="Remove this image?"
-          confirmLabel="Remove"
-          onConfirm={() => notebook.removeSide(toRemove).then(() => setToRemove(null))}
+          title={t('form.removeTitle')}
+          confirmLabel={t('form.remove')}
+          onConfirm={() => notebook.removeSide(toRemove.id).then(() => setToRemove(null))}
           onClose={() => setToRemove(null)}
         />
       )}

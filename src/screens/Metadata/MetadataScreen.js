@@ -1,45 +1,50 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Field } from './Field';
 import { ImageStrip } from './ImageStrip';
-import { ManyNamesField, OneNameField } from './NameFields';
 import { useMetadataForm } from './useMetadataForm';
-import { useOfferedNames } from './useOfferedNames';
 import { Button } from '../../components/controls/Button';
+import { Field } from '../../components/controls/Field';
 import { useNotebook } from '../../components/data/useNotebook';
+import { hasFirstSide, leaveDraft } from '../../components/drafts/captureRoutes';
 import { DiscardGuard } from '../../components/drafts/DiscardGuard';
 import { useDraft } from '../../components/drafts/useDraft';
 import { useTask } from '../../components/hooks/useTask';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
+import { useOfferedNames } from '../../components/names/useOfferedNames';
+import { useSubjectChange } from '../../components/names/useSubjectChange';
 import { cleanFields } from '../../notebook/items/fields';
 
 export function MetadataScreen() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const { draft, warning } = useDraft();
+  const { draft, isSaving, warning } = useDraft();
   const saving = useTask();
   const [startsBlank] = useState(draft.sides.length === 0 && !draft.values.questionText);
 
   async function save() {
-    await notebook.save();
     Keyboard.dismiss();
+    await notebook.save();
     navigation.dispatch(
-      draft.isEdit
-        ? StackActions.popTo('Item', { itemId: draft.itemId })
-        : StackActions.popTo('Tabs', { screen: 'Today' }),
+      draft.isEdit ? leaveDraft(draft) : StackActions.popTo('Tabs', { screen: 'Today' }),
     );
   }
 
   const { values, change, field, submit } = useMetadataForm(draft, () => saving.run(save));
-  const offered = useOfferedNames(values.subject);
+  const offered = useOfferedNames();
+  const withSubject = useSubjectChange(values, offered.contentsOf);
 
   /** @param {'questionText' | 'subject' | 'answerText' | 'learningContent' | 'note'} name */
   const textField = (name) => ({
     ...field(name),
+    label: t(`fields.${name}`),
+    readOnly: isSaving,
     value: values[name],
     onChangeText: (/** @type {string} */ text) => change({ [name]: text }),
   });
@@ -50,7 +55,9 @@ export function MetadataScreen() {
    */
   const namesField = (name, typedName) => ({
     ...field(name),
-    offered: offered?.[name] ?? [],
+    label: t(`fields.${name}`),
+    readOnly: isSaving,
+    offered: offered[name],
     chosen: values[name],
     value: values[typedName],
     onChangeText: (/** @type {string} */ text) => change({ [typedName]: text }),
@@ -66,60 +73,48 @@ export function MetadataScreen() {
 
   return (
     <Screen
-      title={draft.isEdit ? 'Edit mistake' : 'New mistake'}
+      title={t(draft.isEdit ? 'form.editTitle' : 'form.newTitle')}
+      isLocked={isSaving}
       footer={
         <>
           <Notice message={saving.error ?? warning} />
-          <Button look="main" label="Save" isBusy={saving.isBusy} onPress={submit} />
+          <Button look="main" label={t('common.save')} isBusy={saving.isBusy} onPress={submit} />
         </>
       }
     >
       <ScrollingPage>
         <View style={styles.side}>
           <ImageStrip kind="question" sides={draft.sides} />
-          <Field
-            multiline
-            label="Question text"
-            autoFocus={startsBlank}
-            {...textField('questionText')}
-          />
+          <Field multiline autoFocus={startsBlank} {...textField('questionText')} />
         </View>
         <OneNameField
-          label="Subject"
-          hint="Required"
-          placeholder="Pick or type one"
-          offered={offered?.subjects ?? []}
+          hint={t('form.required')}
+          placeholder={t('form.subjectPlaceholder')}
+          offered={offered.subjects}
           {...textField('subject')}
+          onChangeText={(subject) => change(withSubject(subject))}
         />
         <View style={styles.side}>
-          <Field
-            multiline
-            label="Answer text"
-            hint="Hidden until Reveal"
-            {...textField('answerText')}
-          />
+          <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
           <ImageStrip kind="answer" sides={draft.sides} />
         </View>
         <OneNameField
-          label="Learning content"
-          placeholder="The topic or chapter"
-          offered={offered?.learningContents ?? []}
+          placeholder={t('form.learningContentPlaceholder')}
+          offered={offered.contentsOf(values.subject)}
           {...textField('learningContent')}
         />
         <ManyNamesField
-          label="Reasons"
-          placeholder="Why did it go wrong?"
+          placeholder={t('form.reasonsPlaceholder')}
           {...namesField('reasons', 'newReason')}
         />
         <ManyNamesField
-          label="Tags"
-          placeholder="Separate them with commas"
+          placeholder={t('form.tagsPlaceholder')}
           autoCapitalize="none"
           {...namesField('tags', 'newTag')}
         />
-        <Field multiline label="Note" hint="Hidden until Reveal" {...textField('note')} />
+        <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
       </ScrollingPage>
-      <DiscardGuard isEdit={draft.isEdit} />
+      <DiscardGuard draft={draft} staysInDraft={hasFirstSide(draft)} />
     </Screen>
   );
 }

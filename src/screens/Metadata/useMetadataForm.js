@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useFormik, yupToFormErrors } from 'formik';
+import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useNotebook } from '../../components/data/useNotebook';
-import { validFields } from '../../notebook/items/fields';
+import { describeError } from '../../components/language/describeError';
+import { faultsIn } from '../../notebook/items/fields';
 
 /** @import { TextInput } from 'react-native' */
 /** @import { Fields, FormValues } from '../../notebook/items/fields' */
@@ -26,20 +28,15 @@ const TOP_TO_BOTTOM = [
  * @param {() => Promise<void>} onSubmit
  */
 export function useMetadataForm(draft, onSubmit) {
+  const { t } = useTranslation();
   const notebook = useNotebook();
   const inputs = useRef(/** @type {Partial<Record<keyof Fields, TextInput | null>>} */ ({}));
 
   /** @param {FormValues} values */
-  function validate(values) {
-    try {
-      validFields(values, draft.sides);
-      return {};
-    } catch (error) {
-      return yupToFormErrors(error);
-    }
-  }
+  const validate = (values) => faultsIn(values, draft.sides);
 
-  const formik = useFormik({ initialValues: draft.values, validate, onSubmit });
+  // Formik submits a moment after the tap, which would leave the form live in between.
+  const formik = useFormik({ initialValues: draft.values, validate, onSubmit() {} });
   const { values, errors, submitCount, setValues, validateForm } = formik;
 
   useEffect(() => {
@@ -66,7 +63,9 @@ export function useMetadataForm(draft, onSubmit) {
 
     /** @param {Partial<FormValues>} changes */
     change(changes) {
-      setValues((current) => ({ ...current, ...changes }));
+      if (!notebook.getDraftState().isSaving) {
+        setValues((current) => ({ ...current, ...changes }));
+      }
     },
 
     submit() {
@@ -74,8 +73,10 @@ export function useMetadataForm(draft, onSubmit) {
       const first = TOP_TO_BOTTOM.find((name) => name in faults);
       if (first) {
         inputs.current[first]?.focus();
+        return formik.submitForm();
       }
-      return formik.submitForm();
+      notebook.setValues(values);
+      return onSubmit();
     },
 
     /**
@@ -87,8 +88,7 @@ export function useMetadataForm(draft, onSubmit) {
       ref(/** @type {TextInput | null} */ input) {
         inputs.current[name] = input;
       },
-      error:
-        submitCount > 0 || values[name] !== '' ? /** @type {string} */ (errors[name]) : undefined,
+      error: submitCount > 0 || values[name] !== '' ? describeError(t, errors[name]) : null,
     }),
   };
 }

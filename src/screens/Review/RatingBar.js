@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BUTTON_HEIGHT } from '../../components/controls/Button';
@@ -5,7 +6,6 @@ import { Icon } from '../../components/controls/Icon';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { useToday } from '../../components/data/useToday';
-import { counted } from '../../components/language/wording';
 import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
 import { afterRating, STARS } from '../../notebook/review/schedule';
 
@@ -14,12 +14,13 @@ import { afterRating, STARS } from '../../notebook/review/schedule';
 const STAR_SIZE = 16;
 
 /**
- * The five ratings, each with what it would do. The prompt under them takes Reveal's place, so the
- * second half of a double tap on Reveal lands on plain text, and that of a star misses Reveal.
+ * The five ratings, each with what it would do. The prompt under them takes Reveal's place, so
+ * that a quick learner's next tap is never on the spot of the last.
  *
  * @param {{ schedule: Schedule, onRate: (stars: Stars) => void }} props
  */
 export function RatingBar({ schedule, onRate }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
 
@@ -28,11 +29,12 @@ export function RatingBar({ schedule, onRate }) {
       <View style={styles.ratings}>
         {STARS.map((stars) => {
           const { state, intervalDays } = afterRating(schedule, stars, today);
-          const wait = state === 'active' && counted(intervalDays, 'day');
+          const wait = state === 'active' && t('counts.days', { count: intervalDays });
+          const words = { stars: t('counts.stars', { count: stars }), wait };
           return (
             <Tappable
               key={stars}
-              aria-label={`${counted(stars, 'star')}, ${wait ? `back in ${wait}` : 'finish for good'}`}
+              aria-label={t(wait ? 'review.rating' : 'review.lastRating', words)}
               onPress={() => onRate(stars)}
               style={styles.rating}
             >
@@ -42,7 +44,7 @@ export function RatingBar({ schedule, onRate }) {
                 ))}
               </View>
               <Text maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
-                {wait || 'Finish'}
+                {wait || t('review.finish')}
               </Text>
             </Tappable>
           );
@@ -50,15 +52,15 @@ export function RatingBar({ schedule, onRate }) {
       </View>
       <View style={styles.prompt}>
         <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.centred}>
-          How well did you know it?
+          {t('review.prompt')}
         </Text>
         <Text
           variant="caption"
-          tone="pencil"
+          tone="muted"
           maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           style={styles.centred}
         >
-          From not at all to perfectly
+          {t('review.scale')}
         </Text>
       </View>
     </>

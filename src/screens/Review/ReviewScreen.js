@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { RatingBar } from './RatingBar';
 import { Summary } from './Summary';
@@ -13,30 +14,38 @@ import { ScrollingPage } from '../../components/layout/ScrollingPage';
 
 /** @param {ScreenProps<'Review'>} props */
 export function ReviewScreen({ route }) {
-  const { itemId, isAlone = false } = route.params;
+  const { t } = useTranslation();
+  const { itemId, isSingleItem = false } = route.params;
   const navigation = useNavigation();
   const today = useToday();
-  const session = useSession(itemId, isAlone);
-  const due = useRead(['due count', today], (notebook) => notebook.readDueCount(today));
+  const session = useSession(itemId, isSingleItem);
+  const due = useRead('readDueCount', today);
   const { item, isRevealed } = session;
 
   return (
     <Screen
-      title="Review"
-      subtitle={item && due && !isAlone ? `${due.toLocaleString('en')} left` : undefined}
+      shape="figure"
+      title={t('review.title')}
+      subtitle={item && due && !isSingleItem ? t('review.left', { due }) : undefined}
       action={
-        session.lastRated && <Button look="quiet" label="Undo" icon="undo" onPress={session.undo} />
+        session.lastRated && (
+          <Button look="quiet" label={t('common.undo')} icon="undo" onPress={session.undo} />
+        )
       }
       footer={
         <>
           <Notice message={session.error} />
           {item && isRevealed && <RatingBar schedule={item} onRate={session.rate} />}
-          {item && !isRevealed && <Button look="main" label="Reveal" onPress={session.reveal} />}
-          {item === null && <Button look="main" label="Done" onPress={navigation.goBack} />}
+          {item && !isRevealed && (
+            <Button look="main" label={t('common.reveal')} onPress={session.reveal} />
+          )}
+          {item === null && (
+            <Button look="main" label={t('common.done')} onPress={navigation.goBack} />
+          )}
         </>
       }
     >
-      <ScrollingPage key={item?.id}>
+      <ScrollingPage key={item?.id} moreLabel={t('content.moreOfAnswer')}>
         {item && <ItemContent item={item} isRevealed={isRevealed} />}
         {item === null && <Summary ratings={session.ratings} />}
       </ScrollingPage>

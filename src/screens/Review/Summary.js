@@ -1,44 +1,49 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
+import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { StarRow } from '../../components/items/StarRow';
-import { counted, describeDay } from '../../components/language/wording';
+import { describeDay } from '../../components/language/dates';
 import { themedStyles } from '../../components/theme';
 import { STARS } from '../../notebook/review/schedule';
 
 /** @param {{ ratings: import('../../notebook/review/reviews').Rating[] }} props */
 export function Summary({ ratings }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const returning = ratings.filter(({ after }) => after.state === 'active');
-  const completed = ratings.length - returning.length;
-  const [soonest] = returning.map(({ after }) => after.dueDay).sort();
+  const due = useRead('readDueCount', today);
+  const soonest = useRead('readSoonestDue');
+  // A session that runs past midnight can meet an item again. Its last rating stands.
+  const outcomes = [...new Map(ratings.map((rating) => [rating.itemId, rating])).values()];
+  const completed = outcomes.filter(({ after }) => after.state === 'completed').length;
 
   return (
     <>
       <View style={styles.headline}>
-        <Icon name="check-circle-outline" size={44} tone="pen" />
+        <Icon name="check-circle-outline" size={44} tone="accent" />
         <Text role="heading" variant="title" style={styles.centred}>
-          {`${counted(ratings.length, 'item')} reviewed`}
+          {t('review.reviewed', { count: outcomes.length })}
         </Text>
-        {completed > 0 && (
-          <Text style={styles.centred}>{`${completed} mastered and moved to Completed.`}</Text>
-        )}
-        {soonest && (
-          <Text tone="pencil" style={styles.centred}>
-            {`Next review: ${describeDay(soonest, today)}.`}
+        {completed > 0 && <Text style={styles.centred}>{t('review.mastered', { completed })}</Text>}
+        {soonest && due !== undefined && (
+          <Text tone="muted" style={styles.centred}>
+            {due > 0
+              ? t('review.stillDue', { count: due })
+              : t('review.next', { day: describeDay(t, soonest, today) })}
           </Text>
         )}
       </View>
       <View>
         {[...STARS].reverse().map((stars) => {
-          const count = ratings.filter((rating) => rating.stars === stars).length;
+          const count = outcomes.filter((rating) => rating.stars === stars).length;
           return (
             <View key={stars} style={styles.tally}>
               <StarRow stars={stars} />
-              <Text tone={count > 0 ? 'ink' : 'pencil'}>{count}</Text>
+              <Text tone={count > 0 ? 'text' : 'muted'}>{count}</Text>
             </View>
           );
         })}

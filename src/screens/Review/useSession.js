@@ -4,7 +4,7 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
 
-/** @import { Item } from '../../notebook/items/items' */
+/** @import { Item } from '../../notebook/items/readItems' */
 /** @import { Rating } from '../../notebook/review/reviews' */
 
 /**
@@ -21,9 +21,9 @@ const START = { item: undefined, isRevealed: false, ratings: [], lastRated: null
 
 /**
  * @param {string} firstItemId
- * @param {boolean} isAlone Ends after that item instead of going on through Today.
+ * @param {boolean} isSingleItem Ends after that item instead of going on through Today.
  */
-export function useSession(firstItemId, isAlone) {
+export function useSession(firstItemId, isSingleItem) {
   const notebook = useNotebook();
   const today = useToday();
   const { run, error } = useTask();
@@ -45,7 +45,7 @@ export function useSession(firstItemId, isAlone) {
       run(async () => {
         if (item) {
           // Read first: a failure after the write would leave a rated item up for rating again.
-          const next = isAlone ? null : await notebook.readNextDue(today, item);
+          const next = isSingleItem ? null : await notebook.readNextDue(today, item);
           const rating = await notebook.rate(item.id, stars);
           setSession({ ...START, item: next, ratings: [...ratings, rating], lastRated: item });
         }
@@ -54,7 +54,7 @@ export function useSession(firstItemId, isAlone) {
     undo: () =>
       run(async () => {
         if (lastRated) {
-          await notebook.undoRating(ratings[ratings.length - 1]);
+          await notebook.undoRescheduling(ratings[ratings.length - 1]);
           setSession({ ...START, item: lastRated, ratings: ratings.slice(0, -1) });
         }
       }),

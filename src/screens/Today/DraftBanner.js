@@ -1,9 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
+import { resumeDraft } from '../../components/drafts/captureRoutes';
+import { DiscardSheet } from '../../components/drafts/DiscardSheet';
 import { WaitingDraft } from '../../components/drafts/WaitingDraft';
 import { GUTTER, themedStyles } from '../../components/theme';
 
@@ -12,17 +15,31 @@ export function DraftBanner() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { onDraftChange, getDraftState } = useNotebook();
-  const hasWork = useSyncExternalStore(onDraftChange, () => getDraftState().hasWork);
+  const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const draft = useSyncExternalStore(onDraftChange, () =>
+    isFocused && getDraftState().hasWork ? getDraftState().draft : null,
+  );
+  const [isAsking, setIsAsking] = useState(false);
 
   return (
-    hasWork &&
-    isFocused && (
+    draft && (
       <View style={styles.banner}>
         <Text role="heading" variant="heading">
-          You left this unfinished
+          {t('today.unfinished')}
         </Text>
-        <WaitingDraft onResume={(screen) => navigation.navigate(screen)} />
+        <WaitingDraft
+          draft={draft}
+          onResume={() => resumeDraft(navigation, draft)}
+          onDiscard={() => setIsAsking(true)}
+        />
+        {isAsking && (
+          <DiscardSheet
+            isEdit={draft.isEdit}
+            onDiscarded={() => setIsAsking(false)}
+            onClose={() => setIsAsking(false)}
+          />
+        )}
       </View>
     )
   );

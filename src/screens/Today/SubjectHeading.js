@@ -1,17 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
 import { SubjectLabel } from '../../components/items/SubjectLabel';
 import { GUTTER, themedStyles } from '../../components/theme';
 
-/** @param {{ due: number, done: number }} counts */
-export const describeCounts = ({ due, done }) =>
-  `${due.toLocaleString('en')} due · ${done.toLocaleString('en')} done`;
-
 /** @param {{ subject: import('../../notebook/lists/due').SubjectCount }} props */
 export function SubjectHeading({ subject }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const counts = describeCounts(subject);
+  const counts = t('today.counts', { due: subject.due, done: subject.done });
   return (
     <View
       accessible
@@ -19,8 +17,8 @@ export function SubjectHeading({ subject }) {
       aria-label={`${subject.name}, ${counts}`}
       style={styles.heading}
     >
-      <SubjectLabel item={{ ...subject, subject: subject.name }} variant="label" tone="ink" />
-      <Text variant="caption" tone="pencil">
+      <SubjectLabel item={{ ...subject, subject: subject.name }} variant="label" tone="text" />
+      <Text variant="caption" tone="muted">
         {counts}
       </Text>
     </View>

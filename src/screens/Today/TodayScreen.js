@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftBanner } from './DraftBanner';
-import { describeCounts, SubjectHeading } from './SubjectHeading';
+import { SubjectHeading } from './SubjectHeading';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
 import { usePages } from '../../components/data/usePages';
@@ -11,7 +12,7 @@ import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { ItemRow } from '../../components/items/ItemRow';
 import { RuledList } from '../../components/items/RuledList';
-import { formatDay } from '../../components/language/wording';
+import { formatDay } from '../../components/language/dates';
 import { Message } from '../../components/layout/Message';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
@@ -37,12 +38,11 @@ function withHeadings(rows, subjects, due) {
 }
 
 export function TodayScreen() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const subjects = useRead(['today counts', today], (notebook) => notebook.readTodayCounts(today));
-  const { rows, loadMore } = usePages(['today', today], (notebook, page) =>
-    notebook.readToday(today, page),
-  );
+  const subjects = useRead('readTodayCounts', today);
+  const { rows, loadMore } = usePages('readToday', today);
 
   const due = subjects?.reduce((sum, subject) => sum + subject.due, 0) ?? 0;
   const done = subjects?.reduce((sum, subject) => sum + subject.done, 0) ?? 0;
@@ -56,13 +56,13 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen isTab title="Today" subtitle={formatDay(today, 'dddd D MMMM')}>
+    <Screen isTab title={t('tabs.Today')} subtitle={formatDay(t, today, 'weekdayInFull')}>
       <DraftBanner />
       {due + done > 0 && (
         <View style={styles.summary}>
-          <Text variant="heading">{describeCounts({ due, done })}</Text>
+          <Text variant="heading">{t('today.counts', { due, done })}</Text>
           {rows?.[0] && (
-            <Button look="main" label="Start review" onPress={() => review(rows[0].id)} />
+            <Button look="main" label={t('today.start')} onPress={() => review(rows[0].id)} />
           )}
         </View>
       )}
@@ -81,13 +81,9 @@ export function TodayScreen() {
         empty={
           <Message
             icon={done > 0 ? 'check-circle-outline' : 'notebook-outline'}
-            title="Nothing to review today"
-            detail={
-              done > 0
-                ? 'That is all for now. Upcoming shows what comes next.'
-                : 'Photograph a question you got wrong and hide its answer. It comes back until you have mastered it.'
-            }
-            action={{ label: 'Add a mistake', onPress: () => navigation.navigate('Add') }}
+            title={t('today.empty')}
+            detail={t(done > 0 ? 'today.emptyWhenDone' : 'today.emptyAtFirst')}
+            action={{ label: t('common.addMistake'), onPress: () => navigation.navigate('Add') }}
           />
         }
       />

@@ -1,9 +1,10 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
-import { formatDay } from '../../components/language/wording';
+import { formatDay } from '../../components/language/dates';
 import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
 
 /** @import { Day } from '../../notebook/days' */
@@ -11,22 +12,23 @@ import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
 const DayCell = memo(
   /** @param {{ day: Day, count: number, isSelected: boolean, onSelect: (day: Day) => void }} props */
   function Cell({ day, count, isSelected, onSelect }) {
+    const { t } = useTranslation();
     const styles = useStyles();
     return (
       <Tappable
         role="radio"
         aria-checked={isSelected}
-        aria-label={`${formatDay(day, 'dddd D MMMM')}, ${count} due`}
+        aria-label={t('upcoming.dueOnDay', { day: formatDay(t, day, 'weekdayInFull'), due: count })}
         onPress={() => onSelect(day)}
         style={[styles.day, isSelected && styles.selected]}
       >
-        <Text variant="caption" tone="pencil">
-          {formatDay(day, day.endsWith('-01') ? 'MMM' : 'ddd')}
+        <Text variant="caption" tone="muted">
+          {formatDay(t, day, day.endsWith('-01') ? 'month' : 'weekday')}
         </Text>
-        <Text variant="heading">{formatDay(day, 'D')}</Text>
+        <Text variant="heading">{formatDay(t, day, 'dayOfMonth')}</Text>
         <Text
           variant="caption"
-          tone={count > 0 ? 'onPen' : 'pencil'}
+          tone={count > 0 ? 'onAccent' : 'muted'}
           style={[styles.count, count > 0 && styles.someDue]}
         >
           {count}
@@ -40,10 +42,16 @@ const DayCell = memo(
  * @param {{ days: { day: Day, count: number }[], selected: Day, onSelect: (day: Day) => void }} props
  */
 export function DayStrip({ days, selected, onSelect }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      <ScrollView horizontal role="radiogroup" aria-label="Day" contentContainerStyle={styles.days}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('upcoming.day')}
+        contentContainerStyle={styles.days}
+      >
         {days.map((each) => (
           <DayCell
             key={each.day}
@@ -67,9 +75,9 @@ const useStyles = themedStyles((colours) => ({
     padding: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
-    borderColor: colours.paper,
+    borderColor: colours.page,
   },
-  selected: { borderColor: colours.pen, backgroundColor: colours.tint },
+  selected: { borderColor: colours.accent, backgroundColor: colours.tint },
   count: { minWidth: 24, paddingHorizontal: 4, textAlign: 'center' },
-  someDue: { borderRadius: RADIUS, fontWeight: '600', backgroundColor: colours.pen },
+  someDue: { borderRadius: RADIUS, fontWeight: '600', backgroundColor: colours.accent },
 }));

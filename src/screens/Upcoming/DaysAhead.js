@@ -1,22 +1,22 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DayStrip } from './DayStrip';
 import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
-import { formatDay } from '../../components/language/wording';
+import { formatDay } from '../../components/language/dates';
 import { Message } from '../../components/layout/Message';
 
 export function DaysAhead() {
+  const { t } = useTranslation();
   const today = useToday();
   const [picked, setPicked] = useState(today);
-  const days = useRead(['upcoming', today], (notebook) => notebook.readUpcomingCounts(today));
+  const days = useRead('readUpcomingCounts', today);
   // The picked day leaves the strip when the date moves on.
   const day = picked > today && days?.some((each) => each.day === picked) ? picked : today;
-  const pages = usePages(['due on', day, today], (notebook, page) =>
-    notebook.readDueOn(day, today, page),
-  );
+  const pages = usePages('readDueOn', day, today);
 
   return (
     days && (
@@ -28,8 +28,12 @@ export function DaysAhead() {
           empty={
             <Message
               icon="calendar-blank-outline"
-              title={`Nothing due ${day === today ? 'today' : formatDay(day, '[on] dddd D MMMM')}`}
-              detail="The number under each day shows how many items come back then."
+              title={
+                day === today
+                  ? t('upcoming.nothingToday')
+                  : t('upcoming.nothingOn', { day: formatDay(t, day, 'weekdayInFull') })
+              }
+              detail={t('upcoming.nothingDetail')}
             />
           }
         />

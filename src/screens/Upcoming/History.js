@@ -1,17 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
 import { usePages } from '../../components/data/usePages';
 import { ItemList } from '../../components/items/ItemList';
 import { Message } from '../../components/layout/Message';
 
 export function History() {
-  const pages = usePages(['history'], (notebook, page) => notebook.readHistory(page));
+  const { t } = useTranslation();
+  const pages = usePages('readHistory');
   return (
     <ItemList
       {...pages}
       empty={
         <Message
           icon="history"
-          title="No reviews yet"
-          detail="Each rating that you give is listed here."
+          title={t('upcoming.noReviews')}
+          detail={t('upcoming.noReviewsDetail')}
         />
       }
     />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DaysAhead } from './DaysAhead';
@@ -7,16 +8,20 @@ import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
 
-const SEGMENTS = /** @type {const} */ (['Next 30 days', 'History']);
-
 export function UpcomingScreen() {
-  const [segment, setSegment] = useState(/** @type {(typeof SEGMENTS)[number]} */ (SEGMENTS[0]));
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState(/** @type {'ahead' | 'history'} */ ('ahead'));
   return (
-    <Screen isTab title="Upcoming">
+    <Screen isTab title={t('tabs.Upcoming')}>
       <View style={styles.segments}>
-        <Segments label="Show" options={SEGMENTS} value={segment} onChange={setSegment} />
+        <Segments
+          label={t('upcoming.show')}
+          options={{ ahead: t('upcoming.ahead'), history: t('upcoming.history') }}
+          value={segment}
+          onChange={setSegment}
+        />
       </View>
-      {segment === 'History' ? <History /> : <DaysAhead />}
+      {segment === 'history' ? <History /> : <DaysAhead />}
     </Screen>
   );
 }

@@ -63,8 +63,18 @@ export const copyFile = (from, to) =>
     () => phone.disk.set(to, bytesAt(from).subarray(0, 1)),
   );
 
+/** Moves a folder too. */
 export const moveFile = (from, to) =>
   write(() => {
-    phone.disk.set(to, bytesAt(from));
-    phone.disk.delete(normalise(from));
+    const source = normalise(from);
+    const moved = [...phone.disk].filter(
+      ([path]) => path === source || path.startsWith(`${source}/`),
+    );
+    if (moved.length === 0) {
+      throw missing(from);
+    }
+    for (const [path, bytes] of moved) {
+      phone.disk.delete(path);
+      phone.disk.set(to + path.slice(source.length), bytes);
+    }
   });

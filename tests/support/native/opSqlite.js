@@ -3,7 +3,7 @@
 import { phone } from '../phone';
 
 const { capi, oo1 } = global.sqlite3;
-const WRITES = /^\s*(INSERT|UPDATE|DELETE|CREATE|COMMIT|PRAGMA user_version =)/;
+const WRITES = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|VACUUM|COMMIT|PRAGMA user_version =)/;
 let connections = 0;
 
 /** Opens a copy of a database file's bytes. */
@@ -25,6 +25,7 @@ function open({ name, location }) {
   capi.sqlite3_db_config(db, capi.SQLITE_DBCONFIG_ENABLE_FKEY, 0, 0);
 
   function run(sql, params = []) {
+    phone.onStatement?.(sql);
     const rows = db.exec({ sql, bind: params, rowMode: 'object', returnValue: 'resultRows' });
     // The disk holds what is committed and no more, as it does after SQLite's recovery.
     if (WRITES.test(sql) && !isInTransaction()) {
@@ -35,11 +36,14 @@ function open({ name, location }) {
 
   const failure = {
     error: '[op-sqlite] statement execution error: database or disk is full',
+    // For its journal.
+    bytes: 300_000,
     // SQLite may answer a full disk by rolling back by itself.
-    leaves: () => phone.isFull && isInTransaction() && db.exec('ROLLBACK'),
+    leaves: () => phone.freeSpace < 300_000 && isInTransaction() && db.exec('ROLLBACK'),
   };
 
   return {
+    close() {},
     execute: (sql, params) =>
       owner === phone.process
         ? phone.call(() => run(sql, params), WRITES.test(sql) && failure)

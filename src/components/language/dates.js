@@ -1,0 +1,54 @@
+/** How dates are put to the learner. Each language has its own patterns, in Moment's notation. */
+
+import moment from 'moment';
+
+import 'moment/locale/zh-cn';
+
+import { daysBetween } from '../../notebook/days';
+
+/** @import { TFunction } from 'i18next' */
+/** @import { Day } from '../../notebook/days' */
+/** @typedef {keyof typeof import('./en.json')['datePatterns']} Pattern */
+
+// Importing a locale selects it, and what is stored must not depend on one.
+moment.locale('en');
+
+/** @type {(t: TFunction, date: moment.Moment, pattern: Pattern) => string} */
+const format = (t, date, pattern) =>
+  date.locale(t('language.moment')).format(t(`datePatterns.${pattern}`));
+
+/** @type {(t: TFunction, day: Day, pattern: Pattern) => string} */
+export const formatDay = (t, day, pattern) => format(t, moment.utc(day), pattern);
+
+/** @type {(t: TFunction, time: number) => string} */
+export const formatTime = (t, time) => format(t, moment(time), 'dateAndTime');
+
+/** @type {Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>>} */
+const NEAR_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/**
+ * "today", "13 Jan" or, in another year, "13 Jan 2026".
+ * @param {TFunction} t
+ * @param {Day} day
+ * @param {Day} today
+ */
+export function describeDay(t, day, today) {
+  const near = NEAR_DAYS[daysBetween(today, day)];
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  return near ? t(`nearDays.${near}`) : formatDay(t, day, isThisYear ? 'dayAndMonth' : 'date');
+}
+
+/**
+ * @param {TFunction} t
+ * @param {{ state: string, dueDay: Day }} item
+ * @param {Day} today
+ * @returns {{ text: string, isOverdue: boolean }}
+ */
+export function describeDue(t, { state, dueDay }, today) {
+  if (state === 'completed') {
+    return { text: t('states.completed'), isOverdue: false };
+  }
+  const isOverdue = dueDay < today;
+  const day = describeDay(t, dueDay, today);
+  return { text: t(isOverdue ? 'row.overdue' : 'row.due', { day }), isOverdue };
+}

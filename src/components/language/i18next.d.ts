@@ -1,0 +1,9 @@
+/** Lets the type checker refuse a key that English lacks. */
+
+import type en from './en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}

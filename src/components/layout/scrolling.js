@@ -1,0 +1,28 @@
+/** Where a page scrolls to. In points from the top of its content. */
+
+import { GUTTER } from '../theme';
+
+/** @typedef {{ top: number, bottom: number }} Span */
+
+/**
+ * The least scroll that shows all the spans or, where they cannot all fit, the first from its top.
+ * @param {Span[]} spans In order, and at least one.
+ * @param {Span} visible
+ */
+export function offsetToShow(spans, visible) {
+  const height = visible.bottom - visible.top;
+  const all = { top: spans[0].top, bottom: spans[spans.length - 1].bottom };
+  const { top, bottom } = all.bottom - all.top + 2 * GUTTER <= height ? all : spans[0];
+  return Math.max(0, Math.min(Math.max(visible.top, bottom + GUTTER - height), top - GUTTER));
+}
+
+/**
+ * The next step down towards the end of the spans, or null when that end is in sight.
+ * @param {Span[]} spans
+ * @param {Span} visible
+ */
+export function offsetToShowMore(spans, visible) {
+  const hidden = (spans.at(-1)?.bottom ?? 0) - visible.bottom;
+  const step = 0.8 * (visible.bottom - visible.top);
+  return hidden > 1 ? visible.top + Math.min(hidden + GUTTER, step) : null;
+}

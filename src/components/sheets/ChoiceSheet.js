@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Sheet } from './Sheet';
+import { Icon } from '../controls/Icon';
+import { Tappable } from '../controls/Tappable';
+import { Text } from '../controls/Text';
+import { themedStyles } from '../theme';
+
+const ROW_HEIGHT = 48;
+
+/**
+ * One choice among any number.
+ * @template Id
+ * @param {Omit<import('react').ComponentProps<typeof Sheet>, 'children'> & {
+ *   options: { id: Id, label: string }[],
+ *   chosenId?: Id,
+ *   onChoose: (id: Id) => void,
+ * }} props
+ */
+export function ChoiceSheet({ options, chosenId, onChoose, ...sheet }) {
+  const styles = useStyles();
+  const height = Math.min(options.length * ROW_HEIGHT, useWindowDimensions().height * 0.55);
+
+  return (
+    <Sheet {...sheet}>
+      <View role="radiogroup" aria-label={sheet.title} style={{ height }}>
+        <FlashList
+          nestedScrollEnabled
+          data={options}
+          renderItem={({ item: { id, label } }) => (
+            <Tappable
+              role="radio"
+              aria-checked={id === chosenId}
+              aria-label={label}
+              onPress={() => onChoose(id)}
+              style={styles.option}
+            >
+              <Text style={styles.label}>{label}</Text>
+              {id === chosenId && <Icon name="check" tone="accent" />}
+            </Tappable>
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: ROW_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,10 @@
+/** The native views and gestures that the interface is built from. Each has a browser version. */
+
+export { default as Glyph } from '@react-native-vector-icons/material-design-icons/static';
+export { Image } from 'expo-image';
+export { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+export {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';

@@ -1,0 +1,55 @@
+import { readItem } from './items/readItems';
+import * as due from './lists/due';
+import { readHistory } from './lists/history';
+import { findItems, readFirstDay } from './lists/search';
+import { readNames } from './names/names';
+import { readReviews } from './review/reviews';
+
+/** @import { Sql } from './ports' */
+/** @import { Database, Topic } from './storage/database' */
+
+/**
+ * A read that says which changes outdate its result.
+ * @template {unknown[]} Args
+ * @template Result
+ * @typedef {((...args: Args) => Promise<Result>) & { dependsOn: Topic[] }} Read
+ */
+
+/** @typedef {ReturnType<typeof createReads>} Reads */
+
+/** @type {Topic[]} */
+const WHOLE_ITEMS = ['items', 'schedule', 'names'];
+
+/**
+ * All that a screen can read.
+ * @param {Database} db
+ */
+export function createReads(db) {
+  /**
+   * @template {unknown[]} Args
+   * @template Result
+   * @param {(sql: Sql, ...args: Args) => Promise<Result>} query
+   * @param {Topic[]} dependsOn
+   * @returns {Read<Args, Result>}
+   */
+  const read = (query, dependsOn) =>
+    Object.assign((/** @type {Args} */ ...args) => db.read((sql) => query(sql, ...args)), {
+      dependsOn,
+    });
+
+  return {
+    readToday: read(due.readToday, WHOLE_ITEMS),
+    readTodayCounts: read(due.readTodayCounts, WHOLE_ITEMS),
+    readNextDue: read(due.readNextDue, WHOLE_ITEMS),
+    readDueOn: read(due.readDueOn, WHOLE_ITEMS),
+    readDueCount: read(due.readDueCount, ['items', 'schedule']),
+    readSoonestDue: read(due.readSoonestDue, ['items', 'schedule']),
+    readUpcomingCounts: read(due.readUpcomingCounts, ['items', 'schedule']),
+    readHistory: read(readHistory, WHOLE_ITEMS),
+    findItems: read(findItems, WHOLE_ITEMS),
+    readFirstDay: read(readFirstDay, ['items']),
+    readItem: read(readItem, WHOLE_ITEMS),
+    readReviews: read(readReviews, ['items', 'schedule']),
+    readNames: read(readNames, ['names']),
+  };
+}
