@@ -35,6 +35,8 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  // Hermes has the first, and Expo adds the others.
+  globals: { TextEncoder: 'readonly', TextDecoder: 'readonly', WritableStream: 'readonly' },
   ignorePatterns: ['dist', 'build', 'test-results', '*.d.ts'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {

@@ -15,6 +15,7 @@ const NATIVE = {
   '@op-engineering/op-sqlite': 'OPSQLite',
   '@react-native-clipboard/clipboard': 'rnclipboard',
   '@react-native-documents/picker': 'rndocumentpickerCGen',
+  '@react-native-community/datetimepicker': 'RNDateTimePicker',
   '@react-native-vector-icons/material-design-icons': null,
   '@shopify/react-native-skia': 'rnskia',
   'react-native-gesture-handler': 'rngesturehandler',

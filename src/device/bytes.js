@@ -1,5 +1,6 @@
 /** The bytes of files on a phone. react-native-fs would pass them as base64. */
 
+import { getFSInfo } from '@dr.pogodin/react-native-fs';
 import { File, FileMode, Paths } from 'expo-file-system';
 
 import { asStorageFull } from './asStorageFull';
@@ -41,6 +42,10 @@ export async function openBytes(uri) {
  * @param {{ isNew: boolean }} options
  */
 export async function writeBytes(uri, bytes, { isNew }) {
+  // The write itself blocks, so in a long export or import this wait is what lets the screen draw.
+  if ((await getFSInfo()).freeSpace < bytes.length) {
+    throw storageFull();
+  }
   let handle;
   try {
     const file = new File(uri);

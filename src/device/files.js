@@ -2,7 +2,7 @@ import { exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
 
 import { openBytes, writeBytes } from './bytes';
 import { notebookFolder } from './folder';
-import { uriOf } from './uriOfFile';
+import { uriOf, uriOfFile } from './uriOfFile';
 
 /** @param {string} path */
 const absolute = (path) => `${notebookFolder()}/${path}`;
@@ -14,7 +14,10 @@ const entriesOf = async (path) => ((await exists(path)) ? readDir(path) : []);
 export const files = {
   write: (path, bytes) => writeBytes(uriOf(absolute(path)), bytes, { isNew: true }),
 
-  open: (path) => openBytes(uriOf(absolute(path))),
+  async open(path) {
+    const uri = await uriOfFile(absolute(path));
+    return uri ? openBytes(uri) : null;
+  },
 
   async remove(path) {
     if (await exists(absolute(path))) {
@@ -23,4 +26,12 @@ export const files = {
   },
 
   hasAny: async (folder) => (await entriesOf(absolute(folder))).length > 0,
+
+  async measure() {
+    const entries = [
+      ...(await entriesOf(notebookFolder())),
+      ...(await entriesOf(absolute('images'))),
+    ];
+    return entries.reduce((sum, entry) => sum + (entry.isFile() ? entry.size : 0), 0);
+  },
 };

@@ -48,4 +48,6 @@ export const files = {
     // @ts-expect-error The typings leave out a folder's iterators.
     return folder !== null && !(await folder.keys().next()).done;
   },
+
+  measure: async () => (await navigator.storage.estimate()).usage ?? 0,
 };

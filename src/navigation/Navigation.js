@@ -1,20 +1,26 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { Tabs } from './Tabs';
+import { useReminders } from './useReminders';
+import { useNotebook } from '../components/data/useNotebook';
 import { useBackButton } from '../components/hooks/useBackButton';
+import { useChosenLanguage } from '../components/language/useChosenLanguage';
 import { useColours } from '../components/theme';
 import { AddScreen } from '../screens/Add/AddScreen';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
 import { ItemScreen } from '../screens/Item/ItemScreen';
 import { MetadataScreen } from '../screens/Metadata/MetadataScreen';
+import { NamesScreen } from '../screens/Names/NamesScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
 /** @import { StackNavigationOptions } from '@react-navigation/stack' */
 
@@ -54,6 +60,17 @@ export function Navigation() {
     return canGoBack;
   });
 
+  const { getDraftState } = useNotebook();
+  useChosenLanguage();
+  useReminders(
+    // An unfinished item is safe, and waits on Today. A Save under way ends there anyway.
+    useCallback(() => {
+      if (!getDraftState().isSaving) {
+        root.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
+      }
+    }, [root, getDraftState]),
+  );
+
   return (
     <NavigationContainer ref={root} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guardedScreen}>
@@ -63,6 +80,8 @@ export function Navigation() {
         <Stack.Screen name="Metadata" component={MetadataScreen} options={NO_SWIPE} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Names" component={NamesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

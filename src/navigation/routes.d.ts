@@ -4,6 +4,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 
 import type { OpenedAs } from '../notebook/drafts/drafts';
 import type { SideKind } from '../notebook/items/sides';
+import type { NameKind } from '../notebook/names/kinds';
 
 export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined };
 
@@ -13,6 +14,8 @@ export type StackRoutes = {
   Editor: { sideId: string; openedAs: OpenedAs };
   Metadata: undefined;
   Review: { itemId: string; isSingleItem?: boolean };
+  Settings: undefined;
+  Names: { kind: NameKind };
   Item: { itemId: string };
 };
 

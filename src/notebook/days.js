@@ -22,6 +22,20 @@ export const dayOf = (time) => moment(time).format(DAY);
 export const startOfDay = (day) => moment(day).valueOf();
 
 /**
+ * A local time on a day, or just after it where daylight saving skips it.
+ * @param {Day} day
+ * @param {string} time `HH:mm`.
+ */
+export const timeOn = (day, time) => moment(`${day}T${time}`).valueOf();
+
+/**
+ * Whether text is a date that exists. Not through Moment, since an archive may hold a million.
+ * @param {string} text
+ */
+export const isDay = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+
+/**
  * @param {Day} day
  * @param {number} count
  * @returns {Day}

@@ -13,4 +13,8 @@ export const LIMITS = {
   imageMegabytes: 100,
   /** The long edge of a stored image, in pixels. */
   imageEdge: 2400,
+  /** An archive, unpacked. */
+  archiveGigabytes: 100,
+  archiveEntries: 500_000,
+  manifestMegabytes: 300,
 };

@@ -1,11 +1,16 @@
+import { createArchives } from './backup/createArchives';
 import { createCapture } from './drafts/createCapture';
 import { createDraftStore } from './drafts/createDraftStore';
 import { readDraft } from './drafts/drafts';
 import { createImageStore } from './images/createImageStore';
 import { createItemWriter } from './items/createItemWriter';
+import { retag } from './items/retag';
+import { createNameEditor } from './names/createNameEditor';
 import { logUnexpected } from './NotebookError';
 import { createReads } from './reads';
 import * as reviews from './review/reviews';
+import { clearAll } from './settings/clearAll';
+import { writeSettings } from './settings/settings';
 import { createFileKeeper } from './storage/createFileKeeper';
 import { createReserve } from './storage/createReserve';
 import { openDatabase } from './storage/openDatabase';
@@ -46,6 +51,7 @@ export async function openNotebook(device) {
   const parts = { device, db, reserve, drafts, keeper, images, writer };
   const { salvageDraft, ...capture } = createCapture(parts);
 
+  device.exchange.sweep().catch(logUnexpected);
   if (stored.isUnreadable) {
     await salvageDraft();
   } else {
@@ -75,7 +81,15 @@ export async function openNotebook(device) {
 
     ...createReads(db),
     ...capture,
+    ...createNameEditor(parts),
+    ...createArchives(parts),
     deleteItems: writer.deleteItems,
+    retag: write(retag),
+    /** @param {Partial<import('./settings/settings').Settings>} changes */
+    changeSettings: (changes) => db.write((tx) => writeSettings(tx, changes)),
+    /** Waits for files that are on their way out. */
+    measureStorage: () => keeper.clearLeftovers().then(files.measure),
+    clearAll: () => clearAll(parts),
     rate: write(reviews.rate),
     resetSchedule: write(reviews.resetSchedule),
     markCompleted: write(reviews.markCompleted),

@@ -36,6 +36,24 @@
  * @property {(path: string) => Promise<OpenFile | null>} open Null when the file is missing.
  * @property {(path: string) => Promise<void>} remove A missing file is not an error.
  * @property {(folder: string) => Promise<boolean>} hasAny
+ * @property {() => Promise<number>} measure The bytes that the notebook takes, database included.
+ */
+
+/**
+ * A file for another app, written in order.
+ * @typedef {object} OutgoingFile
+ * @property {(bytes: Uint8Array) => Promise<void>} append
+ * @property {() => Promise<string>} finish Gives its address.
+ * @property {() => Promise<void>} discard
+ */
+
+/**
+ * Files outside the notebook, on their way in or out.
+ * @typedef {object} Exchange
+ * @property {(uri: string) => Promise<OpenFile | null>} open
+ * @property {(name: string) => Promise<OutgoingFile>} create
+ * @property {() => Promise<void>} sweep Removes every outgoing file.
+ * @property {() => Promise<number>} freeSpace In bytes.
  */
 
 /**
@@ -67,6 +85,7 @@
  * @typedef {object} Device
  * @property {Sql} sql
  * @property {Files} files
+ * @property {Exchange} exchange
  * @property {Codec} codec
  * @property {() => number} now Milliseconds since the epoch.
  */

@@ -1,9 +1,15 @@
+import { readNeedsBackup } from './backup/createArchives';
 import { readItem } from './items/readItems';
+import { readSharedNames } from './items/retag';
 import * as due from './lists/due';
 import { readHistory } from './lists/history';
-import { findItems, readFirstDay } from './lists/search';
+import { findItemIds, findItems, readFirstDay } from './lists/search';
+import { readNameList } from './names/editNames';
 import { readNames } from './names/names';
 import { readReviews } from './review/reviews';
+import { readTotals } from './settings/clearAll';
+import { readReminderPlan } from './settings/reminderPlan';
+import { readSettings } from './settings/settings';
 
 /** @import { Sql } from './ports' */
 /** @import { Database, Topic } from './storage/database' */
@@ -50,6 +56,13 @@ export function createReads(db) {
     readFirstDay: read(readFirstDay, ['items']),
     readItem: read(readItem, WHOLE_ITEMS),
     readReviews: read(readReviews, ['items', 'schedule']),
+    findItemIds: read(findItemIds, WHOLE_ITEMS),
     readNames: read(readNames, ['names']),
+    readNameList: read(readNameList, ['items', 'names']),
+    readSharedNames: read(readSharedNames, ['items', 'names']),
+    readSettings: read(readSettings, ['settings']),
+    readTotals: read(readTotals, ['items', 'schedule']),
+    readNeedsBackup: read(readNeedsBackup, ['items', 'settings']),
+    readReminderPlan: read(readReminderPlan, ['items', 'schedule', 'settings']),
   };
 }

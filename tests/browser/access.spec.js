@@ -9,7 +9,8 @@ async function findFaults() {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 
-  const controls = ':is([role=button], [role=tab], [role=radio], [role=checkbox], input, textarea)';
+  const controls =
+    ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input, textarea)';
   for (const control of document.querySelectorAll(`${controls}:not([inert] *)`)) {
     const { width, height } = control.getBoundingClientRect();
     if (Math.min(width, height) < 44) {
@@ -72,6 +73,27 @@ for (const colorScheme of ['light', 'dark']) {
       await check('Item detail', button('Review now'));
       await tap('Delete');
       await check('delete', heading('Delete this item?'));
+      await tap('Cancel');
+      await tap('Back');
+      await tap('Select');
+      await tap('Select all');
+      await check('selection', heading('1 selected'));
+      await tap('Retag');
+      await check('retag', learner.field('Remove tags'));
+      await tap('Cancel');
+      await tap('Export ZIP');
+      await check('export', button('Export'));
+      await tap('Cancel');
+      await tap('Done');
+      await tap('Settings');
+      await check('Settings', button('Back up'));
+      await tap('Clear all data');
+      await check('clear', button('Back up first'));
+      await tap('Cancel');
+      await tap('Subjects');
+      await check('subjects', button('New subject'));
+      await tap(/^Maths/);
+      await check('subject', learner.field('Name'));
     });
   });
 }

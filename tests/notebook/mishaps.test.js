@@ -1,5 +1,6 @@
 /** A failure, and separately a kill, at every database and file write of each operation. */
 
+import { backUp, importZip } from '../support/archives';
 import { add, draftIn, EVERYTHING, fillDraft, incoming, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { OVER_ANSWER, pixelsOf, plain, worksheet } from '../support/pictures';
@@ -41,6 +42,27 @@ const OPERATIONS = {
     await notebook.startNew();
     await fillDraft(notebook, { images: [photo()] });
     return (opened) => opened.deleteItems([id]);
+  },
+  retag: async (_notebook, id) => (opened) =>
+    opened.retag([id], {
+      tags: ['a'],
+      newTag: '',
+      removedTags: ['old'],
+      subject: 'Art',
+      learningContent: 'B',
+    }),
+  async merge(notebook) {
+    await add(notebook, { questionText: 'Q', subject: 'Mahts', learningContent: 'old' });
+    const [from, into] = await notebook.readNameList('subjects');
+    return (opened) => opened.mergeNames('subjects', from, into);
+  },
+  'clear all': async () => (opened) => opened.clearAll(),
+  async import(notebook) {
+    const gone = await add(notebook, { images: [photo(), photo()], subject: 'Art', tags: ['new'] });
+    await notebook.rate(gone, 4);
+    const zip = await backUp(notebook);
+    await notebook.deleteItems([gone]);
+    return (opened) => importZip(opened, zip);
   },
 };
 

@@ -193,3 +193,10 @@ export function watchStatements() {
   phone.onStatement = (statement) => statements.push(statement);
   return statements;
 }
+
+export const flip = (name) => press(screen.getByRole('switch', { name }));
+
+export async function longPress(name) {
+  fireEvent(button(name), 'longPress');
+  await settle();
+}

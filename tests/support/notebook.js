@@ -6,6 +6,7 @@ import path from 'node:path';
 import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
 import { codec } from '../../src/device/codec';
+import { exchange } from '../../src/device/exchange';
 import { files } from '../../src/device/files';
 import { openSql } from '../../src/device/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
@@ -30,7 +31,7 @@ export async function reopen({ restarts = true } = {}) {
   if (restarts) {
     await phone.restart();
   }
-  const notebook = await openNotebook({ sql: await openSql(), files, codec, now });
+  const notebook = await openNotebook({ sql: await openSql(), files, exchange, codec, now });
   await phone.settle();
   return notebook;
 }

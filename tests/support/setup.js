@@ -15,6 +15,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
   Object.assign(require('./native/fs'), require('./native/fsFolders')),
 );
 jest.mock('@react-native-clipboard/clipboard', () => require('./native/clipboard'));
+jest.mock('@react-native-community/datetimepicker', () => require('./native/timePicker'));
 jest.mock('@shopify/react-native-skia', () => require('./native/skia'));
 jest.mock('expo-file-system', () => require('./native/expoFileSystem'));
 jest.mock('expo-localization', () => ({

@@ -10,15 +10,17 @@ import { RuledList } from './RuledList';
 const keyOf = (row) => ('reviewId' in row ? row.reviewId : row.id);
 
 /**
- * A list whose rows open Item detail.
+ * A list whose rows open Item detail or, during a selection, join and leave it.
  * @param {object} props
  * @param {AnyRow[] | undefined} props.rows
  * @param {() => void} props.loadMore
  * @param {import('react').ReactNode} props.empty
  * @param {unknown} [props.topic]
  * @param {boolean} [props.showsState]
+ * @param {Set<string> | null} [props.selected]
+ * @param {(id: string) => void} [props.onToggle] Also gets a long press.
  */
-export function ItemList({ showsState, ...list }) {
+export function ItemList({ showsState, selected, onToggle, ...list }) {
   const navigation = useNavigation();
   const open = useCallback(
     (/** @type {string} */ itemId) => navigation.navigate('Item', { itemId }),
@@ -29,7 +31,15 @@ export function ItemList({ showsState, ...list }) {
     <RuledList
       {...list}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <ItemRow row={item} showsState={showsState} onOpen={open} />}
+      renderItem={({ item }) => (
+        <ItemRow
+          row={item}
+          showsState={showsState}
+          isSelected={selected?.has(item.id)}
+          onPress={(selected && onToggle) || open}
+          onLongPress={onToggle}
+        />
+      )}
     />
   );
 }

@@ -10,7 +10,7 @@ import { Text } from '../controls/Text';
 import { useToday } from '../data/useToday';
 import { StoredImage } from '../images/StoredImage';
 import { describeDay, describeDue } from '../language/dates';
-import { themedStyles } from '../theme';
+import { GUTTER, themedStyles } from '../theme';
 
 /** @import { HistoryRow } from '../../notebook/lists/history' */
 /** @import { Row } from '../../notebook/lists/rows' */
@@ -36,8 +36,15 @@ function describeStatus(t, row, today, showsState) {
 
 /** The row of every list: an item, or in History a review of one. */
 export const ItemRow = memo(
-  /** @param {{ row: Row | HistoryRow, showsState?: boolean, onOpen: (id: string) => void }} props */
-  function Row({ row, showsState, onOpen }) {
+  /**
+   * @param {object} props
+   * @param {Row | HistoryRow} props.row
+   * @param {boolean} [props.showsState]
+   * @param {boolean} [props.isSelected] Given during a selection.
+   * @param {(id: string) => void} props.onPress
+   * @param {(id: string) => void} [props.onLongPress]
+   */
+  function Row({ row, showsState, isSelected, onPress, onLongPress }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const status = describeStatus(t, row, useToday(), showsState);
@@ -53,8 +60,12 @@ export const ItemRow = memo(
     return (
       <Tappable
         aria-label={name.filter(Boolean).join(', ')}
-        onPress={() => onOpen(row.id)}
-        style={styles.row}
+        // The browser's word for a chosen button, then the phones'.
+        aria-pressed={isSelected}
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onPress(row.id)}
+        onLongPress={onLongPress && (() => onLongPress(row.id))}
+        style={[styles.row, isSelected && styles.selected]}
       >
         <View style={styles.margin}>
           {row.thumbnailPath ? (
@@ -76,6 +87,14 @@ export const ItemRow = memo(
             </Text>
           </View>
         </View>
+        {isSelected !== undefined && (
+          <View style={styles.tick}>
+            <Icon
+              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              tone={isSelected ? 'accent' : 'outline'}
+            />
+          </View>
+        )}
       </Tappable>
     );
   },
@@ -83,6 +102,8 @@ export const ItemRow = memo(
 
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  selected: { backgroundColor: colours.tint },
+  tick: { justifyContent: 'center', paddingEnd: GUTTER },
   margin: { width: MARGIN_WIDTH, alignItems: 'center', justifyContent: 'center' },
   thumbnail: { width: 80, height: 60 },
   writing: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },

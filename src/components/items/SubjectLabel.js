@@ -8,6 +8,11 @@ import { Text } from '../controls/Text';
 export const describeSubject = ({ subject, learningContent }) =>
   learningContent ? `${subject} · ${learningContent}` : subject;
 
+/** @param {{ colour: string, size: number }} props */
+export const Swatch = ({ colour, size }) => (
+  <View style={{ width: size, height: size, backgroundColor: colour }} />
+);
+
 /**
  * A subject in its colour, with the learning content where there is one.
  * @param {import('react').ComponentProps<typeof Text> & { item: Categories }} props
@@ -15,7 +20,7 @@ export const describeSubject = ({ subject, learningContent }) =>
 export function SubjectLabel({ item, ...text }) {
   return (
     <View style={styles.label}>
-      <View style={[styles.swatch, { backgroundColor: item.colour }]} />
+      <Swatch colour={item.colour} size={9} />
       <Text variant="caption" tone="muted" {...text} style={styles.text}>
         {`${describeSubject(item)} `}
       </Text>
@@ -25,6 +30,5 @@ export function SubjectLabel({ item, ...text }) {
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
-  swatch: { width: 9, height: 9 },
   text: { flexShrink: 1 },
 });

@@ -12,6 +12,8 @@ const RESOURCES = { en: { translation: en }, zh: { translation: zh } };
 
 /** @typedef {keyof typeof RESOURCES} Language */
 
+export const LANGUAGES = /** @type {Language[]} */ (Object.keys(RESOURCES));
+
 /** The first of the learner's languages that the app speaks. */
 const deviceLanguage = () => deviceLanguages().find((code) => code && code in RESOURCES) ?? 'en';
 

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from './useAnnouncement';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
+import { GUTTER } from '../theme';
 
 /**
  * Says what went wrong, beside where it happened. Shows nothing without a message.
- * @param {{ message?: string | null }} props
+ * @param {{ message?: string | null, isInset?: boolean }} props `isInset` is for between full-width rows.
  */
-export function Notice({ message }) {
+export function Notice({ message, isInset }) {
   useAnnouncement(message);
 
   return message ? (
-    <View accessible role="alert" style={styles.notice}>
+    <View accessible role="alert" style={[styles.notice, isInset && styles.inset]}>
       <Icon name="alert-circle-outline" size={20} tone="red" />
       <Text tone="red" style={styles.message}>
         {message}
@@ -23,5 +24,6 @@ export function Notice({ message }) {
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 6, paddingVertical: 4 },
+  inset: { paddingVertical: 10, paddingHorizontal: GUTTER },
   message: { flex: 1, fontSize: 14, lineHeight: 20 },
 });

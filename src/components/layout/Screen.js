@@ -21,6 +21,7 @@ import { GUTTER, themedStyles } from '../theme';
  * @param {boolean} [props.isTab] A tab has no Back, and the tab bar clears the home bar for it.
  * @param {import('./usePageLayout').PageShape} [props.shape]
  * @param {boolean} [props.isLocked] The body takes no touch and no key.
+ * @param {ReactNode} [props.leading] At the start of the header, in Back's place.
  * @param {ReactNode} [props.action] At the end of the header.
  * @param {ReactNode} [props.footer]
  * @param {ReactNode} [props.children]
@@ -31,6 +32,7 @@ export function Screen({
   isTab,
   shape = 'column',
   isLocked = false,
+  leading,
   action,
   footer,
   children,
@@ -47,6 +49,11 @@ export function Screen({
     paddingRight: right,
     paddingBottom: isTab ? 0 : bottom,
   };
+  const start =
+    leading ??
+    (isTab ? null : (
+      <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+    ));
   // Only styles change with the window, so turning the phone keeps every child's state.
   const inRail = railWidth > 0 && [styles.inRail, { width: railWidth }];
 
@@ -55,14 +62,18 @@ export function Screen({
       {/* Android draws edge to edge and no longer resizes for the keyboard, so both phones pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.page, { maxWidth }]}>
         <View style={inRail}>
-          <View style={[styles.header, isLow && styles.lowHeader, !isTab && styles.headerWithBack]}>
-            {!isTab && (
-              <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-            )}
+          <View
+            style={[
+              styles.header,
+              isLow && styles.lowHeader,
+              Boolean(start) && styles.headerWithBack,
+            ]}
+          >
+            {start}
             <View style={styles.titles}>
               <Text
                 role="heading"
-                variant={isTab ? 'title' : 'heading'}
+                variant={start ? 'heading' : 'title'}
                 maxFontSizeMultiplier={1.5}
               >
                 {title}

@@ -6,17 +6,23 @@ import { Notice } from '../layout/Notice';
 /**
  * Asks before something is lost for good. If `onConfirm` fails, the sheet stays and says so.
  *
- * @param {Omit<import('react').ComponentProps<typeof Sheet>, 'children'> & {
+ * @param {import('react').ComponentProps<typeof Sheet> & {
  *   confirmLabel: string,
  *   onConfirm: () => Promise<unknown>,
  * }} props
  */
-export function ConfirmSheet({ confirmLabel, onConfirm, ...sheet }) {
+export function ConfirmSheet({ confirmLabel, onConfirm, onClose, children, ...sheet }) {
   const task = useTask();
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} onClose={() => task.isBusy || onClose()}>
+      {children}
       <Notice message={task.error} />
-      <Button look="danger" label={confirmLabel} onPress={() => task.run(onConfirm)} />
+      <Button
+        look="danger"
+        label={confirmLabel}
+        isBusy={task.isBusy}
+        onPress={() => task.run(onConfirm)}
+      />
     </Sheet>
   );
 }

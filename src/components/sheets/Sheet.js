@@ -29,17 +29,19 @@ import { GUTTER, MAX_WIDTH, themedStyles, TOUCH } from '../theme';
  * @param {string} [props.detail]
  * @param {() => void} props.onClose
  * @param {string} [props.closeLabel]
+ * @param {boolean} [props.staysOpen] Only its own button closes it.
  * @param {import('react').ReactNode} [props.children]
  */
-export function Sheet({ title, detail, onClose, closeLabel, children }) {
+export function Sheet({ title, detail, onClose, closeLabel, staysOpen, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const pressBackdrop = useShieldedPress(onClose);
+  const dismiss = () => staysOpen || onClose();
+  const pressBackdrop = useShieldedPress(dismiss);
   useCoverApp();
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(() => {
-    onClose();
+    dismiss();
     return true;
   });
 

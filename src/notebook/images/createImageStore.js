@@ -79,7 +79,8 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
   }
 
   return {
-    remake,
+    /** @param {string} path */
+    openOrRemake: async (path) => (await openWholeJpeg(files, path)) ?? remake(path),
 
     /**
      * Opens an image for showing, and first makes it again if it is missing or cut short.

@@ -73,6 +73,19 @@ export function findItems(sql, filters, page) {
 }
 
 /**
+ * Every item that passes the filters, loaded or not.
+ * @param {Sql} sql
+ * @param {Filters} filters
+ * @returns {Promise<string[]>}
+ */
+export async function findItemIds(sql, filters) {
+  const { clauses, params } = passing(filters);
+  // One row, since each has a cost on its way from SQLite's thread.
+  const [{ ids }] = await sql(`SELECT json_group_array(i.id) AS ids ${clauses}`, params);
+  return JSON.parse(ids);
+}
+
+/**
  * The day of the oldest item, or null in an empty notebook.
  * @param {Sql} sql
  * @returns {Promise<Day | null>}

@@ -4,12 +4,17 @@
  * Where items point at each kind of name: `column` of the table `usedIn`, whose `item` column is
  * the item's `seq`. In the order in which they can be deleted.
  */
-export const NAME_KINDS = {
-  tags: { usedIn: 'itemTags', column: 'tagId', item: 'itemSeq' },
-  reasons: { usedIn: 'itemReasons', column: 'reasonId', item: 'itemSeq' },
-  learningContents: { usedIn: 'items', column: 'learningContentId', item: 'seq' },
-  subjects: { usedIn: 'items', column: 'subjectId', item: 'seq' },
-};
+export const NAME_KINDS = /** @type {const} */ ({
+  tags: { singular: 'tag', usedIn: 'itemTags', column: 'tagId', item: 'itemSeq' },
+  reasons: { singular: 'reason', usedIn: 'itemReasons', column: 'reasonId', item: 'itemSeq' },
+  learningContents: {
+    singular: 'learningContent',
+    usedIn: 'items',
+    column: 'learningContentId',
+    item: 'seq',
+  },
+  subjects: { singular: 'subject', usedIn: 'items', column: 'subjectId', item: 'seq' },
+});
 
 /** The kinds of which an item has a list. */
 export const LISTED_KINDS = /** @type {const} */ (['reasons', 'tags']);

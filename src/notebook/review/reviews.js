@@ -1,10 +1,10 @@
 /** Every write that moves an item's schedule, and the record of its ratings. */
 
-import { afterRating, freshSchedule } from './schedule';
+import { afterRating, freshSchedule, SCHEDULE_FIELDS } from './schedule';
 import { dayOf } from '../days';
 import { NotebookError } from '../NotebookError';
 import { newId } from '../storage/newId';
-import { insert, update } from '../storage/statements';
+import { groupedBy, insert, LIST, list, update } from '../storage/statements';
 
 /** @import { Schedule, Stars } from './schedule' */
 /** @import { Day } from '../days' */
@@ -24,15 +24,6 @@ import { insert, update } from '../storage/statements';
 
 /** @typedef {Rescheduling & { stars: Stars }} Rating */
 
-const SCHEDULE = /** @type {const} */ ([
-  'state',
-  'stars',
-  'intervalDays',
-  'streakHigh',
-  'streakFive',
-  'dueDay',
-]);
-
 /**
  * @param {Transaction} tx
  * @param {string} itemId
@@ -40,9 +31,10 @@ const SCHEDULE = /** @type {const} */ ([
  * @param {(before: Schedule) => Partial<Schedule>} change
  */
 async function reschedule(tx, itemId, now, change) {
-  const [row] = await tx(`SELECT seq, updatedAt, ${SCHEDULE.join(', ')} FROM items WHERE id = ?`, [
-    itemId,
-  ]);
+  const [row] = await tx(
+    `SELECT seq, updatedAt, ${SCHEDULE_FIELDS.join(', ')} FROM items WHERE id = ?`,
+    [itemId],
+  );
   if (!row) {
     throw new NotebookError('item-deleted');
   }
@@ -109,7 +101,7 @@ export async function undoRescheduling(tx, _now, { itemId, reviewId, before, aft
       [reviewId],
     ));
   await reschedule(tx, itemId, before.updatedAt, (current) => {
-    if (removed?.length === 0 || SCHEDULE.some((field) => current[field] !== after[field])) {
+    if (removed?.length === 0 || SCHEDULE_FIELDS.some((field) => current[field] !== after[field])) {
       throw new NotebookError('undo-too-late');
     }
     return before;
@@ -118,13 +110,23 @@ export async function undoRescheduling(tx, _now, { itemId, reviewId, before, aft
 
 /**
  * @param {Sql} sql
+ * @param {string[]} itemIds
+ * @returns {Promise<(itemId: string) => Review[]>} Oldest first.
+ */
+export async function readReviewsOf(sql, itemIds) {
+  const rows = await sql(
+    `SELECT i.id AS itemId, r.id, r.reviewedAt, r.day, r.stars, r.intervalAfter
+     FROM items i CROSS JOIN reviews r ON r.itemSeq = i.seq
+     WHERE i.id IN ${LIST} ORDER BY r.reviewedAt, r.seq`,
+    [list(itemIds)],
+  );
+  return groupedBy(rows, 'itemId');
+}
+
+/**
+ * @param {Sql} sql
  * @param {string} itemId
  * @returns {Promise<Review[]>} Newest first.
  */
-export function readReviews(sql, itemId) {
-  return sql(
-    `SELECT id, reviewedAt, day, stars, intervalAfter FROM reviews
-     WHERE itemSeq = (SELECT seq FROM items WHERE id = ?) ORDER BY reviewedAt DESC, seq DESC`,
-    [itemId],
-  );
-}
+export const readReviews = async (sql, itemId) =>
+  (await readReviewsOf(sql, [itemId]))(itemId).reverse();

@@ -17,6 +17,22 @@ import { addDays } from '../days';
 /** @type {readonly Stars[]} */
 export const STARS = [1, 2, 3, 4, 5];
 
+/** @type {(keyof Schedule)[]} */
+export const SCHEDULE_FIELDS = [
+  'state',
+  'stars',
+  'intervalDays',
+  'streakHigh',
+  'streakFive',
+  'dueDay',
+];
+
+/** @param {Schedule} item */
+export const scheduleOf = (item) =>
+  /** @type {Schedule} */ (
+    Object.fromEntries(SCHEDULE_FIELDS.map((field) => [field, item[field]]))
+  );
+
 const BASE_DAYS = { 1: 1, 2: 1, 3: 3, 4: 7, 5: 14 };
 const MAX_DOUBLINGS = 4;
 const FIVES_TO_COMPLETE = 3;

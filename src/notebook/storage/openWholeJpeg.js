@@ -1,3 +1,9 @@
+/** @param {Uint8Array} bytes */
+const endsJpeg = (bytes) => bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9;
+
+/** @param {Uint8Array} bytes */
+export const isWholeJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8 && endsJpeg(bytes);
+
 /**
  * Opens a JPEG, unless it is missing or lacks its closing marker. Decoders would show one that was
  * cut short, grey from the cut down, without a word.
@@ -7,12 +13,15 @@
  */
 export async function openWholeJpeg(files, path) {
   const file = await files.open(path);
-  if (file && file.byteLength > 2) {
-    const [first, second] = await file.read(file.byteLength - 2, 2);
-    if (first === 0xff && second === 0xd9) {
-      return file;
-    }
+  if (file && file.byteLength > 2 && endsJpeg(await file.read(file.byteLength - 2, 2))) {
+    return file;
   }
   file?.release();
   return null;
 }
+
+/**
+ * Reads a file and releases it.
+ * @param {import('../ports').OpenFile} file
+ */
+export const readAll = (file) => file.read(0, file.byteLength).finally(file.release);

@@ -3,8 +3,10 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupHint } from './BackupHint';
 import { DraftBanner } from './DraftBanner';
 import { SubjectHeading } from './SubjectHeading';
+import { ImportButton } from '../../components/backup/ImportButton';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
 import { usePages } from '../../components/data/usePages';
@@ -15,6 +17,7 @@ import { RuledList } from '../../components/items/RuledList';
 import { formatDay } from '../../components/language/dates';
 import { Message } from '../../components/layout/Message';
 import { Screen } from '../../components/layout/Screen';
+import { SettingsButton } from '../../components/layout/SettingsButton';
 import { GUTTER } from '../../components/theme';
 
 /** @import { SubjectCount } from '../../notebook/lists/due' */
@@ -44,6 +47,7 @@ export function TodayScreen() {
   const subjects = useRead('readTodayCounts', today);
   const { rows, loadMore } = usePages('readToday', today);
 
+  const isEmpty = useRead('readFirstDay') === null;
   const due = subjects?.reduce((sum, subject) => sum + subject.due, 0) ?? 0;
   const done = subjects?.reduce((sum, subject) => sum + subject.done, 0) ?? 0;
   const entries = useMemo(
@@ -56,7 +60,12 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen isTab title={t('tabs.Today')} subtitle={formatDay(t, today, 'weekdayInFull')}>
+    <Screen
+      isTab
+      action={<SettingsButton />}
+      title={t('tabs.Today')}
+      subtitle={formatDay(t, today, 'weekdayInFull')}
+    >
       <DraftBanner />
       {due + done > 0 && (
         <View style={styles.summary}>
@@ -75,7 +84,7 @@ export function TodayScreen() {
           'due' in entry ? (
             <SubjectHeading subject={entry} />
           ) : (
-            <ItemRow row={entry} onOpen={review} />
+            <ItemRow row={entry} onPress={review} />
           )
         }
         empty={
@@ -84,9 +93,12 @@ export function TodayScreen() {
             title={t('today.empty')}
             detail={t(done > 0 ? 'today.emptyWhenDone' : 'today.emptyAtFirst')}
             action={{ label: t('common.addMistake'), onPress: () => navigation.navigate('Add') }}
-          />
+          >
+            {isEmpty && <ImportButton />}
+          </Message>
         }
       />
+      <BackupHint />
     </Screen>
   );
 }

@@ -6,13 +6,14 @@ import { DaysAhead } from './DaysAhead';
 import { History } from './History';
 import { Segments } from '../../components/controls/Segments';
 import { Screen } from '../../components/layout/Screen';
+import { SettingsButton } from '../../components/layout/SettingsButton';
 import { GUTTER } from '../../components/theme';
 
 export function UpcomingScreen() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState(/** @type {'ahead' | 'history'} */ ('ahead'));
   return (
-    <Screen isTab title={t('tabs.Upcoming')}>
+    <Screen isTab action={<SettingsButton />} title={t('tabs.Upcoming')}>
       <View style={styles.segments}>
         <Segments
           label={t('upcoming.show')}

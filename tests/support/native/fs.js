@@ -17,6 +17,7 @@ module.exports = {
   ExternalDirectoryPath: '/storage/emulated/0/Android/data/app/files',
   ExternalCachesDirectoryPath: '/storage/emulated/0/Android/data/app/cache',
 
+  getFSInfo: () => phone.call(() => ({ freeSpace: phone.freeSpace })),
   exists: (path) => phone.call(() => within(path).length > 0),
   mkdir: () => phone.call(() => {}),
 

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import { useImport } from './useImport';
+import { Button } from '../controls/Button';
+
+/** Offered on an empty notebook. */
+export function ImportButton() {
+  const { t } = useTranslation();
+  return <Button look="quiet" label={t('import.title')} onPress={useImport()} />;
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { ListRow } from './ListRow';
+import { inertWhen } from '../layout/inertWhen';
+
+/**
+ * A row that is one large switch.
+ * @param {Omit<import('react').ComponentProps<typeof ListRow>, 'onPress'> & {
+ *   isOn: boolean,
+ *   onChange: (isOn: boolean) => void,
+ * }} props
+ */
+export function SwitchRow({ isOn, onChange, ...row }) {
+  return (
+    <ListRow {...row} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+      <View {...inertWhen(true)} style={UNTOUCHABLE}>
+        <Switch value={isOn} />
+      </View>
+    </ListRow>
+  );
+}
+
+const UNTOUCHABLE = /** @type {const} */ ({ pointerEvents: 'none' });

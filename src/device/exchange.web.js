@@ -1,0 +1,61 @@
+import { blobAt, blobHandle } from './blobHandle.web';
+import { openBlob } from './bytes.web';
+import { nullIfMissing, privateFolder, rethrowWriteError } from './privateFolders.web';
+
+const FOLDER = 'outgoing';
+
+/**
+ * A download reads its file as it goes, and a page is never told when it has ended.
+ * @param {number} byteLength
+ */
+const downloadMs = (byteLength) => 10_000 + byteLength / 2000;
+
+/** @type {import('../notebook/ports').Exchange} */
+export const exchange = {
+  async open(uri) {
+    const { release, ...file } = openBlob(blobAt(uri));
+    release();
+    return { ...file, uri, release() {} };
+  },
+
+  async create() {
+    const name = `${Date.now()}-${Math.random()}`;
+    const folder = await privateFolder(FOLDER, { create: true }).catch(rethrowWriteError);
+    const handle = await folder.getFileHandle(name, { create: true }).catch(rethrowWriteError);
+    const stream = await handle.createWritable().catch(rethrowWriteError);
+    const remove = () => folder.removeEntry(name).catch(nullIfMissing);
+    let isFinished = false;
+
+    return {
+      append: (bytes) =>
+        stream.write(/** @type {Uint8Array<ArrayBuffer>} */ (bytes)).catch(rethrowWriteError),
+
+      async finish() {
+        await stream.close().catch(rethrowWriteError);
+        const { uri, byteLength, release } = blobHandle(await handle.getFile());
+        isFinished = true;
+        setTimeout(() => remove().then(release), downloadMs(byteLength));
+        return uri;
+      },
+
+      async discard() {
+        if (!isFinished) {
+          // A stream that has failed is closed already.
+          await stream.abort().catch(() => {});
+          await remove();
+        }
+      },
+    };
+  },
+
+  async sweep() {
+    const folder = await privateFolder(FOLDER).catch(nullIfMissing);
+    // @ts-expect-error The typings leave out a folder's iterators.
+    for (const name of await Array.fromAsync(folder?.keys() ?? [])) {
+      await folder?.removeEntry(name).catch(nullIfMissing);
+    }
+  },
+
+  // The browser hides it. A write that does not fit fails as any other.
+  freeSpace: async () => Infinity,
+};

@@ -1,0 +1,113 @@
+import { dayOf } from '../days';
+import { NotebookError } from '../NotebookError';
+import { readSettings, writeSettings } from '../settings/settings';
+
+/** @import { Choice } from './exportArchive' */
+/** @import { Archive } from './openArchive' */
+/** @import { Parts } from '../openNotebook' */
+/** @import { Exchange, Sql } from '../ports' */
+/** @import { Watcher } from '../progress' */
+
+// The ZIP library is large, and most runs never need it.
+const load = {
+  exportArchive: () => require('./exportArchive').exportArchive,
+  importArchive: () => require('./importArchive').importArchive,
+  openArchive: () => require('./openArchive').openArchive,
+};
+
+const QUIET_MS = 14 * 86_400_000;
+const ITEMS_WORTH_LOSING = 5;
+
+/**
+ * Whether to mention backing up: several items have changed since the last backup, and neither that
+ * nor the hint's dismissal is recent.
+ * @param {Sql} sql
+ * @param {number} now
+ */
+export async function readNeedsBackup(sql, now) {
+  const { lastBackupAt, backupHintDismissedAt } = await readSettings(sql);
+  if ([lastBackupAt, backupHintDismissedAt].some((time) => time && now - time < QUIET_MS)) {
+    return false;
+  }
+  const changed = await sql('SELECT 1 FROM items WHERE updatedAt > ? LIMIT ?', [
+    lastBackupAt ?? 0,
+    ITEMS_WORTH_LOSING,
+  ]);
+  return changed.length === ITEMS_WORTH_LOSING;
+}
+
+/**
+ * Says what is in a ZIP, or what is wrong with it. It needs no notebook, and changes nothing.
+ * @param {Exchange} exchange
+ * @param {string} uri
+ * @param {Watcher} [watcher]
+ * @returns {Promise<Archive>}
+ */
+export async function inspectArchive(exchange, uri, watcher = {}) {
+  const file = await exchange.open(uri);
+  if (!file) {
+    throw new NotebookError('archive-not-zip');
+  }
+  return load.openArchive()(file, watcher);
+}
+
+/** @param {Parts} parts */
+export function createArchives(parts) {
+  const { db, device, keeper } = parts;
+
+  /**
+   * @param {string} title
+   * @param {Choice | null} choice
+   * @param {Watcher} watcher
+   */
+  async function write(title, choice, watcher) {
+    const name = `${title} ${dayOf(device.now())}.zip`;
+    const outgoing = await device.exchange.create(name);
+    try {
+      const result = await keeper.run(() => load.exportArchive()(parts, outgoing, choice, watcher));
+      const file = { uri: await outgoing.finish(), name, mimeType: 'application/zip' };
+      return { ...result, file, discard: outgoing.discard };
+    } catch (error) {
+      await outgoing.discard();
+      throw error;
+    }
+  }
+
+  /** @typedef {{ uri: string, name: string, mimeType: string }} NamedFile */
+
+  return {
+    /**
+     * Counts as a backup only if `save` says that the file was saved.
+     * @param {string} title Begins the file's name.
+     * @param {(file: NamedFile) => Promise<boolean>} save
+     * @param {Watcher} [watcher]
+     */
+    async backUp(title, save, watcher = {}) {
+      const { file, discard, exportedAt, lostImages } = await write(title, null, watcher);
+      const isSaved = await save(file).finally(discard);
+      if (isSaved) {
+        await db.write((tx) => writeSettings(tx, { lastBackupAt: exportedAt }));
+      }
+      return { isSaved, lostImages };
+    },
+
+    /**
+     * The receiving app may read the file later, so it stays until the next start.
+     * @param {string} title
+     * @param {Choice} choice
+     * @param {(file: NamedFile) => Promise<void>} share
+     * @param {Watcher} [watcher]
+     */
+    async shareItems(title, choice, share, watcher = {}) {
+      const { file, discard, lostImages } = await write(title, choice, watcher);
+      await share(file).catch((error) => discard().then(() => Promise.reject(error)));
+      return { lostImages };
+    },
+
+    /** @type {(uri: string, watcher?: Watcher) => Promise<Archive>} */
+    inspectArchive: (uri, watcher) => inspectArchive(device.exchange, uri, watcher),
+
+    /** @type {(archive: Archive, watcher?: Watcher) => Promise<{ added: number, alreadyHere: number }>} */
+    importArchive: (archive, watcher = {}) => load.importArchive()(parts, archive, watcher),
+  };
+}

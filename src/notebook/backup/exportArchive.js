@@ -1,0 +1,127 @@
+import { APP, FORMAT_VERSION } from './manifestSchema';
+import { packNotebook } from './packedNotebook';
+import { writeZip } from './zip';
+import { cutOut } from '../images/cutOut';
+import { fieldsOf } from '../items/fields';
+import { readItems } from '../items/readItems';
+import { progressOf } from '../progress';
+import { readReviewsOf } from '../review/reviews';
+import { scheduleOf } from '../review/schedule';
+import { readAll } from '../storage/openWholeJpeg';
+import { batchesOf, LIST, list } from '../storage/statements';
+
+/** @import { PackedItem, PackedSide } from './manifestSchema' */
+/** @import { SavedSide } from '../items/sides' */
+/** @import { Parts } from '../openNotebook' */
+/** @import { OutgoingFile } from '../ports' */
+/** @import { Watcher } from '../progress' */
+
+/**
+ * The chosen items, to share. Without one, the whole notebook is backed up.
+ * @typedef {{ ids: string[], withHistory: boolean }} Choice
+ */
+
+const ITEMS_PER_READ = 100;
+
+/**
+ * Adds sides' images to an archive, and gives their descriptions.
+ * @param {Pick<Parts, 'images'>} parts
+ * @param {ReturnType<typeof writeZip>} zip
+ */
+function createSidePacker({ images }, zip) {
+  /** @type {Map<string, string | null>} The entry of each original, which sides may share. */
+  const originals = new Map();
+
+  /** @type {(path: string, name: string) => Promise<string | null>} Null for a file that is lost. */
+  async function add(path, name) {
+    const file = await images.openOrRemake(path);
+    if (file) {
+      await zip.add(name, await readAll(file));
+    }
+    return file && name;
+  }
+
+  /** @type {(side: SavedSide, files: PackedSide['files']) => PackedSide} */
+  const described = ({ originalPath, editedPath, thumbnailPath, ...side }, files) => ({
+    ...side,
+    files,
+  });
+
+  return {
+    /** @param {SavedSide} side */
+    async whole(side) {
+      const { id, originalPath, editedPath, thumbnailPath } = side;
+      const edited = await add(editedPath, `images/${id}.jpg`);
+      if (!originals.has(originalPath)) {
+        const isEdited = originalPath === editedPath;
+        originals.set(
+          originalPath,
+          isEdited ? edited : await add(originalPath, `originals/${id}.jpg`),
+        );
+      }
+      const thumbnail = await add(thumbnailPath, `thumbnails/${id}.jpg`);
+      return described(side, { edited, original: originals.get(originalPath) ?? null, thumbnail });
+    },
+
+    /**
+     * Only what the crop shows. Even a thumbnail's edge is blended from pixels outside it.
+     * @param {SavedSide} side
+     */
+    async cropOnly(side) {
+      const edited = await add(side.editedPath, `images/${side.id}.jpg`);
+      return described(cutOut(side), { edited, original: edited, thumbnail: null });
+    },
+  };
+}
+
+/**
+ * Streams an archive into a file. Run it as a job of the keeper, so that no image goes meanwhile.
+ * @param {Pick<Parts, 'db' | 'device' | 'images'>} parts
+ * @param {OutgoingFile} file
+ * @param {Choice | null} choice
+ * @param {Watcher} watcher
+ */
+export async function exportArchive(parts, file, choice, watcher) {
+  const { db, device } = parts;
+  const exportedAt = device.now();
+  const rows = await db.read((sql) =>
+    choice
+      ? sql(`SELECT id FROM items WHERE id IN ${LIST} ORDER BY seq`, [list(choice.ids)])
+      : sql('SELECT id FROM items ORDER BY seq'),
+  );
+  const advance = progressOf(watcher, rows.length);
+  const zip = writeZip(file, exportedAt);
+  const packSide = createSidePacker(parts, zip)[choice ? 'cropOnly' : 'whole'];
+  /** @type {string[]} An item a line, which takes less memory than objects and reads well. */
+  const lines = [];
+  let lostImages = 0;
+
+  for (const ids of batchesOf(
+    rows.map(({ id }) => id),
+    ITEMS_PER_READ,
+  )) {
+    const reviewsOf = await db.read((sql) => readReviewsOf(sql, ids));
+    for (const item of await db.read((sql) => readItems(sql, ids))) {
+      const { id, createdAt, updatedAt } = item;
+      /** @type {PackedItem} */
+      const packed = { id, ...fieldsOf(item), sides: [] };
+      for (const side of item.sides) {
+        packed.sides.push(await packSide(side));
+      }
+      if (!choice || choice.withHistory) {
+        packed.history = { ...scheduleOf(item), createdAt, updatedAt, reviews: reviewsOf(id) };
+      }
+      lines.push(JSON.stringify(packed));
+      lostImages += packed.sides.filter(({ files }) => !files.edited).length;
+      advance(1);
+    }
+  }
+
+  const notebook = choice ? undefined : await db.read(packNotebook);
+  const head = JSON.stringify({ app: APP, formatVersion: FORMAT_VERSION, exportedAt, notebook });
+  const manifest = `${head.slice(0, -1)},"items":[\n${lines.join(',\n')}\n]}\n`;
+  await zip.add('manifest.json', new TextEncoder().encode(manifest));
+  await zip.close();
+  advance(0);
+  return { exportedAt, lostImages };
+}

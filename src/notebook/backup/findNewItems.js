@@ -1,0 +1,121 @@
+import { dequal } from 'dequal';
+
+import { cutOut } from '../images/cutOut';
+import { readItems } from '../items/readItems';
+import { progressOf } from '../progress';
+import { newId, nextIdAfter } from '../storage/newId';
+import { readAll } from '../storage/openWholeJpeg';
+import { batchesOf } from '../storage/statements';
+import { cleanText } from '../text/cleaning';
+
+/** @import { PackedItem } from './manifestSchema' */
+/** @import { Archive } from './openArchive' */
+/** @import { Item } from '../items/readItems' */
+/** @import { Parts } from '../openNotebook' */
+
+/**
+ * An item of the archive with an id that is free. Each twin is an item here that may be the same
+ * one: it is if each of its pairs, an entry and a file, holds the same picture.
+ * @typedef {{ packed: PackedItem, id: string, twins: [entry: string, path: string][][] }} Arrival
+ */
+
+const ITEMS_PER_READ = 200;
+const NOT_CONTENT = /^(id|files|\w+Path)$/;
+
+/**
+ * All that a learner would call an item's content, but the pixels. It is the same for an item and
+ * for its shared copy, which has lost what was outside the crops.
+ * @param {Item | PackedItem} item
+ */
+function contentOf({ questionText, answerText, note, sides }) {
+  const shown = sides.map((side) => cutOut({ originalPath: '', ...side }));
+  const json = JSON.stringify(
+    [[questionText, answerText, note].map(cleanText), shown],
+    (key, value) =>
+      NOT_CONTENT.test(key)
+        ? undefined
+        : typeof value === 'number'
+          ? Math.round(value * 1e4)
+          : value,
+  );
+  return JSON.parse(json);
+}
+
+/**
+ * Where an id is taken, the next one follows from it. So an item that needed a new id the last time
+ * is found again under that one.
+ * @param {Parts['db']} db
+ * @param {Arrival[]} arrivals
+ */
+async function meetNamesakes(db, arrivals) {
+  const here = await db.read((sql) =>
+    readItems(
+      sql,
+      arrivals.map(({ id }) => id),
+    ),
+  );
+  const byId = new Map(here.map((item) => [item.id, item]));
+  const clashing = arrivals.filter(({ id }) => byId.has(id));
+
+  for (const arrival of clashing) {
+    const { packed } = arrival;
+    const namesake = /** @type {Item} */ (byId.get(arrival.id));
+    if (dequal(contentOf(namesake), contentOf(packed))) {
+      arrival.twins.push(
+        packed.sides.flatMap(({ files: { edited } }, index) =>
+          edited
+            ? [/** @type {[string, string]} */ ([edited, namesake.sides[index].editedPath])]
+            : [],
+        ),
+      );
+    }
+    arrival.id = nextIdAfter(arrival.id);
+  }
+  if (clashing.length > 0) {
+    await meetNamesakes(db, clashing);
+  }
+}
+
+/**
+ * The archive's items that are not here yet, each with an id that is free.
+ * @param {Pick<Parts, 'db' | 'images'>} parts
+ * @param {Archive} archive
+ * @param {import('../progress').Watcher} watcher
+ * @returns {Promise<PackedItem[]>}
+ */
+export async function findNewItems({ db, images }, archive, watcher) {
+  /** @type {Arrival[]} */
+  const arrivals = archive.manifest.items.map((packed) => ({ packed, id: packed.id, twins: [] }));
+  for (const batch of batchesOf(arrivals, ITEMS_PER_READ)) {
+    await meetNamesakes(db, batch);
+  }
+
+  /** @type {Map<string, string[]>} */
+  const pathsToCompare = new Map();
+  for (const [entry, path] of arrivals.flatMap(({ twins }) => twins.flat())) {
+    pathsToCompare.set(entry, [...(pathsToCompare.get(entry) ?? []), path]);
+  }
+  const advance = progressOf(watcher, pathsToCompare.size);
+  const equalPairs = new Set();
+  await archive.readImages(pathsToCompare, async (entry, bytes) => {
+    for (const path of pathsToCompare.get(entry) ?? []) {
+      const file = await images.openOrRemake(path);
+      if (file && dequal(await readAll(file), bytes)) {
+        equalPairs.add([entry, path].join());
+      }
+    }
+    advance(1);
+  });
+
+  // The id that follows another may be that of a later item of this very archive.
+  const usedIds = new Set();
+  return arrivals
+    .filter(
+      ({ twins }) => !twins.some((pairs) => pairs.every((pair) => equalPairs.has(pair.join()))),
+    )
+    .map(({ packed, id: freeId }) => {
+      const id = usedIds.has(freeId) ? newId() : freeId;
+      usedIds.add(id);
+      return { ...packed, id };
+    });
+}

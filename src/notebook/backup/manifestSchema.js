@@ -1,0 +1,147 @@
+/** Every value that a manifest may hold. docs/zip-format.md says what each means. */
+
+import * as v from 'valibot';
+
+import { isDay } from '../days';
+import { LIMITS } from '../limits';
+import { cleanName } from '../text/cleaning';
+import { isLongerThan } from '../text/isLongerThan';
+
+export const APP = 'mistake-notebook';
+export const FORMAT_VERSION = 1;
+
+// The last instant of the year 9999.
+const LAST_TIME = 253_402_300_799_999;
+// An upgrade can split an item's tags into more than the form accepts.
+const MOST_NAMES = 1000;
+
+/** @type {(min: number, max: number) => v.GenericSchema<number>} */
+const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+/** @type {(min: number, max: number) => v.GenericSchema<number>} */
+const whole = (min, max) => v.pipe(between(min, max), v.integer());
+/** @param {number} limit */
+const text = (limit) =>
+  v.pipe(
+    v.string(),
+    v.check((each) => !isLongerThan(each, limit)),
+  );
+/** @param {number} limit */
+const name = (limit) =>
+  v.pipe(
+    text(limit),
+    v.check((each) => cleanName(each) !== ''),
+  );
+
+const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const time = whole(0, LAST_TIME);
+const day = v.pipe(v.string(), v.check(isDay));
+const count = whole(0, 1e6);
+const stars = v.picklist([1, 2, 3, 4, 5]);
+
+// Dragging leaves rounding errors, and may leave a mask partly off the image.
+const ROUNDING = 1e-6;
+const crop = v.pipe(
+  v.object({
+    x: between(-ROUNDING, 1),
+    y: between(-ROUNDING, 1),
+    w: between(Number.MIN_VALUE, 1 + ROUNDING),
+    h: between(Number.MIN_VALUE, 1 + ROUNDING),
+  }),
+  v.check(({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + ROUNDING),
+);
+const mask = v.object({
+  id,
+  x: between(-1, 1),
+  y: between(-1, 1),
+  w: between(0, 2),
+  h: between(0, 2),
+});
+
+/** The name of an entry, or null for a file that the exporting notebook did not have. */
+const entry = v.nullable(v.string());
+
+const side = v.object({
+  id,
+  kind: v.picklist(['question', 'answer']),
+  width: whole(1, LIMITS.imageEdge),
+  height: whole(1, LIMITS.imageEdge),
+  crop,
+  turns: whole(0, 3),
+  masks: v.array(mask),
+  files: v.object({ edited: entry, original: entry, thumbnail: entry }),
+});
+
+const history = v.object({
+  state: v.picklist(['active', 'completed']),
+  stars: v.nullable(stars),
+  intervalDays: count,
+  streakHigh: count,
+  streakFive: count,
+  dueDay: day,
+  createdAt: time,
+  updatedAt: time,
+  reviews: v.array(v.object({ id, reviewedAt: time, day, stars, intervalAfter: count })),
+});
+
+const item = v.pipe(
+  v.object({
+    id,
+    subject: name(LIMITS.subject),
+    learningContent: text(LIMITS.learningContent),
+    reasons: v.pipe(v.array(name(LIMITS.reason)), v.maxLength(MOST_NAMES)),
+    tags: v.pipe(v.array(name(LIMITS.tag)), v.maxLength(MOST_NAMES)),
+    questionText: text(LIMITS.text),
+    answerText: text(LIMITS.text),
+    note: text(LIMITS.text),
+    sides: v.array(side),
+    history: v.optional(history),
+  }),
+  v.forward(
+    v.check(
+      (each) => each.questionText !== '' || each.sides.some(({ kind }) => kind === 'question'),
+    ),
+    ['questionText'],
+  ),
+);
+
+/** @param {number} limit */
+const named = (limit) => ({ id, name: name(limit), isKept: v.boolean(), createdAt: time });
+
+const notebook = v.object({
+  subjects: v.array(
+    v.object({ ...named(LIMITS.subject), colour: v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i)) }),
+  ),
+  learningContents: v.array(
+    v.object({ ...named(LIMITS.learningContent), subject: name(LIMITS.subject) }),
+  ),
+  reasons: v.array(v.object(named(LIMITS.reason))),
+  tags: v.array(v.object(named(LIMITS.tag))),
+  settings: v.partial(
+    v.object({
+      reminderOn: v.boolean(),
+      reminderTime: v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+      language: v.nullable(v.picklist(['en', 'zh'])),
+      backupHintDismissedAt: v.nullable(time),
+    }),
+  ),
+});
+
+/** @param {{ id: string }[]} all */
+const haveOwnIds = (all) => new Set(all.map((each) => each.id)).size === all.length;
+
+export const manifestSchema = v.object({
+  app: v.literal(APP),
+  formatVersion: v.literal(FORMAT_VERSION),
+  exportedAt: time,
+  /** Only in a backup. */
+  notebook: v.optional(notebook),
+  items: v.pipe(
+    v.array(item),
+    v.check((items) => haveOwnIds(items)),
+  ),
+});
+
+/** @typedef {v.InferOutput<typeof manifestSchema>} Manifest */
+/** @typedef {Manifest['items'][number]} PackedItem */
+/** @typedef {PackedItem['sides'][number]} PackedSide */
+/** @typedef {NonNullable<Manifest['notebook']>} PackedNotebook */

@@ -1,0 +1,54 @@
+import { removeSides } from '../items/sides';
+import { logUnexpected } from '../NotebookError';
+
+/** @import { Parts } from '../openNotebook' */
+/** @import { Sql } from '../ports' */
+
+/**
+ * How much the notebook holds.
+ * @param {Sql} sql
+ * @returns {Promise<{ items: number, images: number, reviews: number }>}
+ */
+export async function readTotals(sql) {
+  const [totals] = await sql(
+    `SELECT (SELECT count(*) FROM items) AS items, (SELECT count(*) FROM sides) AS images,
+            (SELECT count(*) FROM reviews) AS reviews`,
+  );
+  return totals;
+}
+
+/**
+ * Empties the notebook in one transaction, then removes its files. The language stays.
+ * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'keeper' | 'reserve'>} parts
+ */
+export async function clearAll({ db, device, drafts, keeper, reserve }) {
+  await keeper.run(async () => {
+    await reserve.write(async (tx) => {
+      const items = await tx('SELECT seq, id FROM items');
+      await removeSides(
+        tx,
+        items.map(({ seq }) => seq),
+      );
+      await tx(`DELETE FROM settings WHERE name != 'language'`);
+
+      // Every other table, so that a new one cannot be forgotten. Those that refer to others first.
+      const tables = await tx(
+        `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT IN ('settings', 'looseFiles')
+         ORDER BY rowid DESC`,
+      );
+      for (const { name } of tables) {
+        await tx(`DELETE FROM ${name}`);
+      }
+      tx.report(
+        'items',
+        items.map(({ id }) => id),
+      );
+      tx.report('names');
+      tx.report('settings');
+    });
+    drafts.reset(null);
+    // Deleted text would otherwise linger in the file, which would keep its size.
+    await db.read((sql) => sql('VACUUM')).catch(logUnexpected);
+  });
+  await device.exchange.sweep();
+}

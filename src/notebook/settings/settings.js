@@ -1,0 +1,51 @@
+import { insert } from '../storage/statements';
+
+/** @import { Sql } from '../ports' */
+/** @import { Transaction } from '../storage/database' */
+
+/**
+ * @typedef {object} Settings
+ * @property {boolean} reminderOn What the learner wants. The system has its own say.
+ * @property {string} reminderTime `HH:mm`.
+ * @property {'en' | 'zh' | null} language Null follows the device.
+ * @property {number | null} lastBackupAt
+ * @property {number | null} backupHintDismissedAt
+ */
+
+/** @type {Settings} */
+const DEFAULTS = {
+  reminderOn: false,
+  reminderTime: '19:00',
+  language: null,
+  lastBackupAt: null,
+  backupHintDismissedAt: null,
+};
+
+/**
+ * Only what has been set.
+ * @param {Sql} sql
+ * @returns {Promise<Partial<Settings>>}
+ */
+export async function readStoredSettings(sql) {
+  const rows = await sql('SELECT name, json FROM settings');
+  return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
+}
+
+/**
+ * @param {Sql} sql
+ * @returns {Promise<Settings>}
+ */
+export const readSettings = async (sql) => ({ ...DEFAULTS, ...(await readStoredSettings(sql)) });
+
+/**
+ * @param {Transaction} tx
+ * @param {Partial<Settings>} changes
+ */
+export async function writeSettings(tx, changes) {
+  const rows = Object.entries(changes).map(([name, value]) => ({
+    name,
+    json: JSON.stringify(value),
+  }));
+  await insert(tx, 'settings', rows, 'ON CONFLICT DO UPDATE SET json = excluded.json');
+  tx.report('settings');
+}

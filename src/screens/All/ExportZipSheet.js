@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/controls/Button';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { useNotebook } from '../../components/data/useNotebook';
+import { useLongTask } from '../../components/hooks/useLongTask';
+import { Notice } from '../../components/layout/Notice';
+import { ProgressSheet } from '../../components/sheets/ProgressSheet';
+import { Sheet } from '../../components/sheets/Sheet';
+import { GUTTER } from '../../components/theme';
+import { shareFile } from '../../device/documents';
+
+/** @param {{ ids: string[], onDone: (outcome: string | null) => void, onClose: () => void }} props */
+export function ExportZipSheet({ ids, onDone, onClose }) {
+  const { t } = useTranslation();
+  const notebook = useNotebook();
+  const task = useLongTask();
+  const [withHistory, setWithHistory] = useState(false);
+  const count = ids.length;
+
+  const start = () =>
+    task.run(async (watcher) => {
+      const title = t('select.fileName', { count });
+      const { lostImages } = await notebook.shareItems(
+        title,
+        { ids, withHistory },
+        shareFile,
+        watcher,
+      );
+      // A share sheet never tells whether the file arrived, so there is no success to report.
+      onDone(lostImages > 0 ? t('backup.lostImages', { count: lostImages }) : null);
+    });
+
+  return task.isBusy ? (
+    <ProgressSheet title={t('select.exporting')} task={task} />
+  ) : (
+    <Sheet
+      title={t('select.exportTitle', { count })}
+      detail={t('select.exportDetail')}
+      onClose={onClose}
+    >
+      <View style={styles.edgeToEdge}>
+        <SwitchRow
+          label={t('select.withHistory')}
+          detail={t('select.withHistoryDetail')}
+          isOn={withHistory}
+          onChange={setWithHistory}
+        />
+      </View>
+      <Notice message={task.error} />
+      <Button look="main" label={t('select.export')} onPress={start} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -GUTTER } });

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/controls/Button';
+import { useNotebook } from '../../components/data/useNotebook';
+import { useRead } from '../../components/data/useRead';
+import { useTask } from '../../components/hooks/useTask';
+import { describeError } from '../../components/language/describeError';
+import { Notice } from '../../components/layout/Notice';
+import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
+import { useOfferedNames } from '../../components/names/useOfferedNames';
+import { useSubjectChange } from '../../components/names/useSubjectChange';
+import { Sheet } from '../../components/sheets/Sheet';
+import { faultsInRetagging } from '../../notebook/items/retag';
+import { distinctNames, splitTags } from '../../notebook/text/cleaning';
+
+/** @import { Retagging } from '../../notebook/items/retag' */
+
+/** @type {Omit<Retagging, 'subject'> & { typedRemoval: string }} */
+const NO_CHANGE = { tags: [], newTag: '', removedTags: [], typedRemoval: '', learningContent: '' };
+
+/** @param {{ ids: string[], onDone: () => void, onClose: () => void }} props */
+export function RetagSheet({ ids, onDone, onClose }) {
+  const { t } = useTranslation();
+  const notebook = useNotebook();
+  const task = useTask();
+  const offered = useOfferedNames();
+  const shared = useRead('readSharedNames', ids);
+  const [changes, setChanges] = useState(
+    /** @type {typeof NO_CHANGE & { subject?: string }} */ (NO_CHANGE),
+  );
+
+  const values = { subject: shared?.subject ?? '', ...changes };
+  const withSubject = useSubjectChange(values, offered.contentsOf);
+  const faults = faultsInRetagging(values);
+  /** @param {Partial<typeof values>} more */
+  const change = (more) => setChanges({ ...changes, ...more });
+  /** @type {(chosen: string[], typed: string) => string[]} */
+  const together = (chosen, typed) => distinctNames([...chosen, ...splitTags(typed)]);
+  const removedTags = together(values.removedTags, values.typedRemoval);
+
+  return (
+    <Sheet title={t('select.retagTitle', { count: ids.length })} onClose={onClose}>
+      <ManyNamesField
+        label={t('select.addTags')}
+        placeholder={t('form.tagsPlaceholder')}
+        autoCapitalize="none"
+        offered={offered.tags}
+        chosen={values.tags}
+        value={values.newTag}
+        error={describeError(t, faults.tags)}
+        onChangeText={(newTag) => change({ newTag })}
+        onChoose={(tags, newTag) => change({ tags, newTag })}
+        onEnter={() =>
+          faults.tags || change({ tags: together(values.tags, values.newTag), newTag: '' })
+        }
+      />
+      {shared && shared.tags.length > 0 && (
+        <ManyNamesField
+          label={t('select.removeTags')}
+          placeholder={t('form.subjectPlaceholder')}
+          autoCapitalize="none"
+          offered={shared.tags}
+          chosen={values.removedTags}
+          value={values.typedRemoval}
+          onChangeText={(typedRemoval) => change({ typedRemoval })}
+          onChoose={(chosen, typedRemoval) => change({ removedTags: chosen, typedRemoval })}
+          onEnter={() => change({ removedTags, typedRemoval: '' })}
+        />
+      )}
+      <OneNameField
+        label={t('fields.subject')}
+        placeholder={t('select.unchanged')}
+        offered={offered.subjects}
+        value={values.subject}
+        error={describeError(t, faults.subject)}
+        onChangeText={(subject) => change(withSubject(subject))}
+      />
+      <OneNameField
+        label={t('fields.learningContent')}
+        placeholder={t('select.unchanged')}
+        offered={offered.contentsOf(values.subject)}
+        value={values.learningContent}
+        error={describeError(t, faults.learningContent)}
+        onChangeText={(learningContent) => change({ learningContent })}
+      />
+      <Notice message={task.error} />
+      <Button
+        look="main"
+        label={t('common.save')}
+        isBusy={task.isBusy}
+        onPress={() => task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone))}
+      />
+    </Sheet>
+  );
+}

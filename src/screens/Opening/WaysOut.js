@@ -1,0 +1,83 @@
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfferZipContext } from '../../components/backup/useImport';
+import { Button } from '../../components/controls/Button';
+import { useTask } from '../../components/hooks/useTask';
+import { describeError } from '../../components/language/describeError';
+import { Message } from '../../components/layout/Message';
+import { Notice } from '../../components/layout/Notice';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { pickZip } from '../../device/documents';
+import { exchange } from '../../device/exchange';
+import { inspectArchive } from '../../notebook/backup/createArchives';
+import { faultOf } from '../../notebook/NotebookError';
+
+/** @import { IncomingFile } from '../../device/documents' */
+
+/**
+ * Says why the notebook will not open, and offers to set it aside for a backup or a new one.
+ * @param {{ error: unknown, onOpen: import('./useOpening').Open }} props
+ */
+export function WaysOut({ error, onOpen }) {
+  const { t } = useTranslation();
+  const task = useTask();
+  const offerZip = use(OfferZipContext);
+  const [asking, setAsking] = useState(/** @type {{ zip?: IncomingFile } | null} */ (null));
+
+  /** Nothing is set aside for a ZIP that is no good. */
+  async function chooseZip() {
+    const zip = await pickZip();
+    if (zip) {
+      await inspectArchive(exchange, zip.uri).catch((fault) => {
+        zip.release();
+        throw fault;
+      });
+      setAsking({ zip });
+    }
+  }
+
+  /** @param {IncomingFile} [zip] */
+  async function setAside(zip) {
+    await onOpen({ afresh: true });
+    setAsking(null);
+    if (zip) {
+      offerZip(async () => zip);
+    }
+  }
+
+  return (
+    <Message
+      icon="book-alert-outline"
+      title={t('trouble.cannotOpen')}
+      detail={t('trouble.cannotOpenDetail', { cause: describeError(t, error) })}
+      action={{ label: t('trouble.tryAgain'), onPress: () => task.run(onOpen) }}
+    >
+      {/* Another notebook would meet the same full disk. */}
+      {faultOf(error)?.code !== 'storage-full' && (
+        <>
+          <Button
+            look="quiet"
+            label={t('import.title')}
+            isBusy={task.isBusy}
+            onPress={() => task.run(chooseZip)}
+          />
+          <Button look="quiet" label={t('trouble.startAfresh')} onPress={() => setAsking({})} />
+        </>
+      )}
+      <Notice message={task.error} />
+      {asking && (
+        <ConfirmSheet
+          title={t('trouble.setAside')}
+          detail={t('trouble.setAsideDetail')}
+          confirmLabel={t('trouble.setAsideConfirm')}
+          onConfirm={() => setAside(asking.zip)}
+          onClose={() => {
+            asking.zip?.release();
+            setAsking(null);
+          }}
+        />
+      )}
+    </Message>
+  );
+}

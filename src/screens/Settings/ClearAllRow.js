@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/controls/Button';
+import { ListRow } from '../../components/controls/ListRow';
+import { Text } from '../../components/controls/Text';
+import { useNotebook } from '../../components/data/useNotebook';
+import { useRead } from '../../components/data/useRead';
+import { describeTotals } from '../../components/language/amounts';
+import { Notice } from '../../components/layout/Notice';
+import { Status } from '../../components/layout/Status';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+
+/** @import { Backup } from '../../components/backup/useBackup' */
+
+/** @param {{ backup: Backup, onCleared: () => void, onClose: () => void }} props */
+function ClearAllSheet({ backup, onCleared, onClose }) {
+  const { t } = useTranslation();
+  const notebook = useNotebook();
+  const totals = useRead('readTotals');
+  const [hasTried, setHasTried] = useState(false);
+
+  function backUp() {
+    setHasTried(true);
+    backup.start();
+  }
+
+  return (
+    totals &&
+    !backup.task.isBusy && (
+      <ConfirmSheet
+        title={t('settings.clearTitle')}
+        detail={t('settings.clearDetail')}
+        confirmLabel={t('settings.clear')}
+        onConfirm={() => notebook.clearAll().then(onCleared)}
+        onClose={onClose}
+      >
+        <Text variant="heading">{describeTotals(t, totals)}</Text>
+        {hasTried && <Notice message={backup.task.error} />}
+        {hasTried && backup.isSaved ? (
+          <Status message={t('backup.saved')} />
+        ) : (
+          <Button look="main" label={t('backup.first')} onPress={backUp} />
+        )}
+      </ConfirmSheet>
+    )
+  );
+}
+
+/** @param {{ backup: Backup }} props */
+export function ClearAllRow({ backup }) {
+  const { t } = useTranslation();
+  const [step, setStep] = useState(/** @type {'idle' | 'asking' | 'cleared'} */ ('idle'));
+  return (
+    <>
+      <ListRow
+        isDanger
+        icon="trash-can-outline"
+        label={t('settings.clear')}
+        detail={step === 'cleared' ? t('settings.cleared') : undefined}
+        onPress={() => setStep('asking')}
+      />
+      {step === 'asking' && (
+        <ClearAllSheet
+          backup={backup}
+          onCleared={() => setStep('cleared')}
+          onClose={() => setStep('idle')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+/** Whatever a notebook holds must come back from its backup. Add to `fill` what a release adds. */
+
+import fc from 'fast-check';
+
+import { backUp, everything, importZip, outgoingFiles } from '../support/archives';
+import { add, draftIn, reopen, setNow, tables } from '../support/notebook';
+import { phone } from '../support/phone';
+import { worksheet } from '../support/pictures';
+
+const text = fc.oneof(
+  fc.string({ unit: 'grapheme', maxLength: 12 }),
+  fc.constantFrom('', '"\\\n<&>', '函数'),
+);
+const names = (...all) => fc.shuffledSubarray(all);
+const part = fc.double({ min: 0.05, max: 0.45, noNaN: true });
+const rect = fc.record({ x: part, y: part, w: part, h: part });
+
+const image = fc.record({
+  width: fc.integer({ min: 30, max: 90 }),
+  kind: fc.constantFrom('question', 'answer'),
+  crop: rect,
+  turns: fc.nat(3),
+  masks: fc.array(rect, { maxLength: 2 }),
+});
+
+const item = fc.record({
+  subject: fc.constantFrom('Maths', '数学', 'Art'),
+  learningContent: fc.constantFrom('', 'Unit 1', 'Unit 2'),
+  reasons: names('Rushed, no check', 'Slip'),
+  tags: names('exam', 'C#', 'term 2'),
+  answerText: text,
+  note: text,
+  images: fc.array(image, { maxLength: 2 }),
+  ratings: fc.array(fc.integer({ min: 1, max: 4 }), { maxLength: 3 }),
+  fate: fc.constantFrom('stays', 'stays', 'completed', 'deleted'),
+});
+
+async function fill(notebook, items) {
+  let hour = 0;
+  const later = () => setNow(Date.UTC(2027, 0, 5, (hour += 7)));
+  await notebook.saveName('subjects', { name: 'Unused', colour: '#B45BCF' });
+  const [{ id: subjectId }] = await notebook.readNameList('subjects');
+  await notebook.saveName('learningContents', { name: 'Unit 1', subjectId });
+  await notebook.saveName('tags', { name: 'kept' });
+  await notebook.changeSettings({ reminderOn: true, reminderTime: '07:30', language: 'zh' });
+
+  for (const { ratings, fate, images, ...values } of items) {
+    later();
+    const photos = images.map(({ width, ...side }) => ({
+      ...side,
+      bytes: worksheet({ width, height: 60 }),
+    }));
+    const id = await add(notebook, { ...values, questionText: 'Q', images: photos });
+    for (const stars of ratings) {
+      later();
+      await notebook.rate(id, stars);
+    }
+    await {
+      completed: () => notebook.markCompleted(id),
+      deleted: () => notebook.deleteItems([id]),
+    }[fate]?.();
+  }
+
+  // Two items on one original, and something in every table.
+  const images = [
+    { bytes: worksheet({ width: 40, height: 40 }), masks: [{ x: 0, y: 0, w: 0.5, h: 0.5 }] },
+  ];
+  const first = await add(notebook, { images, reasons: ['Slip'], tags: ['exam'] });
+  await notebook.rate(first, 5);
+  const [{ originalPath }] = (await notebook.readItem(first)).sides;
+  await notebook.startEdit(await add(notebook, { images }));
+  await notebook.replaceSide({ ...draftIn(notebook).sides[0], originalPath, turns: 1 });
+  await notebook.save();
+}
+
+test('back up, clear and import give every table and file back, in another zone too', async () => {
+  const play = async (items) => {
+    await phone.restart();
+    phone.wipe();
+    global.setTimeZone('Asia/Shanghai');
+    let notebook = await reopen();
+    await fill(notebook, items);
+    const zip = await backUp(notebook);
+    await phone.settle();
+    const before = everything();
+    const empty = Object.keys(before).filter((table) => before[table].length === 0);
+    expect(empty.sort()).toEqual(['draft', 'looseFiles']);
+
+    await notebook.clearAll();
+    await phone.settle();
+    const { settings, ...rest } = tables({ withSpares: true });
+    expect([Object.values(rest).flat(), settings.length, phone.imageFiles]).toEqual([[], 1, []]);
+
+    global.setTimeZone('America/Los_Angeles');
+    setNow('2027-06-01T10:00');
+    notebook = await reopen();
+    expect(await importZip(notebook, zip)).toEqual({ added: before.items.length, alreadyHere: 0 });
+    expect(everything()).toEqual(before);
+
+    expect(await importZip(notebook, zip)).toEqual({ added: 0, alreadyHere: before.items.length });
+    expect([everything(), outgoingFiles()]).toEqual([before, []]);
+  };
+  await fc.assert(fc.asyncProperty(fc.array(item, { minLength: 2, maxLength: 6 }), play), {
+    seed: 8,
+    numRuns: 8,
+  });
+});
