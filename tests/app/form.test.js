@@ -30,7 +30,7 @@ describe('learning content', () => {
     await app.toggle('Fractions');
     await app.fill({ Subject: 'Math' });
     await app.fill({ Subject: 'Maths' });
-    expect(app.field('Learning content')).toHaveDisplayValue('Fractions');
+    expect(screen.getByRole('checkbox', { name: 'Fractions' })).toBeChecked();
     await app.toggle('English');
     await app.save({ 'Question text': 'D' });
     expect(app.rows()).toContain('D, English, Due today');
@@ -41,6 +41,30 @@ describe('learning content', () => {
     await app.toggle('English');
     expect(app.field('Learning content')).toHaveDisplayValue('Tenses');
   });
+});
+
+test('the chosen subject shows once: as a chip, or on the line while it is typed', async () => {
+  await app.photograph(worksheet());
+  expect(screen.getByRole('checkbox', { name: 'Maths' })).toBeChecked();
+  expect(app.field('Subject')).toHaveDisplayValue('');
+
+  await app.fill({ Subject: 'Latin' });
+  expect([offers('Latin'), offers('Maths')]).toEqual([false, false]);
+  fireEvent(app.field('Subject'), 'submitEditing');
+  expect(screen.getByRole('checkbox', { name: 'Latin' })).toBeChecked();
+  expect(app.field('Subject')).toHaveDisplayValue('');
+});
+
+test('tags are still suggested after a comma, and picking one keeps those before it', async () => {
+  await app.photograph(worksheet());
+  await app.fill({ Tags: 'mock, zz' });
+  expect(offers('exam')).toBe(false);
+  await app.fill({ Tags: 'mock, ' });
+  expect(offers('exam')).toBe(true);
+  await app.fill({ Tags: 'mock, ex' });
+  await app.toggle('exam');
+  await app.save();
+  expect(tables().tags.map(({ name }) => name)).toEqual(['exam', 'mock']);
 });
 
 test('correcting the capitals of a name in Edit renames it for every item', async () => {

@@ -60,13 +60,13 @@ test('check 3: two stars bring an item back tomorrow, by itself at midnight', as
   await learner.tap('Done');
   await learner.openTab('Upcoming');
   await learner.choose('Wednesday 6 January, 1 due');
-  await expect(learner.button('Q, Maths, Due tomorrow')).toBeVisible();
+  await expect(learner.button('Q, Maths, Due tomorrow, 2 stars')).toBeVisible();
   await learner.choose('History');
   await expect(learner.button('Q, Maths, Reviewed today, 2 stars')).toBeVisible();
 
   await learner.openTab('Today');
   await returnToAppAt(page, '2027-01-05T23:59:58Z');
-  await expect(learner.button('Q, Maths, Due today')).toBeVisible();
+  await expect(learner.button('Q, Maths, Due today, 2 stars')).toBeVisible();
 });
 
 test('check 4: four stars on three due dates give 7, 14 and 28 days', async ({ learner, page }) => {
@@ -77,13 +77,13 @@ test('check 4: four stars on three due dates give 7, 14 and 28 days', async ({ l
     ['26', 28],
   ]) {
     await returnToAppAt(page, `2027-01-${day}T12:00Z`);
-    await learner.tap('Q, Maths, Due today');
+    await learner.tap(/^Q, Maths, Due today/);
     await learner.tap('Reveal');
     await learner.tap(`4 stars, back in ${days} days`);
     await learner.tap('Done');
   }
   await learner.openTab('All');
-  await expect(learner.button('Q, Maths, Active · Due 23 Feb')).toBeVisible();
+  await expect(learner.button('Q, Maths, Due 23 Feb, 4 stars')).toBeVisible();
 });
 
 test('check 5: three fives complete an item', async ({ learner, page }) => {
@@ -98,7 +98,7 @@ test('check 5: three fives complete an item', async ({ learner, page }) => {
   await learner.tap('Back');
   await learner.tap(/^State filter/);
   await learner.choose('Completed');
-  await expect(learner.button('Q, Maths, Completed')).toBeVisible();
+  await expect(learner.button('Q, Maths, Completed, 5 stars')).toBeVisible();
 
   await returnToAppAt(page, '2027-03-02T09:00Z');
   await learner.openTab('Upcoming');

@@ -65,11 +65,11 @@ for (const colorScheme of ['light', 'dark']) {
       await learner.choose('History');
       await check('History', learner.row('Reviewed'));
       await openTab('All');
-      await check('All', learner.row('Active'));
+      await check('All', learner.row('Due tomorrow'));
       await tap(/^Created filter/);
       await check('filter', page.getByRole('radio', { name: 'Any' }));
       await tap('Cancel');
-      await learner.row('Active').click();
+      await learner.row('Due tomorrow').click();
       await check('Item detail', button('Review now'));
       await tap('Delete');
       await check('delete', heading('Delete this item?'));

@@ -78,7 +78,7 @@ async function stateOf(notebook) {
 
   const named = new Set();
   const json = JSON.stringify(state, (key, value) => {
-    if (key.endsWith('Path') && value) {
+    if (/[pP]ath$/.test(key) && value) {
       named.add(value);
       return [pixelsOf(phone.read(value)).width, phone.read(value).length];
     }

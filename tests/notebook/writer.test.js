@@ -149,7 +149,7 @@ describe('an edit of a side', () => {
 test('an answer image is never the thumbnail', async () => {
   const notebook = await reopen();
   await add(notebook, { questionText: 'Q', images: [{ bytes: plain('red'), kind: 'answer' }] });
-  expect(await notebook.findItems({}, EVERYTHING)).toMatchObject([{ thumbnailPath: null }]);
+  expect(await notebook.findItems({}, EVERYTHING)).toMatchObject([{ thumbnail: null }]);
 });
 
 test('starting an item or an edit never overwrites a waiting draft', async () => {

@@ -63,7 +63,7 @@ export const field = (name) => screen.getByLabelText(name);
 /** The names of the list rows on screen, in order. */
 export const rows = () =>
   screen
-    .queryAllByRole('button', { name: /, (Due|Overdue|Active|Completed|Reviewed)/ })
+    .queryAllByRole('button', { name: /, (Due|Overdue|Completed|Reviewed)/ })
     .map((row) => row.props.accessibilityLabel);
 
 async function press(element) {

@@ -7,7 +7,8 @@ import { LIMITS } from '../../notebook/limits';
 import { useKeptInView } from '../layout/ScrollingPage';
 
 /**
- * A labelled input that stays in sight, with its error and its suggestions, while it is typed in.
+ * A label and a ruled line to write on. It stays in sight, with its error and its suggestions, while
+ * it is typed in. One for several lines opens into a box once it is wanted.
  *
  * @param {Omit<import('react').ComponentProps<typeof TextBox>, 'limit'> & {
  *   label: string,
@@ -16,24 +17,34 @@ import { useKeptInView } from '../layout/ScrollingPage';
  */
 export function Field({ label, hint, children, ...input }) {
   const [isFocused, setIsFocused] = useState(false);
+  // It never closes again, which would move what the next tap is aimed at.
+  const [wasWanted, setWasWanted] = useState(Boolean(input.autoFocus));
+  if (!wasWanted && (isFocused || input.value)) {
+    setWasWanted(true);
+  }
+  const isOpen = input.multiline && wasWanted;
   const view = useKeptInView(isFocused, input.error);
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>
-      <View style={styles.labels}>
-        <Text variant="label">{label}</Text>
-        {hint ? (
-          <Text variant="caption" tone="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
       <TextBox
+        placeholder={isOpen ? undefined : hint}
         {...input}
+        isRuled={!isOpen}
         aria-label={label}
         limit={LIMITS.text}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        heading={
+          <View style={styles.labels}>
+            <Text variant="label">{label}</Text>
+            {isOpen && hint ? (
+              <Text variant="caption" tone="muted">
+                {hint}
+              </Text>
+            ) : null}
+          </View>
+        }
       />
       {children}
     </View>
@@ -41,6 +52,6 @@ export function Field({ label, hint, children, ...input }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: 8 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -6,7 +6,9 @@ import { Text } from './Text';
 import { GUTTER, themedStyles } from '../theme';
 
 /**
- * A ruled line of a list of settings. Its label alone names it. Without `onPress` it only tells.
+ * A ruled line of a list of settings. Without `onPress` it only tells. Its control lies behind the
+ * words, so that the label alone names it and the rest is read as text.
+ *
  * @param {Partial<import('react').ComponentProps<typeof Tappable>> & {
  *   label: string,
  *   detail?: string,
@@ -15,7 +17,7 @@ import { GUTTER, themedStyles } from '../theme';
  *   leading?: import('react').ReactNode,
  *   isDanger?: boolean,
  *   children?: import('react').ReactNode,
- * }} props Children go at the end.
+ * }} props Children go at the end. An `aria-label` stands for all the words.
  */
 export function ListRow({
   label,
@@ -26,55 +28,56 @@ export function ListRow({
   isDanger,
   onPress,
   children,
-  ...props
+  ...control
 }) {
   const styles = useStyles();
-  const content = (
-    <>
-      {icon ? <Icon name={icon} tone={isDanger ? 'red' : 'accent'} /> : leading}
-      <View style={styles.words}>
-        <Text tone={isDanger ? 'red' : 'text'}>{label}</Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
+  return (
+    <View style={styles.row}>
+      {onPress && (
+        <Tappable
+          aria-label={label}
+          {...control}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <View
+        aria-hidden={'aria-label' in control}
+        style={[styles.content, onPress && styles.overControl]}
+      >
+        {icon ? <Icon name={icon} tone={isDanger ? 'red' : 'accent'} /> : leading}
+        <View style={styles.words}>
+          <Text aria-hidden={Boolean(onPress)} tone={isDanger ? 'red' : 'text'}>
+            {label}
+          </Text>
+          {detail ? (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text tone="muted" style={styles.value}>
+            {value}
           </Text>
         ) : null}
+        {children}
       </View>
-      {value ? (
-        <Text tone="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {children}
-    </>
-  );
-
-  return onPress ? (
-    <Tappable
-      aria-label={label}
-      accessibilityHint={[detail, value].filter(Boolean).join(', ')}
-      {...props}
-      onPress={onPress}
-      style={styles.row}
-    >
-      {content}
-    </Tappable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: {
+  row: { borderBottomWidth: 1, borderColor: colours.rule },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
     minHeight: 56,
     paddingVertical: 6,
     paddingHorizontal: GUTTER,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
   },
+  overControl: { pointerEvents: 'none' },
   words: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
 }));

@@ -14,11 +14,9 @@ import { inertWhen } from '../layout/inertWhen';
 export function SwitchRow({ isOn, onChange, ...row }) {
   return (
     <ListRow {...row} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <View {...inertWhen(true)} style={UNTOUCHABLE}>
+      <View {...inertWhen(true)}>
         <Switch value={isOn} />
       </View>
     </ListRow>
   );
 }
-
-const UNTOUCHABLE = /** @type {const} */ ({ pointerEvents: 'none' });

@@ -14,11 +14,13 @@ import { RADIUS, themedStyles, TOUCH, useColours } from '../theme';
  *   ref?: import('react').Ref<TextInput>,
  *   limit: number,
  *   error?: string | null,
+ *   heading?: import('react').ReactNode,
+ *   isRuled?: boolean,
  *   accessory?: import('react').ReactNode,
  *   onChangeText: (text: string) => void,
- * }} props
+ * }} props `isRuled` makes it a line beside its heading, instead of a box under it.
  */
-export function TextBox({ limit, error, accessory, onChangeText, ...input }) {
+export function TextBox({ limit, error, heading, isRuled, accessory, onChangeText, ...input }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
@@ -40,14 +42,17 @@ export function TextBox({ limit, error, accessory, onChangeText, ...input }) {
 
   return (
     <View>
-      <View style={styles.box}>
+      <View style={[styles.box, isRuled && styles.beside]}>
+        {heading}
         <TextInput
           {...input}
+          // The browser would make it two lines tall.
+          numberOfLines={isRuled ? 1 : undefined}
           onChangeText={change}
           placeholderTextColor={colours.muted}
           style={[
             styles.input,
-            input.multiline && styles.lines,
+            isRuled ? styles.ruled : input.multiline && styles.lines,
             accessory ? styles.besideAccessory : null,
             message ? styles.faulty : null,
           ]}
@@ -60,7 +65,14 @@ export function TextBox({ limit, error, accessory, onChangeText, ...input }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  box: { justifyContent: 'center' },
+  box: { justifyContent: 'center', gap: 6 },
+  beside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 0,
+  },
   input: {
     minHeight: 48,
     paddingVertical: 10,
@@ -72,6 +84,18 @@ const useStyles = themedStyles((colours) => ({
     outlineColor: colours.accent,
     color: colours.text,
     fontSize: 16,
+  },
+  ruled: {
+    flexGrow: 1,
+    flexBasis: 120,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingTop: 12,
+    paddingHorizontal: 4,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    backgroundColor: 'transparent',
   },
   // Past this height it scrolls inside, so the caret stays above the keyboard.
   lines: { minHeight: 84, maxHeight: 168, textAlignVertical: 'top' },

@@ -16,11 +16,11 @@ const keyOf = (row) => ('reviewId' in row ? row.reviewId : row.id);
  * @param {() => void} props.loadMore
  * @param {import('react').ReactNode} props.empty
  * @param {unknown} [props.topic]
- * @param {boolean} [props.showsState]
+ * @param {boolean} [props.isUnderDay]
  * @param {Set<string> | null} [props.selected]
  * @param {(id: string) => void} [props.onToggle] Also gets a long press.
  */
-export function ItemList({ showsState, selected, onToggle, ...list }) {
+export function ItemList({ isUnderDay, selected, onToggle, ...list }) {
   const navigation = useNavigation();
   const open = useCallback(
     (/** @type {string} */ itemId) => navigation.navigate('Item', { itemId }),
@@ -34,7 +34,7 @@ export function ItemList({ showsState, selected, onToggle, ...list }) {
       renderItem={({ item }) => (
         <ItemRow
           row={item}
-          showsState={showsState}
+          isUnderDay={isUnderDay}
           isSelected={selected?.has(item.id)}
           onPress={(selected && onToggle) || open}
           onLongPress={onToggle}

@@ -2,64 +2,77 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RowImage } from './RowImage';
 import { StarRow } from './StarRow';
-import { describeSubject, SubjectLabel } from './SubjectLabel';
+import { describeSubject, Swatch } from './SubjectLabel';
 import { Icon } from '../controls/Icon';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../controls/Text';
 import { useToday } from '../data/useToday';
-import { StoredImage } from '../images/StoredImage';
 import { describeDay, describeDue } from '../language/dates';
 import { GUTTER, themedStyles } from '../theme';
 
 /** @import { HistoryRow } from '../../notebook/lists/history' */
 /** @import { Row } from '../../notebook/lists/rows' */
 
+/**
+ * What a list's own headings say already, and its rows leave out.
+ * @typedef {{ isUnderSubject?: boolean, isUnderDay?: boolean }} Setting
+ */
+
 /** From the edge of a list to its red margin line. */
-export const MARGIN_WIDTH = 100;
+export const MARGIN_WIDTH = 40;
 
 /**
  * @param {import('i18next').TFunction} t
  * @param {Row | HistoryRow} row
  * @param {string} today
- * @param {boolean} [showsState]
+ * @param {Setting} setting
  */
-function describeStatus(t, row, today, showsState) {
-  if ('stars' in row) {
-    return { text: t('row.reviewed', { day: describeDay(t, row.day, today) }), isOverdue: false };
-  }
-  const due = describeDue(t, row, today);
-  return showsState && row.state === 'active'
-    ? { ...due, text: `${t('states.active')} · ${due.text}` }
-    : due;
+function wordsFor(t, row, today, { isUnderSubject, isUnderDay }) {
+  const status =
+    'reviewId' in row
+      ? { text: t('row.reviewed', { day: describeDay(t, row.day, today) }), isOverdue: false }
+      : describeDue(t, row, today);
+  const showsStatus = !isUnderDay || status.isOverdue;
+  const question = row.questionText.replace(/\s+/g, ' ');
+  const topic = isUnderSubject ? row.learningContent : describeSubject(row);
+
+  // Screen readers get what is left out too, after what shows.
+  const name = [
+    question || t('row.photoQuestion'),
+    topic,
+    showsStatus && status.text,
+    isUnderSubject && row.subject,
+    !showsStatus && status.text,
+    row.stars && t('counts.stars', { count: row.stars }),
+  ];
+  return {
+    question,
+    topic,
+    status: showsStatus && status.text,
+    name: name.filter(Boolean).join(', '),
+  };
 }
 
-/** The row of every list: an item, or in History a review of one. */
+/** The row of every list: the question itself, over a caption. In History it stands for a review. */
 export const ItemRow = memo(
   /**
-   * @param {object} props
-   * @param {Row | HistoryRow} props.row
-   * @param {boolean} [props.showsState]
-   * @param {boolean} [props.isSelected] Given during a selection.
-   * @param {(id: string) => void} props.onPress
-   * @param {(id: string) => void} [props.onLongPress]
+   * @param {Setting & {
+   *   row: Row | HistoryRow,
+   *   isSelected?: boolean,
+   *   onPress: (id: string) => void,
+   *   onLongPress?: (id: string) => void,
+   * }} props `isSelected` is given during a selection.
    */
-  function Row({ row, showsState, isSelected, onPress, onLongPress }) {
+  function Row({ row, isSelected, onPress, onLongPress, ...setting }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const status = describeStatus(t, row, useToday(), showsState);
-    const title = row.questionText.replace(/\s+/g, ' ') || t('row.photoQuestion');
-    const stars = 'stars' in row && row.stars;
-    const name = [
-      title,
-      describeSubject(row),
-      status.text,
-      stars && t('counts.stars', { count: stars }),
-    ];
+    const { question, topic, status, name } = wordsFor(t, row, useToday(), setting);
 
     return (
       <Tappable
-        aria-label={name.filter(Boolean).join(', ')}
+        aria-label={name}
         // The browser's word for a chosen button, then the phones'.
         aria-pressed={isSelected}
         accessibilityState={{ selected: isSelected }}
@@ -68,45 +81,56 @@ export const ItemRow = memo(
         style={[styles.row, isSelected && styles.selected]}
       >
         <View style={styles.margin}>
-          {row.thumbnailPath ? (
-            <View testID="thumbnail" style={styles.thumbnail}>
-              <StoredImage path={row.thumbnailPath} contentFit="contain" />
-            </View>
+          {isSelected === undefined ? (
+            !setting.isUnderSubject && <Swatch colour={row.colour} size={9} />
           ) : (
-            <Icon name="text" tone="outline" />
-          )}
-        </View>
-        <View style={styles.writing}>
-          {/* Each line ends in a space, for tools that match a row's text to its name. */}
-          <Text numberOfLines={2}>{`${title} `}</Text>
-          <SubjectLabel item={row} numberOfLines={1} />
-          <View style={styles.status}>
-            {stars && <StarRow stars={stars} />}
-            <Text variant="caption" tone={status.isOverdue ? 'red' : 'muted'} style={styles.shrink}>
-              {status.text}
-            </Text>
-          </View>
-        </View>
-        {isSelected !== undefined && (
-          <View style={styles.tick}>
             <Icon
               name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
               tone={isSelected ? 'accent' : 'outline'}
             />
-          </View>
-        )}
+          )}
+        </View>
+        <View style={styles.writing}>
+          {row.thumbnail && <RowImage {...row.thumbnail} />}
+          {/* Each text ends in a space, for tools that match a row's text to its name. */}
+          {question ? <Text numberOfLines={row.thumbnail ? 1 : 3}>{`${question} `}</Text> : null}
+          {topic || status || row.stars ? (
+            <View style={styles.caption}>
+              <Text variant="caption" tone="muted" numberOfLines={1} style={styles.topic}>
+                {topic && `${topic} `}
+              </Text>
+              {status && (
+                <Text variant="caption" tone="muted">
+                  {status}
+                </Text>
+              )}
+              {row.stars && <StarRow stars={row.stars} size={13} />}
+            </View>
+          ) : null}
+        </View>
       </Tappable>
     );
   },
 );
 
 const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.rule },
+  row: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1, borderColor: colours.rule },
   selected: { backgroundColor: colours.tint },
-  tick: { justifyContent: 'center', paddingEnd: GUTTER },
-  margin: { width: MARGIN_WIDTH, alignItems: 'center', justifyContent: 'center' },
-  thumbnail: { width: 80, height: 60 },
-  writing: { flex: 1, paddingVertical: 10, paddingHorizontal: 12 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  shrink: { flexShrink: 1 },
+  margin: {
+    width: MARGIN_WIDTH + 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderEndWidth: 1,
+    borderColor: colours.margin,
+  },
+  writing: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 4,
+    paddingVertical: 10,
+    paddingStart: 12,
+    paddingEnd: GUTTER,
+  },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  topic: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -6,17 +6,17 @@ import { Icon } from '../controls/Icon';
 
 /**
  * A rating that was given.
- * @param {{ stars: number }} props
+ * @param {{ stars: number, size?: number }} props
  */
-export function StarRow({ stars }) {
+export function StarRow({ stars, size = 16 }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('counts.stars', { count: stars })} style={styles.row}>
       {STARS.map((star) =>
         star <= stars ? (
-          <Icon key={star} name="star" size={16} tone="star" />
+          <Icon key={star} name="star" size={size} tone="star" />
         ) : (
-          <Icon key={star} name="star-outline" size={16} tone="outline" />
+          <Icon key={star} name="star-outline" size={size} tone="outline" />
         ),
       )}
     </View>

@@ -22,7 +22,7 @@ export function SubjectLabel({ item, ...text }) {
     <View style={styles.label}>
       <Swatch colour={item.colour} size={9} />
       <Text variant="caption" tone="muted" {...text} style={styles.text}>
-        {`${describeSubject(item)} `}
+        {describeSubject(item)}
       </Text>
     </View>
   );

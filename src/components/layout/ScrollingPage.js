@@ -50,9 +50,10 @@ const spanOf = (view, content) =>
 /**
  * @param {object} props
  * @param {string} [props.moreLabel] Offered while a view that is kept in sight runs on below.
+ * @param {boolean} [props.isDense] For a form.
  * @param {import('react').ReactNode} props.children
  */
-export function ScrollingPage({ moreLabel, children }) {
+export function ScrollingPage({ moreLabel, isDense, children }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const content = useRef(/** @type {View | null} */ (null));
   const [hasMore, setHasMore] = useState(false);
@@ -128,7 +129,7 @@ export function ScrollingPage({ moreLabel, children }) {
         onLayout={({ nativeEvent }) => page.resize(nativeEvent.layout.height)}
         onContentSizeChange={page.measure}
       >
-        <View ref={content} collapsable={false} style={styles.content}>
+        <View ref={content} collapsable={false} style={[styles.content, isDense && styles.dense]}>
           <PageContext value={page}>{children}</PageContext>
         </View>
       </ScrollView>
@@ -144,5 +145,6 @@ export function ScrollingPage({ moreLabel, children }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   content: { gap: 20, padding: GUTTER },
+  dense: { gap: 10 },
   more: { position: 'absolute', bottom: 8, alignSelf: 'center' },
 });

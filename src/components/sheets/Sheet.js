@@ -29,10 +29,11 @@ import { GUTTER, MAX_WIDTH, themedStyles, TOUCH } from '../theme';
  * @param {string} [props.detail]
  * @param {() => void} props.onClose
  * @param {string} [props.closeLabel]
+ * @param {import('react').ComponentProps<typeof Button>} [props.action] For a form: it stays in view.
  * @param {boolean} [props.staysOpen] Only its own button closes it.
  * @param {import('react').ReactNode} [props.children]
  */
-export function Sheet({ title, detail, onClose, closeLabel, staysOpen, children }) {
+export function Sheet({ title, detail, onClose, closeLabel, staysOpen, action, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -54,22 +55,29 @@ export function Sheet({ title, detail, onClose, closeLabel, staysOpen, children 
           onPress={pressBackdrop}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, { marginTop: top + TOUCH }]}>
-          <ScrollView
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            keyboardShouldPersistTaps="handled"
-          >
-            <View style={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, { marginTop: top + TOUCH, paddingBottom: bottom + GUTTER }]}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>
               <Text role="heading" variant="heading">
                 {title}
               </Text>
               {detail ? <Text tone="muted">{detail}</Text> : null}
               {children}
-              <Button label={closeLabel ?? t('common.cancel')} onPress={onClose} />
             </View>
           </ScrollView>
+          <View style={styles.buttons}>
+            <Button
+              label={closeLabel ?? t('common.cancel')}
+              style={styles.button}
+              onPress={onClose}
+            />
+            {action && <Button look="main" style={styles.button} {...action} />}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -91,5 +99,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.accent,
     backgroundColor: colours.raised,
   },
-  content: { gap: 12, padding: GUTTER },
+  content: { gap: 12, padding: GUTTER, paddingBottom: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: GUTTER },
+  button: { flexGrow: 1 },
 }));

@@ -3,8 +3,7 @@ import { readRows } from './rows';
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
 /** @import { Page, Row } from './rows' */
-/** @import { Stars } from '../review/schedule' */
-/** @typedef {Row & { reviewId: string, day: Day, stars: Stars }} HistoryRow */
+/** @typedef {Row & { reviewId: string, day: Day }} HistoryRow */
 
 /**
  * Past reviews, newest first.

@@ -1,6 +1,9 @@
+import { framedSize } from '../images/geometry';
+
 /** @import { Day } from '../days' */
+/** @import { Size } from '../images/geometry' */
 /** @import { Sql } from '../ports' */
-/** @import { ItemState } from '../review/schedule' */
+/** @import { ItemState, Stars } from '../review/schedule' */
 
 /**
  * `signal` drops a read that is no longer wanted when its turn comes, such as a search for "ab"
@@ -13,13 +16,15 @@
  * @typedef {object} Row
  * @property {string} id
  * @property {string} questionText Its first 500 characters.
- * @property {string | null} thumbnailPath The first question image, with its masks painted in.
+ * @property {{ path: string, size: Size } | null} thumbnail The first question image, with its
+ *   masks painted in, and the size of the crop that it shows.
  * @property {string} subjectId
  * @property {string} subject
  * @property {string} colour
  * @property {string | null} learningContent
  * @property {ItemState} state
  * @property {Day} dueDay
+ * @property {Stars | null} stars The last rating or, in History, the review's.
  */
 
 /**
@@ -37,14 +42,33 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
     return [];
   }
   // CROSS JOIN makes SQLite walk the page in the outer loop, which keeps its order.
-  return sql(
-    `SELECT page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay,
-            i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath
+  const rows = await sql(
+    `SELECT i.stars AS lastStars, page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay,
+            i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath,
+            d.width, d.height, d.cropX, d.cropY, d.cropW, d.cropH, d.turns
      FROM (${choice} LIMIT ? OFFSET ?) page
      CROSS JOIN items i ON i.seq = page.itemSeq
      CROSS JOIN subjects s ON s.id = i.subjectId
      LEFT JOIN learningContents c ON c.id = i.learningContentId
      LEFT JOIN sides d ON d.itemSeq = i.seq AND d.position = 0 AND d.kind = 'question'`,
     [...params, limit, offset],
+  );
+  return rows.map(
+    ({
+      lastStars,
+      thumbnailPath: path,
+      width,
+      height,
+      cropX: x,
+      cropY: y,
+      cropW: w,
+      cropH: h,
+      turns,
+      ...row
+    }) => ({
+      stars: lastStars,
+      ...row,
+      thumbnail: path && { path, size: framedSize({ width, height, turns, crop: { x, y, w, h } }) },
+    }),
   );
 }

@@ -105,7 +105,6 @@ export function AllScreen() {
       </View>
       <ItemList
         {...pages}
-        showsState
         selected={selected}
         onToggle={toggle}
         topic={JSON.stringify(filters)}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/controls/Button';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
@@ -39,6 +38,7 @@ export function ExportZipSheet({ ids, onDone, onClose }) {
     <Sheet
       title={t('select.exportTitle', { count })}
       detail={t('select.exportDetail')}
+      action={{ label: t('select.export'), onPress: start }}
       onClose={onClose}
     >
       <View style={styles.edgeToEdge}>
@@ -50,7 +50,6 @@ export function ExportZipSheet({ ids, onDone, onClose }) {
         />
       </View>
       <Notice message={task.error} />
-      <Button look="main" label={t('select.export')} onPress={start} />
     </Sheet>
   );
 }

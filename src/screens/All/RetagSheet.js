@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/controls/Button';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useTask } from '../../components/hooks/useTask';
@@ -12,7 +11,7 @@ import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
 import { Sheet } from '../../components/sheets/Sheet';
 import { faultsInRetagging } from '../../notebook/items/retag';
-import { distinctNames, splitTags } from '../../notebook/text/cleaning';
+import { splitTags } from '../../notebook/text/cleaning';
 
 /** @import { Retagging } from '../../notebook/items/retag' */
 
@@ -35,37 +34,39 @@ export function RetagSheet({ ids, onDone, onClose }) {
   const faults = faultsInRetagging(values);
   /** @param {Partial<typeof values>} more */
   const change = (more) => setChanges({ ...changes, ...more });
-  /** @type {(chosen: string[], typed: string) => string[]} */
-  const together = (chosen, typed) => distinctNames([...chosen, ...splitTags(typed)]);
-  const removedTags = together(values.removedTags, values.typedRemoval);
+  const removedTags = [...values.removedTags, ...splitTags(values.typedRemoval)];
+  const save = () => task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone));
 
   return (
-    <Sheet title={t('select.retagTitle', { count: ids.length })} onClose={onClose}>
+    <Sheet
+      title={t('select.retagTitle', { count: ids.length })}
+      action={{ label: t('common.save'), isBusy: task.isBusy, onPress: save }}
+      onClose={onClose}
+    >
+      <Notice message={task.error} />
       <ManyNamesField
         label={t('select.addTags')}
         placeholder={t('form.tagsPlaceholder')}
         autoCapitalize="none"
+        split={splitTags}
         offered={offered.tags}
         chosen={values.tags}
         value={values.newTag}
         error={describeError(t, faults.tags)}
         onChangeText={(newTag) => change({ newTag })}
         onChoose={(tags, newTag) => change({ tags, newTag })}
-        onEnter={() =>
-          faults.tags || change({ tags: together(values.tags, values.newTag), newTag: '' })
-        }
       />
       {shared && shared.tags.length > 0 && (
         <ManyNamesField
           label={t('select.removeTags')}
           placeholder={t('form.subjectPlaceholder')}
           autoCapitalize="none"
+          split={splitTags}
           offered={shared.tags}
           chosen={values.removedTags}
           value={values.typedRemoval}
           onChangeText={(typedRemoval) => change({ typedRemoval })}
           onChoose={(chosen, typedRemoval) => change({ removedTags: chosen, typedRemoval })}
-          onEnter={() => change({ removedTags, typedRemoval: '' })}
         />
       )}
       <OneNameField
@@ -83,13 +84,6 @@ export function RetagSheet({ ids, onDone, onClose }) {
         value={values.learningContent}
         error={describeError(t, faults.learningContent)}
         onChangeText={(learningContent) => change({ learningContent })}
-      />
-      <Notice message={task.error} />
-      <Button
-        look="main"
-        label={t('common.save')}
-        isBusy={task.isBusy}
-        onPress={() => task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone))}
       />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
@@ -98,6 +97,7 @@ export function ImportSheets({ receive, onClose }) {
     <Sheet
       title={t('import.title')}
       detail={t(isBackup ? 'import.backupOf' : 'import.sharedOn', { time })}
+      action={{ label: t('import.start'), onPress: () => start(archive) }}
       onClose={onClose}
     >
       <Text variant="heading">{describeTotals(t, totals)}</Text>
@@ -105,7 +105,6 @@ export function ImportSheets({ receive, onClose }) {
       <Text variant="caption" tone="muted">
         {t('import.promise')}
       </Text>
-      <Button look="main" label={t('import.start')} onPress={() => start(archive)} />
     </Sheet>
   );
 }

@@ -3,18 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '../../components/controls/Chip';
+import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Tappable } from '../../components/controls/Tappable';
 import { useNotebook } from '../../components/data/useNotebook';
 import { MaskedImage } from '../../components/images/MaskedImage';
+import { usePageLayout } from '../../components/layout/usePageLayout';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { RADIUS, themedStyles } from '../../components/theme';
+import { GUTTER, RADIUS, themedStyles, TOUCH } from '../../components/theme';
 import { fit, framedSize } from '../../notebook/images/geometry';
 
 /** @import { Side, SideKind } from '../../notebook/items/sides' */
 
-const PREVIEW = { width: 176, height: 80 };
+// As tall as the three buttons that can stand beside it.
+const PREVIEW_HEIGHT = 132;
 
 /**
  * The draft's question images, or its answer images, in order.
@@ -26,6 +28,13 @@ export function ImageStrip({ kind, sides }) {
   const navigation = useNavigation();
   const notebook = useNotebook();
   const [toRemove, setToRemove] = useState(/** @type {Side | null} */ (null));
+  const { bodyWidth } = usePageLayout();
+  const room = { width: bodyWidth - 2 * GUTTER - TOUCH - 8, height: PREVIEW_HEIGHT };
+  const add = {
+    icon: /** @type {const} */ ('camera-plus-outline'),
+    label: t(`form.addImage.${kind}`),
+    onPress: () => navigation.navigate('Add', { kind }),
+  };
   const images = sides.filter((side) => side.kind === kind);
 
   return (
@@ -46,31 +55,28 @@ export function ImageStrip({ kind, sides }) {
                 path={side.originalPath}
                 framing={side}
                 masks={side.masks}
-                size={fit(framedSize(side), PREVIEW)}
+                size={fit(framedSize(side), room)}
               />
             </Tappable>
-            {index > 0 && (
+            <View>
+              {index > 0 && (
+                <IconButton
+                  icon="arrow-up"
+                  label={t('form.moveImageUp', { image })}
+                  onPress={() => notebook.moveSideEarlier(side)}
+                />
+              )}
               <IconButton
-                icon="arrow-up"
-                label={t('form.moveImageUp', { image })}
-                onPress={() => notebook.moveSideEarlier(side)}
+                icon="trash-can-outline"
+                label={t('form.removeImage', { image })}
+                onPress={() => setToRemove(side)}
               />
-            )}
-            <IconButton
-              icon="trash-can-outline"
-              label={t('form.removeImage', { image })}
-              onPress={() => setToRemove(side)}
-            />
+              {index === images.length - 1 && <IconButton {...add} />}
+            </View>
           </View>
         );
       })}
-      <View style={styles.add}>
-        <Chip
-          label={t(`form.addImage.${kind}`)}
-          icon="camera-plus-outline"
-          onPress={() => navigation.navigate('Add', { kind })}
-        />
-      </View>
+      {images.length === 0 && <Button look="quiet" style={styles.add} {...add} />}
       {toRemove && (
         <ConfirmSheet
           title={t('form.removeTitle')}
@@ -85,13 +91,14 @@ export function ImageStrip({ kind, sides }) {
 
 const useStyles = themedStyles((colours) => ({
   strip: { gap: 6 },
-  image: {
-    flexDirection: 'row',
+  image: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  preview: {
+    flex: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
-    borderWidth: 1,
+    justifyContent: 'center',
     borderRadius: RADIUS,
-    borderColor: colours.rule,
+    backgroundColor: colours.tint,
   },
-  preview: { flex: 1, justifyContent: 'center', padding: 6 },
-  add: { alignItems: 'flex-start' },
+  add: { alignSelf: 'flex-start', marginStart: -12, marginVertical: -4 },
 }));

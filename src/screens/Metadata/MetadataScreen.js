@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ImageStrip } from './ImageStrip';
 import { useMetadataForm } from './useMetadataForm';
@@ -18,7 +18,7 @@ import { ScrollingPage } from '../../components/layout/ScrollingPage';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
 import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
-import { cleanFields } from '../../notebook/items/fields';
+import { splitTags } from '../../notebook/text/cleaning';
 
 export function MetadataScreen() {
   const { t } = useTranslation();
@@ -26,7 +26,8 @@ export function MetadataScreen() {
   const notebook = useNotebook();
   const { draft, isSaving, warning } = useDraft();
   const saving = useTask();
-  const [startsBlank] = useState(draft.sides.length === 0 && !draft.values.questionText);
+  // The order is fixed at the start, so that nothing moves when a photo is added or removed.
+  const [isTyped] = useState(!draft.sides.some(({ kind }) => kind === 'question'));
 
   async function save() {
     Keyboard.dismiss();
@@ -63,13 +64,21 @@ export function MetadataScreen() {
     onChangeText: (/** @type {string} */ text) => change({ [typedName]: text }),
     /** @type {(chosen: string[], typed: string) => void} */
     onChoose: (chosen, typed) => change({ [name]: chosen, [typedName]: typed }),
-    onEnter() {
-      // What breaks a limit stays in the box, where it can be mended.
-      if (!field(name).error) {
-        change({ [name]: cleanFields(values)[name], [typedName]: '' });
-      }
-    },
   });
+
+  const texts = (
+    <>
+      <Field
+        multiline
+        autoFocus={isTyped && !values.questionText}
+        hint={isTyped ? undefined : t('form.optional')}
+        {...textField('questionText')}
+      />
+      {isTyped && <ImageStrip kind="question" sides={draft.sides} />}
+      <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
+      <ImageStrip kind="answer" sides={draft.sides} />
+    </>
+  );
 
   return (
     <Screen
@@ -82,22 +91,14 @@ export function MetadataScreen() {
         </>
       }
     >
-      <ScrollingPage>
-        <View style={styles.side}>
-          <ImageStrip kind="question" sides={draft.sides} />
-          <Field multiline autoFocus={startsBlank} {...textField('questionText')} />
-        </View>
+      <ScrollingPage isDense>
+        {isTyped ? texts : <ImageStrip kind="question" sides={draft.sides} />}
         <OneNameField
-          hint={t('form.required')}
           placeholder={t('form.subjectPlaceholder')}
           offered={offered.subjects}
           {...textField('subject')}
           onChangeText={(subject) => change(withSubject(subject))}
         />
-        <View style={styles.side}>
-          <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
-          <ImageStrip kind="answer" sides={draft.sides} />
-        </View>
         <OneNameField
           placeholder={t('form.learningContentPlaceholder')}
           offered={offered.contentsOf(values.subject)}
@@ -110,13 +111,13 @@ export function MetadataScreen() {
         <ManyNamesField
           placeholder={t('form.tagsPlaceholder')}
           autoCapitalize="none"
+          split={splitTags}
           {...namesField('tags', 'newTag')}
         />
+        {!isTyped && texts}
         <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
       </ScrollingPage>
       <DiscardGuard draft={draft} staysInDraft={hasFirstSide(draft)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ side: { gap: 12 } });

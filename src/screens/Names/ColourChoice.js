@@ -34,7 +34,8 @@ export function ColourChoice({ value, onChange }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  // All seven fit across 320 pt.
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -10 },
   choice: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
   chosen: { borderWidth: 2, borderColor: colours.accent },
 }));

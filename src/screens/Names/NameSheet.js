@@ -54,7 +54,11 @@ export function NameSheet({ kind, old, others, onMerge, onDelete, onClose }) {
     );
   }
   return (
-    <Sheet title={old?.name ?? t(`names.new.${kind}`)} onClose={onClose}>
+    <Sheet
+      title={old?.name ?? t(`names.new.${kind}`)}
+      action={{ label: t('common.save'), onPress: () => task.run(save) }}
+      onClose={onClose}
+    >
       <Field
         label={t('names.name')}
         autoFocus={!old}
@@ -82,13 +86,24 @@ export function NameSheet({ kind, old, others, onMerge, onDelete, onClose }) {
           </View>
         </>
       )}
-      <Button look="main" label={t('common.save')} onPress={() => task.run(save)} />
       {old && (
         <View style={styles.row}>
           {others.length > 0 && (
-            <Button label={t('names.merge')} style={styles.grow} onPress={() => onMerge()} />
+            <Button
+              look="quiet"
+              icon="call-merge"
+              label={t('names.merge')}
+              style={styles.grow}
+              onPress={() => onMerge()}
+            />
           )}
-          <Button look="danger" label={t('common.delete')} style={styles.grow} onPress={onDelete} />
+          <Button
+            look="quiet"
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            style={styles.grow}
+            onPress={onDelete}
+          />
         </View>
       )}
     </Sheet>

@@ -42,7 +42,6 @@ export function NamesScreen({ route }) {
             return (
               <ListRow
                 aria-label={[old.name, old.subject, count].filter(Boolean).join(', ')}
-                accessibilityHint={undefined}
                 leading={old.colour && <Swatch colour={old.colour} size={14} />}
                 label={old.name}
                 detail={old.subject}

@@ -84,7 +84,7 @@ export function TodayScreen() {
           'due' in entry ? (
             <SubjectHeading subject={entry} />
           ) : (
-            <ItemRow row={entry} onPress={review} />
+            <ItemRow isUnderSubject isUnderDay row={entry} onPress={review} />
           )
         }
         empty={

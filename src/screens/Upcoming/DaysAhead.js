@@ -24,6 +24,7 @@ export function DaysAhead() {
         <DayStrip days={days} selected={day} onSelect={setPicked} />
         <ItemList
           {...pages}
+          isUnderDay
           topic={day}
           empty={
             <Message
