@@ -36,7 +36,12 @@ module.exports = {
   plugins: ['import'],
   env: { es2022: true },
   // Hermes has the first, and Expo adds the others.
-  globals: { TextEncoder: 'readonly', TextDecoder: 'readonly', WritableStream: 'readonly' },
+  globals: {
+    TextEncoder: 'readonly',
+    TextDecoder: 'readonly',
+    ReadableStream: 'readonly',
+    WritableStream: 'readonly',
+  },
   ignorePatterns: ['dist', 'build', 'test-results', '*.d.ts'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {

@@ -31,7 +31,7 @@ describe('learning content', () => {
     await app.fill({ Subject: 'Math' });
     await app.fill({ Subject: 'Maths' });
     expect(screen.getByRole('checkbox', { name: 'Fractions' })).toBeChecked();
-    await app.toggle('English');
+    await app.fill({ Subject: 'English' });
     await app.save({ 'Question text': 'D' });
     expect(app.rows()).toContain('D, English, Due today');
   });

@@ -36,7 +36,7 @@ function createSidePacker({ images }, zip) {
   async function add(path, name) {
     const file = await images.openOrRemake(path);
     if (file) {
-      await zip.add(name, await readAll(file));
+      await zip.add(name, [await readAll(file)]);
     }
     return file && name;
   }
@@ -92,7 +92,8 @@ export async function exportArchive(parts, file, choice, watcher) {
   const advance = progressOf(watcher, rows.length);
   const zip = writeZip(file, exportedAt);
   const packSide = createSidePacker(parts, zip)[choice ? 'cropOnly' : 'whole'];
-  /** @type {string[]} An item a line, which takes less memory than objects and reads well. */
+  const encoder = new TextEncoder();
+  /** @type {Uint8Array[]} An item a line, which takes less memory than objects and reads well. */
   const lines = [];
   let lostImages = 0;
 
@@ -111,7 +112,7 @@ export async function exportArchive(parts, file, choice, watcher) {
       if (!choice || choice.withHistory) {
         packed.history = { ...scheduleOf(item), createdAt, updatedAt, reviews: reviewsOf(id) };
       }
-      lines.push(JSON.stringify(packed));
+      lines.push(encoder.encode(`${lines.length > 0 ? ',' : ''}\n${JSON.stringify(packed)}`));
       lostImages += packed.sides.filter(({ files }) => !files.edited).length;
       advance(1);
     }
@@ -119,8 +120,10 @@ export async function exportArchive(parts, file, choice, watcher) {
 
   const notebook = choice ? undefined : await db.read(packNotebook);
   const head = JSON.stringify({ app: APP, formatVersion: FORMAT_VERSION, exportedAt, notebook });
-  const manifest = `${head.slice(0, -1)},"items":[\n${lines.join(',\n')}\n]}\n`;
-  await zip.add('manifest.json', new TextEncoder().encode(manifest));
+  const [opening, closing] = [`${head.slice(0, -1)},"items":[`, '
+]}
+'];
+  await zip.add('manifest.json', [encoder.encode(opening), ...lines, encoder.encode(closing)]);
   await zip.close();
   advance(0);
   return { exportedAt, lostImages };

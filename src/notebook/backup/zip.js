@@ -1,11 +1,15 @@
 /** zip.js on the notebook's own files, an entry at a time. Its errors become faults here. */
 
 import * as zip from '@zip.js/zip.js/index-native.cjs';
+import { dequal } from 'dequal';
 
 import { LIMITS } from '../limits';
 import { faultOf, NotebookError } from '../NotebookError';
 
 /** @import { OpenFile, OutgoingFile } from '../ports' */
+
+// Closing writes into these, so no two entries may share them.
+const HEADER = /^header/;
 
 const CHUNK_BYTES = 2 ** 20;
 
@@ -13,6 +17,25 @@ zip.configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
 // JPEGs do not shrink, and deflating is slow without a JIT.
 const STORED = { level: 0, extendedTimestamp: false };
+
+/**
+ * Until it closes, zip.js keeps some sixty properties of each entry: 5 KB, or 150 MB for 10,000
+ * photos. Few differ, so each record is replaced by one that inherits the rest from the first.
+ * `fileEntries` is not public: check it when upgrading.
+ * @param {any} writer
+ */
+function slimmerOf({ fileEntries }) {
+  /** @type {Record<string, unknown>} */
+  let shared;
+  return (/** @type {string} */ name) => {
+    const entry = fileEntries.get(name);
+    shared ??= { ...entry };
+    const own = Object.entries(entry).filter(
+      ([key, value]) => !dequal(value, shared[key]) || HEADER.test(key),
+    );
+    fileEntries.set(name, Object.assign(Object.create(shared), Object.fromEntries(own)));
+  };
+}
 
 /**
  * @param {OutgoingFile} file
@@ -41,10 +64,24 @@ export function writeZip(file, now) {
     close: flush,
   });
   const writer = new zip.ZipWriter(sink, { ...STORED, lastModDate: new Date(now) });
+  const slim = slimmerOf(writer);
 
   return {
-    /** @type {(name: string, bytes: Uint8Array) => Promise<unknown>} */
-    add: (name, bytes) => writer.add(name, new zip.Uint8ArrayReader(bytes)),
+    /**
+     * @param {string} name
+     * @param {Uint8Array[]} pieces Its bytes, in order.
+     */
+    async add(name, pieces) {
+      const size = pieces.reduce((sum, piece) => sum + piece.length, 0);
+      const readable = new ReadableStream({
+        start(controller) {
+          pieces.forEach((piece) => controller.enqueue(piece));
+          controller.close();
+        },
+      });
+      await writer.add(name, /** @type {zip.ReadableReader} */ ({ readable, size }));
+      slim(name);
+    },
     close: () => writer.close(),
   };
 }
