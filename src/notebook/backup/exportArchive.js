@@ -120,9 +120,7 @@ export async function exportArchive(parts, file, choice, watcher) {
 
   const notebook = choice ? undefined : await db.read(packNotebook);
   const head = JSON.stringify({ app: APP, formatVersion: FORMAT_VERSION, exportedAt, notebook });
-  const [opening, closing] = [`${head.slice(0, -1)},"items":[`, '
-]}
-'];
+  const [opening, closing] = [`${head.slice(0, -1)},"items":[`, '\n]}\n'];
   await zip.add('manifest.json', [encoder.encode(opening), ...lines, encoder.encode(closing)]);
   await zip.close();
   advance(0);
