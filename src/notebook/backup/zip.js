@@ -21,13 +21,15 @@ const STORED = { level: 0, extendedTimestamp: false };
 /**
  * Until it closes, zip.js keeps some sixty properties of each entry: 5 KB, or 150 MB for 10,000
  * photos. Few differ, so each record is replaced by one that inherits the rest from the first.
- * `fileEntries` is not public: check it when upgrading.
+ * These two fields are not public: check them when upgrading.
  * @param {any} writer
  */
-function slimmerOf({ fileEntries }) {
+function slimmerOf({ fileEntries, pendingErrors }) {
   /** @type {Record<string, unknown>} */
   let shared;
   return (/** @type {string} */ name) => {
+    // Holds a copy of each entry, in case nobody awaited it.
+    pendingErrors.length = 0;
     const entry = fileEntries.get(name);
     shared ??= { ...entry };
     const own = Object.entries(entry).filter(
