@@ -24,6 +24,7 @@ const NATIVE = {
   'react-native-safe-area-context': 'safeareacontext',
   'react-native-screens': 'rnscreens',
   'react-native-share': 'RNShareSpec',
+  'react-native-svg': 'rnsvg',
 };
 
 const EXPO_MODULES = [

@@ -39,7 +39,15 @@ const DARK = {
 };
 
 /** For what is drawn over a photograph, which looks the same in both schemes. */
-export const ON_PHOTO = { line: '#FFFFFF', handle: '#2F62E0', shade: LIGHT.scrim };
+export const ON_PHOTO = {
+  canvas: '#0B0F17',
+  line: '#FFFFFF',
+  handle: '#2F62E0',
+  handleTint: 'rgba(47, 98, 224, 0.12)',
+  shade: 'rgba(11, 15, 23, 0.62)',
+  /** A mask in the Editor, the one place where what it covers shows. */
+  clearTape: 'rgba(244, 200, 72, 0.5)',
+};
 
 export const GUTTER = 16;
 export const RADIUS = 3;

@@ -7,6 +7,8 @@ import { removeShrunkCopies, shrinkIfLarge } from './shrink';
 
 // Android recompresses a copied HEIC as a full-size PNG.
 const ANDROID_IMAGE_TIMEOUT_MS = 30_000;
+// In characters of base64, at the library's full quality.
+const SMALLEST_CAMERA_PHOTO = 1_500_000;
 const TIMED_OUT = Symbol('timed out');
 
 /**
@@ -34,7 +36,11 @@ const text = (content) => (content?.trim() ? { type: 'text', text: content } : {
 async function readOnIos(edge) {
   // getImage can give HEIC, which Skia does not decode.
   const jpeg = (await Clipboard.hasImage()) && (await Clipboard.getImageJPG());
-  return jpeg ? image(jpeg, edge) : text(await Clipboard.getString());
+  if (!jpeg) {
+    return text(await Clipboard.getString());
+  }
+  // The JPEG has lost any transparency, and the PNG any orientation. Only camera photos have that.
+  return image(jpeg.length > SMALLEST_CAMERA_PHOTO ? jpeg : await Clipboard.getImagePNG(), edge);
 }
 
 /** @returns {Promise<string | null | typeof TIMED_OUT>} Null for a file that it cannot read. */

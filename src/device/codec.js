@@ -1,23 +1,35 @@
 import {
   AlphaType,
+  BlendMode,
   ClipOp,
   ColorType,
   FilterMode,
   ImageFormat,
   MipmapMode,
+  PaintStyle,
   Skia,
+  StrokeCap,
+  StrokeJoin,
 } from '@shopify/react-native-skia';
 
-/** @import { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia' */
-/** @import { Codec, JpegRecipe } from '../notebook/ports' */
+/** @import { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia' */
+/** @import { Codec, Drawing, Drawn, ImageStep, PathStep } from '../notebook/ports' */
 
 const FORMAT_IN_URI = /^data:image\/(\w+)|^file:.*\.(\w+)$/;
-const ONE_PIXEL = {
-  width: 1,
-  height: 1,
-  colorType: ColorType.RGBA_8888,
-  alphaType: AlphaType.Premul,
-};
+const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+const ONE_PIXEL = { ...RGBA, width: 1, height: 1, alphaType: AlphaType.Premul };
+const BLENDS = { 'color-dodge': BlendMode.ColorDodge, 'color-burn': BlendMode.ColorBurn };
+
+/**
+ * @template T
+ * @param {T | null} made
+ */
+function unlessOutOfMemory(made) {
+  if (!made) {
+    throw new Error('No memory for the image');
+  }
+  return made;
+}
 
 /**
  * Skia reads only the header here, and decodes when the pixels are first needed.
@@ -36,18 +48,20 @@ async function load(uri) {
   }
 }
 
+/** @param {SkImage} image */
+const isOpaque = (image) => image.getImageInfo().alphaType === AlphaType.Opaque;
+
 /**
  * Skia draws a broken or truncated image without complaint. The rows it could not decode are left
  * transparent, which gives a JPEG away. They lie along any edge, depending on the orientation.
  * @param {SkImage} image
  */
 function isWhole(image) {
-  const isOpaque = image.getImageInfo().alphaType === AlphaType.Opaque;
   const corners = [
     image.readPixels(0, 0, ONE_PIXEL),
     image.readPixels(image.width() - 1, image.height() - 1, ONE_PIXEL),
   ];
-  return corners.every((rgba) => rgba && (!isOpaque || rgba[3] > 0));
+  return corners.every((rgba) => rgba && (!isOpaque(image) || rgba[3] > 0));
 }
 
 /** @type {SkSurface | null} */
@@ -56,7 +70,7 @@ let sharedSurface = null;
 /**
  * One surface serves every image. A canvas cannot be disposed of and keeps its surface alive, so
  * a surface for each would hold 17 MB a page until the garbage collector ran.
- * @param {JpegRecipe['size']} size
+ * @param {Drawing['size']} size
  */
 function surfaceFor({ width, height }) {
   const edge = Math.max(width, height);
@@ -64,71 +78,67 @@ function surfaceFor({ width, height }) {
     sharedSurface?.dispose();
     sharedSurface = Skia.Surface.Make(edge, edge);
   }
-  if (!sharedSurface) {
-    throw new Error('No memory to draw the image');
-  }
-  return sharedSurface;
+  return unlessOutOfMemory(sharedSurface);
 }
 
 /**
- * @param {SkCanvas} canvas
  * @param {SkImage} image
- * @param {JpegRecipe} recipe
+ * @returns {Drawn}
  */
-function paint(canvas, image, { background, placement, isMuchSmaller, covers, coverColour }) {
-  const { x, y, w, h, degrees } = placement;
-  canvas.clear(Skia.Color(background));
+function bitmapOf(image) {
+  const size = { width: image.width(), height: image.height() };
+  return {
+    ...size,
+    native: image,
+    encode: async (quality) =>
+      unlessOutOfMemory(image.encodeToBytes(ImageFormat.JPEG, quality * 100)),
+    toUri: async (quality) =>
+      `data:image/jpeg;base64,${unlessOutOfMemory(image.encodeToBase64(ImageFormat.JPEG, quality * 100))}`,
+    read: () => ({
+      ...size,
+      rgba: /** @type {Uint8Array} */ (
+        unlessOutOfMemory(image.readPixels(0, 0, { ...RGBA, ...size }))
+      ),
+    }),
+    dispose: () => image.dispose(),
+  };
+}
+
+/** @type {(canvas: SkCanvas, step: ImageStep, paint: SkPaint) => void} */
+function drawImage(canvas, { image, matrix, isMuchSmaller }, paint) {
   canvas.save();
-  canvas.rotate(degrees, x + w / 2, y + h / 2);
-  canvas.translate(x, y);
-  canvas.scale(w / image.width(), h / image.height());
+  canvas.concat(matrix);
   // Not drawImageRectOptions: on phones its strict edges turn mipmaps off.
   const mipmaps = isMuchSmaller ? MipmapMode.Linear : MipmapMode.None;
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
+  paint.setAntiAlias(false);
+  canvas.drawImageOptions(image.native, 0, 0, FilterMode.Linear, mipmaps, paint);
   canvas.restore();
-
-  const fill = Skia.Paint();
-  fill.setColor(Skia.Color(coverColour));
-  for (const cover of covers) {
-    canvas.drawRect(Skia.XYWHRect(cover.x, cover.y, cover.w, cover.h), fill);
-  }
-  fill.dispose();
 }
 
-/**
- * @param {SkImage} image
- * @param {JpegRecipe} recipe
- * @returns {Uint8Array}
- */
-function draw(image, recipe) {
-  const surface = surfaceFor(recipe.size);
-  const canvas = surface.getCanvas();
-  const bounds = Skia.XYWHRect(0, 0, recipe.size.width, recipe.size.height);
-  const untouched = canvas.save();
-  let snapshot;
-  try {
-    canvas.clipRect(bounds, ClipOp.Intersect, false);
-    paint(canvas, image, recipe);
-    snapshot = surface.makeImageSnapshot(bounds);
-    const jpeg = snapshot.encodeToBytes(ImageFormat.JPEG, recipe.quality * 100);
-    if (!jpeg) {
-      throw new Error('No memory to encode the image');
-    }
-    return jpeg;
-  } finally {
-    snapshot?.dispose();
-    canvas.restoreToCount(untouched);
+/** @type {(canvas: SkCanvas, step: PathStep, paint: SkPaint) => void} */
+function drawPath(canvas, { path, colour, opacity = 1, width }, paint) {
+  paint.setColor(Skia.Color(colour));
+  paint.setAlphaf(opacity);
+  if (width) {
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width);
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
   }
+  const outline = unlessOutOfMemory(Skia.Path.MakeFromSVGString(path));
+  canvas.drawPath(outline, paint);
+  outline.dispose();
 }
 
 /** @type {Codec} */
 export const codec = {
   async measure(uri) {
     const image = await load(uri);
-    const pixels = image ? image.width() * image.height() : 0;
+    const size = { width: image?.width() ?? 0, height: image?.height() ?? 0 };
+    const mayBeClear = image !== null && !isOpaque(image);
     image?.dispose();
     const [, mediaType, extension] = uri.match(FORMAT_IN_URI) ?? [];
-    return { format: mediaType ?? extension, pixels };
+    return { format: mediaType ?? extension, mayBeClear, ...size };
   },
 
   async decode(uri) {
@@ -137,11 +147,33 @@ export const codec = {
       image?.dispose();
       return null;
     }
-    return {
-      width: image.width(),
-      height: image.height(),
-      draw: async (recipe) => draw(image, recipe),
-      dispose: () => image.dispose(),
-    };
+    return bitmapOf(image);
+  },
+
+  fromPixels({ width, height, rgba }) {
+    const data = Skia.Data.fromBytes(/** @type {Uint8Array} */ (rgba));
+    const image = Skia.Image.MakeImage({ ...RGBA, width, height }, data, width * 4);
+    data.dispose();
+    return bitmapOf(unlessOutOfMemory(image));
+  },
+
+  draw({ size, background, steps }) {
+    const surface = surfaceFor(size);
+    const canvas = surface.getCanvas();
+    const bounds = Skia.XYWHRect(0, 0, size.width, size.height);
+    const untouched = canvas.save();
+    try {
+      canvas.clipRect(bounds, ClipOp.Intersect, false);
+      canvas.clear(Skia.Color(background));
+      for (const step of steps) {
+        const paint = Skia.Paint();
+        paint.setBlendMode(step.blend ? BLENDS[step.blend] : BlendMode.SrcOver);
+        'image' in step ? drawImage(canvas, step, paint) : drawPath(canvas, step, paint);
+        paint.dispose();
+      }
+      return bitmapOf(surface.makeImageSnapshot(bounds));
+    } finally {
+      canvas.restoreToCount(untouched);
+    }
   },
 };

@@ -3,37 +3,92 @@
 import { imageMeta } from 'image-meta';
 
 import { blobAt } from './blobHandle.web';
+import { drawInPerspective } from './drawInPerspective.web';
 
-/** @import { Codec, JpegRecipe } from '../notebook/ports' */
+/** @import { Codec, Drawing, Drawn, ImageStep, PathStep } from '../notebook/ports' */
+/** @typedef {OffscreenCanvasRenderingContext2D} Context */
 
 /**
- * @param {ImageBitmap} image
- * @param {JpegRecipe} recipe
+ * @param {Drawing['size']} size
+ * @param {boolean} alpha
  */
-async function draw(
-  image,
-  { size, background, placement, isMuchSmaller, covers, coverColour, quality },
-) {
-  const canvas = new OffscreenCanvas(size.width, size.height);
-  const context = canvas.getContext('2d', { alpha: false });
+function newContext({ width, height }, alpha) {
+  // In memory, not on the GPU: every drawing is read back at once.
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
+    alpha,
+    willReadFrequently: true,
+  });
   if (!context) {
-    throw new Error('No memory to draw the image');
+    throw new Error('No memory for the image');
   }
-  const { x, y, w, h, degrees } = placement;
-  context.fillStyle = background;
-  context.fillRect(0, 0, size.width, size.height);
-  context.imageSmoothingQuality = isMuchSmaller ? 'medium' : 'low';
-  context.translate(x + w / 2, y + h / 2);
-  context.rotate((degrees * Math.PI) / 180);
-  context.drawImage(image, -w / 2, -h / 2, w, h);
-  context.resetTransform();
+  return context;
+}
 
-  context.fillStyle = coverColour;
-  for (const cover of covers) {
-    context.fillRect(cover.x, cover.y, cover.w, cover.h);
+/**
+ * @param {Blob} blob
+ * @returns {Promise<string>}
+ */
+const dataUriOf = (blob) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+
+/**
+ * @param {Context} context
+ * @returns {Drawn}
+ */
+function bitmapOf(context) {
+  const { canvas } = context;
+  const { width, height } = canvas;
+  /** @param {number} quality */
+  const jpeg = (quality) => canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return {
+    width,
+    height,
+    native: canvas,
+    encode: async (quality) => new Uint8Array(await (await jpeg(quality)).arrayBuffer()),
+    toUri: async (quality) => dataUriOf(await jpeg(quality)),
+    read: () => ({ width, height, rgba: context.getImageData(0, 0, width, height).data }),
+    dispose() {
+      canvas.width = 0;
+    },
+  };
+}
+
+/** @type {(context: Context, step: ImageStep) => void} */
+function drawImage(context, { image, matrix, isMuchSmaller }) {
+  context.imageSmoothingQuality = isMuchSmaller ? 'medium' : 'low';
+  const [a, c, e, b, d, f, g, h] = matrix.map((value) => value / matrix[8]);
+  if (g === 0 && h === 0) {
+    context.setTransform(a, b, c, d, e, f);
+    context.drawImage(image.native, 0, 0);
+  } else {
+    drawInPerspective(
+      context,
+      image.native,
+      new DOMMatrix([a, b, 0, g, c, d, 0, h, 0, 0, 1, 0, e, f, 0, 1]),
+    );
   }
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
+/** @type {(context: Context, step: PathStep) => void} */
+function drawPath(context, { path, colour, opacity = 1, width }) {
+  context.globalAlpha = opacity;
+  if (width) {
+    Object.assign(context, {
+      strokeStyle: colour,
+      lineWidth: width,
+      lineCap: 'round',
+      lineJoin: 'round',
+    });
+    context.stroke(new Path2D(path));
+  } else {
+    context.fillStyle = colour;
+    context.fill(new Path2D(path));
+  }
 }
 
 /** @type {Codec} */
@@ -41,10 +96,10 @@ export const codec = {
   async measure(uri) {
     const bytes = new Uint8Array(await blobAt(uri).arrayBuffer());
     try {
-      const { type, width, height } = imageMeta(bytes);
-      return { format: type, pixels: width * height };
+      const { type, width = 0, height = 0 } = imageMeta(bytes);
+      return { format: type, mayBeClear: type !== 'jpg', width, height };
     } catch {
-      return { pixels: 0 };
+      return { width: 0, height: 0 };
     }
   },
 
@@ -54,9 +109,28 @@ export const codec = {
       image && {
         width: image.width,
         height: image.height,
-        draw: (recipe) => draw(image, recipe),
+        native: image,
         dispose: () => image.close(),
       }
     );
+  },
+
+  fromPixels({ width, height, rgba }) {
+    const context = newContext({ width, height }, true);
+    context.putImageData(new ImageData(Uint8ClampedArray.from(rgba), width, height), 0, 0);
+    return bitmapOf(context);
+  },
+
+  draw({ size, background, steps }) {
+    const context = newContext(size, background === 'transparent');
+    context.fillStyle = background;
+    context.fillRect(0, 0, size.width, size.height);
+    for (const step of steps) {
+      context.save();
+      context.globalCompositeOperation = step.blend ?? 'source-over';
+      'image' in step ? drawImage(context, step) : drawPath(context, step);
+      context.restore();
+    }
+    return bitmapOf(context);
   },
 };

@@ -94,14 +94,12 @@ async function outcomeOf(picking, edge) {
 export const takePhoto = (edge) =>
   outcomeOf(ImagePicker.openCamera({ ...PHOTO, ...shrunkTo(edge) }), edge);
 
-/** @param {number} edge */
-export function choosePhoto(edge) {
-  // Android's picker shrinks a PNG into a JPEG with black where it was transparent, so there it is
-  // left to shrinkIfLarge. iOS hands over a small HEIC unconverted, which Skia does not decode,
-  // unless a JPEG is forced.
-  const shrink = Platform.OS === 'ios' && { ...shrunkTo(edge), forceJpg: true };
-  return outcomeOf(ImagePicker.openPicker({ ...PHOTO, ...shrink }), edge);
-}
+/**
+ * The picker would shrink a long screenshot to a sliver and make a JPEG of a transparent PNG, so
+ * it hands over the file as it is, for `shrinkIfLarge`.
+ * @param {number} edge
+ */
+export const choosePhoto = (edge) => outcomeOf(ImagePicker.openPicker(PHOTO), edge);
 
 async function findLeftPhoto() {
   // The folder is missing unless something was left.

@@ -14,6 +14,9 @@ import { codec } from './codec';
 // Even for a header, Skia on Android reads the whole file into a Java buffer that grows by doubling.
 const SKIA_MAX_BYTES = 20e6;
 const SKIA_MAX_PIXELS = 25e6;
+const SKIA_FORMATS = /^image\/(jpeg|png|gif|webp|bmp)$/;
+// The shape from which a screenshot that is shrunk to one edge can no longer be read.
+const LONG_SHAPE = 2.5;
 
 /** Never rejects: the folder is missing unless an image was shrunk. */
 export const removeShrunkCopies = () =>
@@ -29,7 +32,7 @@ async function writeShrunkCopy(uri, mimeType, edge) {
   const { ImageManipulator, SaveFormat } = require('expo-image-manipulator');
   // Android remembers decoded images by address, and the picker may use a path twice.
   const source = { uri: uri.startsWith('file:') ? `${uri}?${Date.now()}` : uri };
-  const format = mimeType === 'image/jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
+  const format = /jpeg|hei[cf]/.test(mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
 
   let decoded, context, rendered;
   try {
@@ -46,21 +49,26 @@ async function writeShrunkCopy(uri, mimeType, edge) {
 }
 
 /**
- * Gives the image itself, or a copy that fits `edge` and keeps any transparency.
+ * Gives the image itself, or a copy that Skia can decode, that fits `edge` and that keeps any
+ * transparency. A long image is shrunk only as far as memory demands.
  * @param {IncomingImage} image Its `release` must call `removeShrunkCopies`.
  * @param {string} mimeType
  * @param {number} edge
  * @returns {Promise<Outcome>}
  */
 export async function shrinkIfLarge(image, mimeType, edge) {
-  const pixels =
-    image.byteLength > SKIA_MAX_BYTES ? Infinity : (await codec.measure(image.uri)).pixels;
-  if (pixels <= edge * edge) {
+  const size = image.byteLength > SKIA_MAX_BYTES ? null : await codec.measure(image.uri);
+  const pixels = size ? size.width * size.height : Infinity;
+  const shape = size ? Math.max(size.width / size.height, size.height / size.width) : 1;
+  const isLong = shape > LONG_SHAPE;
+  const isForeign = pixels === 0 && !SKIA_FORMATS.test(mimeType);
+  if (!isForeign && pixels <= (isLong ? SKIA_MAX_PIXELS : edge * edge)) {
     return { type: 'image', image };
   }
 
   try {
-    const copy = await writeShrunkCopy(image.uri, mimeType, edge);
+    const longEdge = isLong ? Math.floor(Math.sqrt(SKIA_MAX_PIXELS * shape)) : edge;
+    const copy = await writeShrunkCopy(image.uri, mimeType, longEdge);
     // Android's encoder swallows the error of a full disk.
     return copy.byteLength > 0
       ? { type: 'image', image: { ...image, ...copy } }

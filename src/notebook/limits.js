@@ -17,4 +17,7 @@ export const LIMITS = {
   archiveGigabytes: 100,
   archiveEntries: 500_000,
   manifestMegabytes: 300,
+  /** An image this many times as long as it is wide keeps its pixels, up to `longImageEdge`. */
+  longShape: 2.5,
+  longImageEdge: 24_000,
 };

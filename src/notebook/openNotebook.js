@@ -72,6 +72,8 @@ export async function openNotebook(device) {
   return {
     now,
     openImage: images.open,
+    openPage: images.openPage,
+    guessCorners: images.guessCorners,
     /** Calls back after each write that a screen could show, draft changes aside. */
     onChange: db.onChange,
     /** Calls back when a read or a write meets a damaged part of the database. */

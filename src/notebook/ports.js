@@ -4,7 +4,8 @@
  * An adapter rejects with an error whose `code` is `'storage-full'` when it runs out of space, and
  * `'database-damaged'` when SQLite finds its file unsound.
  *
- * @import { PixelRect, Placement, Size } from './images/geometry'
+ * @import { Size } from './images/geometry'
+ * @import { Matrix } from './images/perspective'
  */
 
 /** @typedef {string | number | Uint8Array | null} SqlValue */
@@ -57,28 +58,52 @@
  */
 
 /**
- * One JPEG to make: a background, the image at its placement, then solid covers. In pixels.
- * @typedef {object} JpegRecipe
- * @property {Size} size
- * @property {string} background
- * @property {Placement} placement
- * @property {boolean} isMuchSmaller Under half size, where plain bilinear scaling breaks up thin
- *   lines. Above that it looks the same as mipmaps and is twice as fast.
- * @property {PixelRect[]} covers
- * @property {string} coverColour
- * @property {number} quality From 0 to 1.
+ * Decoded, upright pixels. Only the codec knows what `native` is.
+ * @typedef {Size & { native: any, dispose: () => void }} Bitmap
  */
 
 /**
- * Decoded, upright pixels.
- * @typedef {Size & { draw: (recipe: JpegRecipe) => Promise<Uint8Array>, dispose: () => void }} Bitmap
+ * Rows of red, green, blue and alpha. For small images only: phones have no JIT.
+ * @typedef {Size & { rgba: Uint8Array | Uint8ClampedArray }} Pixels
+ */
+
+/**
+ * @typedef {object} ImageStep
+ * @property {Bitmap} image
+ * @property {Matrix} matrix From the image's pixels to the drawing's.
+ * @property {boolean} isMuchSmaller Under half size, where plain bilinear scaling breaks up thin
+ *   lines. Above that it looks the same as mipmaps and is twice as fast.
+ */
+
+/**
+ * An SVG path, filled or, given a `width`, drawn with a round pen.
+ * @typedef {{ path: string, colour: string, opacity?: number, width?: number }} PathStep
+ */
+
+/**
+ * A picture to make: a background, then each step over the last. In pixels.
+ * @typedef {object} Drawing
+ * @property {Size} size
+ * @property {string} background
+ * @property {((ImageStep | PathStep) & { blend?: 'color-dodge' | 'color-burn' })[]} steps
+ */
+
+/**
+ * A finished drawing. `encode` gives a JPEG and `toUri` one as a data URI, at a quality from 0 to 1.
+ * @typedef {Bitmap & {
+ *   encode: (quality: number) => Promise<Uint8Array>,
+ *   toUri: (quality: number) => Promise<string>,
+ *   read: () => Pixels,
+ * }} Drawn
  */
 
 /**
  * @typedef {object} Codec
- * @property {(uri: string) => Promise<{ format?: string, pixels: number }>} measure Reads the
- *   header alone. `pixels` is 0 when it cannot tell.
+ * @property {(uri: string) => Promise<Size & { format?: string, mayBeClear?: boolean }>} measure
+ *   Reads the header alone. The size is 0 by 0 when it cannot tell.
  * @property {(uri: string) => Promise<Bitmap | null>} decode Null when the data is no image.
+ * @property {(pixels: Pixels) => Bitmap} fromPixels
+ * @property {(drawing: Drawing) => Drawn} draw
  */
 
 /**

@@ -125,7 +125,7 @@ describe('sources', () => {
     expect([photo.at(0.5, 0.8), photo.at(0.5, 0.3)]).toEqual(['white', 'green']);
   });
 
-  test('a HEIC is converted by the picker', async () => {
+  test('a HEIC is converted by the platform', async () => {
     await app.pick('Photos', { bytes: pictures.heicHeader(), asJpeg: plain('blue') });
     expect(app.imagesOnScreen()[0].at(0.5, 0.5)).toBe('blue');
   });

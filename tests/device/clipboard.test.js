@@ -11,7 +11,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] 
 
 test('a small image needs no file', async () => {
   phone.clipboard = { bytes: plain('blue'), type: 'image/jpeg' };
-  expect((await readClipboard(EDGE)).image.uri).toMatch(/^data:image\/jpeg;base64,\S+$/);
+  expect((await readClipboard(EDGE)).image.uri).toMatch(/^data:image\/(jpeg|png);base64,\S+$/);
   expect(phone.disk.size).toBe(0);
 });
 

@@ -9,18 +9,14 @@ function decode(bytes) {
   return codec.decode('file:///photo.jpg');
 }
 
-const filling = (width, height, changes) => ({
-  size: { width, height },
-  background: '#FFFFFF',
-  placement: { x: 0, y: 0, w: width, h: height, degrees: 0 },
-  isMuchSmaller: false,
-  covers: [],
-  coverColour: '#000000',
-  quality: 0.9,
-  ...changes,
-});
+async function draw(bytes, { width, height }, ...more) {
+  const image = await decode(bytes);
+  const matrix = [width / image.width, 0, 0, 0, height / image.height, 0, 0, 0, 1];
+  const steps = [{ image, matrix, isMuchSmaller: false }, ...more];
+  return codec.draw({ size: { width, height }, background: '#FFFFFF', steps }).encode(0.9);
+}
 
-const draw = async (bytes, drawing) => (await decode(bytes)).draw(drawing);
+const filling = (width, height) => ({ width, height });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -46,7 +42,9 @@ test('drawings share a surface, and none shows through the next', async () => {
 
 test('a drawing that fails does not clip or shift the next', async () => {
   await draw(plain('red'), filling(200, 200));
-  await expect(draw(plain('red'), filling(10, 10, { covers: null }))).rejects.toThrow();
+  await expect(
+    draw(plain('red'), filling(10, 10), { image: null, matrix: [2, 0, 5, 0, 2, 5, 0, 0, 1] }),
+  ).rejects.toThrow();
   expect(pixelsOf(await draw(plain('blue'), filling(200, 200))).count('blue')).toBe(200 * 200);
 });
 

@@ -31,6 +31,12 @@ test.each([
   expect(pathsOnDisk()).toEqual([]);
 });
 
+test('a long screenshot from the library is handed over with all its pixels', async () => {
+  const bytes = pictures.picture({ width: 300, height: 9000, background: 'white', format: 'PNG' });
+  phone.nextPick = { bytes };
+  expect(phone.readUri((await choosePhoto(800)).image.uri)).toBe(bytes);
+});
+
 test('an unknown error is thrown, and leaves no file', async () => {
   phone.nextPick = { error: 'E_FAILED_TO_OPEN_CAMERA' };
   await expect(takePhoto(EDGE)).rejects.toThrow('E_FAILED_TO_OPEN_CAMERA');

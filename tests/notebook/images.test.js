@@ -1,6 +1,14 @@
-import { add, draftIn, incoming, reopen, tables } from '../support/notebook';
+import { add, draftIn, fillDraft, incoming, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
-import { orientedPhoto, pixelsOf, pngClaiming, worksheet } from '../support/pictures';
+import {
+  orientedPhoto,
+  OVER_ANSWER,
+  picture,
+  pixelsOf,
+  pngClaiming,
+  QUESTION,
+  worksheet,
+} from '../support/pictures';
 
 let notebook;
 beforeEach(async () => {
@@ -18,12 +26,102 @@ async function saved(image) {
 }
 
 test('a large photo shrinks to 2400 px and a small one is never enlarged', async () => {
-  const large = await saved({ bytes: worksheet({ width: 4000, height: 1000 }) });
-  expect(large.original).toMatchObject({ width: 2400, height: 600 });
-  expect(large.thumbnail).toMatchObject({ width: 240, height: 60 });
+  const large = await saved({ bytes: worksheet({ width: 4000, height: 2000 }) });
+  expect(large.original).toMatchObject({ width: 2400, height: 1200 });
+  expect(large.thumbnail).toMatchObject({ width: 900, height: 450 });
 
   const small = await saved({ bytes: worksheet({ width: 90, height: 1 }) });
   expect([small.original.width, small.edited.width, small.thumbnail.width]).toEqual([90, 90, 90]);
+});
+
+test.each([
+  ['white', 'dark'],
+  ['yellow', 'dark'],
+  ['black', 'light'],
+])('%s ink on a transparent PNG gets a %s background', async (ink, expected) => {
+  const bytes = picture({ width: 200, height: 100, patches: [[ink, QUESTION]], format: 'PNG' });
+  const { edited } = await saved({ bytes });
+  expect([edited.at(0.5, 0.3), edited.rgbAt(5, 90)[1] < 50 ? 'dark' : 'light']).toEqual([
+    ink,
+    expected,
+  ]);
+});
+
+test('a thumbnail from the first release is made larger when it is first shown, once', async () => {
+  const { side } = await saved({ bytes: worksheet(), masks: [OVER_ANSWER] });
+  const small = worksheet({ width: 180, height: 240, answer: { x: 0, y: 0, w: 0, h: 0 } });
+  phone.write(side.thumbnailPath, small);
+  notebook = await reopen();
+  expect(phone.read(side.thumbnailPath)).toBe(small);
+
+  const open = async () => phone.readUri((await notebook.openImage(side.thumbnailPath)).uri);
+  const large = await open();
+  expect([pixelsOf(large).height, pixelsOf(large).count('red')]).toEqual([800, 0]);
+  expect(await open()).toBe(large);
+
+  phone.write(side.thumbnailPath, small);
+  phone.write(side.originalPath, null);
+  expect(await open()).toBe(small);
+});
+
+describe('a long screenshot', () => {
+  // Lines two pixels high, across the join of two strips.
+  const lines = Array.from({ length: 50 }, (_, n) => [
+    'black',
+    { x: 0, y: (4640 + 4 * n) / 12_000, w: 1, h: 2 / 12_000 },
+  ]);
+  const answer = { x: 0.25, y: 0.41, w: 0.5, h: 0.005 };
+  const crop = { x: 0, y: 0.38, w: 1, h: 0.05 };
+  const screenshot = () =>
+    picture({
+      width: 400,
+      height: 12_000,
+      background: 'white',
+      patches: [...lines, ['red', answer]],
+      format: 'PNG',
+    });
+  const longestStored = () =>
+    Math.max(
+      ...phone.imageFiles
+        .map((path) => pixelsOf(phone.read(path)))
+        .flatMap(({ width, height }) => [width, height]),
+    );
+
+  test('keeps the pixels of its crop through a kill, in images of 2400 px at most', async () => {
+    await notebook.startNew();
+    await fillDraft(notebook, {
+      subject: 'Maths',
+      images: [{ bytes: screenshot(), crop, masks: [answer] }],
+    });
+    notebook = await reopen();
+    expect(longestStored()).toBe(2400);
+    const { itemId } = draftIn(notebook);
+    await notebook.saveAndNext();
+    expect(draftIn(notebook).sides).toMatchObject([{ width: 400, height: 12_000 }]);
+    await notebook.discard();
+    await phone.settle();
+
+    const [side] = (await notebook.readItem(itemId)).sides;
+    const edited = pixelsOf(phone.read(side.editedPath));
+    expect(edited).toMatchObject({ width: 400, height: 600 });
+    const isDark = Array.from({ length: 200 }, (_, n) => edited.rgbAt(200, 80 + n)[0] < 60);
+    expect(isDark).toEqual(isDark.map((_, n) => n % 4 < 2));
+    expect([
+      edited.count('red') > 10_000,
+      pixelsOf(phone.read(side.thumbnailPath)).count('red'),
+    ]).toEqual([true, 0]);
+    expect([phone.imageFiles.length, longestStored()]).toEqual([3, 2400]);
+  });
+
+  test('is saved whole when it is not cropped', async () => {
+    const { edited, thumbnail } = await saved({ bytes: screenshot(), masks: [answer] });
+    expect([edited.width, edited.height, edited.at(0.5, 0.4125), thumbnail.count('red')]).toEqual([
+      80,
+      2400,
+      'red',
+      0,
+    ]);
+  });
 });
 
 test('the original is a JPEG without EXIF', async () => {

@@ -3,7 +3,7 @@
 import fc from 'fast-check';
 
 import { backUp, everything, importZip, outgoingFiles } from '../support/archives';
-import { add, draftIn, reopen, setNow, tables } from '../support/notebook';
+import { add, draftIn, reopen, setNow, strokeThrough, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { worksheet } from '../support/pictures';
 
@@ -15,9 +15,26 @@ const names = (...all) => fc.shuffledSubarray(all);
 const part = fc.double({ min: 0.05, max: 0.45, noNaN: true });
 const rect = fc.record({ x: part, y: part, w: part, h: part });
 
+const inset = fc.double({ min: -0.1, max: 0.1, noNaN: true }).map((n) => n + 0.001);
+const corners = inset.map((n) => [
+  { x: n, y: 0.1 },
+  { x: 0.9, y: n },
+  { x: 1, y: 1 },
+  { x: 0.05, y: 0.95 },
+]);
+const stroke = fc
+  .tuple(
+    fc.array(fc.tuple(part, part), { minLength: 1, maxLength: 4 }),
+    fc.record({ width: part, isHighlighter: fc.boolean(), isHidden: fc.boolean() }),
+  )
+  .map((parts) => strokeThrough(...parts));
+
 const image = fc.record({
   width: fc.integer({ min: 30, max: 90 }),
   kind: fc.constantFrom('question', 'answer'),
+  corners: fc.option(corners, { freq: 2 }),
+  isCleaned: fc.boolean(),
+  strokes: fc.array(stroke, { maxLength: 2 }),
   crop: rect,
   turns: fc.nat(3),
   masks: fc.array(rect, { maxLength: 2 }),
@@ -63,7 +80,11 @@ async function fill(notebook, items) {
 
   // Two items on one original, and something in every table.
   const images = [
-    { bytes: worksheet({ width: 40, height: 40 }), masks: [{ x: 0, y: 0, w: 0.5, h: 0.5 }] },
+    {
+      bytes: worksheet({ width: 40, height: 40 }),
+      masks: [{ x: 0, y: 0, w: 0.5, h: 0.5 }],
+      strokes: [strokeThrough([[0.7, 0.7]])],
+    },
   ];
   const first = await add(notebook, { images, reasons: ['Slip'], tags: ['exam'] });
   await notebook.rate(first, 5);

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { BODY, CORNERS, dragged, drawn, EDGES, gripAt } from '../../src/screens/Editor/dragging';
+import {
+  BODY,
+  CORNERS,
+  dragged,
+  drawn,
+  EDGES,
+  gripAt,
+} from '../../src/screens/Editor/tools/dragging';
 
 const RECT = { x: 100, y: 100, w: 120, h: 90 };
 const RULES = { bounds: { width: 300, height: 400 }, smallest: 20 };

@@ -111,10 +111,14 @@ function hostParentOf(element) {
 /** Where a point of the photo, given in fractions, lies on the Editor's canvas while unturned. */
 function onCanvas([x, y]) {
   const photo = screen.getByRole('img', { name: 'Photo' });
-  const { left, top, width, height } = styleOf(photo);
-  const { transform } = styleOf(hostParentOf(hostParentOf(photo)));
-  const { translateX, translateY, scale } = Object.assign({}, ...transform);
-  return { x: translateX + (left + x * width) * scale, y: translateY + (top + y * height) * scale };
+  const box = styleOf(photo);
+  const exact = Object.assign({}, ...box.transform);
+  const [{ scale }] = styleOf(hostParentOf(photo)).transform.slice(-1);
+  const { left, top } = styleOf(hostParentOf(hostParentOf(photo)));
+  return {
+    x: left + (box.left + exact.translateX + box.width * (0.5 + (x - 0.5) * exact.scaleX)) * scale,
+    y: top + (box.top + exact.translateY + box.height * (0.5 + (y - 0.5) * exact.scaleY)) * scale,
+  };
 }
 
 export async function gesture(testId, start, end) {
@@ -132,6 +136,11 @@ export async function gesture(testId, start, end) {
 export async function drag(from, to) {
   await settle();
   await gesture('drag', onCanvas(from), onCanvas(to));
+}
+
+export async function tapPhoto(at) {
+  await settle();
+  await gesture('tap', onCanvas(at), onCanvas(at));
 }
 
 export const dragAcross = ({ x, y, w, h }) => drag([x, y], [x + w, y + h]);

@@ -65,9 +65,20 @@ export function incoming(bytes) {
   return { uri: 'file:///incoming.jpg', byteLength: bytes.length, release() {} };
 }
 
+/** A pen stroke through points of the page, each `[x, y]`. */
+export const strokeThrough = (points, changes) => ({
+  id: `stroke-${points.length}`,
+  points: points.flat(),
+  colour: '#0000FF',
+  width: 8,
+  isHighlighter: false,
+  isHidden: false,
+  ...changes,
+});
+
 export const draftIn = (notebook) => notebook.getDraftState().draft;
 
-/** Types into the open draft, and adds images: `{ bytes, kind, crop, turns, masks }`. */
+/** Types into the open draft, and adds images: `{ bytes, kind, masks }` and other parts of a side. */
 export async function fillDraft(notebook, { images = [], ...values }) {
   for (const { bytes, kind = 'question', masks = [], ...framing } of images) {
     await notebook.addImage(incoming(bytes), kind);

@@ -63,6 +63,9 @@ class Phone {
   }
 
   readUri(uri) {
+    if (uri.startsWith('data:')) {
+      return Buffer.from(uri.split(',')[1], 'base64');
+    }
     return this.disk.get(decodeURIComponent(uri.replace(/^file:\/\//, '')));
   }
 

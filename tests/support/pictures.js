@@ -33,7 +33,7 @@ function render(width, height, format, draw) {
 export function picture({ width, height, background, patches = [], format = 'JPEG' }) {
   return render(width, height, format, (canvas) => {
     const paint = new (kit().Paint)();
-    canvas.clear(background ? kit().Color(...RGB[background]) : kit().TRANSPARENT);
+    canvas.clear(background ? kit().Color(...(RGB[background] ?? background)) : kit().TRANSPARENT);
     for (const [colour, { x, y, w, h }] of patches) {
       paint.setColor(kit().Color(...RGB[colour]));
       canvas.drawRect(kit().XYWHRect(x * width, y * height, w * width, h * height), paint);
@@ -48,6 +48,69 @@ export function worksheet({ width = 600, height = 800, answer = ANSWER } = {}) {
     ['red', answer],
   ];
   return picture({ width, height, background: 'white', patches });
+}
+
+/** Where `photoOfPage` has each thing, in fractions of its page. */
+export const ON_PAGE = {
+  print: { x: 0.1, y: 0.1, w: 0.8, h: 0.3 },
+  pencil: { x: 0.1, y: 0.45, w: 0.8, h: 0.1 },
+  redInk: { x: 0.1, y: 0.58, w: 0.35, h: 0.06 },
+  blueInk: { x: 0.55, y: 0.58, w: 0.35, h: 0.06 },
+  shading: { x: 0.1, y: 0.7, w: 0.3, h: 0.2 },
+  solid: { x: 0.5, y: 0.7, w: 0.2, h: 0.2 },
+};
+
+/**
+ * A written page on tinted, unevenly lit paper, with the shadow of a hand and a camera's grain.
+ * `matrix`, 3 × 3 in fractions, lays it on a desk, and `degrees` tilts it.
+ */
+export function photoOfPage({ width = 900, height = 1200, matrix, degrees = 0 } = {}) {
+  const { BlendMode, BlurStyle, Color, MaskFilter, Paint, Shader, XYWHRect } = kit();
+  return render(width, height, 'JPEG', (canvas) => {
+    const paint = new Paint();
+    paint.setAntiAlias(true);
+    function fill({ x, y, w, h }, ...rgb) {
+      paint.setColor(Color(...rgb));
+      canvas.drawRect(XYWHRect(x, y, w, h), paint);
+    }
+    function write(area, ...rgb) {
+      for (let y = area.y; y < area.y + area.h - 0.02; y += 0.035) {
+        for (let x = area.x; x < area.x + area.w - 0.01; x += 0.0173) {
+          fill({ x, y, w: 0.005, h: 0.016 }, ...rgb);
+        }
+      }
+    }
+
+    canvas.clear(matrix ? Color(90, 60, 40) : Color(255, 255, 255));
+    canvas.save();
+    canvas.rotate(degrees, width / 2, height / 2);
+    canvas.scale(width, height);
+    canvas.concat(matrix ?? [1, 0, 0, 0, 1, 0, 0, 0, 1]);
+    fill({ x: 0, y: 0, w: 1, h: 1 }, 255, 255, 255);
+    write(ON_PAGE.print, 30, 30, 30);
+    write(ON_PAGE.pencil, 185, 185, 185);
+    write(ON_PAGE.redInk, 220, 30, 30);
+    write(ON_PAGE.blueInk, 30, 50, 200);
+    fill(ON_PAGE.shading, 205, 205, 205);
+    fill(ON_PAGE.solid, 25, 25, 25);
+    canvas.restore();
+
+    paint.setBlendMode(BlendMode.Multiply);
+    paint.setColor(Color(165, 165, 172));
+    paint.setMaskFilter(MaskFilter.MakeBlur(BlurStyle.Normal, width / 45, false));
+    canvas.drawOval(XYWHRect(0.6 * width, 0.15 * height, 0.7 * width, 0.3 * height), paint);
+    paint.setMaskFilter(null);
+    paint.setAntiAlias(false);
+    for (let y = 0; y < height; y++) {
+      const light = [225, 215, 190].map((level) => level * (1 - (0.27 * y) / height));
+      fill({ x: 0, y, w: width, h: 1 }, ...light);
+    }
+    paint.setBlendMode(BlendMode.SrcOver);
+    paint.setAlphaf(0.05);
+    paint.setShader(Shader.MakeFractalNoise(0.7, 0.7, 1, 1, 0, 0));
+    canvas.drawPaint(paint);
+    paint.delete();
+  });
 }
 
 export const plain = (colour) => picture({ width: 120, height: 80, background: colour });
@@ -109,10 +172,11 @@ function withImage(bytes, read) {
 
 export const canDecode = (bytes) => withImage(bytes, Boolean);
 
+/** As a JPEG on a background or, without one, as a PNG. */
 export const reencode = (bytes, background) =>
   withImage(bytes, (image) =>
-    render(image.width(), image.height(), 'JPEG', (canvas) => {
-      canvas.clear(kit().Color(...RGB[background]));
+    render(image.width(), image.height(), background ? 'JPEG' : 'PNG', (canvas) => {
+      canvas.clear(background ? kit().Color(...RGB[background]) : kit().TRANSPARENT);
       canvas.drawImage(image, 0, 0);
     }),
   );
@@ -153,10 +217,21 @@ export function pixelsOf(bytes) {
     return points;
   }
 
+  /** How many pixels are within a few levels of a colour. */
+  function countNear(rgb) {
+    let count = 0;
+    for (let index = 0; index < data.length; index += 4) {
+      count += rgb.every((level, channel) => Math.abs(data[index + channel] - level) < 12);
+    }
+    return count;
+  }
+
   return {
     width,
     height,
+    countNear,
     at,
+    rgbAt: (x, y) => [...data.subarray(4 * (y * width + x), 4 * (y * width + x) + 3)],
     where,
     count: (colour) => where(colour).length,
     corners: () => [at(0.25, 0.25), at(0.75, 0.25), at(0.25, 0.75), at(0.75, 0.75)],

@@ -13,7 +13,7 @@ import { RADIUS } from '../theme';
 export function IconButton({ icon, label, ...props }) {
   return (
     <Tappable aria-label={label} {...props} style={styles.button}>
-      <Icon name={icon} tone="accent" />
+      <Icon name={icon} tone={props.disabled ? 'outline' : 'accent'} />
     </Tappable>
   );
 }

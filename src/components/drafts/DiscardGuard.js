@@ -29,7 +29,9 @@ export function DiscardGuard({ draft, staysInDraft = false }) {
     if (isSaving || staysInDraft) {
       return !isSaving;
     }
-    if (hasWork) {
+    if (draft.isUntouched) {
+      notebook.discard().then(leave);
+    } else if (hasWork) {
       setIsAsking(true);
     } else {
       queueMicrotask(leave);

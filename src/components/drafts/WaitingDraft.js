@@ -14,13 +14,13 @@ import { Notice } from '../layout/Notice';
  * @param {() => void} props.onDiscard
  */
 export function WaitingDraft({
-  draft: { isEdit, isSalvaged, values, sides },
+  draft: { isEdit, isSalvaged, isUntouched, values, sides },
   onResume,
   onDiscard,
 }) {
   const { t } = useTranslation();
   const summary = [
-    t(isEdit ? 'draft.edit' : 'draft.new'),
+    t(isEdit ? 'draft.edit' : isUntouched ? 'draft.next' : 'draft.new'),
     values.subject.trim(),
     sides.length > 0 && t('counts.images', { count: sides.length }),
     values.questionText.trim(),

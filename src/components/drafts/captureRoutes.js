@@ -10,12 +10,25 @@ import { StackActions } from '@react-navigation/native';
  */
 export const hasFirstSide = ({ sides, firstSideId }) => sides.some(({ id }) => id === firstSideId);
 
+/** @param {Draft} draft */
+const itemBehind = ({ isEdit, itemId, fromItemId }) => (isEdit ? itemId : fromItemId);
+
 /**
  * The action that leaves a draft's screens for the one that it began on.
  * @param {Draft} draft
  */
-export const leaveDraft = ({ isEdit, itemId }) =>
-  isEdit ? StackActions.popTo('Item', { itemId }) : StackActions.popTo('Tabs');
+export const leaveDraft = (draft) => {
+  const itemId = itemBehind(draft);
+  return itemId ? StackActions.popTo('Item', { itemId }) : StackActions.popTo('Tabs');
+};
+
+/**
+ * The action that opens the page of a draft from `saveAndNext` or `startOnPageOf`: back to the
+ * Editor from the form, or on to it from Item detail.
+ * @param {Draft} draft
+ */
+export const openPage = ({ firstSideId: sideId, fromItemId }) =>
+  StackActions[fromItemId ? 'push' : 'popTo']('Editor', { sideId, openedAs: 'first' });
 
 /**
  * Rebuilds the screens that were open on a draft, so that Back does what it did then.
@@ -23,12 +36,13 @@ export const leaveDraft = ({ isEdit, itemId }) =>
  * @param {Draft} draft
  */
 export function resumeDraft(navigation, draft) {
-  const { isEdit, itemId, sides, firstSideId, openSideId, openedAs } = draft;
+  const { sides, firstSideId, openSideId, openedAs } = draft;
+  const itemId = itemBehind(draft);
   const isInEditor = sides.some(({ id }) => id === openSideId);
   const isAtFirstSide = isInEditor && openedAs === 'first';
   const steps = [
     StackActions.popTo('Tabs'),
-    isEdit && StackActions.push('Item', { itemId }),
+    itemId && StackActions.push('Item', { itemId }),
     hasFirstSide(draft) && StackActions.push('Editor', { sideId: firstSideId, openedAs: 'first' }),
     !isAtFirstSide && StackActions.push('Metadata'),
     !isAtFirstSide && isInEditor && StackActions.push('Editor', { sideId: openSideId, openedAs }),

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,6 @@ import { themedStyles } from '../theme';
 
 /**
  * @typedef {object} Props
- * @property {string} path
  * @property {string} [label] Leave out where the control around the image names it.
  * @property {'fill' | 'contain'} contentFit
  * @property {import('react').ComponentProps<typeof Image>['style']} [style] By default it fills its parent.
@@ -34,21 +33,31 @@ function Placeholder({ isExplained }) {
   );
 }
 
-/** @param {Props} props */
-function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFill, children }) {
-  const { openImage } = useNotebook();
+/**
+ * Shows what `open` gives. When `open` changes, the old picture stays until the new one is there.
+ * @param {Props & { open: (isDamaged: boolean) => Promise<import('../../notebook/ports').ImageHandle | null> }} props
+ */
+export function OpenedImage({
+  open,
+  label = '',
+  contentFit,
+  style = StyleSheet.absoluteFill,
+  children,
+}) {
   // Undefined while it opens, and null when there is nothing to show.
   const [uri, setUri] = useState(/** @type {string | null | undefined} */ (undefined));
   const [isDamaged, setIsDamaged] = useState(false);
 
   // Before the paint, so that the file is read while the frame is drawn.
   useLayoutEffect(() => {
-    const opening = openImage(path, { isDamaged }).catch(logUnexpected);
-    opening.then((file) => setUri(file?.uri ?? null));
+    let isWanted = true;
+    const opening = open(isDamaged).catch(logUnexpected);
+    opening.then((file) => isWanted && setUri(file?.uri ?? null));
     return () => {
+      isWanted = false;
       opening.then((file) => file?.release());
     };
-  }, [openImage, path, isDamaged]);
+  }, [open, isDamaged]);
 
   /** Has the file made again, once. */
   function fail() {
@@ -86,9 +95,16 @@ function OneImage({ path, label = '', contentFit, style = StyleSheet.absoluteFil
  * A file of the notebook, or a placeholder where it is missing or damaged. Each path gets a view of
  * its own: a reused one keeps its old picture until the new one loads, under the wrong masks.
  *
- * @param {Props} props
+ * @param {Props & { path: string }} props
  */
-export const StoredImage = (props) => <OneImage key={props.path} {...props} />;
+export function StoredImage({ path, ...props }) {
+  const { openImage } = useNotebook();
+  const open = useCallback(
+    (/** @type {boolean} */ isDamaged) => openImage(path, { isDamaged }),
+    [openImage, path],
+  );
+  return <OpenedImage key={path} open={open} {...props} />;
+}
 
 const useStyles = themedStyles((colours) => ({
   placeholder: {

@@ -7,7 +7,8 @@ import { useZoom } from './useZoom';
 import { isWithin, toFrame, viewportStyle } from './viewport';
 import { ZoomButton } from './ZoomButton';
 import { Gesture, GestureDetector } from '../../device/nativeViews';
-import { fit, framedSize, maskedArea, toPixels } from '../../notebook/images/geometry';
+import { fit, framedSize, toPixels } from '../../notebook/images/geometry';
+import { hiddenArea } from '../../notebook/images/hidden';
 import { useKeptInView, useScrollBy } from '../layout/ScrollingPage';
 import { usePageLayout } from '../layout/usePageLayout';
 import { GUTTER, themedStyles } from '../theme';
@@ -38,7 +39,7 @@ export function ZoomableImage({ side, isMasked, label }) {
   const { viewport, isZoomed, pinch, panBy, resetZoom, toggleAt } = useZoom(size, frameAt, 0);
   const frame = frameAt(viewport.scale);
 
-  const area = maskedArea(side.masks, side);
+  const area = useMemo(() => hiddenArea(side), [side]);
   const answer = area && toFrame(toPixels(area, size), viewport);
   const answerRef = useKeptInView(!isMasked && answer !== null);
   const [wasMasked, setWasMasked] = useState(isMasked);
@@ -66,13 +67,7 @@ export function ZoomableImage({ side, isMasked, label }) {
         <View collapsable={false} style={[styles.frame, frame]}>
           {answer && <View ref={answerRef} collapsable={false} style={boxStyle(answer)} />}
           <View style={viewportStyle(viewport)}>
-            <MaskedImage
-              path={side.editedPath}
-              framing={side}
-              masks={isMasked ? side.masks : []}
-              size={size}
-              label={label}
-            />
+            <MaskedImage side={side} isRevealed={!isMasked} size={size} label={label} />
           </View>
         </View>
       </GestureDetector>

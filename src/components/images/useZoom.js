@@ -3,11 +3,13 @@ import { useMemo, useState } from 'react';
 import { settled, UNZOOMED, zoomed } from './viewport';
 import { Gesture } from '../../device/nativeViews';
 import { useLatest } from '../hooks/useLatest';
+import { MAX_WIDTH } from '../theme';
 
 /** @import { Point, Size } from '../../notebook/images/geometry' */
 /** @import { Viewport } from './viewport' */
 
 const BUTTON_SCALE = 2.5;
+const MOST_BEYOND_BUTTON = 3.2;
 
 /**
  * Pinch zoom for content in a frame. Two fingers also move it.
@@ -21,12 +23,19 @@ export function useZoom(content, frameAt, margin) {
   /** @param {Viewport} each */
   const settle = (each) => settled(each, content, frameAt(each.scale), margin);
   const viewport = settle(wanted);
-  const latest = useLatest({ viewport, settle });
+  // A long screenshot fits as a sliver, and can be read only once it fills the width.
+  const buttonScale = Math.max(
+    BUTTON_SCALE,
+    Math.min(frameAt(1).width - 2 * margin, MAX_WIDTH) / content.width,
+  );
+  const latest = useLatest({ viewport, settle, buttonScale });
 
   const controls = useMemo(() => {
+    const maxScale = () => latest.current.buttonScale * MOST_BEYOND_BUTTON;
+
     /** @type {(factor: number, from: Point, to?: Point) => void} */
     const zoomBy = (factor, from, to) =>
-      setWanted((current) => zoomed(latest.current.settle(current), factor, from, to));
+      setWanted((current) => zoomed(latest.current.settle(current), factor, maxScale(), from, to));
 
     const resetZoom = () => setWanted(UNZOOMED);
 
@@ -48,13 +57,19 @@ export function useZoom(content, frameAt, margin) {
     const pinch = Gesture.Pinch()
       .runOnJS(true)
       .withTestId('pinch')
-      .onTouchesDown(followFingers)
+      .onTouchesDown((event) => {
+        // Two fingers that never move apart start no pinch, and must not count as a tap either.
+        pinches += Number(event.allTouches.length > 1);
+        followFingers(event);
+      })
       .onTouchesMove(followFingers)
       .onStart(() => {
         pinches++;
         start = { viewport: latest.current.viewport, focus };
       })
-      .onUpdate(({ scale }) => setWanted(zoomed(start.viewport, scale, start.focus, focus)));
+      .onUpdate(({ scale }) =>
+        setWanted(zoomed(start.viewport, scale, maxScale(), start.focus, focus)),
+      );
 
     return {
       pinch,
@@ -75,7 +90,7 @@ export function useZoom(content, frameAt, margin) {
 
       /** @param {Point} point Zooms in on it, or all the way out. */
       toggleAt: (point) =>
-        latest.current.viewport.scale > 1 ? resetZoom() : zoomBy(BUTTON_SCALE, point),
+        latest.current.viewport.scale > 1 ? resetZoom() : zoomBy(latest.current.buttonScale, point),
     };
   }, [latest]);
 

@@ -7,8 +7,6 @@ import { clamp } from '../../notebook/images/geometry';
  * @typedef {Point & { scale: number }} Viewport
  */
 
-const MAX_SCALE = 8;
-
 /** @type {Viewport} */
 export const UNZOOMED = { scale: 1, x: 0, y: 0 };
 
@@ -35,12 +33,13 @@ export function settled({ scale, x, y }, content, frame, margin) {
  * Zooms by `factor`, and carries what was under `from` to `to`.
  * @param {Viewport} viewport
  * @param {number} factor
+ * @param {number} maxScale
  * @param {Point} from
  * @param {Point} to
  * @returns {Viewport}
  */
-export function zoomed(viewport, factor, from, to = from) {
-  const scale = clamp(viewport.scale * factor, 1, MAX_SCALE);
+export function zoomed(viewport, factor, maxScale, from, to = from) {
+  const scale = clamp(viewport.scale * factor, 1, maxScale);
   const held = toContent(from, viewport);
   return { scale, x: to.x - held.x * scale, y: to.y - held.y * scale };
 }

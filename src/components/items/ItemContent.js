@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SubjectLabel } from './SubjectLabel';
-import { maskedArea } from '../../notebook/images/geometry';
+import { hidesAnything } from '../../notebook/images/hidden';
 import { Text } from '../controls/Text';
 import { ZoomableImage } from '../images/ZoomableImage';
 import { useKeptInView } from '../layout/ScrollingPage';
@@ -39,7 +39,7 @@ function Side({ item, kind, isMasked }) {
 /** @param {{ item: Item }} props */
 function Revealed({ item }) {
   const { t } = useTranslation();
-  const hasMasks = item.sides.some((side) => maskedArea(side.masks, side));
+  const hasMasks = item.sides.some(hidesAnything);
   const hasAnswer = Boolean(item.answerText) || item.sides.some((side) => side.kind === 'answer');
   const showsAnswer = hasAnswer || !hasMasks;
   const view = useKeptInView(showsAnswer || item.note !== '');

@@ -3,6 +3,7 @@
 import * as v from 'valibot';
 
 import { isDay } from '../days';
+import { canStraighten } from '../images/straightening';
 import { LIMITS } from '../limits';
 import { cleanName } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
@@ -36,9 +37,10 @@ const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const time = whole(0, LAST_TIME);
 const day = v.pipe(v.string(), v.check(isDay));
 const count = whole(0, 1e6);
+const colour = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i));
 const stars = v.picklist([1, 2, 3, 4, 5]);
 
-// Dragging leaves rounding errors, and may leave a mask partly off the image.
+// Dragging leaves rounding errors.
 const ROUNDING = 1e-6;
 const crop = v.pipe(
   v.object({
@@ -49,13 +51,25 @@ const crop = v.pipe(
   }),
   v.check(({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + ROUNDING),
 );
-const mask = v.object({
+// Straightening a small part of a photo leaves the marks on the rest far off the page.
+const place = between(-1e6, 1e6);
+const extent = between(0, 1e6);
+const mask = v.object({ id, x: place, y: place, w: extent, h: extent });
+const stroke = v.object({
   id,
-  x: between(-1, 1),
-  y: between(-1, 1),
-  w: between(0, 2),
-  h: between(0, 2),
+  points: v.pipe(
+    v.array(place),
+    v.check((points) => points.length > 0 && points.length % 2 === 0),
+  ),
+  colour,
+  width: between(Number.MIN_VALUE, 1e6),
+  isHighlighter: v.boolean(),
+  isHidden: v.boolean(),
 });
+const corners = v.pipe(
+  v.array(v.object({ x: place, y: place })),
+  v.check((quad) => quad.length === 4 && canStraighten(quad)),
+);
 
 /** The name of an entry, or null for a file that the exporting notebook did not have. */
 const entry = v.nullable(v.string());
@@ -65,9 +79,12 @@ const side = v.object({
   kind: v.picklist(['question', 'answer']),
   width: whole(1, LIMITS.imageEdge),
   height: whole(1, LIMITS.imageEdge),
+  corners: v.optional(v.nullable(corners), null),
+  isCleaned: v.optional(v.boolean(), false),
   crop,
   turns: whole(0, 3),
   masks: v.array(mask),
+  strokes: v.optional(v.array(stroke), []),
   files: v.object({ edited: entry, original: entry, thumbnail: entry }),
 });
 
@@ -108,9 +125,7 @@ const item = v.pipe(
 const named = (limit) => ({ id, name: name(limit), isKept: v.boolean(), createdAt: time });
 
 const notebook = v.object({
-  subjects: v.array(
-    v.object({ ...named(LIMITS.subject), colour: v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i)) }),
-  ),
+  subjects: v.array(v.object({ ...named(LIMITS.subject), colour })),
   learningContents: v.array(
     v.object({ ...named(LIMITS.learningContent), subject: name(LIMITS.subject) }),
   ),

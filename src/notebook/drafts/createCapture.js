@@ -1,6 +1,8 @@
 import { draftOf, movedEarlier, newDraft, writeDraft } from './drafts';
+import { nextOnPage, pageOf } from './nextOnPage';
 import { validFields } from '../items/fields';
 import { readItem } from '../items/readItems';
+import { readFramingsOn, withoutRenditions } from '../items/sides';
 import { LIMITS } from '../limits';
 import { readLastSubject } from '../names/names';
 import { NotebookError } from '../NotebookError';
@@ -8,7 +10,7 @@ import { readLooseFiles } from '../storage/looseFiles';
 import { isLongerThan } from '../text/isLongerThan';
 
 /** @import { Draft, OpenedAs } from './drafts' */
-/** @import { FormValues } from '../items/fields' */
+/** @import { Fields, FormValues } from '../items/fields' */
 /** @import { Side, SideKind } from '../items/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { IncomingImage } from '../ports' */
@@ -49,17 +51,49 @@ export function createCapture({ db, drafts, images, keeper, writer }) {
       )
       .finally(image.release);
 
+  /** @param {string} itemId */
+  async function existingItem(itemId) {
+    const item = await db.read((sql) => readItem(sql, itemId));
+    if (!item) {
+      throw new NotebookError('item-deleted');
+    }
+    return item;
+  }
+
+  /**
+   * Turns the draft into an item, and stores the draft that follows it, in one transaction.
+   * @param {(draft: Draft, fields: Fields) => Draft | null} following
+   */
+  const saveThen = (following) =>
+    drafts.handOver(async (draft) => {
+      const { itemId, values, sides } = draft;
+      const fields = validFields(values, sides);
+      const next = following(draft, fields);
+      await writer.saveItems(async () => [{ id: itemId, fields, sides }], {
+        first: (tx) => writeDraft(tx, next),
+      });
+      return next;
+    });
+
   return {
     startNew,
     addImage,
 
     /** @param {string} itemId */
-    async startEdit(itemId) {
-      const item = await db.read((sql) => readItem(sql, itemId));
-      if (!item) {
-        throw new NotebookError('item-deleted');
+    startEdit: async (itemId) => begin(draftOf(await existingItem(itemId))),
+
+    /**
+     * Begins another question on the photo that an item was cut from.
+     * @param {string} itemId An item with a question image.
+     */
+    async startOnPageOf(itemId) {
+      const item = await existingItem(itemId);
+      const page = pageOf(item);
+      if (!page) {
+        throw new NotebookError('original-lost');
       }
-      begin(draftOf(item));
+      const earlier = await db.read((sql) => readFramingsOn(sql, page.originalPath));
+      begin({ ...nextOnPage(withoutRenditions(page), item, earlier), fromItemId: itemId });
     },
 
     /**
@@ -137,13 +171,15 @@ export function createCapture({ db, drafts, images, keeper, writer }) {
         drafts.update(({ sides }) => ({ sides: sides.filter(({ id }) => id !== sideId) })),
       ),
 
-    /** Turns the draft into an item in one transaction. */
-    save: () =>
-      drafts.handOver(({ itemId, values, sides }) =>
-        writer.saveItems(async () => [{ id: itemId, fields: validFields(values, sides), sides }], {
-          first: (tx) => writeDraft(tx, null),
-        }),
-      ),
+    save: () => saveThen(() => null),
+
+    /** Saves, and leaves a draft for the next question on the same page, if there is a page. */
+    saveAndNext: () =>
+      saveThen((draft, fields) => {
+        const page = pageOf(draft);
+        const earlier = page?.id === draft.firstSideId ? (draft.earlierCrops ?? []) : [];
+        return page ? { ...nextOnPage(page, fields, [...earlier, page]), isUntouched: true } : null;
+      }),
 
     discard: () => keeper.run(drafts.discard),
   };

@@ -81,7 +81,9 @@ export function createDraftStore({ db, reserve }, stored) {
     /** After a failed write the stored draft differs from the one in memory. Both keep their files. */
     async readHeldFiles() {
       const both = [(await db.read(readDraft)).draft, state.draft];
-      return both.flatMap((draft) => draft?.sides ?? []).map((side) => side.originalPath);
+      return both
+        .flatMap((draft) => draft?.sides ?? [])
+        .flatMap((side) => [side.originalPath, ...(side.stripPaths ?? [])]);
     },
 
     /**
@@ -97,6 +99,9 @@ export function createDraftStore({ db, reserve }, stored) {
       const draft = { ...before, ...change(before) };
       if (dequal(draft, before) && !state.writeError) {
         return;
+      }
+      if (draft.isUntouched && !dequal(workIn(draft), workIn(before))) {
+        draft.isUntouched = false;
       }
       const hasWork = !dequal(workIn(draft), workIn(untouched));
       setState({ draft, hasWork });
@@ -114,15 +119,17 @@ export function createDraftStore({ db, reserve }, stored) {
     },
 
     /**
-     * Holds the draft still for `save`, which must remove the stored one. If it fails the draft stays.
-     * @param {(draft: Draft) => Promise<unknown>} save
+     * Holds the draft still for `save`, which must replace the stored one with the draft that it
+     * gives, or with none. If it fails the draft stays.
+     * @param {(draft: Draft) => Promise<Draft | null>} save
      */
     async handOver(save) {
       if (state.draft && !state.isSaving) {
         setState({ isSaving: true });
         try {
-          await save(state.draft);
-          reset(null);
+          const draft = await save(state.draft);
+          untouched = null;
+          setState({ draft, hasWork: draft !== null, isSaving: false, writeError: null });
         } catch (error) {
           setState({ isSaving: false });
           throw error;

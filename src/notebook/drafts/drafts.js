@@ -17,6 +17,8 @@ import { newId } from '../storage/newId';
  * @typedef {'first' | 'added' | 'reopened'} OpenedAs
  */
 
+/** @typedef {Pick<Side, 'crop' | 'corners'>} EarlierCrop */
+
 /**
  * @typedef {object} Draft
  * @property {string} itemId Fixed from the start, so saving twice cannot make two items.
@@ -28,6 +30,9 @@ import { newId } from '../storage/newId';
  * @property {OpenedAs} openedAs
  * @property {SideKind} [awaitedKind] What the photo that was last asked for is of.
  * @property {boolean} [isSalvaged] It holds the photos of a draft that could not be read.
+ * @property {EarlierCrop[]} [earlierCrops] The questions already cut from its first photo.
+ * @property {boolean} [isUntouched] Save and next left it, and it has not been worked on.
+ * @property {string} [fromItemId] The item on whose page it was begun.
  */
 
 /** @type {Pick<Draft, 'firstSideId' | 'openSideId' | 'openedAs'>} */
@@ -89,7 +94,15 @@ const draftSchema = object({
       height: size,
       turns: size,
       crop: rect,
+      corners: array(object({ x: size, y: size }))
+        .length(4)
+        .nullable()
+        .defined(),
+      isCleaned: boolean().required(),
       masks: array(rect).required(),
+      strokes: array(
+        object({ points: array().min(2).required(), colour: text, width: size }),
+      ).required(),
     }),
   ).required(),
 })

@@ -1,65 +1,135 @@
-import { unframed } from './geometry';
-import { originalRecipe, RENDITIONS } from './renditions';
-import { readSideRenderedAs } from '../items/sides';
+import { createPainter } from './createPainter';
+import { createPreviews } from './createPreviews';
+import { cutOut } from './cutOut';
+import { overlap, toFramed, unframed, WHOLE } from './geometry';
+import { isLong, keptSize, stretchAround, stripsOf } from './longImages';
+import { backgroundFor } from './paper/backgroundFor';
+import { isPhotoOfPaper } from './paper/cleaning';
+import { framed, QUALITY, RENDITIONS, sourceOf, WHITE } from './renditions';
+import { isSmallThumbnail, mayBeSmallThumbnail } from './smallThumbnails';
+import { readSideRenderedAs, uneditedSide } from '../items/sides';
 import { LIMITS } from '../limits';
 import { logUnexpected, NotebookError } from '../NotebookError';
-import { newId } from '../storage/newId';
 import { openWholeJpeg } from '../storage/openWholeJpeg';
 import { keepSpareCopy } from '../storage/spareCopies';
 
-/** @import { Size } from './geometry' */
+/** @import { Source } from './renditions' */
 /** @import { SavedSide, Side, SideKind } from '../items/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Bitmap, IncomingImage } from '../ports' */
 /** @typedef {ReturnType<typeof createImageStore>} ImageStore */
 
 /**
- * @param {string} originalPath
- * @param {Size} size
- * @param {SideKind} kind
- * @returns {Side}
+ * @template T
+ * @param {T | null} made
  */
-const newSide = (originalPath, size, kind) => ({
-  id: newId(),
-  kind,
-  originalPath,
-  ...unframed(size),
-  masks: [],
-});
+function unlessLost(made) {
+  if (!made) {
+    throw new NotebookError('original-lost');
+  }
+  return made;
+}
 
 /**
- * Makes the notebook's image files. All but `open` belong inside a job of the keeper.
+ * Makes the notebook's image files. All that writes one, but `open`, belongs inside a job of the
+ * keeper.
  * @param {Pick<Parts, 'db' | 'device' | 'keeper'>} parts
  */
 export function createImageStore({ db, device: { files, codec, now }, keeper }) {
-  /**
-   * Lends the pixels of a file to `work`. Null when the file is missing or damaged.
-   * @template T
-   * @param {string} path
-   * @param {(bitmap: Bitmap) => Promise<T>} work
-   */
-  async function withBitmap(path, work) {
-    const file = await openWholeJpeg(files, path);
-    const bitmap = file && (await codec.decode(file.uri).finally(file.release));
-    return bitmap && work(bitmap).finally(bitmap.dispose);
-  }
+  const painter = createPainter({ files, codec });
+  const { prepare, ...previews } = createPreviews({ files, painter });
 
   /** @param {IncomingImage} image */
   async function decodeIncoming({ uri, byteLength }) {
     if (byteLength > LIMITS.imageMegabytes * 1e6) {
       throw new NotebookError('image-too-heavy', { limit: LIMITS.imageMegabytes });
     }
-    const { format, pixels } = await codec.measure(uri);
-    if (pixels > LIMITS.imageMegapixels * 1e6) {
+    const { format, mayBeClear, width, height } = await codec.measure(uri);
+    if (width * height > LIMITS.imageMegapixels * 1e6) {
       throw new NotebookError('image-too-large', { limit: LIMITS.imageMegapixels });
     }
-    const bitmap = pixels > 0 && (await codec.decode(uri));
+    const bitmap = width * height > 0 && (await codec.decode(uri));
     if (!bitmap) {
       throw format
         ? new NotebookError('image-unreadable', { format: format.toUpperCase() })
         : new NotebookError('not-an-image');
     }
-    return bitmap;
+    return { bitmap, mayBeClear };
+  }
+
+  /**
+   * Writes a photo as an original, and a long one in strips besides.
+   * @param {Bitmap} photo
+   * @param {string} background
+   * @param {SideKind} kind
+   */
+  async function writeOriginal(photo, background, kind) {
+    const whole = unframed(isLong(photo) ? keptSize(photo) : photo);
+    /** @param {import('./geometry').UnitRect} crop */
+    const drawingOf = (crop) => framed(sourceOf(photo), { ...whole, crop }, undefined, background);
+    const areas = isLong(whole) ? stripsOf(whole) : [];
+    const naming = keeper.newPaths(1 + areas.length);
+
+    return painter.withDrawn(drawingOf(WHOLE), async (original) => {
+      const [paths, jpeg] = await Promise.all([naming, original.encode(QUALITY)]);
+      const [originalPath, ...stripPaths] = paths;
+      const jpegs = [jpeg];
+      for (const area of areas) {
+        jpegs.push(await painter.jpegOf(drawingOf(area), QUALITY));
+      }
+
+      async function describe() {
+        const sample = await painter.sample(original);
+        const side = {
+          ...uneditedSide(originalPath, areas.length > 0 ? whole : original, kind),
+          ...(areas.length > 0 && { stripPaths }),
+          isCleaned: isPhotoOfPaper(sample),
+        };
+        if (side.isCleaned) {
+          await painter.withCleaned(sourceOf(original), sample, (clean) => prepare(side, clean));
+        }
+        return side;
+      }
+      async function write() {
+        for (const [n, path] of paths.entries()) {
+          await files.write(path, jpegs[n]);
+        }
+      }
+      const writing = write();
+      const describing = describe();
+      await Promise.allSettled([writing, describing]);
+      await writing;
+      return { side: await describing, paths, jpegs };
+    });
+  }
+
+  /** @type {(path: string, jpeg: Uint8Array) => unknown} */
+  const keepSpare = (path, jpeg) =>
+    db.write((tx) => keepSpareCopy(tx, path, jpeg, now())).catch(logUnexpected);
+
+  /**
+   * A side of a long image, moved onto an original of its own: the stretch around its crop.
+   * @param {Side} side
+   * @returns {Promise<Side>}
+   */
+  async function onOwnOriginal(side) {
+    const { stripPaths, ...stretch } = { ...side, crop: stretchAround(side), turns: 0 };
+    const jpeg = unlessLost(
+      await painter.withSource({ ...side, isCleaned: false }, (source) =>
+        painter.jpegOf(framed(source, stretch), QUALITY),
+      ),
+    );
+    const [originalPath] = await keeper.newPaths(1);
+    await files.write(originalPath, jpeg);
+    keepSpare(originalPath, jpeg);
+    const crop = overlap(toFramed(side.crop, stretch), WHOLE) ?? WHOLE;
+    return { ...cutOut(stretch), originalPath, crop, turns: side.turns, isCleaned: side.isCleaned };
+  }
+
+  /** @type {(source: Source, side: SavedSide, column: keyof typeof RENDITIONS) => Promise<void>} */
+  async function writeRendition(source, side, column) {
+    const { drawing, quality } = RENDITIONS[column];
+    await files.write(side[column], await painter.jpegOf(drawing(source, side), quality));
   }
 
   /**
@@ -68,27 +138,55 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
    */
   async function remake(path) {
     const side = await db.read((sql) => readSideRenderedAs(sql, path));
-    if (!side) {
-      return null;
+    return (
+      side &&
+      painter.withSource(side, async (source) => {
+        await writeRendition(
+          source,
+          side,
+          side.editedPath === path ? 'editedPath' : 'thumbnailPath',
+        );
+        return files.open(path);
+      })
+    );
+  }
+
+  /**
+   * Gives a thumbnail from the first release its present size. If that fails, the small one serves.
+   * @param {string} path
+   */
+  async function enlarge(path) {
+    const side = await db.read((sql) => readSideRenderedAs(sql, path));
+    const file = await openWholeJpeg(files, path);
+    if (!side || !file || !(await isSmallThumbnail(file, path, side))) {
+      return file;
     }
-    const recipe = RENDITIONS[side.editedPath === path ? 'editedPath' : 'thumbnailPath'](side);
-    return withBitmap(side.originalPath, async (bitmap) => {
-      await files.write(path, await bitmap.draw(recipe));
-      return files.open(path);
-    });
+    file.release();
+    return (await remake(path).catch(logUnexpected)) ?? openWholeJpeg(files, path);
   }
 
   return {
+    ...previews,
+
     /** @param {string} path */
     openOrRemake: async (path) => (await openWholeJpeg(files, path)) ?? remake(path),
 
     /**
-     * Opens an image for showing, and first makes it again if it is missing or cut short.
+     * Opens an image for showing, and first makes it again if it is missing, cut short or outdated.
      * @param {string} path
      * @param {{ isDamaged?: boolean }} [known] It looked whole, and did not decode.
      */
-    open: async (path, { isDamaged } = {}) =>
-      (!isDamaged && (await openWholeJpeg(files, path))) || keeper.run(() => remake(path)),
+    async open(path, { isDamaged } = {}) {
+      const file = !isDamaged && (await openWholeJpeg(files, path));
+      if (!file) {
+        return keeper.run(() => remake(path));
+      }
+      if (await mayBeSmallThumbnail(file)) {
+        file.release();
+        return keeper.run(() => enlarge(path));
+      }
+      return file;
+    },
 
     /**
      * Stores an upright original of a photo.
@@ -97,39 +195,42 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
      * @param {(side: Side) => Promise<void>} adopt Comes before the spare copy, which can wait.
      */
     async import(image, kind, adopt) {
-      const bitmap = await decodeIncoming(image);
-      const recipe = originalRecipe(bitmap);
-      const [[path], jpeg] = await Promise.all([
-        keeper.newPaths(1),
-        bitmap.draw(recipe).finally(bitmap.dispose),
-      ]);
-      await files.write(path, jpeg);
-      await adopt(newSide(path, recipe.size, kind));
-      db.write((tx) => keepSpareCopy(tx, path, jpeg, now())).catch(logUnexpected);
+      const { bitmap, mayBeClear } = await decodeIncoming(image);
+      try {
+        const background = mayBeClear
+          ? backgroundFor(await painter.sample(bitmap, { background: 'transparent' }))
+          : WHITE;
+        const { side, paths, jpegs } = await writeOriginal(bitmap, background, kind);
+        await adopt(side);
+        paths.forEach((path, n) => keepSpare(path, jpegs[n]));
+      } finally {
+        bitmap.dispose();
+      }
     },
 
     /**
      * A question side on an original that is stored already, or null if it does not decode.
      * @param {string} path
      */
-    sideOn: (path) => withBitmap(path, async (bitmap) => newSide(path, bitmap, 'question')),
+    sideOn: (path) =>
+      painter.withFiles([path], async ([bitmap]) => uneditedSide(path, bitmap, 'question')),
 
     /**
      * Makes a side's edited image and thumbnail from its original.
-     * @param {Side} side
+     * @param {Side} drafted
      * @returns {Promise<SavedSide>}
      */
-    async render(side) {
-      const saved = await withBitmap(side.originalPath, async (bitmap) => {
-        const [editedPath, thumbnailPath] = await keeper.newPaths(2);
-        await files.write(editedPath, await bitmap.draw(RENDITIONS.editedPath(side)));
-        await files.write(thumbnailPath, await bitmap.draw(RENDITIONS.thumbnailPath(side)));
-        return { ...side, editedPath, thumbnailPath };
-      });
-      if (!saved) {
-        throw new NotebookError('original-lost');
-      }
-      return saved;
+    async render(drafted) {
+      const side = drafted.stripPaths ? await onOwnOriginal(drafted) : drafted;
+      return unlessLost(
+        await painter.withSource(side, async (source) => {
+          const [editedPath, thumbnailPath] = await keeper.newPaths(2);
+          const saved = { ...side, editedPath, thumbnailPath };
+          await writeRendition(source, saved, 'editedPath');
+          await writeRendition(source, saved, 'thumbnailPath');
+          return saved;
+        }),
+      );
     },
   };
 }

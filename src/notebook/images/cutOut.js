@@ -1,20 +1,38 @@
-import { framedSize, toFramed, unframed } from './geometry';
+import { framedSize, overlap, pageToPixels, toFramed, unframed, WHOLE } from './geometry';
+import { mapped } from './perspective';
+import { editedSize } from './renditions';
+import { boxesOf, flattened, pointsOf } from './strokes';
 
 /** @import { Side } from '../items/sides' */
 
 /**
- * The same side, as if its edited image were its original. Masks outside the crop are dropped.
+ * The same side as if its edited image were its original. Masks and strokes stay on their ink, and
+ * those that the crop cuts off are dropped.
+ *
  * @template {Side} S
  * @param {S} side
  * @returns {S}
  */
 export function cutOut(side) {
-  const masks = side.masks
-    .map((mask) => ({ id: mask.id, ...toFramed(mask, side) }))
-    .filter(({ x, y, w, h }) => x < 1 && y < 1 && x + w > 0 && y + h > 0)
-    .map(({ id, x, y, w, h }) => {
-      const [left, top] = [Math.max(x, 0), Math.max(y, 0)];
-      return { id, x: left, y: top, w: Math.min(x + w, 1) - left, h: Math.min(y + h, 1) - top };
-    });
-  return { ...side, ...unframed(framedSize(side)), masks };
+  const size = editedSize(side);
+  const toFramedSpace = pageToPixels(side, { width: 1, height: 1 });
+  /** @param {import('./geometry').UnitRect} rect */
+  const inside = (rect) => overlap(toFramed(rect, side), WHOLE);
+
+  return {
+    ...side,
+    ...unframed(size),
+    isCleaned: false,
+    masks: side.masks.flatMap(({ id, ...rect }) => {
+      const mask = inside(rect);
+      return mask ? { id, ...mask } : [];
+    }),
+    strokes: side.strokes
+      .filter((stroke) => boxesOf(stroke, side).some(inside))
+      .map((stroke) => ({
+        ...stroke,
+        points: flattened(pointsOf(stroke).map((point) => mapped(point, toFramedSpace))),
+        width: (stroke.width * size.width) / framedSize(side).width,
+      })),
+  };
 }

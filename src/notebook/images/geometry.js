@@ -1,9 +1,10 @@
 /**
- * Three coordinate spaces, each with its origin at the top left:
+ * Four coordinate spaces, each with its origin at the top left:
  *
- * - **original**: 0–1 across the stored original. Crops and masks are kept here and nowhere else,
- *   which is why no crop or rotation can move a mask off its ink.
- * - **framed**: 0–1 across what a framing (a crop, then quarter turns) leaves of the original.
+ * - **original**: 0–1 across the stored original. Only a straightening's corners are kept here.
+ * - **page**: 0–1 across the straightened original, or the original itself. Crops, masks and
+ *   strokes are kept here, which is why no crop or rotation can move one off its ink.
+ * - **framed**: 0–1 across what a framing (a crop, then quarter turns) leaves of the page.
  * - **pixels**: a framed rectangle times the size at which it is drawn.
  *
  * @typedef {{ x: number, y: number }} Point
@@ -11,16 +12,21 @@
  * @typedef {{ width: number, height: number }} Size
  */
 
+import { distance, ontoQuad, UNIT_SQUARE } from './perspective';
+
+/** @import { Matrix, Quad } from './perspective' */
+
 /**
- * A rectangle from 0 to 1, in original or framed space, and one in pixels. `unit` is never set: it
+ * A rectangle from 0 to 1, in page or framed space, and one in pixels. `unit` is never set: it
  * lets the type checker refuse one where the other belongs.
  * @typedef {Box & { unit?: 'fraction' }} UnitRect
  * @typedef {Box & { unit?: 'pixel' }} PixelRect
  */
 
 /**
- * The original's size in pixels, a crop, and clockwise quarter turns from 0 to 3.
- * @typedef {Size & { crop: UnitRect, turns: number }} Framing
+ * The original's size in pixels, the corners that are pulled square to straighten it, a crop, and
+ * clockwise quarter turns from 0 to 3.
+ * @typedef {Size & { corners: Quad | null, crop: UnitRect, turns: number }} Framing
  */
 
 /**
@@ -30,9 +36,6 @@
 
 /** @type {UnitRect} */
 export const WHOLE = { x: 0, y: 0, w: 1, h: 1 };
-
-/** Solid, and the same in light and dark: a mask lies on a photograph of paper. */
-export const MASK_COLOUR = '#1B2540';
 
 /**
  * @param {number} value
@@ -45,13 +48,36 @@ export const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
  * @param {Size} size
  * @returns {Framing}
  */
-export const unframed = ({ width, height }) => ({ width, height, crop: WHOLE, turns: 0 });
+export const unframed = ({ width, height }) => ({
+  width,
+  height,
+  corners: null,
+  crop: WHOLE,
+  turns: 0,
+});
 
 /**
- * Whether a framing crops or turns anything.
+ * Whether a framing straightens, crops or turns anything.
  * @param {Framing} framing
  */
-export const isFramed = ({ crop, turns }) => turns !== 0 || crop.w < 1 || crop.h < 1;
+export const isFramed = ({ corners, crop, turns }) =>
+  corners !== null || turns !== 0 || crop.w < 1 || crop.h < 1;
+
+/**
+ * The size of the whole page, in pixels about as large as the original's.
+ * @param {Framing} framing
+ * @returns {Size}
+ */
+export function pageSize({ width, height, corners }) {
+  if (!corners) {
+    return { width, height };
+  }
+  const [a, b, c, d] = corners.map(({ x, y }) => ({ x: x * width, y: y * height }));
+  return {
+    width: Math.ceil((distance(a, b) + distance(d, c)) / 2),
+    height: Math.ceil((distance(a, d) + distance(b, c)) / 2),
+  };
+}
 
 /**
  * @param {UnitRect} rect
@@ -63,11 +89,13 @@ function turn({ x, y, w, h }, turns) {
 }
 
 /**
- * The crop on whole pixels of the original, so that cutting it out blurs nothing.
+ * The crop on whole pixels of the page, so that cutting it out blurs nothing.
  * @param {Framing} framing
  * @returns {PixelRect}
  */
-function pixelCrop({ width, height, crop }) {
+export function pixelCrop(framing) {
+  const { crop } = framing;
+  const { width, height } = pageSize(framing);
   const x = clamp(Math.round(crop.x * width), 0, width - 1);
   const y = clamp(Math.round(crop.y * height), 0, height - 1);
   const w = clamp(Math.round(crop.w * width), 1, width - x);
@@ -86,13 +114,13 @@ export function framedSize(framing) {
 }
 
 /**
- * Original space to framed space. What the crop cuts off falls outside 0–1.
+ * Page space to framed space. What the crop cuts off falls outside 0–1.
  * @param {UnitRect} rect
  * @param {Framing} framing
  */
 export function toFramed(rect, framing) {
   const crop = pixelCrop(framing);
-  const { x, y, w, h } = toPixels(rect, framing);
+  const { x, y, w, h } = toPixels(rect, pageSize(framing));
   return turn(
     { x: (x - crop.x) / crop.w, y: (y - crop.y) / crop.h, w: w / crop.w, h: h / crop.h },
     framing.turns,
@@ -100,16 +128,16 @@ export function toFramed(rect, framing) {
 }
 
 /**
- * Framed space back to original space.
+ * Framed space back to page space.
  * @param {UnitRect} rect
  * @param {Framing} framing
  */
-export function toOriginal(rect, framing) {
+export function toPage(rect, framing) {
   const crop = pixelCrop(framing);
   const { x, y, w, h } = turn(rect, 4 - framing.turns);
   return fromPixels(
     { x: crop.x + x * crop.w, y: crop.y + y * crop.h, w: w * crop.w, h: h * crop.h },
-    framing,
+    pageSize(framing),
   );
 }
 
@@ -143,13 +171,65 @@ export function fit(size, box) {
 }
 
 /**
- * Where the whole original goes so that its framed part fills `size`.
+ * The map from page space to the pixels of a framing that is drawn at `size`.
  * @param {Framing} framing
  * @param {Size} size
+ * @returns {Matrix}
+ */
+export function pageToPixels(framing, size) {
+  const drawn = UNIT_SQUARE.map((at) => toPixels(toFramed({ ...at, w: 0, h: 0 }, framing), size));
+  // Rounding would leave a trace of perspective, which takes the codecs' slow path.
+  return [...ontoQuad(drawn).slice(0, 6), 0, 0, 1];
+}
+
+/**
+ * The smallest rectangle around some points.
+ * @param {Point[]} points
+ */
+export function boxAround(points) {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+  }
+  return { x: left, y: top, w: right - left, h: bottom - top };
+}
+
+/**
+ * @param {Box} box
+ * @returns {Quad}
+ */
+export const cornersOf = ({ x, y, w, h }) =>
+  UNIT_SQUARE.map((corner) => ({ x: x + corner.x * w, y: y + corner.y * h }));
+
+/** @type {(box: Box, x: number, y: number) => Box} */
+export const grown = (box, x, y) => ({
+  x: box.x - x,
+  y: box.y - y,
+  w: box.w + 2 * x,
+  h: box.h + 2 * y,
+});
+
+/**
+ * What two rectangles share, or null.
+ * @param {Box} a
+ * @param {Box} b
+ */
+export function overlap(a, b) {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const [w, h] = [Math.min(a.x + a.w, b.x + b.w) - x, Math.min(a.y + a.h, b.y + b.h) - y];
+  return w > 0 && h > 0 ? { x, y, w, h } : null;
+}
+
+/**
+ * Where an image of the page, or of a part of it, goes so that the framed part fills `size`.
+ * @param {Framing} framing
+ * @param {Size} size
+ * @param {UnitRect} [part]
  * @returns {Placement}
  */
-export function placementOf(framing, size) {
-  const box = toPixels(toFramed(WHOLE, framing), size);
+export function placementOf(framing, size, part = WHOLE) {
+  const box = toPixels(toFramed(part, framing), size);
   const [w, h] = framing.turns % 2 === 0 ? [box.w, box.h] : [box.h, box.w];
   const degrees = framing.turns * 90;
   return { x: box.x + (box.w - w) / 2, y: box.y + (box.h - h) / 2, w, h, degrees };
@@ -159,7 +239,7 @@ export function placementOf(framing, size) {
  * The pixels to paint over each mask. Scaling an image smears ink into the next pixel, so a cover
  * is rounded outwards and is one pixel larger all round.
  *
- * @param {UnitRect[]} masks In original space.
+ * @param {UnitRect[]} masks In page space.
  * @param {Framing} framing
  * @param {Size} size
  * @returns {PixelRect[]}
@@ -171,24 +251,4 @@ export function coversOf(masks, framing, size) {
     const top = Math.floor(y) - 1;
     return { x: left, y: top, w: Math.ceil(x + w) + 1 - left, h: Math.ceil(y + h) + 1 - top };
   });
-}
-
-/**
- * The smallest rectangle around what the crop leaves of the masks, or null if it leaves nothing.
- * @param {UnitRect[]} masks In original space.
- * @param {Framing} framing
- * @returns {UnitRect | null} In framed space.
- */
-export function maskedArea(masks, framing) {
-  const shown = masks
-    .map((mask) => toFramed(mask, framing))
-    .filter(({ x, y, w, h }) => x < 1 && y < 1 && x + w > 0 && y + h > 0);
-  if (shown.length === 0) {
-    return null;
-  }
-  const x = Math.max(0, Math.min(...shown.map((mask) => mask.x)));
-  const y = Math.max(0, Math.min(...shown.map((mask) => mask.y)));
-  const right = Math.min(1, Math.max(...shown.map((mask) => mask.x + mask.w)));
-  const bottom = Math.min(1, Math.max(...shown.map((mask) => mask.y + mask.h)));
-  return { x, y, w: right - x, h: bottom - y };
 }

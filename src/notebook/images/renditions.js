@@ -1,50 +1,114 @@
-/** The three JPEGs kept for each side, described once for both codecs. */
+/** Every picture that is made of a side, described once for both codecs. */
 
-import { coversOf, fit, framedSize, MASK_COLOUR, placementOf, unframed } from './geometry';
+import { coversOf, framedSize, pageSize, pageToPixels, toPixels, WHOLE } from './geometry';
+import { strokesBeforeReveal } from './hidden';
+import { inTurn, inverse, ontoBox } from './perspective';
+import { pageToOriginal } from './straightening';
+import { opacityOf, pathOf } from './strokes';
+import { TAPE, tapeOver } from './tape';
 import { LIMITS } from '../limits';
 
 /** @import { Framing, Size, UnitRect } from './geometry' */
 /** @import { Side } from '../items/sides' */
-/** @import { JpegRecipe } from '../ports' */
+/** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
 
-const THUMBNAIL_EDGE = 240;
+/**
+ * An original's pixels: one image, or the strips of a long one. With `glare`, its paper is cleaned.
+ * @typedef {{ parts: { image: Bitmap, area: UnitRect }[], glare?: Bitmap }} Source
+ */
+
+export const WHITE = '#FFFFFF';
+export const QUALITY = 0.88;
+
+// A row is about 360 points wide.
+const THUMBNAIL = { edge: 900, pixelsInPoint: 2.5 };
+
+// Brightening the paper also pales the ink. Burning with this grey brings faint pencil back.
+const INK_BURN = '#BEBEBE';
 
 /**
  * @param {Framing} framing
  * @param {number} longEdge Never enlarges.
- * @param {UnitRect[]} masks
- * @returns {JpegRecipe}
+ * @returns {Size}
  */
-function recipe(framing, longEdge, masks) {
-  const full = framedSize(framing);
-  const { width, height } = fit(full, {
-    width: Math.min(full.width, longEdge),
-    height: Math.min(full.height, longEdge),
-  });
-  const size = { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
-
+function sizeWithin(framing, longEdge) {
+  const { width, height } = framedSize(framing);
+  const scale = Math.min(1, longEdge / Math.max(width, height));
   return {
-    size,
-    background: '#FFFFFF',
-    placement: placementOf(framing, size),
-    isMuchSmaller: width < full.width / 2,
-    covers: coversOf(masks, framing, size),
-    coverColour: MASK_COLOUR,
-    quality: 0.88,
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
   };
 }
 
-/** @param {Size} photo */
-export const originalRecipe = (photo) => recipe(unframed(photo), LIMITS.imageEdge, []);
+/** @param {Framing} framing */
+export const editedSize = (framing) => sizeWithin(framing, LIMITS.imageEdge);
 
-/** How to make each file of a side from its original. */
+/** @param {Bitmap} image */
+export const sourceOf = (image) => ({ parts: [{ image, area: WHOLE }] });
+
+/**
+ * What a framing shows of a source, without masks or strokes.
+ * @param {Source} source
+ * @param {Framing} framing
+ * @param {number} [longEdge]
+ * @param {string} [background]
+ * @returns {Drawing}
+ */
+export function framed({ parts, glare }, framing, longEdge = LIMITS.imageEdge, background = WHITE) {
+  const size = sizeWithin(framing, longEdge);
+  const toDrawing = inTurn(inverse(pageToOriginal(framing.corners)), pageToPixels(framing, size));
+  const pageWidth = (pageSize(framing).width * size.width) / framedSize(framing).width;
+
+  /** @type {(image: Bitmap, area: UnitRect) => ImageStep} */
+  const step = (image, area) => ({
+    image,
+    matrix: inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(area), toDrawing),
+    isMuchSmaller: pageWidth * area.w < image.width / 2 - 1,
+  });
+
+  /** @type {Drawing['steps']} */
+  const steps = parts.map(({ image, area }) => step(image, area));
+  if (glare) {
+    const everywhere = `M0 0H${size.width}V${size.height}H0z`;
+    steps.push(
+      { ...step(glare, WHOLE), blend: 'color-dodge' },
+      { path: everywhere, colour: INK_BURN, blend: 'color-burn' },
+    );
+  }
+  return { size, background, steps };
+}
+
+/**
+ * Masks are painted into the file and hidden strokes are left out of it, so no list can show the
+ * answer, however its rows are recycled.
+ * @param {Source} source
+ * @param {Side} side
+ * @returns {Drawing}
+ */
+function thumbnail(source, side) {
+  const { size, background, steps } = framed(source, side, THUMBNAIL.edge);
+  const matrix = pageToPixels(side, size);
+  const point = (THUMBNAIL.pixelsInPoint * Math.max(size.width, size.height)) / THUMBNAIL.edge;
+
+  /** @type {PathStep[]} */
+  const strokes = strokesBeforeReveal(side).map((stroke) => ({
+    path: pathOf(stroke, matrix),
+    colour: stroke.colour,
+    opacity: opacityOf(stroke),
+    width: (stroke.width * size.width) / framedSize(side).width,
+  }));
+  const tapes = coversOf(side.masks, side, size).flatMap((cover) => [
+    { path: tapeOver(cover, point), colour: TAPE.edge, width: 1.5 * point },
+    { path: tapeOver(cover, point), colour: TAPE.colour },
+  ]);
+  return { size, background, steps: [...steps, ...strokes, ...tapes] };
+}
+
+/**
+ * How to make each file of a side from its original.
+ * @type {Record<'editedPath' | 'thumbnailPath', { drawing: (source: Source, side: Side) => Drawing, quality: number }>}
+ */
 export const RENDITIONS = {
-  /** @param {Side} side */
-  editedPath: (side) => recipe(side, LIMITS.imageEdge, []),
-
-  /**
-   * Masks are painted into the file, so no list can show the answer, however its rows are recycled.
-   * @param {Side} side
-   */
-  thumbnailPath: (side) => recipe(side, THUMBNAIL_EDGE, side.masks),
+  editedPath: { drawing: (source, side) => framed(source, side), quality: QUALITY },
+  thumbnailPath: { drawing: thumbnail, quality: 0.8 },
 };

@@ -1,7 +1,10 @@
+import { unframed } from '../images/geometry';
 import { FILE_COLUMNS, markLoose, unmarkLoose } from '../storage/looseFiles';
+import { newId } from '../storage/newId';
 import { groupedBy, insert, LIST, list } from '../storage/statements';
 
-/** @import { Framing, UnitRect } from '../images/geometry' */
+/** @import { Framing, Size, UnitRect } from '../images/geometry' */
+/** @import { Stroke } from '../images/strokes' */
 /** @import { Sql } from '../ports' */
 /** @typedef {'question' | 'answer'} SideKind */
 /** @typedef {UnitRect & { id: string }} Mask */
@@ -9,10 +12,60 @@ import { groupedBy, insert, LIST, list } from '../storage/statements';
 /**
  * One image of a question or an answer, and what the learner did to it in the Editor. No code here
  * lists its properties: a new one is stored in the column of its name, and fails without one.
- * @typedef {Framing & { id: string, kind: SideKind, originalPath: string, masks: Mask[] }} Side
+ *
+ * Only a draft's side has `stripPaths`. They hold a long image at the side's size, and its original
+ * is then a shrunken copy.
+ *
+ * @typedef {Framing & {
+ *   id: string,
+ *   kind: SideKind,
+ *   originalPath: string,
+ *   stripPaths?: string[],
+ *   isCleaned: boolean,
+ *   masks: Mask[],
+ *   strokes: Stroke[],
+ * }} Side
  */
 
 /** @typedef {Side & { editedPath: string, thumbnailPath: string }} SavedSide */
+
+/**
+ * @param {string} originalPath
+ * @param {Size} size
+ * @param {SideKind} kind
+ * @returns {Side}
+ */
+export const uneditedSide = (originalPath, size, kind) => ({
+  id: newId(),
+  kind,
+  originalPath,
+  ...unframed(size),
+  isCleaned: false,
+  masks: [],
+  strokes: [],
+});
+
+/** The columns of `sides` that say what shape a side's edited image and thumbnail have. */
+export const FRAMING_COLUMNS = [
+  'width',
+  'height',
+  'corners',
+  'cropX',
+  'cropY',
+  'cropW',
+  'cropH',
+  'turns',
+];
+
+/**
+ * A row with its `FRAMING_COLUMNS` made into a framing.
+ * @param {any} row
+ */
+export const withFraming = ({ corners, cropX: x, cropY: y, cropW: w, cropH: h, ...row }) => ({
+  ...row,
+  corners: JSON.parse(corners),
+  crop: { x, y, w, h },
+});
 
 /** @param {Record<(typeof FILE_COLUMNS)[number], string>} side */
 export const filesOf = (side) => FILE_COLUMNS.map((column) => side[column]);
@@ -30,21 +83,38 @@ export const withoutRenditions = ({ editedPath, thumbnailPath, ...side }) => sid
  */
 export async function readSides(sql, itemSeqs) {
   const ofItems = `itemSeq IN ${LIST}`;
-  const [rows, masks] = await Promise.all([
+  const ofSides = `sideId IN (SELECT id FROM sides WHERE ${ofItems}) ORDER BY position`;
+  const [rows, masks, strokes] = await Promise.all([
     sql(`SELECT * FROM sides WHERE ${ofItems} ORDER BY position`, [list(itemSeqs)]),
-    sql(
-      `SELECT sideId, id, x, y, w, h FROM masks
-       WHERE sideId IN (SELECT id FROM sides WHERE ${ofItems}) ORDER BY position`,
-      [list(itemSeqs)],
-    ),
+    sql(`SELECT sideId, id, x, y, w, h FROM masks WHERE ${ofSides}`, [list(itemSeqs)]),
+    sql(`SELECT * FROM strokes WHERE ${ofSides}`, [list(itemSeqs)]),
   ]);
   const masksOf = groupedBy(masks, 'sideId');
-  const sides = rows.map(({ position, cropX: x, cropY: y, cropW: w, cropH: h, ...side }) => ({
-    ...side,
-    crop: { x, y, w, h },
+  const strokesOf = groupedBy(strokes, 'sideId');
+  const sides = rows.map(({ position, ...side }) => ({
+    ...withFraming(side),
+    isCleaned: Boolean(side.isCleaned),
     masks: masksOf(side.id),
+    strokes: strokesOf(side.id).map(({ position: _, ...stroke }) => ({
+      ...stroke,
+      points: JSON.parse(stroke.points),
+      isHighlighter: Boolean(stroke.isHighlighter),
+      isHidden: Boolean(stroke.isHidden),
+    })),
   }));
   return groupedBy(sides, 'itemSeq');
+}
+
+/**
+ * The framing of every side that was cut from a photo.
+ * @param {Sql} sql
+ * @param {string} originalPath
+ * @returns {Promise<Framing[]>}
+ */
+export async function readFramingsOn(sql, originalPath) {
+  const columns = FRAMING_COLUMNS.join(', ');
+  const rows = await sql(`SELECT ${columns} FROM sides WHERE originalPath = ?`, [originalPath]);
+  return rows.map(withFraming);
 }
 
 /**
@@ -84,15 +154,27 @@ export async function writeSides(sql, items) {
       .flatMap((kind) => sides.filter((side) => side.kind === kind))
       .map((side, position) => ({ ...side, itemSeq: seq, position })),
   );
-  const rows = placed.map(({ crop, masks, ...side }) => {
+  const rows = placed.map(({ crop, corners, isCleaned, masks, strokes, stripPaths, ...side }) => {
     const { x: cropX, y: cropY, w: cropW, h: cropH } = crop;
-    return { ...side, cropX, cropY, cropW, cropH };
+    const page = { corners: corners && JSON.stringify(corners), isCleaned: Number(isCleaned) };
+    return { ...side, ...page, cropX, cropY, cropW, cropH };
   });
   const maskRows = placed.flatMap(({ id: sideId, masks }) =>
     masks.map((mask, position) => ({ ...mask, sideId, position })),
   );
+  const strokeRows = placed.flatMap(({ id: sideId, strokes }) =>
+    strokes.map((stroke, position) => ({
+      ...stroke,
+      sideId,
+      position,
+      points: JSON.stringify(stroke.points),
+      isHighlighter: Number(stroke.isHighlighter),
+      isHidden: Number(stroke.isHidden),
+    })),
+  );
 
   await insert(sql, 'sides', rows);
   await insert(sql, 'masks', maskRows);
+  await insert(sql, 'strokes', strokeRows);
   await unmarkLoose(sql, placed.flatMap(filesOf));
 }

@@ -3,6 +3,7 @@ import { NotebookError } from '../NotebookError';
 import { FORMAT_1 } from './migrations/format1';
 import { FORMAT_2 } from './migrations/format2';
 import { FORMAT_3 } from './migrations/format3';
+import { FORMAT_4 } from './migrations/format4';
 
 /** @import { Device, Sql } from '../ports' */
 
@@ -11,7 +12,7 @@ import { FORMAT_3 } from './migrations/format3';
  * released entry never changes: add another, and describe it in docs/storage.md.
  * @type {(string | ((sql: Sql) => Promise<void>))[][]}
  */
-const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3];
+const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4];
 
 /** These belong to the connection, and write nothing to the file. */
 const PRAGMAS = [

@@ -24,7 +24,7 @@ export function AddedImageGuard({ side }) {
   }
 
   useBackGuard(() => {
-    const hasWork = isFramed(side) || side.masks.length > 0;
+    const hasWork = isFramed(side) || side.masks.length + side.strokes.length > 0;
     setIsAsking(hasWork);
     if (!hasWork) {
       notebook.removeSide(side.id);

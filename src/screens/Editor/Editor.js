@@ -4,86 +4,131 @@ import { StyleSheet, View } from 'react-native';
 
 import { Canvas } from './Canvas';
 import { ToolButton } from './ToolButton';
-import { CropOptions, MaskOptions } from './ToolOptions';
+import { onCanvas } from './tools/shown';
+import { TOOLS } from './tools/tools';
 import { useEdits } from './useEdits';
+import { useView } from './useView';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ZoomButton } from '../../components/images/ZoomButton';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
+import { GUTTER } from '../../components/theme';
+import { canRevert, reverted } from '../../notebook/images/straightening';
 
-/** @import { Selection, Tool } from './tools' */
+/** @import { Edit } from './tools/tool' */
+/** @import { ToolName } from './tools/tools' */
+/** @import { EarlierCrop } from '../../notebook/drafts/drafts' */
 /** @import { Side } from '../../notebook/items/sides' */
 
-/** Crops, turns and masks a side. It waits behind the form, where typing must not redraw it. */
+/** Edits a side of the draft. It waits behind the form, where typing must not redraw it. */
 export const Editor = memo(
-  /** @param {{ side: Side, warning: string | null, onNext: () => void }} props */
-  function SideEditor({ side, warning, onNext }) {
+  /** @param {{ side: Side, earlierCrops?: EarlierCrop[], warning: string | null, onNext: () => void }} props */
+  function SideEditor({ side, earlierCrops = [], warning, onNext }) {
     const { t } = useTranslation();
-    const edits = useEdits(side);
-    const [tool, setTool] = useState(/** @type {Tool} */ ('crop'));
-    const [selection, setSelection] = useState(/** @type {Selection | null} */ (null));
-    const selected = side.masks.find(({ id }) => id === selection?.maskId);
+    const { state, change, canUndo, undo } = useEdits(side);
+    const [toolName, setToolName] = useState(/** @type {ToolName} */ ('crop'));
+    const tool = TOOLS[toolName];
+    const view = useView(state, tool);
+    const leaveTool = () => change(tool.leave?.(state) ?? {});
+
+    function toggleZoom() {
+      const selected = side.masks.find(({ id }) => id === state.selectedMaskId);
+      const { x, y, w, h } = onCanvas(selected ?? side.crop, view.shown, view.viewport);
+      view.toggleAt({ x: x + w / 2, y: y + h / 2 });
+    }
+
+    /** @param {ToolName} name */
+    const buttonFor = (name) =>
+      TOOLS[name].isFor?.(side) !== false && (
+        <ToolButton
+          label={t(`editor.${name}`)}
+          icon={TOOLS[name].icon}
+          isOn={name === toolName}
+          onPress={() => {
+            if (name !== toolName) {
+              leaveTool();
+              setToolName(name);
+            }
+          }}
+        />
+      );
+
+    const actions = (
+      <View style={styles.actions}>
+        <IconButton
+          isRepeatable
+          icon="undo"
+          label={t('common.undo')}
+          disabled={!canUndo}
+          onPress={undo}
+        />
+        <IconButton
+          isRepeatable
+          icon="image-refresh-outline"
+          label={t('editor.revert')}
+          disabled={!canRevert(side)}
+          onPress={() => change({ side: reverted(side), isA4: false, corners: null })}
+        />
+        <Button
+          look="main"
+          label={t('editor.next')}
+          onPress={() => {
+            leaveTool();
+            onNext();
+          }}
+        />
+      </View>
+    );
 
     const toolbar = (
       <>
         <Notice message={warning} />
+        <tool.Options
+          {...state}
+          onEdit={change}
+          onDone={(/** @type {Edit} */ edit) => {
+            change(edit);
+            setToolName('crop');
+          }}
+          zoomButton={<ZoomButton isZoomed={view.isZoomed} onPress={toggleZoom} />}
+        />
         <View style={styles.tools}>
+          {buttonFor('crop')}
+          {buttonFor('straighten')}
           <ToolButton
-            label={t('editor.crop')}
-            icon="crop"
-            isOn={tool === 'crop'}
-            onPress={() => setTool('crop')}
-          />
-          {/* An answer image is hidden whole until Reveal. */}
-          {side.kind === 'question' && (
-            <ToolButton
-              label={t('editor.mask')}
-              icon="rectangle"
-              isOn={tool === 'mask'}
-              onPress={() => setTool('mask')}
-            />
-          )}
-          <ToolButton label={t('editor.rotate')} icon="rotate-right" onPress={edits.rotate} />
-          <ToolButton
-            label={t('common.undo')}
-            icon="undo"
-            disabled={!edits.canUndo}
-            onPress={edits.undo}
+            label={t('editor.rotate')}
+            icon="rotate-right"
+            onPress={() => change({ side: { ...side, turns: (side.turns + 1) % 4 } })}
           />
           <ToolButton
-            label={t('editor.revert')}
-            icon="restore"
-            disabled={!edits.canRevert}
-            onPress={edits.revert}
+            label={t('editor.clean')}
+            name={t('editor.cleanPaper')}
+            icon="white-balance-sunny"
+            isSwitch
+            isOn={side.isCleaned}
+            onPress={() => change({ side: { ...side, isCleaned: !side.isCleaned } })}
           />
+          {buttonFor('mask')}
+          {buttonFor('pen')}
         </View>
       </>
     );
 
     return (
-      <Screen
-        shape="canvas"
-        title={t(`sides.${side.kind}`)}
-        action={<Button look="main" label={t('editor.next')} onPress={onNext} />}
-        footer={toolbar}
-      >
-        <Canvas
-          side={side}
-          tool={tool}
-          isA4={edits.isA4}
-          selection={selection}
-          onSelect={setSelection}
-          onChange={edits.change}
-          options={
-            tool === 'crop' ? (
-              <CropOptions isA4={edits.isA4} onChange={edits.setShape} />
-            ) : (
-              <MaskOptions onDelete={selected && (() => edits.deleteMask(selected.id))} />
-            )
-          }
-        />
+      <Screen shape="canvas" title={t(`sides.${side.kind}`)} action={actions} footer={toolbar}>
+        <Canvas state={state} tool={tool} view={view} earlierCrops={earlierCrops} onEdit={change} />
       </Screen>
     );
   },
 );
 
-const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 2, marginEnd: -8 },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: 2 - GUTTER,
+    marginBottom: -6,
+  },
+});

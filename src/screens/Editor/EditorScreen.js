@@ -36,7 +36,13 @@ export function EditorScreen({ route }) {
   return (
     side && (
       <>
-        <Editor side={side} warning={warning} onNext={next} />
+        <Editor
+          key={side.id}
+          earlierCrops={side.id === draft.firstSideId ? draft.earlierCrops : undefined}
+          side={side}
+          warning={warning}
+          onNext={next}
+        />
         {openedAs === 'first' && <DiscardGuard draft={draft} />}
         {openedAs === 'added' && <AddedImageGuard side={side} />}
       </>

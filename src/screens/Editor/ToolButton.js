@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Icon } from '../../components/controls/Icon';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
@@ -8,25 +10,37 @@ import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
  * @param {string} props.label
  * @param {import('../../components/controls/Icon').IconName} props.icon
  * @param {() => void} props.onPress
- * @param {boolean} [props.isOn] For a tool that stays chosen.
- * @param {boolean} [props.disabled]
+ * @param {boolean} [props.isOn] For a tool that stays chosen, or a switch.
+ * @param {boolean} [props.isSwitch] Being on shows as a tick, since a tool is chosen beside it.
+ * @param {string} [props.name] For screen readers, where the label is cut short to fit.
  */
-export function ToolButton({ label, icon, onPress, isOn, disabled }) {
+export function ToolButton({ label, icon, onPress, isOn, isSwitch, name = label }) {
   const styles = useStyles();
-  const tone = disabled ? 'outline' : isOn ? 'accent' : 'text';
+  const tone = isOn ? 'accent' : 'text';
   return (
     <Tappable
-      aria-label={label}
+      aria-label={name}
       // The browser's word for a chosen button, then the phones'.
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
-      disabled={disabled}
       isRepeatable
       onPress={onPress}
-      style={[styles.tool, isOn && styles.on]}
+      style={[styles.tool, isOn && !isSwitch && styles.on]}
     >
-      <Icon name={icon} tone={tone} />
-      <Text variant="caption" tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <View>
+        <Icon name={icon} tone={tone} />
+        {isSwitch && isOn && (
+          <View style={styles.tick}>
+            <Icon name="check-circle" size={14} tone="accent" />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        tone={tone}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>
@@ -35,12 +49,20 @@ export function ToolButton({ label, icon, onPress, isOn, disabled }) {
 
 const useStyles = themedStyles((colours) => ({
   tool: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colours.raised,
+  },
+  label: { fontSize: 11, lineHeight: 16 },
+  tick: {
+    position: 'absolute',
+    top: -2,
+    end: -9,
+    borderRadius: 7,
+    backgroundColor: colours.raised,
   },
   on: { borderColor: colours.accent, backgroundColor: colours.tint },
 }));

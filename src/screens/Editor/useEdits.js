@@ -1,68 +1,67 @@
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 
-import { a4Within } from './dragging';
-import { framingFor, fromShown, toShown } from './tools';
+import { FIRST_PEN } from './tools/pen/nibs';
 import { useNotebook } from '../../components/data/useNotebook';
-import { framedSize, isFramed, WHOLE } from '../../notebook/images/geometry';
 
+/** @import { Edit, Settings, State } from './tools/tool' */
 /** @import { Side } from '../../notebook/items/sides' */
 
+/** @type {Settings} */
+const FIRST_SETTINGS = {
+  isA4: false,
+  selectedMaskId: null,
+  guess: null,
+  corners: null,
+  pen: FIRST_PEN,
+};
+
 /**
- * The Editor's changes to a side of the draft, each one step to undo.
+ * A side of the draft with the tools' settings, and the changes to them. Each change to the side or
+ * to Straighten's corners is one step to undo.
  * @param {Side} side
  */
 export function useEdits(side) {
   const notebook = useNotebook();
-  const [isA4, setIsA4] = useState(false);
-  const [steps, setPast] = useState(
-    /** @type {{ side: Side, next: Side, isA4: boolean }[]} */ ([]),
-  );
+  const [settings, setSettings] = useState(FIRST_SETTINGS);
+  const [steps, setPast] = useState(/** @type {{ before: State, after: Side }[]} */ ([]));
   // Steps back would also take back what was done since in another Editor, over the form.
-  const past = dequal(steps.at(-1)?.next, side) ? steps : [];
+  const past = dequal(steps.at(-1)?.after, side) ? steps : [];
+  const state = { ...settings, side };
 
-  /** @param {Side} next */
-  function change(next) {
+  /** @param {Edit} edit */
+  function apply({ side: next = side, liveStroke, heldCorner, ...changes }) {
+    setSettings((current) => ({ ...current, ...changes }));
     if (next !== side) {
-      setPast([...past, { side, next, isA4 }]);
       notebook.replaceSide(next);
     }
   }
 
   return {
-    change,
-    isA4,
+    state,
     canUndo: past.length > 0,
-    canRevert: isFramed(side),
+
+    /** @param {Edit} edit */
+    change(edit) {
+      const after = edit.side ?? side;
+      if (after !== side || edit.corners) {
+        // Once dragged corners are applied, all their steps are undone as one.
+        const isApplying = edit.corners === null && state.corners !== null;
+        const first = isApplying
+          ? past.findLastIndex(({ before }) => !before.corners)
+          : past.length;
+        setPast([...past.slice(0, first), { before: past[first]?.before ?? state, after }]);
+      }
+      apply(edit);
+    },
 
     undo() {
       const last = past.at(-1);
       if (last) {
+        const { side: before, isA4, corners } = last.before;
         setPast(past.slice(0, -1));
-        setIsA4(last.isA4);
-        notebook.replaceSide(last.side);
+        apply({ side: before, isA4, corners });
       }
     },
-
-    /** @param {boolean} wantsA4 */
-    setShape(wantsA4) {
-      if (wantsA4 && !isA4) {
-        const framing = framingFor(side, 'crop');
-        const shown = { framing, size: framedSize(framing) };
-        change({ ...side, crop: fromShown(a4Within(toShown(side.crop, shown)), shown) });
-      }
-      setIsA4(wantsA4);
-    },
-
-    rotate: () => change({ ...side, turns: (side.turns + 1) % 4 }),
-
-    revert() {
-      change({ ...side, crop: WHOLE, turns: 0 });
-      setIsA4(false);
-    },
-
-    /** @param {string} maskId */
-    deleteMask: (maskId) =>
-      change({ ...side, masks: side.masks.filter(({ id }) => id !== maskId) }),
   };
 }

@@ -14,6 +14,7 @@ const ios = {
   getImageJPG: native((clip) =>
     clip?.bytes ? dataUri('image/jpeg', reencode(clip.bytes, 'white')) : null,
   ),
+  getImagePNG: native((clip) => (clip?.bytes ? dataUri('image/png', reencode(clip.bytes)) : null)),
   getString: native((clip) => clip?.text ?? null),
 };
 
@@ -21,6 +22,7 @@ const ios = {
 const android = {
   hasImage: unsupported,
   getImageJPG: unsupported,
+  getImagePNG: unsupported,
   getImage: native((clip) => {
     if (clip?.isSlow || clip?.type === 'image/gif') {
       return never();

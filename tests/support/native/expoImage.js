@@ -21,7 +21,11 @@ export const decoder = {
   /** The native images and contexts that have not been released. */
   held: new Set(),
 
+  /** For a file that only the platform can decode, such as a HEIC, its picture as a JPEG. */
+  nativeOnly: new Map(),
+
   reset() {
+    this.nativeOnly.clear();
     this.isFailing = false;
     this.held.clear();
   },
@@ -36,15 +40,11 @@ export function sharedObject(members) {
 
 const cachedCopy = () => `${fs.CachesDirectoryPath}/image_manager_disk_cache/0`;
 
-const bytesAt = (uri) =>
-  uri.startsWith('data:')
-    ? Buffer.from(uri.split(',')[1], 'base64')
-    : phone.readUri(uri.split('?')[0]);
-
 /** Decodes upright, fits inside the limits without enlarging, and caches the result. */
 Image.loadAsync = ({ uri }, { maxWidth, maxHeight }) =>
   phone.call(() => {
-    const bytes = bytesAt(uri);
+    const file = phone.readUri(uri.split('?')[0]);
+    const bytes = decoder.nativeOnly.get(file) ?? file;
     if (decoder.isFailing || !canDecode(bytes)) {
       throw new Error('Failed to load the image');
     }

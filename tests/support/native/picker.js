@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
+import { decoder } from './expoImage';
 import { phone } from '../phone';
 import { reencode } from '../pictures';
 
@@ -15,7 +16,7 @@ export function leaveBehindCamera(bytes) {
 
 function answer(path, bytes, scheme = '') {
   phone.disk.set(path, bytes);
-  const mime = bytes.includes('PNG\r\n') ? 'image/png' : 'image/jpeg';
+  const mime = `image/${bytes.includes('PNG\r\n') ? 'png' : bytes.includes('ftypheic') ? 'heic' : 'jpeg'}`;
   // Its sizes ignore EXIF, so the app must not rely on them.
   return { path: scheme + path, mime, size: bytes.length, width: 1, height: 1 };
 }
@@ -23,6 +24,7 @@ function answer(path, bytes, scheme = '') {
 function pickOnIos({ bytes, asJpeg }, options) {
   // A small HEIC passes through as it is, unless a JPEG is forced.
   const converted = options.forceJpg && asJpeg;
+  decoder.nativeOnly.set(bytes, asJpeg);
   return answer(
     `${fs.TemporaryDirectoryPath}/react-native-image-crop-picker/A.jpg`,
     converted || bytes,

@@ -1,8 +1,8 @@
 /** Moving, resizing and drawing a rectangle, in the pixels of the image as it is shown. */
 
-import { clamp, fit } from '../../notebook/images/geometry';
+import { clamp, fit } from '../../../notebook/images/geometry';
 
-/** @import { Point, PixelRect, Size } from '../../notebook/images/geometry' */
+/** @import { Point, PixelRect, Size } from '../../../notebook/images/geometry' */
 
 /**
  * The part of a rectangle that is held. On each axis -1 is the near edge, 1 the far edge and 0

@@ -1,0 +1,101 @@
+import { pageSize, unframed, WHOLE } from './geometry';
+import { guessCorners } from './paper/guessCorners';
+import { framed, QUALITY } from './renditions';
+import { openWholeJpeg } from '../storage/openWholeJpeg';
+
+/** @import { Painter } from './createPainter' */
+/** @import { Size, UnitRect } from './geometry' */
+/** @import { Source } from './renditions' */
+/** @import { Side } from '../items/sides' */
+/** @import { Files, ImageHandle } from '../ports' */
+
+/**
+ * All that decides how a side's whole page looks.
+ * @typedef {Pick<Side, 'originalPath' | 'stripPaths' | 'width' | 'height' | 'corners' | 'isCleaned'>} Page
+ */
+
+/** The long edge of a page's first preview, which fills a screen and is quick to make. */
+const GLANCE_EDGE = 1200;
+const GUESS_EDGE = 450;
+const PREVIEWS_KEPT = 8;
+
+/** @param {Page} page */
+const isAsStored = ({ corners, isCleaned, stripPaths }) => !corners && !isCleaned && !stripPaths;
+
+/**
+ * Whether a page that is shown this large needs more than its first preview.
+ * @param {Page} page
+ * @param {Size} shown In the screen's pixels.
+ */
+export function needsDetail(page, shown) {
+  const { width, height } = pageSize({ ...unframed(page), corners: page.corners });
+  const wanted = Math.min(Math.max(shown.width, shown.height), Math.max(width, height));
+  return !isAsStored(page) && wanted > 1.35 * GLANCE_EDGE;
+}
+
+/**
+ * Pictures of a draft's page as it is straightened and cleaned. They live in memory only, so they
+ * need no clearing up and no room on the disk.
+ *
+ * @param {{ files: Files, painter: Painter }} parts
+ */
+export function createPreviews({ files, painter }) {
+  /** @type {Map<string, Promise<string | null>>} The most lately used is last. */
+  const uris = new Map();
+
+  /**
+   * @param {Page} page
+   * @param {UnitRect | undefined} part
+   * @param {Source} [decoded]
+   */
+  function uriOf(page, part, decoded) {
+    const framing = { ...unframed(page), corners: page.corners, crop: part ?? WHOLE };
+    /** @param {Source} source */
+    const draw = (source) =>
+      painter.withDrawn(framed(source, framing, part ? undefined : GLANCE_EDGE), (bitmap) =>
+        bitmap.toUri(QUALITY),
+      );
+
+    const key = JSON.stringify([page.originalPath, page.corners, page.isCleaned, part]);
+    const uri = uris.get(key) ?? (decoded ? draw(decoded) : painter.withSource(page, draw));
+    uris.delete(key);
+    uris.set(key, uri);
+    [...uris.keys()].slice(0, -PREVIEWS_KEPT).forEach((old) => uris.delete(old));
+    uri.then(
+      (made) => made || uris.delete(key),
+      () => uris.delete(key),
+    );
+    return uri;
+  }
+
+  return {
+    /**
+     * Makes the first preview while the pixels are at hand.
+     * @type {(page: Page, source: Source) => Promise<unknown>}
+     */
+    prepare: (page, source) => uriOf(page, undefined, source),
+
+    /**
+     * The whole page at a glance, or a part of it with every pixel. Null without an intact original.
+     * @param {Page} page
+     * @param {UnitRect} [part]
+     * @returns {Promise<ImageHandle | null>}
+     */
+    async openPage(page, part) {
+      if (isAsStored(page)) {
+        return openWholeJpeg(files, page.originalPath);
+      }
+      const uri = await uriOf(page, part);
+      return uri ? { uri, release() {} } : null;
+    },
+
+    /**
+     * Where Straighten's corners start. Null without an intact original.
+     * @param {string} originalPath
+     */
+    guessCorners: (originalPath) =>
+      painter.withFiles([originalPath], async ([original]) =>
+        guessCorners(await painter.sample(original, { edge: GUESS_EDGE })),
+      ),
+  };
+}

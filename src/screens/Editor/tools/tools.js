@@ -1,0 +1,56 @@
+import { CropOptions } from './crop/CropOptions';
+import { CropOverlay } from './crop/CropOverlay';
+import { startCropDrag } from './crop/startCropDrag';
+import { MaskOptions } from './mask/MaskOptions';
+import { MaskOverlay } from './mask/MaskOverlay';
+import { startMaskDrag } from './mask/startMaskDrag';
+import { PenOptions } from './pen/PenOptions';
+import { startPenDrag } from './pen/startPenDrag';
+import { applyDraggedCorners, spreadOfCorners, startCornerDrag } from './straighten/corners';
+import { StraightenOptions } from './straighten/StraightenOptions';
+import { StraightenOverlay } from './straighten/StraightenOverlay';
+import { WHOLE } from '../../../notebook/images/geometry';
+import { straightened } from '../../../notebook/images/straightening';
+
+/** @typedef {'crop' | 'straighten' | 'mask' | 'pen'} ToolName */
+
+/**
+ * Each tool that takes drags. Crop shows the whole page and Straighten the whole photo; the rest
+ * show the crop alone, as large as it fits.
+ * @type {Record<ToolName, import('./tool').Tool>}
+ */
+export const TOOLS = {
+  crop: {
+    icon: 'crop',
+    framingFor: (side) => ({ ...side, crop: WHOLE }),
+    startDrag: startCropDrag,
+    Overlay: CropOverlay,
+    Options: CropOptions,
+  },
+  straighten: {
+    icon: 'perspective-less',
+    // Uncleaned, where the paper's edges are plainest.
+    framingFor: (side) => ({ ...straightened(side, null), crop: WHOLE, isCleaned: false }),
+    spread: spreadOfCorners,
+    startDrag: startCornerDrag,
+    leave: applyDraggedCorners,
+    Overlay: StraightenOverlay,
+    Options: StraightenOptions,
+  },
+  mask: {
+    icon: 'bandage',
+    // An answer image is hidden whole until Reveal.
+    isFor: (side) => side.kind === 'question',
+    framingFor: (side) => side,
+    startDrag: startMaskDrag,
+    leave: () => ({ selectedMaskId: null }),
+    Overlay: MaskOverlay,
+    Options: MaskOptions,
+  },
+  pen: {
+    icon: 'draw-pen',
+    framingFor: (side) => side,
+    startDrag: startPenDrag,
+    Options: PenOptions,
+  },
+};
