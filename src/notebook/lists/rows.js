@@ -1,4 +1,5 @@
 import { framedSize } from '../images/geometry';
+import { FRAMING_COLUMNS, withFraming } from '../items/sides';
 
 /** @import { Day } from '../days' */
 /** @import { Size } from '../images/geometry' */
@@ -45,7 +46,7 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
   const rows = await sql(
     `SELECT i.stars AS lastStars, page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay,
             i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath,
-            d.width, d.height, d.cropX, d.cropY, d.cropW, d.cropH, d.turns
+            ${FRAMING_COLUMNS.join(', ')}
      FROM (${choice} LIMIT ? OFFSET ?) page
      CROSS JOIN items i ON i.seq = page.itemSeq
      CROSS JOIN subjects s ON s.id = i.subjectId
@@ -53,22 +54,11 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
      LEFT JOIN sides d ON d.itemSeq = i.seq AND d.position = 0 AND d.kind = 'question'`,
     [...params, limit, offset],
   );
-  return rows.map(
-    ({
-      lastStars,
-      thumbnailPath: path,
-      width,
-      height,
-      cropX: x,
-      cropY: y,
-      cropW: w,
-      cropH: h,
-      turns,
-      ...row
-    }) => ({
+  return rows
+    .map(withFraming)
+    .map(({ lastStars, thumbnailPath: path, width, height, corners, crop, turns, ...row }) => ({
       stars: lastStars,
       ...row,
-      thumbnail: path && { path, size: framedSize({ width, height, turns, crop: { x, y, w, h } }) },
-    }),
-  );
+      thumbnail: path && { path, size: framedSize({ width, height, corners, crop, turns }) },
+    }));
 }

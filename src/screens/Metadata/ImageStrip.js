@@ -50,13 +50,7 @@ export function ImageStrip({ kind, sides }) {
               }
               style={styles.preview}
             >
-              <MaskedImage
-                isOriginal
-                path={side.originalPath}
-                framing={side}
-                masks={side.masks}
-                size={fit(framedSize(side), room)}
-              />
+              <MaskedImage side={side} size={fit(framedSize(side), room)} />
             </Tappable>
             <View>
               {index > 0 && (
