@@ -29,7 +29,8 @@ export function learnerOn(page) {
 
     /** The box of the Editor's photo, once it has loaded. */
     async photoBox() {
-      const photo = learner.image('Photo');
+      // While one picture of the page replaces another, both are there.
+      const photo = learner.image('Photo').last();
       await photo.evaluate((image) => image.decode());
       return photo.boundingBox();
     },

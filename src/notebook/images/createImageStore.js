@@ -85,9 +85,10 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
           ...(areas.length > 0 && { stripPaths }),
           isCleaned: isPhotoOfPaper(sample),
         };
-        if (side.isCleaned) {
-          await painter.withCleaned(sourceOf(original), sample, (clean) => prepare(side, clean));
-        }
+        const source = sourceOf(original);
+        await (side.isCleaned
+          ? painter.withCleaned(source, sample, (clean) => prepare(side, clean))
+          : prepare(side, source));
         return side;
       }
       async function write() {

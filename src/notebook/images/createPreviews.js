@@ -16,11 +16,16 @@ import { openWholeJpeg } from '../storage/openWholeJpeg';
 
 /** The long edge of a page's first preview, which fills a screen and is quick to make. */
 const GLANCE_EDGE = 1200;
+// Up to this size on the screen, the first preview looks as sharp as the page.
+const SHARP_UP_TO = 1620;
 const GUESS_EDGE = 450;
 const PREVIEWS_KEPT = 8;
 
 /** @param {Page} page */
 const isAsStored = ({ corners, isCleaned, stripPaths }) => !corners && !isCleaned && !stripPaths;
+
+/** @param {Page} page */
+const isOwnPreview = (page) => isAsStored(page) && Math.max(page.width, page.height) <= SHARP_UP_TO;
 
 /**
  * Whether a page that is shown this large needs more than its first preview.
@@ -30,7 +35,7 @@ const isAsStored = ({ corners, isCleaned, stripPaths }) => !corners && !isCleane
 export function needsDetail(page, shown) {
   const { width, height } = pageSize({ ...unframed(page), corners: page.corners });
   const wanted = Math.min(Math.max(shown.width, shown.height), Math.max(width, height));
-  return !isAsStored(page) && wanted > 1.35 * GLANCE_EDGE;
+  return wanted > SHARP_UP_TO;
 }
 
 /**
@@ -73,7 +78,7 @@ export function createPreviews({ files, painter }) {
      * Makes the first preview while the pixels are at hand.
      * @type {(page: Page, source: Source) => Promise<unknown>}
      */
-    prepare: (page, source) => uriOf(page, undefined, source),
+    prepare: async (page, source) => isOwnPreview(page) || uriOf(page, undefined, source),
 
     /**
      * The whole page at a glance, or a part of it with every pixel. Null without an intact original.
@@ -82,7 +87,7 @@ export function createPreviews({ files, painter }) {
      * @returns {Promise<ImageHandle | null>}
      */
     async openPage(page, part) {
-      if (isAsStored(page)) {
+      if (part ? isAsStored(page) : isOwnPreview(page)) {
         return openWholeJpeg(files, page.originalPath);
       }
       const uri = await uriOf(page, part);
