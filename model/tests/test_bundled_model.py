@@ -1,0 +1,70 @@
+"""eraser.tflite keeps the contract in README.md."""
+
+import cv2
+import numpy as np
+import pytest
+from PIL import Image, ImageDraw, ImageFont
+from tensorflow.lite.python import schema_py_generated as schema
+
+from trainer.arrays import Array, blur, rounded
+from trainer.erase import Model
+from trainer.paths import MODEL
+
+PAPER = (214, 205, 188)
+
+
+@pytest.fixture(scope="module")
+def model() -> Model:
+    return Model()
+
+
+def worksheet(em: int = 24) -> Array:
+    """Print in Pillow's own typeface, which training never draws, above room for working."""
+    image = Image.new("RGB", (512, 512), PAPER)
+    text = "1. Solve 3x - 7 = 11 and check.\n2. Which is larger, 0.5 or 1/3?\n3. Find (a + b) - 12."
+    ImageDraw.Draw(image).text((40, 40), text, (35, 35, 35), ImageFont.load_default(em), spacing=16)
+    return blur(np.array(image), 0.6)
+
+
+def test_file_is_small_and_has_only_builtin_operators() -> None:
+    content = MODEL.read_bytes()
+    assert len(content) <= 3_000_000
+    for code in schema.ModelT.InitFromPackedBuf(content).operatorCodes:
+        assert code.customCode is None
+        assert code.builtinCode <= schema.BuiltinOperator.SELECT_V2  # Added in TensorFlow 2.1.
+        assert code.version <= 3
+
+
+def test_tensors_are_as_documented(model: Model) -> None:
+    tensors = model.interpreter.get_input_details() + model.interpreter.get_output_details()
+    assert [(tensor["shape"].tolist(), tensor["dtype"]) for tensor in tensors] == [
+        ([1, 512, 512, 4], np.uint8),
+        ([3], np.float32),
+        ([1, 448, 448, 4], np.uint8),
+    ]
+
+
+@pytest.mark.parametrize("shade", [0, 128, 255])
+def test_blank_tile_gives_an_empty_patch(model: Model, shade: int) -> None:
+    result = model.run(np.full((512, 512, 3), shade, np.uint8))
+    assert not result.patch.any()
+    assert result.erased_pixels == 0
+    assert np.isfinite(result.zoom)
+
+
+def test_print_alone_is_untouched(model: Model) -> None:
+    np.testing.assert_array_equal(model.erase(worksheet()), worksheet())
+
+
+@pytest.mark.parametrize("em", [12, 24, 44])
+def test_zoom_brings_type_near_its_ideal_size(model: Model, em: int) -> None:
+    assert 18 < em * model.run(worksheet(em)).zoom < 32
+
+
+@pytest.mark.parametrize("ink", [(30, 30, 30), (110, 110, 110), (40, 50, 150), (200, 50, 50)])
+def test_a_tick_goes_without_a_ghost(model: Model, ink: tuple[int, int, int]) -> None:
+    photo = worksheet()
+    tick = rounded([(150, 320), (172, 362), (190, 358), (228, 300), (290, 262)], 3)
+    cv2.polylines(photo, [np.rint(tick * 16).astype(np.int32)], False, ink, 2, cv2.LINE_AA, 4)
+    photo[220:] = blur(photo[220:], 0.6)
+    assert np.abs(model.erase(photo).astype(int) - worksheet()).max() <= 3

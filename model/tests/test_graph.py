@@ -1,0 +1,28 @@
+"""The TensorFlow graph computes what the trainer does."""
+
+import numpy as np
+import tensorflow as tf
+import torch
+
+from trainer import graph, paper
+from trainer.network import Eraser
+
+
+def test_paper_is_flattened_as_in_training() -> None:
+    random = np.random.default_rng(0)
+    light = np.linspace(0, 1, 128)[None, :, None]
+    photo = (random.integers(0, 256, (96, 128, 3)) * light).astype(np.uint8)
+    in_graph = graph.darkness(tf.constant(photo[None], tf.float32))[0]
+    np.testing.assert_allclose(in_graph, paper.darkness(photo), atol=1e-4)
+
+
+def test_network_is_rebuilt_exactly() -> None:
+    torch.manual_seed(0)
+    network, dark = Eraser(), torch.rand(1, 3, 64, 96)
+    with torch.no_grad():
+        for _ in range(50):  # Gives the batch norms something to fold.
+            network(dark)
+        logits, size = network.eval()(dark)
+    rebuilt = graph.label(tf.constant(dark.permute(0, 2, 3, 1).numpy()), network.fold())
+    for actual, expected in zip(rebuilt, (*logits[0].sigmoid(), size[0, 0]), strict=True):
+        np.testing.assert_allclose(actual[0, :, :, 0], expected, atol=1e-4)

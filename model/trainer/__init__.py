@@ -1,0 +1,1 @@
+"""Makes the handwriting eraser: synthetic pages, training, export and scoring."""

@@ -1,0 +1,76 @@
+"""Erases a whole page with eraser.tflite, by the steps that README.md asks of an app."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+import tensorflow as tf
+
+from trainer.arrays import Array, resized
+from trainer.contract import MARGIN, TILE
+from trainer.paths import MODEL
+
+STEP = TILE - 2 * MARGIN
+PROBE_EDGE = 1024
+ENOUGH_PRINT = 1500  # Pixels in the probe. With fewer, its zoom is not trusted.
+USUAL_ZOOM = 1.5
+LARGEST_SCALE = 2
+LONGEST_EDGE = 2688
+
+
+@dataclass(frozen=True)
+class Result:
+    patch: Array
+    zoom: float
+    print_pixels: int
+    erased_pixels: int
+
+
+def cut(image: Array, left: int, top: int) -> Array:
+    """A tile of the image, repeating its edge where the tile hangs over."""
+    rows = np.clip(np.arange(top, top + TILE), 0, image.shape[0] - 1)
+    columns = np.clip(np.arange(left, left + TILE), 0, image.shape[1] - 1)
+    tile: Array = image[rows][:, columns]
+    return tile
+
+
+def scaled(image: Array, scale: float) -> Array:
+    return resized(image, image.shape[1] * scale, image.shape[0] * scale)
+
+
+class Model:
+    def __init__(self, content: bytes | None = None) -> None:
+        self.interpreter = tf.lite.Interpreter(model_content=content or MODEL.read_bytes())
+        self.interpreter.allocate_tensors()
+
+    def run(self, tile: Array) -> Result:
+        interpreter = self.interpreter
+        rgba = cv2.cvtColor(tile, cv2.COLOR_RGB2RGBA)[None]
+        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], rgba)
+        interpreter.invoke()
+        facts, patch = (
+            interpreter.get_tensor(o["index"]) for o in interpreter.get_output_details()
+        )
+        return Result(patch[0], float(facts[0]), round(facts[1]), round(facts[2]))
+
+    def choose_scale(self, photo: Array) -> float:
+        edge = max(photo.shape[:2])
+        scale = min(1, PROBE_EDGE / edge)
+        small = scaled(photo, scale)
+        probe = self.run(cut(small, (small.shape[1] - TILE) // 2, (small.shape[0] - TILE) // 2))
+        zoom = probe.zoom if probe.print_pixels >= ENOUGH_PRINT else USUAL_ZOOM
+        return float(min(scale * zoom, LARGEST_SCALE, LONGEST_EDGE / edge))
+
+    def patch(self, image: Array) -> Array:
+        height, width, _ = image.shape
+        rows = [
+            [self.run(cut(image, x - MARGIN, y - MARGIN)).patch for x in range(0, width, STEP)]
+            for y in range(0, height, STEP)
+        ]
+        return np.vstack([np.hstack(row) for row in rows])[:height, :width]
+
+    def erase(self, photo: Array) -> Array:
+        patch = self.patch(scaled(photo, self.choose_scale(photo)))
+        patch = cv2.resize(patch, photo.shape[1::-1], interpolation=cv2.INTER_LINEAR)
+        erased = patch[..., :3] + photo * (1 - patch[..., 3:] / np.float32(255))
+        return np.asarray(np.clip(np.rint(erased), 0, 255), np.uint8)

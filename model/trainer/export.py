@@ -1,0 +1,28 @@
+"""Writes the last checkpoint, inside its graph, to eraser.tflite."""
+
+import tensorflow as tf
+import torch
+
+from trainer.contract import TILE
+from trainer.graph import Thresholds, erase_tile
+from trainer.network import Eraser
+from trainer.paths import CHECKPOINT, MODEL
+
+
+def convert(network: Eraser) -> bytes:
+    def erase(tile: tf.Tensor) -> dict[str, tf.Tensor]:
+        return erase_tile(tile, network, Thresholds())
+
+    tile = tf.TensorSpec((1, TILE, TILE, 4), tf.uint8, "tile")
+    function = tf.function(erase, autograph=False).get_concrete_function(tile)
+    return bytes(tf.lite.TFLiteConverter.from_concrete_functions([function]).convert())
+
+
+def main() -> None:
+    network = Eraser().fold()
+    network.load_state_dict(torch.load(CHECKPOINT)["weights"])
+    MODEL.write_bytes(convert(network))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,245 @@
+"""Printed figures. Each draws itself inside a box."""
+
+import math
+from collections.abc import Callable
+from itertools import pairwise
+
+import cv2
+import numpy as np
+
+from trainer import fonts, words
+from trainer.arrays import Array, arc, resample, rounded
+from trainer.sheet import Box, Plate
+from trainer.typesetter import Typesetter
+
+
+def scatter(setter: Typesetter, box: Box, count: int) -> Array:
+    return setter.chance.arrays.uniform((box.x, box.y), (box.right, box.bottom), (count, 2))
+
+
+def caption(setter: Typesetter, x: float, y: float, text: str | None = None) -> None:
+    chance = setter.chance
+    setter.x, setter.y = x - 0.3 * setter.size, y + 0.35 * setter.size
+    if text is None and chance.maybe(0.65):
+        setter.put(chance.choice("ABCDEFGOPMNxyabl"), chance.choice((setter.italic, None)), 0.9)
+    else:
+        unit = chance.choice(("", "", "°", " cm", "m"))
+        setter.put(text or words.number(chance) + unit, None, 0.85)
+
+
+def arrow(setter: Typesetter, start: Array, end: Array) -> None:
+    along = (end - start) / (np.hypot(*(end - start)) + 1e-6) * setter.size * 0.45
+    across = along[::-1] * (0.35, -0.35)
+    head = [end - along + across, end, end - along - across]
+    setter.sheet.line([start, end], setter.plate)
+    (setter.sheet.fill if setter.chance.maybe(0.7) else setter.sheet.line)(head, setter.plate)
+
+
+def shade(setter: Typesetter, path: Array) -> None:
+    sheet = setter.sheet
+    if setter.chance.maybe(0.5):
+        sheet.fill(path, Plate.TINT)
+        return
+    inside = np.zeros_like(sheet.plates[0])
+    cv2.fillPoly(inside, [path.astype(np.int32)], 255)
+    hatching, side = np.zeros_like(inside), len(inside)
+    lean = setter.chance.choice((-side, side))
+    for x in range(-side, 2 * side, round(setter.size * setter.chance.uniform(0.25, 0.6))):
+        cv2.line(hatching, (x, 0), (x + lean, side), 255, 1, cv2.LINE_AA)
+    sheet.stamp(hatching & inside, 0, 0, setter.plate)
+
+
+def geometry(setter: Typesetter, box: Box) -> None:
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    count = chance.randint(3, 6)
+    angles = (np.arange(count) + chance.normal(count) * 0.2) * math.tau / count + chance.random()
+    outward = np.stack([np.cos(angles), np.sin(angles)], 1)
+    radius = min(box.width, box.height) * 0.42
+    corners = box.centre + outward * radius
+    if chance.maybe(0.35):
+        sheet.line(arc(*box.centre, radius, radius), setter.plate)
+    elif chance.maybe(0.6):
+        corners = box.centre + outward * (box.width * 0.45, box.height * 0.45)
+        corners[1, 1] = corners[0, 1]
+    sheet.line([*corners, corners[0]], setter.plate, chance.uniform(1, 1.6))
+    for _ in range(chance.randint(0, 3)):
+        a, b, c = (corners[i] for i in chance.sample(range(count), 3))
+        foot = b + (c - b) * chance.choice((0, 0.5, chance.random()))
+        sheet.line([a, foot], setter.plate, dash=size * 0.3 * chance.maybe(0.35))
+        caption(setter, *(foot + chance.normal(2) * size * 0.5))
+    for corner, direction, angle in zip(corners, outward, angles, strict=True):
+        caption(setter, *(corner + direction * size * 0.7))
+        if chance.maybe(0.2):
+            x, y = corner
+            sheet.line(arc(x, y, size * 0.7, size * 0.7, angle + 2.5, angle + 3.8), setter.plate)
+    if chance.maybe(0.25):
+        shade(setter, corners[:3])
+
+
+def solid(setter: Typesetter, box: Box) -> None:
+    sheet, plate, dash = setter.sheet, setter.plate, setter.size * 0.25
+    face = Box(box.x, box.y + box.height * 0.25, box.width * 0.65, box.height * 0.6)
+    if setter.chance.maybe(0.5):
+        front, back = face.outline, face.outline + (box.width * 0.2, -box.height * 0.2)
+        sheet.line(front, plate)
+        sheet.line(back[:3], plate)
+        sheet.line(back[2:], plate, dash=dash)
+        for near, far in zip(front, back, strict=True):
+            sheet.line([near, far], plate)
+    else:
+        x, rx = face.centre[0], face.width / 2
+        top = rx * setter.chance.choice((0, 0.5, 1))
+        sheet.line(arc(x, face.y, top, top / 3), plate)
+        sheet.line(arc(x, face.bottom, rx, rx / 3, 0, math.pi), plate)
+        sheet.line(arc(x, face.bottom, rx, rx / 3, math.pi), plate, dash=dash)
+        for side in (-1, 1):
+            sheet.line([(x + side * top, face.y), (x + side * rx, face.bottom)], plate)
+    caption(setter, face.right + setter.size, face.centre[1])
+
+
+def graph(setter: Typesetter, box: Box) -> None:
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    x0, y0 = box.x + box.width * chance.uniform(0, 0.5), box.y + box.height * chance.uniform(0.5, 1)
+    arrow(setter, np.array((box.x, y0)), np.array((box.right, y0)))
+    arrow(setter, np.array((x0, box.bottom)), np.array((x0, box.y)))
+    caption(setter, x0 - size * 0.6, box.y)
+    step, gridded = size * chance.uniform(1, 2.2), chance.maybe(0.3)
+    for index, x in enumerate(np.arange(box.x, box.right - step, step)):
+        sheet.line([(x, y0), (x, y0 - size * 0.25)], setter.plate)
+        caption(setter, float(x), y0 + size * 0.7, str(index - 2))
+        if gridded:
+            y = min(box.bottom, box.y + index * step)
+            sheet.line([(x, box.y), (x, box.bottom)], Plate.FAINT)
+            sheet.line([(box.x, y), (box.right, y)], Plate.FAINT)
+    t = np.linspace(-1, 1, 80)
+    for _ in range(chance.randint(1, 2)):
+        wave = np.sin(t * chance.uniform(2, 9) + chance.random())
+        shapes = (2 * t * t - 1, wave * 0.6, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
+        ys = box.centre[1] + chance.choice(shapes) * box.height * chance.choice((-0.45, 0.45))
+        curve = np.stack([box.centre[0] + t * box.width * chance.uniform(0.2, 0.45), ys], 1)
+        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], setter.plate, chance.uniform(1, 1.8))
+        x, y = curve[chance.randrange(80)]
+        sheet.fill(arc(x, y, size * 0.12, size * 0.12), setter.plate)
+
+
+def diagram(setter: Typesetter, box: Box) -> None:
+    """Labelled nodes and arrows, as in flow charts, circuits and number bonds."""
+    chance, size = setter.chance, setter.size
+    nodes = scatter(setter, box, chance.randint(2, 5))
+    for start, end in pairwise(nodes):
+        gap = (end - start) / np.hypot(*(end - start)) * size
+        if chance.maybe(0.4):
+            arrow(setter, start + gap, end - gap)
+        elif chance.maybe(0.7):
+            setter.sheet.line([start + gap, end - gap], setter.plate)
+        else:
+            elbow = [start + (size, 0), (end[0], start[1]), end - (0, size)]
+            setter.sheet.line(rounded(elbow, chance.choice((0, 4))), setter.plate)
+    for x, y in nodes:
+        node = Box(x - size * 0.8, y - size * 0.8, size * 1.6, size * 1.6)
+        ring = arc(x, y, size * chance.choice((0.8, 0.8, 1.5)), size * 0.8)
+        setter.sheet.line(chance.choice((node.outline, ring)), setter.plate)
+        setter.answer(node, 0.6)
+
+
+def table(setter: Typesetter, box: Box) -> None:
+    chance, sheet = setter.chance, setter.sheet
+    width, height = setter.size * chance.uniform(1.6, 5), setter.size * chance.uniform(1.4, 2.4)
+    printed = chance.uniform(0.2, 1)
+    for row in range(max(1, int(box.height / height))):
+        tinted = chance.maybe(0.15)
+        for column in range(max(1, int(box.width / width))):
+            cell = Box(box.x + column * width, box.y + row * height, width, height)
+            sheet.line(cell.outline, setter.plate)
+            if tinted:
+                sheet.fill(cell.outline, Plate.TINT)
+            setter.answer(cell, printed)
+
+
+def writing_grid(setter: Typesetter, box: Box) -> None:
+    """Squares with dashed guides, for Chinese characters, under their pinyin."""
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    side, dash = size * chance.uniform(1.5, 2.6), size * chance.uniform(0.08, 0.2)
+    guide, diagonals = chance.choice((Plate.FAINT, setter.plate)), chance.maybe(0.25)
+    for y in np.arange(box.y + size * 1.3, box.bottom - side * 0.6, side + size * 1.8):
+        setter.x, setter.y = box.x, float(y) - size * 0.4
+        setter.pinyin(box.right - side)
+        for x in np.arange(box.x, box.right - side, side):
+            if chance.maybe(0.2):
+                continue
+            cell = Box(float(x), float(y), side, side)
+            corners = cell.outline
+            middles = (corners[:-1] + corners[1:]) / 2
+            sheet.line(corners, setter.plate)
+            for ends in (middles, corners)[: 1 + diagonals]:
+                sheet.line(ends[[0, 2]], guide, 0.5, dash)
+                sheet.line(ends[[1, 3]], guide, 0.5, dash)
+            setter.answer(cell, 0.15)
+
+
+def column_sum(setter: Typesetter, box: Box) -> None:
+    setter.y = box.y
+    for sign in ("", setter.chance.choice("+−×")):
+        setter.x, setter.y = box.x, setter.y + setter.size * 1.2
+        for character in (sign or " ", *str(setter.chance.randint(10, 999)).rjust(3)):
+            start = setter.x
+            setter.put(character)
+            setter.x = start + setter.size * 0.9
+    setter.rule(box.x, setter.x, -0.3)
+    setter.answer(Box(box.x, setter.y + setter.size * 0.4, setter.x - box.x, setter.size * 1.3))
+
+
+def clip_art(setter: Typesetter, box: Box) -> None:
+    chance = setter.chance
+    font = fonts.choose(chance, {"world/noto-emoji*": 4, "world/material*": 1})
+    icons = fonts.letters(font, "\u2600", "\U0001faff")
+    size = min(box.height * 0.8, setter.size * chance.log_uniform(1.2, 7))
+    for x in np.arange(box.x, box.right - size * 0.5, size * 1.3)[:6]:
+        run = fonts.render(chance.choice(icons), font, size)
+        image = run.image
+        if size > 90 and chance.maybe(0.6):
+            image = cv2.Canny(image, 80, 160) if chance.maybe(0.3) else image
+            image = cv2.dilate(image, np.ones((2, 2), np.uint8))
+        if chance.maybe(0.4):
+            outlines, _ = cv2.findContours(image, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+            body = cv2.fillPoly(np.zeros_like(image), outlines, 255)
+            plate = chance.choice((Plate.TINT, Plate.FAINT, Plate.COLOUR))
+            setter.sheet.stamp(body, float(x) - run.left, box.y + size - run.top, plate)
+        setter.sheet.stamp(image, float(x) - run.left, box.y + size - run.top, setter.plate)
+
+
+def picture(setter: Typesetter, box: Box) -> None:
+    """A photograph's tones, a map's outline, or a matrix code."""
+    chance, side = setter.chance, round(min(box.width, box.height))
+    kind = chance.among({"photograph": 3.0, "map": 1, "code": 0.7})
+    if kind == "map":
+        coast = resample(arc(*box.centre, box.width * 0.4, box.height * 0.4), side / 8)
+        coast = resample(coast + chance.normal(len(coast), 2) * side / 20, 5)
+        coast += chance.normal(len(coast), 2) * 1.5
+        setter.sheet.line([*coast, coast[0]], setter.plate)
+        shade(setter, coast)
+        caption(setter, *box.centre)
+    elif kind == "code":
+        cells = (chance.normal(25, 25) > 0).astype(np.uint8) * 255
+        code = cv2.resize(cells, (side, side), interpolation=cv2.INTER_NEAREST)
+        setter.sheet.stamp(code, box.x, box.y, Plate.BLACK)
+    else:
+        for plate in (Plate.BLACK, Plate.COLOUR):
+            tones = sum(chance.field(side, side / n) * chance.random() / n**0.4 for n in (3, 9, 40))
+            tones = tones + np.sign(chance.field(side, side / 5)) * 0.3
+            setter.sheet.stamp(
+                np.clip(130 + 80 * tones, 0, 255).astype(np.uint8), box.x, box.y, plate
+            )
+
+
+FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
+    geometry: 4,
+    solid: 1,
+    graph: 2.5,
+    diagram: 2,
+    table: 3,
+    writing_grid: 2,
+    column_sum: 0.8,
+    clip_art: 3,
+    picture: 1.2,
+}

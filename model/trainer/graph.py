@@ -1,0 +1,125 @@
+"""The model that ships, in TensorFlow: flatten the paper, label the ink, and make a patch.
+
+Everything is in the graph because an app cannot afford a loop over pixels. Masks are floats of
+0 or 1, and pictures run from 0 to 255.
+"""
+
+from dataclasses import dataclass
+
+import tensorflow as tf
+from torch import nn
+
+from trainer.contract import MARGIN, PAPER_CELL, PAPER_CLOSING, PAPER_FLOOR, TILE
+from trainer.network import Conv, Eraser, Residual
+
+
+@dataclass(frozen=True)
+class Thresholds:
+    """Ink is erased if it is `likely` handwriting and lies near enough that is `sure` to be."""
+
+    likely: float = 0.4
+    sure: float = 0.95
+    sure_pixels: int = 12
+    reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
+    printed: float = 0.5
+    border: int = 2  # Pixels erased round each stroke, to take its blur and halo.
+
+
+def grow(x: tf.Tensor, radius: int) -> tf.Tensor:
+    side = 2 * radius + 1
+    return tf.nn.max_pool2d(tf.nn.max_pool2d(x, (1, side), 1, "SAME"), (side, 1), 1, "SAME")
+
+
+def mean(x: tf.Tensor, side: int) -> tf.Tensor:
+    return tf.nn.avg_pool2d(tf.nn.avg_pool2d(x, (1, side), 1, "SAME"), (side, 1), 1, "SAME")
+
+
+def shrink(x: tf.Tensor, factor: int) -> tf.Tensor:
+    return tf.nn.avg_pool2d(x, factor, factor, "VALID")
+
+
+def enlarge(x: tf.Tensor, factor: int, method: str = "bilinear") -> tf.Tensor:
+    return tf.image.resize(x, (x.shape[1] * factor, x.shape[2] * factor), method)
+
+
+def over(x: tf.Tensor, threshold: float) -> tf.Tensor:
+    return tf.cast(x > threshold, tf.float32)
+
+
+def trim(x: tf.Tensor) -> tf.Tensor:
+    return x[:, MARGIN : TILE - MARGIN, MARGIN : TILE - MARGIN]
+
+
+def brightest_paper(photo: tf.Tensor) -> tf.Tensor:
+    cells = tf.nn.max_pool2d(shrink(photo, 2), 2, 2, "VALID")
+    closed = -grow(-grow(cells, PAPER_CLOSING // 2), PAPER_CLOSING // 2)
+    return enlarge(tf.maximum(closed, PAPER_FLOOR), PAPER_CELL)
+
+
+def darkness(photo: tf.Tensor) -> tf.Tensor:
+    return tf.nn.relu(1 - photo / brightest_paper(photo))
+
+
+def convolve(x: tf.Tensor, layer: nn.Module) -> tf.Tensor:
+    conv = layer.conv if isinstance(layer, Conv) else layer
+    assert isinstance(conv, nn.Conv2d) and conv.bias is not None
+    kernel = conv.weight.detach().permute(2, 3, 1, 0).numpy()
+    return tf.nn.conv2d(x, kernel, conv.stride, "SAME") + conv.bias.detach().numpy()
+
+
+def label(dark: tf.Tensor, network: Eraser) -> tuple[tf.Tensor, tf.Tensor, tf.Tensor]:
+    """A folded `Eraser`: the probabilities of handwriting and print, and the size of type."""
+    x, skips = dark, []
+    for down, blocks in zip(network.down, network.blocks, strict=True):
+        x = tf.nn.relu(convolve(x, down))
+        for block in blocks.children():
+            assert isinstance(block, Residual)
+            x = tf.nn.relu(x + convolve(tf.nn.relu(convolve(x, block.first)), block.second))
+        skips.append(x)
+    size = convolve(x, network.size)
+    for level in reversed(range(len(network.up))):
+        coarse = enlarge(convolve(x, network.narrow[level]), 2, "nearest")
+        x = tf.nn.relu(convolve(tf.nn.relu(skips[level] + coarse), network.up[level]))
+    hand, printed = tf.split(tf.sigmoid(convolve(x, network.ink)), 2, axis=3)
+    return tf.nn.depth_to_space(hand, 2), tf.nn.depth_to_space(printed, 2), size
+
+
+def nearby(photo: tf.Tensor, weight: tf.Tensor, cell: int, sides: tuple[int, ...]) -> tf.Tensor:
+    """The weighted mean colour round each pixel, from the smallest square that has any weight."""
+    colours, weights = shrink(photo * weight, cell), shrink(weight, cell)
+    total, count = shrink(photo, cell) * 1e-8, 1e-8
+    for rank, side in enumerate(sides):
+        total += mean(colours, side) * 0.02**rank
+        count += mean(weights, side) * 0.02**rank
+    return enlarge(total / count, cell)
+
+
+def decide(hand: tf.Tensor, printed: tf.Tensor, limits: Thresholds) -> tuple[tf.Tensor, ...]:
+    """Masks of handwriting, of print, and of every pixel that is to be painted over."""
+    is_print = over(printed, limits.printed)
+    sure = shrink(over(hand, limits.sure) * (1 - is_print), 4)
+    supported = over(mean(sure, limits.reach), limits.sure_pixels / (4 * limits.reach) ** 2)
+    is_hand = over(hand, limits.likely) * enlarge(supported, 4, "nearest")
+    protected = grow(is_print * (1 - is_hand), 1)
+    return is_hand, is_print, tf.maximum(is_hand, grow(is_hand, limits.border) * (1 - protected))
+
+
+def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str, tf.Tensor]:
+    photo = tf.cast(rgba, tf.float32)[..., :3]
+    dark = darkness(photo)
+    hand, printed, size = label(dark, network)
+    is_hand, is_print, alpha = decide(hand, printed, limits)
+
+    grey = tf.nn.conv2d(dark, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
+    inked = tf.maximum(over(hand + printed, 0.4), over(grey, 0.3))
+    paper = nearby(photo, 1 - grow(inked, 2), 4, (3, 9, 25))
+    # Where a stroke crosses print, the pixel takes the colour of the print beside it.
+    ink = nearby(photo, is_print * (1 - is_hand) * grey, 2, (5, 13))
+    fill = paper + (tf.maximum(ink, photo) - paper) * is_print
+    patch = trim(tf.concat([fill * alpha + 0.5, alpha * 255], 3))
+
+    weight = shrink(is_print, 16)
+    cells = tf.reduce_sum(weight)
+    zoom = tf.exp(tf.reduce_sum(size * weight) / (cells + 1e-3) * -tf.math.log(2.0))
+    facts = tf.stack([zoom, cells * 16**2, tf.reduce_sum(trim(alpha))])
+    return {"patch": tf.cast(tf.minimum(patch, 255), tf.uint8), "facts": facts}

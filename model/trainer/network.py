@@ -1,0 +1,82 @@
+"""The U-Net. graph.py rebuilds `Eraser.forward` in TensorFlow: change them together."""
+
+from itertools import pairwise
+
+from torch import Tensor, nn
+from torch.nn import functional
+from torch.nn.utils import fuse_conv_bn_eval
+
+WIDTHS = (16, 32, 64, 96)
+DEPTHS = (0, 1, 1, 2)
+
+
+class Conv(nn.Module):
+    """A convolution with batch norm. One of stride 2 has an even kernel, so it shifts nothing."""
+
+    def __init__(
+        self, inputs: int, outputs: int, size: int = 3, stride: int = 1, gain: float = 1
+    ) -> None:
+        super().__init__()
+        self.conv = nn.Conv2d(inputs, outputs, size, stride, (size - 1) // 2, bias=False)
+        self.norm: nn.Module = nn.BatchNorm2d(outputs, momentum=0.02)
+        nn.init.constant_(self.norm.get_parameter("weight"), gain)
+
+    def forward(self, x: Tensor) -> Tensor:
+        result: Tensor = self.norm(self.conv(x))
+        return result
+
+
+class Residual(nn.Module):
+    def __init__(self, width: int) -> None:
+        super().__init__()
+        self.first = Conv(width, width)
+        self.second = Conv(width, width, gain=0.3)
+
+    def forward(self, x: Tensor) -> Tensor:
+        result: Tensor = (x + self.second(self.first(x).relu_())).relu_()
+        return result
+
+
+class Eraser(nn.Module):
+    """Takes darkness (0 is paper, 1 is black) and labels each pixel.
+
+    It returns the logits of handwriting and of print, which are independent so that a crossing
+    can be both, and, at a sixteenth of the size, log2 of the type's size over the ideal one.
+    """
+
+    def __init__(self) -> None:
+        super().__init__()
+        steps = list(pairwise(WIDTHS))
+        self.down = nn.ModuleList(
+            [Conv(3, WIDTHS[0], 4, 2), *(Conv(fine, coarse, 2, 2) for fine, coarse in steps)]
+        )
+        self.blocks = nn.ModuleList(
+            nn.Sequential(*(Residual(width) for _ in range(depth)))
+            for width, depth in zip(WIDTHS, DEPTHS, strict=True)
+        )
+        self.narrow = nn.ModuleList(Conv(coarse, fine, 1) for fine, coarse in steps)
+        self.up = nn.ModuleList(Conv(fine, fine) for fine, _ in steps)
+        self.ink = nn.Conv2d(WIDTHS[0], 8, 3, padding=1)
+        self.size = nn.Conv2d(WIDTHS[-1], 1, 1)
+
+    def fold(self) -> "Eraser":
+        """Moves each batch norm into its convolution.
+
+        The norms get training started. After that they only slow it, and add the noise of small
+        batches of very unlike crops.
+        """
+        for layer in list(self.eval().modules()):
+            if isinstance(layer, Conv) and isinstance(layer.norm, nn.BatchNorm2d):
+                layer.conv, layer.norm = fuse_conv_bn_eval(layer.conv, layer.norm), nn.Identity()
+        return self
+
+    def forward(self, x: Tensor) -> tuple[Tensor, Tensor]:
+        skips = []
+        for down, blocks in zip(self.down, self.blocks, strict=True):
+            x = blocks(down(x).relu_())
+            skips.append(x)
+        size = self.size(x)
+        for level in reversed(range(len(self.up))):
+            coarse = functional.interpolate(self.narrow[level](x), scale_factor=2)
+            x = self.up[level]((skips[level] + coarse).relu_()).relu_()
+        return functional.pixel_shuffle(self.ink(x), 2), size

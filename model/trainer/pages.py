@@ -1,0 +1,108 @@
+"""Makes one synthetic page, with its labels, from a seed."""
+
+import colorsys
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from trainer import camera
+from trainer.arrays import Array, blur
+from trainer.chance import Chance
+from trainer.contract import IDEAL_EM
+from trainer.layout import worksheet
+from trainer.marking import mark_up
+from trainer.sheet import PAGE, SIDE, Plate, Sheet
+
+COVERED = 0.2  # A pixel is labelled as ink when this much of it is covered.
+# The ranges of hue, saturation and value of each kind of ink.
+INKS = {
+    "black": ((0, 1), (0, 0.2), (0.02, 0.33)),
+    "pencil": ((0, 1), (0, 0.06), (0.3, 0.66)),
+    "blue": ((0.58, 0.7), (0.4, 0.9), (0.25, 0.75)),
+    "red": ((-0.07, 0.03), (0.45, 0.9), (0.55, 0.95)),
+    "colour": ((0, 1), (0.4, 1), (0.35, 0.85)),
+    "faint": ((0, 1), (0, 0.4), (0.55, 0.85)),
+    "tint": ((0, 1), (0, 0.3), (0.72, 0.98)),
+}
+
+
+@dataclass(frozen=True)
+class Page:
+    photo: Array
+    hand: Array
+    printed: Array
+    em: float
+
+
+def ink(chance: Chance, kind: str) -> Array:
+    hue, saturation, value = (chance.uniform(*bounds) for bounds in INKS[kind])
+    return np.array(colorsys.hsv_to_rgb(hue % 1, saturation, value), np.float32)
+
+
+def lay(reflectance: Array, cover: Array, colour: Array) -> None:
+    reflectance *= cv2.merge([1 - cover * (1 - channel) for channel in colour])
+
+
+def blemish(reflectance: Array, sheet: Sheet, chance: Chance) -> None:
+    """Adds what is neither print nor handwriting: show-through, a crease, the paper's edge."""
+    if chance.maybe(0.3):
+        back = cv2.resize(sheet.plates[Plate.BLACK], (PAGE, PAGE), interpolation=cv2.INTER_AREA)
+        back = np.roll(back[:, ::-1], chance.randrange(PAGE), 0).astype(np.float32) / 255
+        reflectance *= 1 - blur(back, chance.uniform(0.8, 2))[..., None] * chance.uniform(0.03, 0.2)
+    if chance.maybe(0.15):
+        axis = np.arange(PAGE, dtype=np.float32)
+        across = axis[None] + axis[:, None] * chance.gauss(0, 0.05) + chance.field(PAGE, 150) * 2
+        across = np.rot90(across, chance.randrange(4))
+        if chance.maybe(0.5):
+            crease = np.exp(-np.abs(across - chance.uniform(0, PAGE)) / chance.uniform(0.7, 5))
+            reflectance *= 1 - crease[..., None] * chance.uniform(0.1, 0.5)
+        else:
+            desk = np.clip(chance.uniform(2, 25) - across, 0, 1)
+            grain = chance.uniform(0.2, 0.8) + chance.field(PAGE, chance.uniform(2, 20)) * 0.06
+            reflectance *= 1 - (desk * grain)[..., None]
+
+
+def make_page(seed: int) -> Page:
+    chance = Chance(seed)
+    em = chance.log_uniform(10, 64) if chance.maybe(0.2) else IDEAL_EM * 2 ** chance.gauss(0, 0.25)
+    sheet = worksheet(chance, em * SIDE / PAGE)
+    where = camera.warp(chance)
+    reflectance = np.ones((PAGE, PAGE, 3), np.float32)
+    hand, printed = np.zeros((2, PAGE, PAGE), bool)
+
+    black = ink(chance, "black")
+    colours = {
+        Plate.BLACK: black if chance.maybe(0.85) else ink(chance, "pencil") * 0.8,
+        Plate.COLOUR: ink(chance, chance.choice(("colour", "colour", "red", "blue", "black"))),
+        Plate.FAINT: ink(chance, "faint"),
+        Plate.TINT: ink(chance, "tint"),
+    }
+    for plate, colour in colours.items():
+        image = sheet.plates[plate]
+        if not image.any():
+            continue
+        if plate == Plate.BLACK and em > 14 and chance.maybe(0.5):
+            image = camera.reweigh(image, chance)
+        cover = camera.coverage(image, where)
+        if plate != Plate.TINT:
+            printed |= cover > COVERED
+        if chance.maybe(0.4):
+            cover *= 1 - np.abs(chance.field(PAGE, chance.log_uniform(1, 30))) * chance.uniform(
+                0, 0.15
+            )
+        lay(reflectance, cover, colour)
+
+    for pen in mark_up(sheet, chance) if chance.maybe(0.9) else []:
+        image = pen.plate()
+        if pen.width > 2.5 and chance.maybe(0.4):
+            image = camera.reweigh(image, chance)
+        cover = camera.coverage(image, where)
+        hand |= cover > COVERED * 0.8
+        grain = chance.uniform(0, 0.3 if pen.kind == "pencil" else 0.12)
+        cover *= np.clip(1 - np.abs(chance.field(PAGE, chance.uniform(1, 4))) * grain, 0.3, 1)
+        as_print = pen.kind == "black" and chance.maybe(0.4)
+        lay(reflectance, cover, black if as_print else ink(chance, pen.kind))
+
+    blemish(reflectance, sheet, chance)
+    return Page(camera.photograph(reflectance, chance, em), hand, printed, em)

@@ -1,0 +1,58 @@
+"""A pen: draws strokes with a width and pressure that change along them."""
+
+import cv2
+import numpy as np
+from numpy.typing import ArrayLike
+
+from trainer.arrays import Array, resample
+from trainer.chance import Chance
+from trainer.sheet import SIDE, SUBPIXEL_BITS, fixed_point
+
+PRESSURES = 6
+
+
+class Pen:
+    def __init__(self, chance: Chance, em: float, kind: str) -> None:
+        self.chance = chance
+        self.kind = kind
+        self.width = max(1.3, em * chance.log_uniform(0.03, 0.1))
+        self.taper = chance.uniform(0, 0.7)
+        self.unevenness = chance.uniform(0.02, 0.22)
+        self.fading = chance.uniform(0, 0.9 if kind == "pencil" else 0.6)
+        self.segments: list[Array] = []
+        self.forces: list[Array] = []
+
+    def draw(self, points: Array, stroke: Array) -> None:
+        """Adds several strokes at once. `stroke` numbers the one that each point is on."""
+        chance, index = self.chance, np.arange(len(points))
+        counts = np.bincount(stroke)
+        along = (index - (np.cumsum(counts) - counts)[stroke]) / counts[stroke]
+        swell = np.sin(index * chance.uniform(0.15, 0.6) + chance.uniform(0, 6))
+        force = 1 + self.unevenness * (swell + chance.normal(len(counts))[stroke] * 0.7)
+        force *= 1 - self.taper * along**4 * chance.arrays.random(len(counts))[stroke]
+        joined = stroke[:-1] == stroke[1:]
+        self.segments.append(np.stack([points[:-1], points[1:]], 1)[joined])
+        self.forces.append(force[:-1][joined])
+
+    def sweep(self, path: ArrayLike, em: float) -> None:
+        """Adds one long stroke, with the drift of a free hand."""
+        points = resample(path, max(3, em * 0.1))
+        along = np.arange(len(points))[:, None] * 0.1
+        for rate, depth in ((0.7, 0.09), (2.5, 0.025)):
+            phase = along * rate * self.chance.uniform(0.6, 1.6) + self.chance.normal(2) * 3
+            points += np.sin(phase) * em * depth * self.chance.uniform(0.3, 1.2)
+        self.draw(points, np.zeros(len(points), int))
+
+    def plate(self) -> Array:
+        plate = np.zeros((SIDE, SIDE), np.uint8)
+        if not self.segments:
+            return plate
+        segments, force = fixed_point(np.concatenate(self.segments)), np.concatenate(self.forces)
+        levels = np.clip(np.rint((force - 0.4) / 0.8 * PRESSURES), 0, PRESSURES)
+        for level in np.unique(levels):
+            pressure = 0.4 + 0.8 * level / PRESSURES
+            width = max(1, round(self.width * pressure - 0.7))
+            shade = 255 * (1 - self.fading * (1.2 - pressure) * 0.8)
+            lines = list(segments[levels == level])
+            cv2.polylines(plate, lines, False, shade, width, cv2.LINE_AA, SUBPIXEL_BITS)
+        return plate

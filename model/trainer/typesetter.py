@@ -1,0 +1,188 @@
+"""Sets lines of print: prose, options, formulas and the blanks between them."""
+
+from pathlib import Path
+
+from trainer import fonts, words
+from trainer.arrays import arc
+from trainer.chance import Chance
+from trainer.sheet import Box, Plate, Sheet
+
+SIGNS = "+-=×÷<>+−=×÷+−=≤≥≠≈±·:/∠△⊥∥°′π%∈∪∞→∵∴√∫∑αβθλΔ[]{}|"
+BULLETS = "①②③④⑤⑥●○■□▲△★☆◆◇※→←↑√×"
+
+
+class Typesetter:
+    """Keeps one page's fonts, and a cursor on the baseline."""
+
+    def __init__(self, sheet: Sheet, chance: Chance) -> None:
+        self.sheet = sheet
+        self.chance = chance
+        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 1})
+        self.script = chance.choice(fonts.SCRIPTS)
+        self.x = self.y = 0.0
+        self.size = sheet.em
+        self.plate = Plate.BLACK
+        self.knockout = False
+        self.restyle()
+
+    def restyle(self) -> None:
+        chance = self.chance
+        self.latin = fonts.choose(chance, fonts.LATIN)
+        self.italic = fonts.choose(chance, fonts.ITALIC)
+        self.chinese = fonts.choose(chance, fonts.CHINESE)
+        self.other = chance.choice(fonts.matching(self.script[0]))
+        self.slant = 0.2 if chance.maybe(0.04) else 0
+        self.stretch = chance.uniform(0.8, 1.15) if chance.maybe(0.3) else 1
+        self.tracking = chance.uniform(0.05, 0.5) if chance.maybe(0.1) else 0
+
+    def put(self, text: str, font: Path | None = None, scale: float = 1, rise: float = 0) -> None:
+        size, start = self.size * scale, self.x
+        y = self.y - rise * self.size
+        for piece in text if self.tracking else [text]:
+            run = fonts.render(piece, font or self.latin, size, self.slant, self.stretch)
+            self.sheet.stamp(run.image, self.x - run.left, y - run.top, self.plate, self.knockout)
+            self.x += run.advance + self.tracking * size
+        self.sheet.words.append(Box(start, y - 0.8 * size, self.x - start, 0.9 * size))
+
+    def skip(self, low: float, high: float) -> None:
+        self.x += self.size * self.chance.uniform(low, high)
+
+    def rule(self, left: float, right: float, rise: float, dash: float = 0) -> None:
+        y = self.y - rise * self.size
+        self.sheet.line([(left, y), (right, y)], self.plate, dash=dash)
+
+    def word(self) -> None:
+        chance = self.chance
+        if self.language == "chinese" and chance.maybe(0.9):
+            self.put(words.hanzi(chance, chance.randint(1, 4)), self.chinese)
+            if chance.maybe(0.25):
+                self.put(chance.choice("，，，。。、？：；！“”《》…—"), self.chinese)
+            return
+        if self.language == "other":
+            letters = fonts.letters(self.other, *self.script[1:])
+            self.put("".join(chance.choices(letters, k=chance.randint(1, 7))), self.other)
+        else:
+            font = fonts.choose(chance, fonts.LATIN) if chance.maybe(0.05) else None
+            self.put(words.word(chance), font)
+        if chance.maybe(0.2):
+            self.put(chance.choice([*',,..?:;!-"', "'s", "é", "ü"]))
+        self.skip(0.25, 0.35)
+
+    def term(self) -> None:
+        chance = self.chance
+        kind = chance.among({"number": 6.0, "variable": 4, "fraction": 1.3, "root": 0.5})
+        start = self.x
+        if kind == "number":
+            self.put(chance.among({"": 12.0, "−": 1, "-": 1}) + words.number(chance))
+        elif kind == "variable":
+            self.put(words.variable(chance), self.italic)
+        elif kind == "fraction":
+            scale, ends = chance.uniform(0.7, 1), []
+            for rise in (0.5, 0.15 - 0.75 * scale):
+                self.x = start + 0.15 * self.size
+                self.put(words.number(chance)[:2], None, scale, rise)
+                ends.append(self.x)
+            self.x = max(ends) + 0.15 * self.size
+            self.rule(start, self.x, 0.3)
+        else:
+            self.skip(0.65, 0.7)
+            self.put(words.number(chance))
+            hook = ((0, 0.3), (0.12, 0.4), (0.3, -0.1), (0.6, 0.9))
+            path = [(start + dx * self.size, self.y - dy * self.size) for dx, dy in hook]
+            self.sheet.line([*path, (self.x, path[-1][1])], self.plate)
+        if chance.maybe(0.15):
+            self.put(chance.choice("2231n0"), None, 0.65, chance.choice((0.4, 0.4, -0.2)))
+
+    def formula(self) -> None:
+        gap = self.chance.uniform(0, 0.3)
+        bracketed = self.chance.maybe(0.25)
+        if bracketed:
+            self.put("(")
+        for _ in range(self.chance.randint(1, 3)):
+            self.term()
+            self.skip(gap, gap)
+            self.put(self.chance.choice(SIGNS[: 15 if self.chance.maybe(0.7) else None]))
+            self.skip(gap, gap)
+        if not bracketed and self.chance.maybe(0.4):
+            self.blank()
+        else:
+            self.term()
+        if bracketed:
+            self.put(")")
+        self.skip(0.2, 1.5)
+
+    def label(self) -> None:
+        chance = self.chance
+        digit, letter = chance.randint(1, 40), chance.choice("ABCDabcd")
+        forms = [f"{digit}.", f"({digit % 9})", f"{letter}.", f"({letter})", f"{letter})", letter]
+        self.put(chance.choice([*forms, f"[{digit % 9}]", chance.choice(BULLETS)]))
+        self.skip(0.1, 0.8)
+
+    def answer(self, box: Box, printed: float = 0.2) -> None:
+        """Leaves a place for handwriting, or prints in it, so that the place proves nothing."""
+        if not self.chance.maybe(printed):
+            self.sheet.blanks.append(box)
+            return
+        cursor = self.x, self.y
+        self.x = max(box.x + 0.1 * self.size, box.centre[0] - 0.6 * self.size)
+        self.y = box.centre[1] + 0.35 * self.size
+        if box.width > 3 * self.size:
+            self.x = box.x + 0.3 * self.size
+            self.chance.choice((self.word, self.term))()
+        elif self.language == "chinese" and self.chance.maybe(0.4):
+            self.put(words.hanzi(self.chance, 1), self.chinese)
+        else:
+            self.put(self.chance.choice([*"ABCDTF<>=+×√?", *[words.number(self.chance)[:2]] * 14]))
+        self.x, self.y = cursor
+
+    def blank(self) -> None:
+        chance, size = self.chance, self.size
+        kind = chance.among({"rule": 4.0, "brackets": 4, "box": 1, "ring": 0.8, "bare": 1})
+        widest = {"rule": 14, "brackets": 4, "bare": 5}.get(kind, 1.7)
+        width = size * chance.log_uniform(2 if kind == "rule" else 1.2, widest)
+        wide = self.language == "chinese" and chance.maybe(0.6)
+        if kind == "brackets":
+            self.put(*(("（", self.chinese) if wide else ("(", None)))
+        box = Box(self.x, self.y - 1.05 * size, width, 1.25 * size)
+        self.x += width
+        if kind == "rule":
+            dash = size * chance.uniform(0.05, 0.25) if chance.maybe(0.2) else 0
+            self.rule(box.x, box.right, -0.17, dash)
+        elif kind == "brackets":
+            self.put(*(("）", self.chinese) if wide else (")", None)))
+        elif kind == "box":
+            self.sheet.line(box.outline, self.plate)
+        elif kind == "ring":
+            self.sheet.line(arc(*box.centre, width / 2, min(width / 2, 0.7 * size)), self.plate)
+        self.answer(box)
+        if chance.maybe(0.3):
+            self.put(chance.choice(".,"))
+        self.skip(0.1, 0.4)
+
+    def prose(self, right: float) -> None:
+        chance = self.chance
+        parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: 1.6}
+        if chance.maybe(0.4):
+            self.label()
+        while self.x < right:
+            start = self.x
+            chance.among(parts)()
+            if chance.maybe(0.025):
+                self.rule(start, self.x, -0.2)
+
+    def options(self, right: float) -> None:
+        while self.x < right:
+            self.label()
+            self.chance.choice((self.word, self.term, self.formula))()
+            self.skip(1, 4)
+
+    def sums(self, right: float) -> None:
+        while self.x < right:
+            self.formula()
+            self.skip(0.5, 3)
+
+    def pinyin(self, right: float) -> None:
+        while self.x < right:
+            pattern = self.chance.choice(("world/g*00mp*", "world/lxgw*"))
+            self.put(self.chance.choice(words.PINYIN), self.chance.choice(fonts.matching(pattern)))
+            self.skip(0.4, 1.5)
