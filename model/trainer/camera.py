@@ -11,7 +11,7 @@ from trainer.sheet import PAGE, SIDE
 def warp(chance: Chance) -> Array:
     """Where on the sheet each pixel is taken from: a tilted, slightly curled page."""
     turn = chance.gauss(0, 0.025) if chance.maybe(0.85) else chance.gauss(0, 0.15)
-    turn += np.pi / 2 * chance.among({0: 50.0, 1: 1, 2: 0.4, 3: 1})
+    turn += np.pi / 2 * chance.among({0: 100.0, 1: 1, 2: 0.4, 3: 1})
     matrix = np.array([[np.cos(turn), np.sin(turn)], [-np.sin(turn), np.cos(turn)]])
     axis = np.arange(SIDE, dtype=np.float32) - SIDE / 2
     xs, ys = axis[None], axis[:, None]
@@ -57,16 +57,16 @@ def photograph(reflectance: Array, chance: Chance, em: float) -> Array:
     if chance.maybe(0.07):  # A screenshot or a clean scan.
         return np.asarray(np.clip(reflectance * 255, 0, 255), np.uint8)
     image = light(reflectance, chance)
-    image = blur(image, chance.uniform(0.25, min(1.3, 0.2 + em / 36)))
+    image = blur(image, chance.uniform(0.25, min(1.2, 0.2 + em / 42)))
     if chance.maybe(0.1):
         shake = np.zeros((3, 3), np.float32)
         shake[1, 1], shake[chance.randrange(3), chance.choice((0, 2))] = 0.6, 0.4
         image = cv2.filter2D(image, -1, shake)
     if chance.maybe(0.45):
-        side = PAGE * chance.uniform(min(1, max(0.45, 11 / em)), 1)
+        side = PAGE * chance.uniform(min(1, max(0.5, 12 / em)), 1)
         image = resized(image, side, side)
     side = len(image)
-    image += chance.normal(side, side, chance.choice((1, 1, 3))) * chance.log_uniform(0.001, 0.02)
+    image += chance.normal(side, side, chance.choice((1, 1, 3))) * chance.log_uniform(0.001, 0.015)
     if chance.maybe(0.4):
         image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
     if chance.maybe(0.22):  # A scanning app's boost.

@@ -43,9 +43,10 @@ def shade(setter: Typesetter, path: Array) -> None:
     inside = np.zeros_like(sheet.plates[0])
     cv2.fillPoly(inside, [path.astype(np.int32)], 255)
     hatching, side = np.zeros_like(inside), len(inside)
-    lean = setter.chance.choice((-side, side))
-    for x in range(-side, 2 * side, round(setter.size * setter.chance.uniform(0.25, 0.6))):
-        cv2.line(hatching, (x, 0), (x + lean, side), 255, 1, cv2.LINE_AA)
+    pitch = max(4, round(setter.size * setter.chance.uniform(0.12, 0.6)))
+    for lean in setter.chance.sample((-side, 0, side), setter.chance.choice((1, 1, 2))):
+        for x in range(-side, 2 * side, pitch):
+            cv2.line(hatching, (x, 0), (x + lean, side), 255, 1, cv2.LINE_AA)
     sheet.stamp(hatching & inside, 0, 0, setter.plate)
 
 
@@ -122,6 +123,30 @@ def graph(setter: Typesetter, box: Box) -> None:
         sheet.fill(arc(x, y, size * 0.12, size * 0.12), setter.plate)
 
 
+def chart(setter: Typesetter, box: Box) -> None:
+    """Bars or marked points in a frame, with a small title."""
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    count = chance.randint(3, 8)
+    xs = np.linspace(box.x + size, box.right - size, count)
+    points = np.stack([xs, scatter(setter, box, count)[:, 1]], 1)
+    sheet.line(box.outline[chance.choice((0, 2)) :], setter.plate)
+    plate, bars = chance.choice((setter.plate, Plate.COLOUR)), chance.maybe(0.4)
+    if not bars or chance.maybe(0.3):
+        sheet.line(rounded(points, chance.choice((0, 0, 4))), setter.plate)
+    for x, y in points:
+        if bars:
+            bar = Box(x - size * 0.6, y, size * 1.2, box.bottom - y).outline
+            sheet.line(bar, setter.plate)
+            if chance.maybe(0.5):
+                shade(setter, bar)
+        else:
+            marker = arc(x, y, size * 0.2, size * 0.2)
+            chance.choice((sheet.fill, sheet.line))(marker, plate)
+    setter.x, setter.y, setter.size = box.centre[0], box.bottom + size * 0.8, size * 0.6
+    setter.word()
+    setter.size = size
+
+
 def diagram(setter: Typesetter, box: Box) -> None:
     """Labelled nodes and arrows, as in flow charts, circuits and number bonds."""
     chance, size = setter.chance, setter.size
@@ -191,7 +216,7 @@ def column_sum(setter: Typesetter, box: Box) -> None:
 
 def clip_art(setter: Typesetter, box: Box) -> None:
     chance = setter.chance
-    font = fonts.choose(chance, {"world/noto-emoji*": 4, "world/material*": 1})
+    font = fonts.choose(chance, fonts.ICONS)
     icons = fonts.letters(font, "\u2600", "\U0001faff")
     size = min(box.height * 0.8, setter.size * chance.log_uniform(1.2, 7))
     for x in np.arange(box.x, box.right - size * 0.5, size * 1.3)[:6]:
@@ -236,6 +261,7 @@ FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     geometry: 4,
     solid: 1,
     graph: 2.5,
+    chart: 1.5,
     diagram: 2,
     table: 3,
     writing_grid: 2,

@@ -33,11 +33,14 @@ CHINESE = {
     "world/lxgw*": 0.7,
     "world/zcool*chinese*": 0.2,
 }
+ICONS = {"world/noto-emoji*": 4.0, "world/material*": 1}
 # For other scripts: a file pattern, and the first and last letter to draw from.
 SCRIPTS = (
     ("s*/*-cyrillic-*", "а", "я"),
     ("s*/*-greek-*", "α", "ω"),
     ("world/*-japanese-*", "ぁ", "ヶ"),
+    ("world/noto-s*-chinese-*", "ぁ", "ヶ"),
+    ("world/zen*-japanese-*", "ァ", "ヶ"),
     ("world/*-korean-*", "가", "힣"),
     ("world/*-arabic-[47]*", "ا", "ي"),
     ("world/*-devanagari-[347]*", "अ", "ौ"),

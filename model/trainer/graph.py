@@ -18,7 +18,7 @@ class Thresholds:
     """Ink is erased if it is `likely` handwriting and lies near enough that is `sure` to be."""
 
     likely: float = 0.4
-    sure: float = 0.95
+    sure: float = 0.8
     sure_pixels: int = 12
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
     printed: float = 0.5

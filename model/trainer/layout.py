@@ -37,7 +37,7 @@ def figure_row(setter: Typesetter, top: float, left: float) -> float:
         box = Box(left, top + setter.size * 0.4, height * chance.uniform(0.9, 2), height)
         if chance.maybe(0.85):
             chance.among(FIGURES)(setter, box)
-        if chance.maybe(0.35):
+        if chance.maybe(0.22):
             setter.sheet.spaces.append(box)
         left = box.right + setter.size * chance.uniform(1, 3)
     return height + setter.size
@@ -76,7 +76,7 @@ def worksheet(chance: Chance, em: float) -> Sheet:
     while top < SIDE:
         if chance.maybe(0.25):
             setter.restyle()
-        setter.size = em * (chance.log_uniform(0.65, 1.9) if chance.maybe(0.14) else 1)
+        setter.size = em * (chance.log_uniform(0.55, 1.9) if chance.maybe(0.14) else 1)
         setter.plate = Plate.COLOUR if chance.maybe(0.12) else Plate.BLACK
         left = margin + em * chance.choice((0, 0, 1, 2))
         match chance.among(kinds):

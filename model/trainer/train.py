@@ -14,7 +14,7 @@ from trainer.muon import Muon
 from trainer.network import Conv, Eraser
 from trainer.paths import CHECKPOINT
 
-ROUNDS = 12
+ROUNDS = 13
 PAGES = 1700  # In a round. Seeds count up from 0.
 STEPS = 3000  # In a round.
 # Muon's and Adam's rates: in the first round, which has batch norms, and afterwards.
@@ -25,6 +25,13 @@ INK_COST = 6  # Of an error on ink, against one on paper.
 PRINT_COST = 2  # Of taking print for handwriting, against the reverse.
 
 
+def loneliness(ink: Tensor) -> Tensor:
+    """About 1 in text and more where ink is sparse, since a lone sign matters as much as a word."""
+    density = functional.avg_pool2d(functional.avg_pool2d(ink, 8), 5, 1, 2, count_include_pad=False)
+    result: Tensor = functional.interpolate(0.27 / (density + 0.07), scale_factor=8)
+    return result
+
+
 def losses(network: Eraser, crops: Array, sizes: Array) -> Tensor:
     """One loss for each crop."""
     pixels = torch.from_numpy(crops).permute(0, 3, 1, 2)
@@ -33,10 +40,9 @@ def losses(network: Eraser, crops: Array, sizes: Array) -> Tensor:
     hand, printed = (((pixels[:, 3:] & bit) > 0).float() for bit in (HAND, PRINT))
     logits, size = network(dark.contiguous(memory_format=torch.channels_last))
 
-    # Paper beside a stroke is left cheap, since the graph erases a border round handwriting anyway.
     only_print = printed * (1 - hand)
     weights = torch.cat([hand + only_print * PRINT_COST, hand * 0.7 + only_print * 0.7], 1)
-    weights = 1 + weights * INK_COST
+    weights = 1 + weights * INK_COST * loneliness(torch.maximum(hand, printed))
     ink = functional.binary_cross_entropy_with_logits(
         logits, torch.cat([hand, printed], 1), weights, reduction="none"
     )

@@ -17,7 +17,7 @@ class Typesetter:
     def __init__(self, sheet: Sheet, chance: Chance) -> None:
         self.sheet = sheet
         self.chance = chance
-        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 1})
+        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 1.3})
         self.script = chance.choice(fonts.SCRIPTS)
         self.x = self.y = 0.0
         self.size = sheet.em
@@ -65,7 +65,7 @@ class Typesetter:
             font = fonts.choose(chance, fonts.LATIN) if chance.maybe(0.05) else None
             self.put(words.word(chance), font)
         if chance.maybe(0.2):
-            self.put(chance.choice([*',,..?:;!-"', "'s", "é", "ü"]))
+            self.put(chance.choice([*',,..?:;!-"', "'s", "é", "ü", "/", "&"]))
         self.skip(0.25, 0.35)
 
     def term(self) -> None:
@@ -110,6 +110,18 @@ class Typesetter:
         if bracketed:
             self.put(")")
         self.skip(0.2, 1.5)
+
+    def icon(self) -> None:
+        font = fonts.choose(self.chance, fonts.ICONS)
+        self.put(self.chance.choice(fonts.letters(font, "\u2600", "\U0001faff")), font)
+        self.skip(0.1, 0.5)
+
+    def operator(self) -> None:
+        """A tall sign or bracket from displayed mathematics."""
+        font = fonts.choose(self.chance, {"maths/*Size*": 1})
+        signs = sorted(set("(){}[]{√∫∑∏") & fonts.characters(font))
+        self.put(self.chance.choice(signs), font)
+        self.formula()
 
     def label(self) -> None:
         chance = self.chance
@@ -161,7 +173,8 @@ class Typesetter:
 
     def prose(self, right: float) -> None:
         chance = self.chance
-        parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: 1.6}
+        parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: 2.2}
+        parts |= {self.icon: 0.15, self.operator: 0.1}
         if chance.maybe(0.4):
             self.label()
         while self.x < right:

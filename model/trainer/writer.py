@@ -54,9 +54,8 @@ class Writer:
             lifted = chance.arrays.random(len(counts)) > self.joining
             lifted[0] = True
             stroke = (np.cumsum(lifted) - 1)[stroke]
-            points[1:-1] = (points[:-2] + points[1:-1] * 2 + points[2:]) / 4 * (
-                inner := (stroke[:-2] == stroke[2:])[:, None]
-            ) + points[1:-1] * ~inner
+            inner = np.flatnonzero(stroke[:-2] == stroke[2:]) + 1
+            points[inner] = (points[inner - 1] + 2 * points[inner] + points[inner + 1]) / 4
         self.pen.draw(points, stroke)
         return float(points[:, 0].max())
 
