@@ -147,6 +147,24 @@ def chart(setter: Typesetter, box: Box) -> None:
     setter.size = size
 
 
+def rays(setter: Typesetter, box: Box) -> None:
+    """Long slanting lines and curves, which are easily taken for a teacher's tick, and springs."""
+    chance, size = setter.chance, setter.size
+    for _ in range(chance.randint(2, 4)):
+        angle, length = chance.uniform(-1.4, 0.7), box.height * chance.uniform(0.4, 0.7)
+        along = np.array((math.cos(angle), math.sin(angle)))
+        t = np.linspace(-length, length, max(12, round(length / size * 10)))
+        offset = t * t / length * chance.choice((0, 0, chance.uniform(-0.4, 0.4)))
+        if chance.maybe(0.2):
+            along = np.array(chance.choice(((1, 0), (0, 1))))
+            offset = (np.arange(len(t)) % 2 - 0.5) * size * 0.8 * (np.abs(t) < size)
+        centre = box.centre + chance.normal(2) * size
+        path = centre + np.outer(t, along) + np.outer(offset, along[::-1] * (1, -1))
+        setter.sheet.line(path, setter.plate)
+        if chance.maybe(0.5):
+            caption(setter, *(path[-1] + along * size * 0.6))
+
+
 def diagram(setter: Typesetter, box: Box) -> None:
     """Labelled nodes and arrows, as in flow charts, circuits and number bonds."""
     chance, size = setter.chance, setter.size
@@ -262,6 +280,7 @@ FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     solid: 1,
     graph: 2.5,
     chart: 1.5,
+    rays: 2.5,
     diagram: 2,
     table: 3,
     writing_grid: 2,

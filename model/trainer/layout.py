@@ -76,7 +76,7 @@ def worksheet(chance: Chance, em: float) -> Sheet:
     while top < SIDE:
         if chance.maybe(0.25):
             setter.restyle()
-        setter.size = em * (chance.log_uniform(0.55, 1.9) if chance.maybe(0.14) else 1)
+        setter.size = em * (chance.log_uniform(0.5, 1.8) if chance.maybe(0.14) else 1)
         setter.plate = Plate.COLOUR if chance.maybe(0.12) else Plate.BLACK
         left = margin + em * chance.choice((0, 0, 1, 2))
         match chance.among(kinds):

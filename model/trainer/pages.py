@@ -93,7 +93,7 @@ def make_page(seed: int) -> Page:
             )
         lay(reflectance, cover, colour)
 
-    for pen in mark_up(sheet, chance) if chance.maybe(0.9) else []:
+    for pen in mark_up(sheet, chance) if chance.maybe(0.85) else []:
         image = pen.plate()
         if pen.width > 2.5 and chance.maybe(0.4):
             image = camera.reweigh(image, chance)

@@ -1,5 +1,6 @@
 """Sets lines of print: prose, options, formulas and the blanks between them."""
 
+import string
 from pathlib import Path
 
 from trainer import fonts, words
@@ -58,7 +59,7 @@ class Typesetter:
             if chance.maybe(0.25):
                 self.put(chance.choice("，，，。。、？：；！“”《》…—"), self.chinese)
             return
-        if self.language == "other":
+        if self.language == "other" or chance.maybe(0.03):
             letters = fonts.letters(self.other, *self.script[1:])
             self.put("".join(chance.choices(letters, k=chance.randint(1, 7))), self.other)
         else:
@@ -76,6 +77,8 @@ class Typesetter:
             self.put(chance.among({"": 12.0, "−": 1, "-": 1}) + words.number(chance))
         elif kind == "variable":
             self.put(words.variable(chance), self.italic)
+            if chance.maybe(0.1):
+                self.accent(start)
         elif kind == "fraction":
             scale, ends = chance.uniform(0.7, 1), []
             for rise in (0.5, 0.15 - 0.75 * scale):
@@ -121,7 +124,25 @@ class Typesetter:
         font = fonts.choose(self.chance, {"maths/*Size*": 1})
         signs = sorted(set("(){}[]{√∫∑∏") & fonts.characters(font))
         self.put(self.chance.choice(signs), font)
+        if self.chance.maybe(0.5):
+            self.put(self.chance.choice("012nπ"), None, 0.65, self.chance.choice((1, -0.8)))
         self.formula()
+
+    def symbols(self) -> None:
+        self.put(
+            "".join(
+                self.chance.choices(string.punctuation + "%%//$€£", k=self.chance.randint(1, 2))
+            )
+        )
+        self.skip(0, 0.4)
+
+    def accent(self, left: float) -> None:
+        """Puts a bar or an arc over what was just set."""
+        rise = self.size * self.chance.choice((0, 0.25))
+        span = (self.x - left) * 0.45
+        self.sheet.line(
+            arc(self.x - span, self.y - self.size * 0.88, span, rise, 3.5, 5.9), self.plate
+        )
 
     def label(self) -> None:
         chance = self.chance
@@ -144,7 +165,7 @@ class Typesetter:
         elif self.language == "chinese" and self.chance.maybe(0.4):
             self.put(words.hanzi(self.chance, 1), self.chinese)
         else:
-            self.put(self.chance.choice([*"ABCDTF<>=+×√?", *[words.number(self.chance)[:2]] * 14]))
+            self.put(self.chance.choice([*"ABCDTF<>=+×√?/", *[words.number(self.chance)[:2]] * 14]))
         self.x, self.y = cursor
 
     def blank(self) -> None:
@@ -174,7 +195,7 @@ class Typesetter:
     def prose(self, right: float) -> None:
         chance = self.chance
         parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: 2.2}
-        parts |= {self.icon: 0.15, self.operator: 0.1}
+        parts |= {self.icon: 0.2, self.operator: 0.2, self.symbols: 0.6}
         if chance.maybe(0.4):
             self.label()
         while self.x < right:
