@@ -153,8 +153,8 @@ def rays(setter: Typesetter, box: Box) -> None:
     for _ in range(chance.randint(2, 4)):
         angle, length = chance.uniform(-1.4, 0.7), box.height * chance.uniform(0.4, 0.7)
         along = np.array((math.cos(angle), math.sin(angle)))
-        t = np.linspace(-length, length, max(12, round(length / size * 10)))
-        offset = t * t / length * chance.choice((0, 0, chance.uniform(-0.4, 0.4)))
+        t: Array = np.linspace(-length, length, max(12, round(length / size * 10)))
+        offset: Array = t * t / length * chance.choice((0, 0, chance.uniform(-0.4, 0.4)))
         if chance.maybe(0.2):
             along = np.array(chance.choice(((1, 0), (0, 1))))
             offset = (np.arange(len(t)) % 2 - 0.5) * size * 0.8 * (np.abs(t) < size)

@@ -18,9 +18,10 @@ class Thresholds:
     """Ink is erased if it is `likely` handwriting and lies near enough that is `sure` to be."""
 
     likely: float = 0.4
-    sure: float = 0.8
+    sure: float = 0.93
     sure_pixels: int = 12
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
+    spread: int = 4  # Steps of 8 px by which support then follows a stroke.
     printed: float = 0.5
     border: int = 2  # Pixels erased round each stroke, to take its blur and halo.
 
@@ -99,6 +100,9 @@ def decide(hand: tf.Tensor, printed: tf.Tensor, limits: Thresholds) -> tuple[tf.
     is_print = over(printed, limits.printed)
     sure = shrink(over(hand, limits.sure) * (1 - is_print), 4)
     supported = over(mean(sure, limits.reach), limits.sure_pixels / (4 * limits.reach) ** 2)
+    strokes = tf.nn.max_pool2d(over(hand, 0.5) * (1 - is_print), 4, 4, "VALID")
+    for _ in range(limits.spread):
+        supported = tf.maximum(supported, grow(supported * strokes, 2))
     is_hand = over(hand, limits.likely) * enlarge(supported, 4, "nearest")
     protected = grow(is_print * (1 - is_hand), 1)
     return is_hand, is_print, tf.maximum(is_hand, grow(is_hand, limits.border) * (1 - protected))
