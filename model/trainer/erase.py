@@ -27,10 +27,11 @@ class Result:
 
 
 def cut(image: Array, left: int, top: int) -> Array:
-    """A tile of the image, repeating its edge where the tile hangs over."""
-    rows = np.clip(np.arange(top, top + TILE), 0, image.shape[0] - 1)
-    columns = np.clip(np.arange(left, left + TILE), 0, image.shape[1] - 1)
-    tile: Array = image[rows][:, columns]
+    """An RGBA tile of the image, transparent where it hangs over the edge."""
+    part = image[max(0, top) : top + TILE, max(0, left) : left + TILE]
+    y, x = max(0, -top), max(0, -left)
+    tile = np.zeros((TILE, TILE, 4), np.uint8)
+    tile[y : y + part.shape[0], x : x + part.shape[1]] = cv2.cvtColor(part, cv2.COLOR_RGB2RGBA)
     return tile
 
 
@@ -45,8 +46,7 @@ class Model:
 
     def run(self, tile: Array) -> Result:
         interpreter = self.interpreter
-        rgba = cv2.cvtColor(tile, cv2.COLOR_RGB2RGBA)[None]
-        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], rgba)
+        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], tile[None])
         interpreter.invoke()
         facts, patch = (
             interpreter.get_tensor(o["index"]) for o in interpreter.get_output_details()

@@ -109,14 +109,16 @@ def decide(hand: tf.Tensor, printed: tf.Tensor, limits: Thresholds) -> tuple[tf.
 
 
 def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str, tf.Tensor]:
-    photo = tf.cast(rgba, tf.float32)[..., :3]
-    dark = darkness(photo)
+    pixels = tf.cast(rgba, tf.float32)
+    on_page = over(pixels[..., 3:], 254)
+    photo = pixels[..., :3] * on_page
+    dark = darkness(photo) * on_page
     hand, printed, size = label(dark, network)
-    is_hand, is_print, alpha = decide(hand, printed, limits)
+    is_hand, is_print, alpha = decide(hand * on_page, printed * on_page, limits)
 
     grey = tf.nn.conv2d(dark, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
     inked = tf.maximum(over(hand + printed, 0.4), over(grey, 0.3))
-    paper = nearby(photo, 1 - grow(inked, 2), 4, (3, 9, 25))
+    paper = nearby(photo, (1 - grow(inked, 2)) * on_page, 4, (3, 9, 25))
     # Where a stroke crosses print, the pixel takes the colour of the print beside it.
     ink = nearby(photo, is_print * (1 - is_hand) * grey, 2, (5, 13))
     fill = paper + (tf.maximum(ink, photo) - paper) * is_print
