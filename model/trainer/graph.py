@@ -17,11 +17,11 @@ from trainer.network import Conv, Eraser, Residual
 class Thresholds:
     """Ink is erased if it is `likely` handwriting and lies near enough that is `sure` to be."""
 
-    likely: float = 0.4
-    sure: float = 0.93
-    sure_pixels: int = 12
+    likely: float = 0.3
+    sure: float = 0.94
+    sure_pixels: int = 30
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
-    spread: int = 4  # Steps of 8 px by which support then follows a stroke.
+    spread: int = 6  # Steps of 8 px by which support then follows a stroke.
     printed: float = 0.5
     border: int = 2  # Pixels erased round each stroke, to take its blur and halo.
 
