@@ -11,7 +11,7 @@ export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind } | undefined;
-  Editor: { sideId: string; openedAs: OpenedAs };
+  Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
   Metadata: undefined;
   Review: { itemId: string; isSingleItem?: boolean };
   Settings: undefined;

@@ -93,7 +93,9 @@ export function createCapture({ db, drafts, images, keeper, writer }) {
         throw new NotebookError('original-lost');
       }
       const earlier = await db.read((sql) => readFramingsOn(sql, page.originalPath));
-      begin({ ...nextOnPage(withoutRenditions(page), item, earlier), fromItemId: itemId });
+      const draft = { ...nextOnPage(withoutRenditions(page), item, earlier), fromItemId: itemId };
+      begin(draft);
+      return draft;
     },
 
     /**

@@ -23,11 +23,11 @@ import { canRevert, reverted } from '../../notebook/images/straightening';
 
 /** Edits a side of the draft. It waits behind the form, where typing must not redraw it. */
 export const Editor = memo(
-  /** @param {{ side: Side, earlierCrops?: EarlierCrop[], warning: string | null, onNext: () => void }} props */
-  function SideEditor({ side, earlierCrops = [], warning, onNext }) {
+  /** @param {{ side: Side, firstTool?: ToolName, earlierCrops?: EarlierCrop[], warning: string | null, onNext: () => void }} props */
+  function SideEditor({ side, firstTool = 'crop', earlierCrops = [], warning, onNext }) {
     const { t } = useTranslation();
     const { state, change, canUndo, undo } = useEdits(side);
-    const [toolName, setToolName] = useState(/** @type {ToolName} */ ('crop'));
+    const [toolName, setToolName] = useState(firstTool);
     const tool = TOOLS[toolName];
     const view = useView(state, tool);
     const leaveTool = () => change(tool.leave?.(state) ?? {});

@@ -13,7 +13,7 @@ import { useLastPresent } from '../../components/hooks/useLastPresent';
  * @param {ScreenProps<'Editor'>} props
  */
 export function EditorScreen({ route }) {
-  const { sideId, openedAs } = route.params;
+  const { sideId, openedAs, tool } = route.params;
   const navigation = useNavigation();
   const notebook = useNotebook();
   const { draft, warning } = useDraft();
@@ -40,6 +40,7 @@ export function EditorScreen({ route }) {
           key={side.id}
           earlierCrops={side.id === draft.firstSideId ? draft.earlierCrops : undefined}
           side={side}
+          firstTool={tool}
           warning={warning}
           onNext={next}
         />

@@ -2,14 +2,16 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditButton } from './EditButton';
+import { DraftButton } from './DraftButton';
 import { Facts } from './Facts';
 import { ItemActions } from './ItemActions';
 import { PastReviews } from './PastReviews';
 import { useRescheduling } from './useRescheduling';
 import { Button } from '../../components/controls/Button';
+import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
+import { openPage } from '../../components/drafts/captureRoutes';
 import { useLastPresent } from '../../components/hooks/useLastPresent';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemContent } from '../../components/items/ItemContent';
@@ -18,12 +20,14 @@ import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollingPage } from '../../components/layout/ScrollingPage';
 import { Status } from '../../components/layout/Status';
+import { pageOf } from '../../notebook/drafts/nextOnPage';
 
 /** @param {ScreenProps<'Item'>} props */
 export function ItemScreen({ route }) {
   const { itemId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const notebook = useNotebook();
   const today = useToday();
   const { run, error } = useTask();
   const { last, reset, complete, undo } = useRescheduling(itemId, run);
@@ -37,6 +41,10 @@ export function ItemScreen({ route }) {
   // Leaving covers the answer again.
   useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
 
+  const edit = () => notebook.startEdit(itemId).then(() => navigation.navigate('Metadata'));
+  const cutAnother = async () =>
+    navigation.dispatch(openPage(await notebook.startOnPageOf(itemId)));
+
   const outcome = last && (
     <Status message={t(last.after.state === 'active' ? 'item.wasReset' : 'item.wasCompleted')}>
       <Button look="quiet" label={t('common.undo')} icon="undo" onPress={undo} />
@@ -47,7 +55,15 @@ export function ItemScreen({ route }) {
     <Screen
       title={t('item.title')}
       subtitle={item ? describeDue(t, item, today).text : undefined}
-      action={<EditButton itemId={itemId} run={run} />}
+      action={
+        <DraftButton
+          look="quiet"
+          label={t('item.edit')}
+          icon="pencil-outline"
+          begin={edit}
+          run={run}
+        />
+      }
       footer={
         (error || outcome) && (
           <>
@@ -74,6 +90,14 @@ export function ItemScreen({ route }) {
           />
           {showsRest && reviews && (
             <>
+              {pageOf(item) && (
+                <DraftButton
+                  label={t('item.anotherFromPage')}
+                  icon="crop"
+                  begin={cutAnother}
+                  run={run}
+                />
+              )}
               <Facts item={item} />
               <PastReviews reviews={reviews} />
               <ItemActions item={item} onReset={reset} onComplete={complete} />

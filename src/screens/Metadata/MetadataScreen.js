@@ -1,18 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ImageStrip } from './ImageStrip';
+import { NothingHidden } from './NothingHidden';
+import { SaveButtons } from './SaveButtons';
 import { useMetadataForm } from './useMetadataForm';
-import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
-import { useNotebook } from '../../components/data/useNotebook';
-import { hasFirstSide, leaveDraft } from '../../components/drafts/captureRoutes';
+import { hasFirstSide } from '../../components/drafts/captureRoutes';
 import { DiscardGuard } from '../../components/drafts/DiscardGuard';
 import { useDraft } from '../../components/drafts/useDraft';
-import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollingPage } from '../../components/layout/ScrollingPage';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
@@ -22,22 +18,11 @@ import { splitTags } from '../../notebook/text/cleaning';
 
 export function MetadataScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const notebook = useNotebook();
   const { draft, isSaving, warning } = useDraft();
-  const saving = useTask();
   // The order is fixed at the start, so that nothing moves when a photo is added or removed.
   const [isTyped] = useState(!draft.sides.some(({ kind }) => kind === 'question'));
 
-  async function save() {
-    Keyboard.dismiss();
-    await notebook.save();
-    navigation.dispatch(
-      draft.isEdit ? leaveDraft(draft) : StackActions.popTo('Tabs', { screen: 'Today' }),
-    );
-  }
-
-  const { values, change, field, submit } = useMetadataForm(draft, () => saving.run(save));
+  const { values, change, field, focus, submit } = useMetadataForm(draft);
   const offered = useOfferedNames();
   const withSubject = useSubjectChange(values, offered.contentsOf);
 
@@ -84,15 +69,11 @@ export function MetadataScreen() {
     <Screen
       title={t(draft.isEdit ? 'form.editTitle' : 'form.newTitle')}
       isLocked={isSaving}
-      footer={
-        <>
-          <Notice message={saving.error ?? warning} />
-          <Button look="main" label={t('common.save')} isBusy={saving.isBusy} onPress={submit} />
-        </>
-      }
+      footer={<SaveButtons draft={draft} warning={warning} submit={submit} />}
     >
       <ScrollingPage isDense>
         {isTyped ? texts : <ImageStrip kind="question" sides={draft.sides} />}
+        <NothingHidden draft={draft} onTypeAnswer={() => focus('answerText')} />
         <OneNameField
           placeholder={t('form.subjectPlaceholder')}
           offered={offered.subjects}

@@ -14,10 +14,10 @@ import { faultsIn } from '../../notebook/items/fields';
 const TOP_TO_BOTTOM = [
   'questionText',
   'subject',
-  'answerText',
   'learningContent',
   'reasons',
   'tags',
+  'answerText',
   'note',
 ];
 
@@ -25,9 +25,8 @@ const TOP_TO_BOTTOM = [
  * Formik holds the values while the form is in front, and each change is copied to the draft.
  *
  * @param {import('../../notebook/drafts/drafts').Draft} draft
- * @param {() => Promise<void>} onSubmit
  */
-export function useMetadataForm(draft, onSubmit) {
+export function useMetadataForm(draft) {
   const { t } = useTranslation();
   const notebook = useNotebook();
   const inputs = useRef(/** @type {Partial<Record<keyof Fields, TextInput | null>>} */ ({}));
@@ -68,7 +67,11 @@ export function useMetadataForm(draft, onSubmit) {
       }
     },
 
-    submit() {
+    /** @param {keyof Fields} name */
+    focus: (name) => inputs.current[name]?.focus(),
+
+    /** @param {() => Promise<void>} onValid */
+    submit(onValid) {
       const faults = validate(values);
       const first = TOP_TO_BOTTOM.find((name) => name in faults);
       if (first) {
@@ -76,7 +79,7 @@ export function useMetadataForm(draft, onSubmit) {
         return formik.submitForm();
       }
       notebook.setValues(values);
-      return onSubmit();
+      return onValid();
     },
 
     /**
