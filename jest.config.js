@@ -10,7 +10,10 @@ const onPhone = (platform, folders) => ({
   testEnvironment: '<rootDir>/tests/support/environment.mjs',
   transform: {
     ...preset.transform,
-    '^.+\\.(js|ts|tsx)$|node_modules.+\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }],
+    '^.+\\.(js|ts|tsx)$|node_modules.+\\.mjs$': [
+      'babel-jest',
+      { caller: { name: 'metro', platform } },
+    ],
   },
   transformIgnorePatterns: [
     'node_modules/(?!react-native|@react-native|@react-navigation|@shopify|@op-engineering|expo|image-meta)',
