@@ -24,7 +24,11 @@ test('Camera asks for capture, and a large photo shrinks to 2400 px', async ({ l
   expect(await (await chooser).element().getAttribute('capture')).toBe('environment');
   const buffer = pictures.worksheet({ width: 3000, height: 4000 });
   await (await chooser).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer });
-  expect(await stored(learner)).toMatchObject({ width: 1800, height: 2400 });
+  await learner.tap('Next');
+  await learner.save({ Subject: 'Maths' });
+  await learner.tap('Start review');
+  const saved = pictures.pixelsOf(await fileOf(learner.image('Question image 1')));
+  expect([saved.width, saved.height]).toEqual([1800, 2400]);
 });
 
 test('files that cannot be used are named, and the next one works', async ({
