@@ -49,14 +49,7 @@ function paperCorners({ width, height }, survey, cells) {
     const to = corners[(n + 1) % 4];
     return rim.every((point) => turnOf(from, to, point) >= -4 * CELL * distance(from, to));
   });
-  if (!isInPicture || !holdsAll || area < 0.15 * width * height) {
-    return null;
-  }
-  // A cell on the rim is partly desk.
-  return corners.map(({ x, y }, n) => ({
-    x: x - (UNIT_SQUARE[n].x - 0.5) * CELL,
-    y: y - (UNIT_SQUARE[n].y - 0.5) * CELL,
-  }));
+  return isInPicture && holdsAll && area > 0.15 * width * height ? corners : null;
 }
 
 /**
