@@ -40,7 +40,8 @@ async function explain(error) {
   if (String(error).includes('SQLITE_IOERR')) {
     await files
       .write(TRIAL.path, new Uint8Array(TRIAL.bytes))
-      .finally(() => files.remove(TRIAL.path));
+      // A write that failed keeps its empty file locked for a moment. The next trial takes it over.
+      .finally(() => files.remove(TRIAL.path).catch(() => {}));
   }
   throw error;
 }
