@@ -4,6 +4,9 @@ import { nullIfMissing, privateFolder, rethrowWriteError } from './privateFolder
 
 const FOLDER = 'outgoing';
 
+/** This run's files may still be downloading, and go by themselves. */
+const ownFiles = new Set();
+
 /**
  * A download reads its file as it goes, and a page is never told when it has ended.
  * @param {number} byteLength
@@ -20,6 +23,7 @@ export const exchange = {
 
   async create() {
     const name = `${Date.now()}-${Math.random()}`;
+    ownFiles.add(name);
     const folder = await privateFolder(FOLDER, { create: true }).catch(rethrowWriteError);
     const handle = await folder.getFileHandle(name, { create: true }).catch(rethrowWriteError);
     const stream = await handle.createWritable().catch(rethrowWriteError);
@@ -52,7 +56,9 @@ export const exchange = {
     const folder = await privateFolder(FOLDER).catch(nullIfMissing);
     // @ts-expect-error The typings leave out a folder's iterators.
     for (const name of await Array.fromAsync(folder?.keys() ?? [])) {
-      await folder?.removeEntry(name).catch(nullIfMissing);
+      if (!ownFiles.has(name)) {
+        await folder?.removeEntry(name).catch(nullIfMissing);
+      }
     }
   },
 

@@ -53,7 +53,7 @@
  * @typedef {object} Exchange
  * @property {(uri: string) => Promise<OpenFile | null>} open
  * @property {(name: string) => Promise<OutgoingFile>} create
- * @property {() => Promise<void>} sweep Removes every outgoing file.
+ * @property {() => Promise<void>} sweep Removes the outgoing files that have served.
  * @property {() => Promise<number>} freeSpace In bytes.
  */
 

@@ -13,6 +13,12 @@ async function download(learner, name) {
 const confirm = (learner, name) =>
   learner.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
+const outgoingFiles = (page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    return Array.fromAsync((await root.getDirectoryHandle('outgoing')).keys());
+  });
+
 async function imagesIn(page) {
   const files = Object.entries(await readFiles(page)).filter(([path]) => path.endsWith('.jpg'));
   await page.goto(new URL('/', page.url()).href);
@@ -41,6 +47,10 @@ test.describe('with a reviewed photo', () => {
     await learner.tap('Clear all data');
     await confirm(learner, 'Clear all data');
     await learner.tap('Back');
+    // A large backup would still be downloading from this file.
+    expect(await outgoingFiles(page)).toHaveLength(1);
+    await page.clock.fastForward('01:00');
+    await expect.poll(() => outgoingFiles(page)).toEqual([]);
     await learner.pickFile('Import ZIP', zip, 'renamed');
     await learner.tap('Import');
     await expect(learner.text('1 item added.')).toBeVisible();

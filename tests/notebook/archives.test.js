@@ -269,7 +269,7 @@ describe('importing again', () => {
   });
 
   test('matches names whatever their capitals, and keeps this phone’s settings', async () => {
-    await notebook.changeSettings({ reminderTime: '06:00' });
+    await notebook.changeSettings({ reminderTime: '06:00', language: 'zh' });
     const bytes = await backUp(notebook);
     await newPhone();
     await add(notebook, { questionText: 'Q', subject: 'MATHS', tags: ['Exam'] });
@@ -278,6 +278,7 @@ describe('importing again', () => {
     expect(tables()).toMatchObject({ subjects: [{ name: 'MATHS' }], tags: [{ name: 'Exam' }] });
     expect(await notebook.readSettings()).toMatchObject({
       reminderTime: '20:00',
+      language: null,
       lastBackupAt: null,
     });
   });

@@ -102,13 +102,15 @@ export async function unpackNames(tx, packed, arriving, now) {
 }
 
 /**
- * What has been set on this device stands. A notebook that was empty counts as backed up.
+ * Only a notebook that was empty is being restored, and so counts as backed up: another's backup
+ * must not change the language. What has been set on this device stands.
  * @param {Transaction} tx
  * @param {PackedNotebook} packed
  * @param {number} exportedAt
  */
 export async function unpackSettings(tx, { settings }, exportedAt) {
-  const wasEmpty = (await tx('SELECT 1 FROM items LIMIT 1')).length === 0;
-  const own = await readStoredSettings(tx);
-  await writeSettings(tx, { ...settings, ...own, ...(wasEmpty && { lastBackupAt: exportedAt }) });
+  if ((await tx('SELECT 1 FROM items LIMIT 1')).length === 0) {
+    const own = await readStoredSettings(tx);
+    await writeSettings(tx, { ...settings, ...own, lastBackupAt: exportedAt });
+  }
 }
