@@ -10,7 +10,8 @@ function watchThumbnails(colours) {
   (function check() {
     for (const image of document.querySelectorAll('[aria-label*=Due] img')) {
       const name = image.closest('[role=button]').ariaLabel;
-      if (image.naturalWidth > 0) {
+      // One that is still loading has a size already, but draws nothing.
+      if (image.complete && image.naturalWidth > 0) {
         pen.drawImage(image, 0, 0, 1, 1);
         const { data } = pen.getImageData(0, 0, 1, 1);
         const isRight = colours[name.split(' ')[0]]?.every((n, at) => Math.abs(n - data[at]) < 20);
