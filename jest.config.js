@@ -4,6 +4,7 @@ const preset = require('@react-native/jest-preset');
 const onPhone = (platform, folders) => ({
   ...preset,
   displayName: platform,
+  resolver: 'react-native-worklets/jest/resolver.js',
   haste: { ...preset.haste, defaultPlatform: platform },
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/*.test.js`),

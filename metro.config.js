@@ -5,7 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 const sqliteWasmWrapper = path.join(__dirname, 'src/device/sqliteWasm.web.js');
 
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts.push('wasm', 'tflite');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // op-sqlite's worker takes no options, so it is given a sqlite-wasm that has them set.

@@ -8,4 +8,4 @@ export {
   SafeAreaProvider,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-export { default as Svg, Path } from 'react-native-svg';
+export { default as Svg, Path, Rect } from 'react-native-svg';

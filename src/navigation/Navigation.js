@@ -19,6 +19,8 @@ import { EditorScreen } from '../screens/Editor/EditorScreen';
 import { ItemScreen } from '../screens/Item/ItemScreen';
 import { MetadataScreen } from '../screens/Metadata/MetadataScreen';
 import { NamesScreen } from '../screens/Names/NamesScreen';
+import { PaperScreen } from '../screens/Paper/PaperScreen';
+import { PapersScreen } from '../screens/Papers/PapersScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
@@ -80,6 +82,8 @@ export function Navigation() {
         <Stack.Screen name="Metadata" component={MetadataScreen} options={NO_SWIPE} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
+        <Stack.Screen name="Paper" component={PaperScreen} />
+        <Stack.Screen name="Papers" component={PapersScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Names" component={NamesScreen} />
       </Stack.Navigator>

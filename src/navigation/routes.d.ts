@@ -13,7 +13,10 @@ export type StackRoutes = {
   Add: { kind: SideKind } | undefined;
   Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
   Metadata: undefined;
-  Review: { itemId: string; isSingleItem?: boolean };
+  Review: { itemId: string; isSingleItem?: boolean } | { mode: 'marking'; itemIds: string[] };
+  Paper: { itemIds: string[] } | { paperId: string };
+  Papers: undefined;
+  Paywall: { limit: 'items' | 'paper' } | undefined;
   Settings: undefined;
   Names: { kind: NameKind };
   Item: { itemId: string };

@@ -7,6 +7,7 @@ import { createItemWriter } from './items/createItemWriter';
 import { retag } from './items/retag';
 import { createNameEditor } from './names/createNameEditor';
 import { logUnexpected } from './NotebookError';
+import { createPrinting } from './print/createPrinting';
 import { createReads } from './reads';
 import * as reviews from './review/reviews';
 import { clearAll } from './settings/clearAll';
@@ -85,6 +86,7 @@ export async function openNotebook(device) {
     ...capture,
     ...createNameEditor(parts),
     ...createArchives(parts),
+    ...createPrinting(parts),
     deleteItems: writer.deleteItems,
     retag: write(retag),
     /** @param {Partial<import('./settings/settings').Settings>} changes */

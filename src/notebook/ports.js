@@ -112,6 +112,7 @@
  * @property {Files} files
  * @property {Exchange} exchange
  * @property {Codec} codec
+ * @property {import('./print/lettering').Lettering} lettering
  * @property {() => number} now Milliseconds since the epoch.
  */
 

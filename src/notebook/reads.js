@@ -6,10 +6,12 @@ import { readHistory } from './lists/history';
 import { findItemIds, findItems, readFirstDay } from './lists/search';
 import { readNameList } from './names/editNames';
 import { readNames } from './names/names';
+import { readPaper, readPapers } from './print/papers';
 import { readReviews } from './review/reviews';
 import { readTotals } from './settings/clearAll';
 import { readReminderPlan } from './settings/reminderPlan';
 import { readSettings } from './settings/settings';
+import { readPlan } from './subscription/plan';
 
 /** @import { Sql } from './ports' */
 /** @import { Database, Topic } from './storage/database' */
@@ -60,6 +62,9 @@ export function createReads(db) {
     readNames: read(readNames, ['names']),
     readNameList: read(readNameList, ['items', 'names']),
     readSharedNames: read(readSharedNames, ['items', 'names']),
+    readPapers: read(readPapers, ['papers', 'items']),
+    readPaper: read(readPaper, ['papers', ...WHOLE_ITEMS]),
+    readPlan: read(readPlan, ['items', 'settings']),
     readSettings: read(readSettings, ['settings']),
     readTotals: read(readTotals, ['items', 'schedule']),
     readNeedsBackup: read(readNeedsBackup, ['items', 'settings']),

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import en from '../../src/components/language/en.json';
-import zh from '../../src/components/language/zh.json';
+import { en } from '../../src/components/language/en';
+import { zh } from '../../src/components/language/zh';
 
 const SRC = path.join(__dirname, '../../src');
 const source = readdirSync(SRC, { recursive: true })

@@ -8,6 +8,7 @@ import { phone } from './phone';
 import { codec } from '../../src/device/codec';
 import { exchange } from '../../src/device/exchange';
 import { files } from '../../src/device/files';
+import { lettering } from '../../src/device/lettering';
 import { openSql } from '../../src/device/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
 import { openDatabase } from '../../src/notebook/storage/openDatabase';
@@ -31,7 +32,14 @@ export async function reopen({ restarts = true } = {}) {
   if (restarts) {
     await phone.restart();
   }
-  const notebook = await openNotebook({ sql: await openSql(), files, exchange, codec, now });
+  const notebook = await openNotebook({
+    sql: await openSql(),
+    files,
+    exchange,
+    codec,
+    lettering,
+    now,
+  });
   await phone.settle();
   return notebook;
 }

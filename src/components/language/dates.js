@@ -8,7 +8,7 @@ import { daysBetween } from '../../notebook/days';
 
 /** @import { TFunction } from 'i18next' */
 /** @import { Day } from '../../notebook/days' */
-/** @typedef {keyof typeof import('./en.json')['datePatterns']} Pattern */
+/** @typedef {keyof typeof import('./en').en['datePatterns']} Pattern */
 
 // Importing a locale selects it, and what is stored must not depend on one.
 moment.locale('en');

@@ -4,8 +4,8 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from './en.json';
-import zh from './zh.json';
+import { en } from './en';
+import { zh } from './zh';
 import { declareLanguage, deviceLanguages } from '../../device/language';
 
 const RESOURCES = { en: { translation: en }, zh: { translation: zh } };

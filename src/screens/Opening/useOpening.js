@@ -5,6 +5,7 @@ import { codec } from '../../device/codec';
 import { exchange } from '../../device/exchange';
 import { files } from '../../device/files';
 import { setNotebookAside } from '../../device/folder';
+import { lettering } from '../../device/lettering';
 import { recoverPhoto } from '../../device/picker';
 import { openSql } from '../../device/sqlite';
 import { LIMITS } from '../../notebook/limits';
@@ -29,7 +30,14 @@ export function useOpening() {
         await setNotebookAside();
       }
       const sql = (connection.current = await openSql(() => setOpening({ status: 'waiting' })));
-      const notebook = await openNotebook({ sql, files, exchange, codec, now: () => Date.now() });
+      const notebook = await openNotebook({
+        sql,
+        files,
+        exchange,
+        codec,
+        lettering,
+        now: () => Date.now(),
+      });
       speak((await notebook.readSettings()).language);
       setOpening({ status: 'open', notebook });
       recoverPhoto(LIMITS.imageEdge)

@@ -1,0 +1,2 @@
+/** @param {import('../openNotebook').Parts} _parts */
+export const createPrinting = (_parts) => ({});

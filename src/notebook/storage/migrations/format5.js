@@ -1,0 +1,5 @@
+/**
+ * Erased handwriting.
+ * @type {string[]}
+ */
+export const FORMAT_5 = [];

@@ -1,0 +1,5 @@
+/**
+ * Exam papers.
+ * @type {string[]}
+ */
+export const FORMAT_6 = [];

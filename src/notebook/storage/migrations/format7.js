@@ -1,0 +1,5 @@
+/**
+ * Indexes for Stats and for sorting.
+ * @type {string[]}
+ */
+export const FORMAT_7 = [];

@@ -1,0 +1,4 @@
+/** @import { Sql } from '../ports' */
+
+/** @param {Sql} _sql */
+export const readPlan = async (_sql) => null;
