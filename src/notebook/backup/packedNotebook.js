@@ -2,7 +2,7 @@
 
 import { LISTED_KINDS } from '../names/kinds';
 import { ensureNames } from '../names/names';
-import { readStoredSettings, writeSettings } from '../settings/settings';
+import { NO_ENTITLEMENT, readStoredSettings, writeSettings } from '../settings/settings';
 import { LIST, list } from '../storage/statements';
 import { cleanName, nameKey } from '../text/cleaning';
 
@@ -26,7 +26,10 @@ export async function packNotebook(sql) {
       }),
     );
   // The time of the last backup is the archive's own.
-  const { lastBackupAt, ...settings } = await readStoredSettings(sql);
+  const { lastBackupAt, ...stored } = await readStoredSettings(sql);
+  const settings = Object.fromEntries(
+    Object.entries(stored).filter(([name]) => !(name in NO_ENTITLEMENT)),
+  );
   return {
     subjects: await pack('SELECT * FROM subjects n'),
     learningContents: await pack(

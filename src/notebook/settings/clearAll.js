@@ -1,5 +1,7 @@
+import { NO_ENTITLEMENT } from './settings';
 import { removeSides } from '../items/sides';
 import { logUnexpected } from '../NotebookError';
+import { LIST, list } from '../storage/statements';
 
 /** @import { Parts } from '../openNotebook' */
 /** @import { Sql } from '../ports' */
@@ -18,7 +20,8 @@ export async function readTotals(sql) {
 }
 
 /**
- * Empties the notebook in one transaction, then removes its files. The language stays.
+ * Empties the notebook in one transaction, then removes its files. The language and the
+ * subscription stay.
  * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'keeper' | 'reserve'>} parts
  */
 export async function clearAll({ db, device, drafts, keeper, reserve }) {
@@ -29,7 +32,9 @@ export async function clearAll({ db, device, drafts, keeper, reserve }) {
         tx,
         items.map(({ seq }) => seq),
       );
-      await tx(`DELETE FROM settings WHERE name != 'language'`);
+      await tx(`DELETE FROM settings WHERE name NOT IN ${LIST}`, [
+        list(['language', ...Object.keys(NO_ENTITLEMENT)]),
+      ]);
 
       // Every other table, so that a new one cannot be forgotten. Those that refer to others first.
       const tables = await tx(
@@ -44,6 +49,7 @@ export async function clearAll({ db, device, drafts, keeper, reserve }) {
         items.map(({ id }) => id),
       );
       tx.report('names');
+      tx.report('papers');
       tx.report('settings');
     });
     drafts.reset(null);

@@ -4,7 +4,7 @@ import { insert } from '../storage/statements';
 /** @import { Transaction } from '../storage/database' */
 
 /**
- * @typedef {object} Settings
+ * @typedef {object} Preferences
  * @property {boolean} reminderOn What the learner wants. The system has its own say.
  * @property {string} reminderTime `HH:mm`.
  * @property {'en' | 'zh' | null} language Null follows the device.
@@ -12,8 +12,18 @@ import { insert } from '../storage/statements';
  * @property {number | null} backupHintDismissedAt
  */
 
+/** @typedef {Preferences & import('../subscription/plan').Entitlement} Settings */
+
+/** The subscription belongs to the store's account: no backup holds it, and Clear all leaves it. */
+export const NO_ENTITLEMENT = {
+  entitlementActive: false,
+  entitlementCheckedAt: 0,
+  entitlementSeenAt: 0,
+};
+
 /** @type {Settings} */
 const DEFAULTS = {
+  ...NO_ENTITLEMENT,
   reminderOn: false,
   reminderTime: '19:00',
   language: null,

@@ -1,4 +1,79 @@
+/** What the free notebook holds, and who is let off those limits. */
+
+import { NotebookError } from '../NotebookError';
+import { readSettings } from '../settings/settings';
+
 /** @import { Sql } from '../ports' */
 
-/** @param {Sql} _sql */
-export const readPlan = async (_sql) => null;
+/**
+ * What the store last said, and when. `entitlementSeenAt` is the latest time that the clock has
+ * shown since.
+ * @typedef {{ entitlementActive: boolean, entitlementCheckedAt: number, entitlementSeenAt: number }} Entitlement
+ */
+
+export const FREE = { items: 100, paperQuestions: 10 };
+export const GRACE_DAYS = 7;
+
+const GRACE_MS = GRACE_DAYS * 24 * 60 * 60_000;
+// A phone corrects its own clock by less than this.
+const DRIFT_MS = 10 * 60_000;
+
+/**
+ * A subscription is `unconfirmed` once the store has been silent for too long. A clock that was set
+ * back cannot say how long that was, so it has the same effect.
+ * @param {Entitlement} entitlement
+ * @param {number} now
+ */
+function statusOf({ entitlementActive, entitlementCheckedAt, entitlementSeenAt }, now) {
+  if (!entitlementActive) {
+    return 'free';
+  }
+  const isFresh =
+    now >= entitlementSeenAt - DRIFT_MS &&
+    Math.max(now, entitlementSeenAt) <= entitlementCheckedAt + GRACE_MS;
+  return isFresh ? 'subscribed' : 'unconfirmed';
+}
+
+/**
+ * All that `planAt` needs but the time. Screens get both through `usePlan`.
+ * @param {Sql} sql
+ * @returns {Promise<{ entitlement: Entitlement, itemCount: number }>}
+ */
+export async function readPlan(sql) {
+  const [entitlement, [{ itemCount }]] = await Promise.all([
+    readSettings(sql),
+    sql('SELECT count(*) AS itemCount FROM items'),
+  ]);
+  return { entitlement, itemCount };
+}
+
+/**
+ * A limit is null where there is none.
+ * @param {Awaited<ReturnType<typeof readPlan>>} stored
+ * @param {number} now
+ */
+export function planAt({ entitlement, itemCount }, now) {
+  const status = statusOf(entitlement, now);
+  const isLimited = status !== 'subscribed';
+  return {
+    status,
+    itemCount,
+    itemsLeft: isLimited ? Math.max(FREE.items - itemCount, 0) : null,
+    paperLimit: isLimited ? FREE.paperQuestions : null,
+  };
+}
+
+/** @type {(sql: Sql, now: number) => Promise<void>} */
+export async function checkNewItemAllowed(sql, now) {
+  if (planAt(await readPlan(sql), now).itemsLeft === 0) {
+    throw new NotebookError('item-limit', { limit: FREE.items });
+  }
+}
+
+/** @type {(sql: Sql, now: number, questionCount: number) => Promise<void>} */
+export async function checkPaperAllowed(sql, now, questionCount) {
+  const { paperLimit: limit } = planAt(await readPlan(sql), now);
+  if (limit !== null && questionCount > limit) {
+    throw new NotebookError('paper-limit', { limit });
+  }
+}
