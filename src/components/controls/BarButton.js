@@ -6,17 +6,17 @@ import { Text } from './Text';
 import { RADIUS, TIGHT_FONT_SCALE } from '../theme';
 
 /**
- * One of a row of actions: an icon over its label.
+ * One of a row of actions: an icon over its label. The row is shared out by the labels' lengths.
  * @param {import('react').ComponentProps<typeof Tappable> & {
  *   label: string,
  *   icon: import('./Icon').IconName,
  *   tone?: keyof import('../theme').Colours,
  * }} props
  */
-export function BarButton({ label, icon, tone = 'accent', ...props }) {
+export function BarButton({ label, icon, tone = 'accent', style, ...props }) {
   const shown = props.disabled ? 'outline' : tone;
   return (
-    <Tappable aria-label={label} {...props} style={styles.button}>
+    <Tappable aria-label={label} {...props} style={[styles.button, style]}>
       <Icon name={icon} tone={shown} />
       <Text variant="caption" tone={shown} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {label}
@@ -26,5 +26,11 @@ export function BarButton({ label, icon, tone = 'accent', ...props }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
 });

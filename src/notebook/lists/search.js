@@ -1,6 +1,7 @@
 import { readRows } from './rows';
 import { addDays, dayOf, startOfDay } from '../days';
 import { NAME_KINDS } from '../names/kinds';
+import { LIST, list } from '../storage/statements';
 import { searchWords } from '../text/folding';
 
 /** @import { Day } from '../days' */
@@ -11,6 +12,7 @@ import { searchWords } from '../text/folding';
 /**
  * An item must pass every filter that is set.
  * @typedef {object} Filters
+ * @property {string[]} [ids]
  * @property {string} [search]
  * @property {string} [subjectId]
  * @property {string} [tagId]
@@ -35,10 +37,11 @@ const HAS_WORD = `(instr(f.text, ?) ${Object.entries(NAME_KINDS)
  * The FROM and WHERE of the items `i` that pass the filters.
  * @param {Filters} filters
  */
-function passing({ search = '', subjectId, tagId, state, created }) {
+function passing({ ids, search = '', subjectId, tagId, state, created }) {
   const words = searchWords(search);
   /** @type {[condition: string, value: string | number | undefined][]} */
   const candidates = [
+    [`i.id IN ${LIST}`, ids && list(ids)],
     ['i.subjectId = ?', subjectId],
     ['i.state = ?', state],
     ['i.createdAt >= ?', created && startOfDay(created.from)],
@@ -73,7 +76,7 @@ export function findItems(sql, filters, page) {
 }
 
 /**
- * Every item that passes the filters, loaded or not.
+ * Every item that passes the filters, loaded or not, in the same order.
  * @param {Sql} sql
  * @param {Filters} filters
  * @returns {Promise<string[]>}
@@ -81,7 +84,10 @@ export function findItems(sql, filters, page) {
 export async function findItemIds(sql, filters) {
   const { clauses, params } = passing(filters);
   // One row, since each has a cost on its way from SQLite's thread.
-  const [{ ids }] = await sql(`SELECT json_group_array(i.id) AS ids ${clauses}`, params);
+  const [{ ids }] = await sql(
+    `SELECT json_group_array(id) AS ids FROM (SELECT i.id ${clauses} ORDER BY i.createdAt DESC, i.seq DESC)`,
+    params,
+  );
   return JSON.parse(ids);
 }
 

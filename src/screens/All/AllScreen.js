@@ -48,6 +48,7 @@ function NothingShown({ hasItems, onClear }) {
 export function AllScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const task = useTask();
   const { search, setSearch, menus, filters, clear } = useFilters();
   const hasItems = useRead('readFirstDay') !== null;
@@ -79,6 +80,13 @@ export function AllScreen() {
         action: (
           <>
             {hasItems && <Button look="quiet" label={t('select.start')} onPress={start} />}
+            {hasItems && (
+              <IconButton
+                icon="file-document-multiple-outline"
+                label={t('all.papers')}
+                onPress={() => navigation.navigate('Papers')}
+              />
+            )}
             <SettingsButton />
           </>
         ),
@@ -92,7 +100,7 @@ export function AllScreen() {
         selected ? (
           <>
             <Notice message={task.error} />
-            <SelectionBar selected={selected} onDone={finish} />
+            <SelectionBar selected={selected} run={task.run} onDone={finish} />
           </>
         ) : (
           outcome && <Status message={outcome} />

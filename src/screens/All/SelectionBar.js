@@ -1,54 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportPdfSheet } from './ExportPdfSheet';
 import { ExportZipSheet } from './ExportZipSheet';
 import { RetagSheet } from './RetagSheet';
 import { BarButton } from '../../components/controls/BarButton';
 import { useNotebook } from '../../components/data/useNotebook';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
+/** @typedef {'pdf' | 'zip' | 'retag' | 'delete'} SheetName */
+
+const ACTIONS = /** @type {const} */ ([
+  { name: 'pdf', icon: 'file-pdf-box' },
+  { name: 'zip', icon: 'folder-zip-outline' },
+  { name: 'paper', icon: 'file-document-edit-outline' },
+  { name: 'retag', icon: 'tag-outline' },
+  { name: 'delete', icon: 'trash-can-outline' },
+]);
+
 /**
- * What can be done to the selected items.
- * @param {{ selected: Set<string>, onDone: (outcome: string | null) => void }} props
+ * What can be done to the selected items. Each action gets them in the list's order.
+ * @param {object} props
+ * @param {Set<string>} props.selected
+ * @param {import('../../components/hooks/useTask').RunTask} props.run
+ * @param {(outcome: string | null) => void} props.onDone
  */
-export function SelectionBar({ selected, onDone }) {
+export function SelectionBar({ selected, run, onDone }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const notebook = useNotebook();
-  const [open, setOpen] = useState(
-    /** @type {{ action: 'export' | 'retag' | 'delete', ids: string[] } | null} */ (null),
-  );
+  const [open, setOpen] = useState(/** @type {{ name: SheetName, ids: string[] } | null} */ (null));
   const count = selected.size;
   const close = () => setOpen(null);
 
-  /** @param {NonNullable<typeof open>['action']} action */
-  const opens = (action) => ({
-    disabled: count === 0,
-    onPress: () => setOpen({ action, ids: [...selected] }),
-  });
+  /** @param {(typeof ACTIONS)[number]['name']} name */
+  async function start(name) {
+    const ids = await notebook.findItemIds({ ids: [...selected] });
+    if (name === 'paper') {
+      navigation.navigate('Paper', { itemIds: ids });
+    } else {
+      setOpen({ name, ids });
+    }
+  }
 
   return (
     <View style={styles.bar}>
-      <BarButton label={t('select.exportZip')} icon="folder-zip-outline" {...opens('export')} />
-      <BarButton label={t('select.retag')} icon="tag-outline" {...opens('retag')} />
-      <BarButton
-        label={t('common.delete')}
-        icon="trash-can-outline"
-        tone="red"
-        {...opens('delete')}
-      />
+      {ACTIONS.map(({ name, icon }) => (
+        <BarButton
+          key={name}
+          aria-label={t(`select.actions.${name}`)}
+          label={t(`select.shortActions.${name}`)}
+          icon={icon}
+          tone={name === 'delete' ? 'red' : 'accent'}
+          disabled={count === 0}
+          onPress={() => run(() => start(name))}
+        />
+      ))}
 
-      {open?.action === 'export' && (
-        <ExportZipSheet ids={open.ids} onDone={onDone} onClose={close} />
-      )}
-      {open?.action === 'retag' && (
+      {open?.name === 'pdf' && <ExportPdfSheet ids={open.ids} onDone={onDone} onClose={close} />}
+      {open?.name === 'zip' && <ExportZipSheet ids={open.ids} onDone={onDone} onClose={close} />}
+      {open?.name === 'retag' && (
         <RetagSheet
           ids={open.ids}
           onDone={() => onDone(t('select.retagged', { count }))}
           onClose={close}
         />
       )}
-      {open?.action === 'delete' && (
+      {open?.name === 'delete' && (
         <ConfirmSheet
           title={t('select.deleteTitle', { count })}
           detail={t('select.deleteDetail')}
@@ -63,4 +83,5 @@ export function SelectionBar({ selected, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row' } });
+// Six targets need the gutters of a small phone.
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', marginHorizontal: -12 } });
