@@ -26,6 +26,8 @@ const CODES = /** @type {const} */ ([
   'eraser-unavailable',
   'item-limit',
   'paper-limit',
+  'nothing-to-print',
+  'too-many-to-print',
   'name-required',
   'name-exists',
   'one-tag-only',

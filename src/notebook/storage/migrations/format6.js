@@ -1,5 +1,18 @@
-/**
- * Exam papers.
- * @type {string[]}
- */
-export const FORMAT_6 = [];
+/** Exam papers. A deleted item leaves its papers, and they stay. */
+export const FORMAT_6 = [
+  `CREATE TABLE papers (
+    id TEXT PRIMARY KEY,
+    title TEXT NOT NULL,
+    withAnswers INTEGER NOT NULL,
+    workingSpace TEXT NOT NULL,
+    format TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE paperItems (
+    paperId TEXT NOT NULL REFERENCES papers ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    itemSeq INTEGER NOT NULL REFERENCES items ON DELETE CASCADE,
+    PRIMARY KEY (paperId, position)
+  ) STRICT`,
+  'CREATE INDEX paperItemsByItem ON paperItems (itemSeq)',
+];
