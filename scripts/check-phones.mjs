@@ -18,16 +18,22 @@ const NATIVE = {
   '@react-native-community/datetimepicker': 'RNDateTimePicker',
   '@react-native-vector-icons/material-design-icons': null,
   '@shopify/react-native-skia': 'rnskia',
+  'react-native-fast-tflite': null,
   'react-native-gesture-handler': 'rngesturehandler',
   'react-native-image-crop-picker': 'ImageCropPicker',
+  'react-native-iap': null,
+  'react-native-nitro-modules': 'NitroModulesSpec',
   'react-native-notify-kit': 'NotifeeSpec',
+  'react-native-reanimated': 'rnreanimated',
   'react-native-safe-area-context': 'safeareacontext',
   'react-native-screens': 'rnscreens',
   'react-native-share': 'RNShareSpec',
   'react-native-svg': 'rnsvg',
+  'react-native-worklets': 'rnworklets',
 };
 
 const EXPO_MODULES = [
+  'expo-asset',
   'expo-file-system',
   'expo-image',
   'expo-image-manipulator',

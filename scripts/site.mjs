@@ -1,13 +1,21 @@
 /** Builds the browser app and serves it on loopback. */
 
 import { once } from 'node:events';
+import { cpSync } from 'node:fs';
 import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
 import { run } from './run.mjs';
 
-export const buildSite = () => run('expo', ['export', '--platform', 'web']);
+export function buildSite() {
+  run('expo', ['export', '--platform', 'web']);
+  // LiteRT loads one of these itself, by what the browser supports.
+  cpSync('node_modules/@litertjs/core/wasm', 'dist/litert', {
+    recursive: true,
+    filter: (file) => !/jspi|threaded/.test(file),
+  });
+}
 
 /**
  * @param {number} port 0 for any that is free.

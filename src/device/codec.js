@@ -10,6 +10,7 @@ import {
   Skia,
   StrokeCap,
   StrokeJoin,
+  TileMode,
 } from '@shopify/react-native-skia';
 
 /** @import { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia' */
@@ -94,6 +95,7 @@ function bitmapOf(image) {
       unlessOutOfMemory(image.encodeToBytes(ImageFormat.JPEG, quality * 100)),
     toUri: async (quality) =>
       `data:image/jpeg;base64,${unlessOutOfMemory(image.encodeToBase64(ImageFormat.JPEG, quality * 100))}`,
+    toPng: async () => unlessOutOfMemory(image.encodeToBytes(ImageFormat.PNG, 100)),
     read: () => ({
       ...size,
       rgba: /** @type {Uint8Array} */ (
@@ -115,9 +117,25 @@ function drawImage(canvas, { image, matrix, isMuchSmaller }, paint) {
   canvas.restore();
 }
 
+/** @type {(paint: SkPaint, ink: ImageStep) => void} */
+function dipInto(paint, { image, matrix }) {
+  const { Decal } = TileMode;
+  const placing = Skia.Matrix(matrix);
+  const shader = image.native.makeShaderOptions(
+    Decal,
+    Decal,
+    FilterMode.Linear,
+    MipmapMode.None,
+    placing,
+  );
+  paint.setShader(shader);
+  shader.dispose();
+}
+
 /** @type {(canvas: SkCanvas, step: PathStep, paint: SkPaint) => void} */
-function drawPath(canvas, { path, colour, opacity = 1, width }, paint) {
-  paint.setColor(Skia.Color(colour));
+function drawPath(canvas, step, paint) {
+  const { path, opacity = 1, width } = step;
+  'ink' in step ? dipInto(paint, step.ink) : paint.setColor(Skia.Color(step.colour));
   paint.setAlphaf(opacity);
   if (width) {
     paint.setStyle(PaintStyle.Stroke);
@@ -153,6 +171,13 @@ export const codec = {
   fromPixels({ width, height, rgba }) {
     const data = Skia.Data.fromBytes(/** @type {Uint8Array} */ (rgba));
     const image = Skia.Image.MakeImage({ ...RGBA, width, height }, data, width * 4);
+    data.dispose();
+    return bitmapOf(unlessOutOfMemory(image));
+  },
+
+  async fromPng(png) {
+    const data = Skia.Data.fromBytes(png);
+    const image = Skia.Image.MakeImageFromEncoded(data);
     data.dispose();
     return bitmapOf(unlessOutOfMemory(image));
   },

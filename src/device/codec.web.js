@@ -43,13 +43,16 @@ const dataUriOf = (blob) =>
 function bitmapOf(context) {
   const { canvas } = context;
   const { width, height } = canvas;
+  /** @param {Blob} blob */
+  const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
   /** @param {number} quality */
   const jpeg = (quality) => canvas.convertToBlob({ type: 'image/jpeg', quality });
   return {
     width,
     height,
     native: canvas,
-    encode: async (quality) => new Uint8Array(await (await jpeg(quality)).arrayBuffer()),
+    encode: async (quality) => bytesOf(await jpeg(quality)),
+    toPng: async () => bytesOf(await canvas.convertToBlob({ type: 'image/png' })),
     toUri: async (quality) => dataUriOf(await jpeg(quality)),
     read: () => ({ width, height, rgba: context.getImageData(0, 0, width, height).data }),
     dispose() {
@@ -74,8 +77,17 @@ function drawImage(context, { image, matrix, isMuchSmaller }) {
   }
 }
 
+/** @type {(context: Context, ink: ImageStep) => CanvasPattern} */
+function patternOf(context, { image, matrix: [a, c, e, b, d, f] }) {
+  const pattern = /** @type {CanvasPattern} */ (context.createPattern(image.native, 'no-repeat'));
+  pattern.setTransform({ a, b, c, d, e, f });
+  return pattern;
+}
+
 /** @type {(context: Context, step: PathStep) => void} */
-function drawPath(context, { path, colour, opacity = 1, width }) {
+function drawPath(context, step) {
+  const { path, opacity = 1, width } = step;
+  const colour = 'ink' in step ? patternOf(context, step.ink) : step.colour;
   context.globalAlpha = opacity;
   if (width) {
     Object.assign(context, {
@@ -91,6 +103,14 @@ function drawPath(context, { path, colour, opacity = 1, width }) {
   }
 }
 
+/** @param {ImageBitmap} image */
+const decodedOf = (image) => ({
+  width: image.width,
+  height: image.height,
+  native: image,
+  dispose: () => image.close(),
+});
+
 /** @type {Codec} */
 export const codec = {
   async measure(uri) {
@@ -103,17 +123,9 @@ export const codec = {
     }
   },
 
-  async decode(uri) {
-    const image = await createImageBitmap(blobAt(uri)).catch(() => null);
-    return (
-      image && {
-        width: image.width,
-        height: image.height,
-        native: image,
-        dispose: () => image.close(),
-      }
-    );
-  },
+  decode: (uri) => createImageBitmap(blobAt(uri)).then(decodedOf, () => null),
+
+  fromPng: (png) => createImageBitmap(new Blob([png.slice()])).then(decodedOf),
 
   fromPixels({ width, height, rgba }) {
     const context = newContext({ width, height }, true);

@@ -9,6 +9,10 @@ export const LIMITS = {
   /** Question text, answer text and note, each. */
   text: 20_000,
   search: 200,
+  paperTitle: 80,
+  /** Questions in one exam paper, and in one PDF from Export PDF. */
+  paperItems: 200,
+  pdfItems: 2000,
   imageMegapixels: 250,
   imageMegabytes: 100,
   /** The long edge of a stored image, in pixels. */

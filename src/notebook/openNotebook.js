@@ -2,7 +2,9 @@ import { createArchives } from './backup/createArchives';
 import { createCapture } from './drafts/createCapture';
 import { createDraftStore } from './drafts/createDraftStore';
 import { readDraft } from './drafts/drafts';
+import { openBrush } from './erasing/openBrush';
 import { createImageStore } from './images/createImageStore';
+import { createPainter } from './images/createPainter';
 import { createItemWriter } from './items/createItemWriter';
 import { retag } from './items/retag';
 import { createNameEditor } from './names/createNameEditor';
@@ -29,6 +31,7 @@ import { restoreSpareCopies } from './storage/spareCopies';
  * @property {ReturnType<typeof createReserve>} reserve
  * @property {import('./drafts/createDraftStore').DraftStore} drafts
  * @property {import('./storage/createFileKeeper').FileKeeper} keeper
+ * @property {import('./images/createPainter').Painter} painter
  * @property {import('./images/createImageStore').ImageStore} images
  * @property {import('./items/createItemWriter').ItemWriter} writer
  */
@@ -46,10 +49,11 @@ export async function openNotebook(device) {
   const reserve = createReserve(db, files);
   const drafts = createDraftStore({ db, reserve }, stored.draft);
   const keeper = createFileKeeper({ db, device, reserve, readHeldFiles: drafts.readHeldFiles });
-  const images = createImageStore({ db, device, keeper });
+  const painter = createPainter({ db, device });
+  const images = createImageStore({ db, device, keeper, painter });
   const writer = createItemWriter({ db, device, drafts, images, keeper, reserve });
   /** @type {Parts} */
-  const parts = { device, db, reserve, drafts, keeper, images, writer };
+  const parts = { device, db, reserve, drafts, keeper, painter, images, writer };
   const { salvageDraft, ...capture } = createCapture(parts);
 
   device.exchange.sweep().catch(logUnexpected);
@@ -75,6 +79,7 @@ export async function openNotebook(device) {
     openImage: images.open,
     openPage: images.openPage,
     guessCorners: images.guessCorners,
+    openBrush: () => openBrush(parts),
     /** Calls back after each write that a screen could show, draft changes aside. */
     onChange: db.onChange,
     /** Calls back when a read or a write meets a damaged part of the database. */

@@ -76,8 +76,8 @@
  */
 
 /**
- * An SVG path, filled or, given a `width`, drawn with a round pen.
- * @typedef {{ path: string, colour: string, opacity?: number, width?: number }} PathStep
+ * An SVG path, filled or, given a `width`, drawn with a round pen. With `ink` it uncovers that image.
+ * @typedef {{ path: string, opacity?: number, width?: number } & ({ colour: string } | { ink: ImageStep })} PathStep
  */
 
 /**
@@ -93,6 +93,7 @@
  * @typedef {Bitmap & {
  *   encode: (quality: number) => Promise<Uint8Array>,
  *   toUri: (quality: number) => Promise<string>,
+ *   toPng: () => Promise<Uint8Array>,
  *   read: () => Pixels,
  * }} Drawn
  */
@@ -102,8 +103,16 @@
  * @property {(uri: string) => Promise<Size & { format?: string, mayBeClear?: boolean }>} measure
  *   Reads the header alone. The size is 0 by 0 when it cannot tell.
  * @property {(uri: string) => Promise<Bitmap | null>} decode Null when the data is no image.
- * @property {(pixels: Pixels) => Bitmap} fromPixels
+ * @property {(pixels: Pixels) => Drawn} fromPixels
+ * @property {(png: Uint8Array) => Promise<Bitmap>} fromPng For what `toPng` gave.
  * @property {(drawing: Drawing) => Drawn} draw
+ */
+
+/**
+ * A loaded `.tflite` with one input. Runs must not overlap, and the next may overwrite the outputs.
+ * @typedef {object} Model
+ * @property {(input: Pixels['rgba']) => Promise<ArrayBuffer[]>} run
+ * @property {() => void} close
  */
 
 /**
@@ -113,6 +122,7 @@
  * @property {Exchange} exchange
  * @property {Codec} codec
  * @property {import('./print/lettering').Lettering} lettering
+ * @property {() => Promise<Model>} loadEraser
  * @property {() => number} now Milliseconds since the epoch.
  */
 

@@ -35,6 +35,8 @@ const image = fc.record({
   corners: fc.option(corners, { freq: 2 }),
   isCleaned: fc.boolean(),
   strokes: fc.array(stroke, { maxLength: 2 }),
+  brushStrokes: fc.subarray([{ id: 'wipe', mode: 'wipe', points: [0.3, 0.3, 0.6, 0.5], width: 9 }]),
+  erasedAreas: fc.array(rect, { maxLength: 2 }),
   crop: rect,
   turns: fc.nat(3),
   masks: fc.array(rect, { maxLength: 2 }),
@@ -105,7 +107,7 @@ test('back up, clear and import give every table and file back, in another zone 
     await phone.settle();
     const before = everything();
     const empty = Object.keys(before).filter((table) => before[table].length === 0);
-    expect(empty.sort()).toEqual(['draft', 'looseFiles']);
+    expect(empty.sort()).toEqual(['draft', 'looseFiles', 'patches']);
 
     await notebook.clearAll();
     await phone.settle();

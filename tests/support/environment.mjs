@@ -2,9 +2,11 @@ import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
 
+import { compileModel } from './liteRt.mjs';
+
 const startingZone = process.env.TZ;
 
-/** Loads the two WebAssembly engines, which cannot start inside Jest's sandbox. */
+/** Loads the WebAssembly engines, which cannot start inside Jest's sandbox. */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
@@ -12,6 +14,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
     // Tests provoke SQLite's errors on purpose, and each is thrown as well as logged.
     globalThis.sqlite3ApiConfig = { warn() {} };
     this.global.sqlite3 = await initSqlite();
+    this.global.compileModel = compileModel;
     // The sandbox's process.env is a copy, which Date does not follow.
     this.global.setTimeZone = (zone) => {
       process.env.TZ = zone;

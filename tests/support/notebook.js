@@ -6,6 +6,7 @@ import path from 'node:path';
 import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
 import { codec } from '../../src/device/codec';
+import { loadEraser } from '../../src/device/eraserModel';
 import { exchange } from '../../src/device/exchange';
 import { files } from '../../src/device/files';
 import { lettering } from '../../src/device/lettering';
@@ -38,6 +39,7 @@ export async function reopen({ restarts = true } = {}) {
     exchange,
     codec,
     lettering,
+    loadEraser,
     now,
   });
   await phone.settle();

@@ -132,6 +132,16 @@ class Phone {
     }
   }
 
+  /** Native work that takes its own time. The phone is not settled before it ends. */
+  async during(work) {
+    let isOver = false;
+    const result = work.finally(() => (isOver = true));
+    do {
+      await this.call(() => {});
+    } while (!isOver);
+    return result;
+  }
+
   /** Resolves when the app has stopped making native calls. */
   async settle() {
     for (let quiet = 0; quiet < 3;) {

@@ -181,6 +181,16 @@ export const reencode = (bytes, background) =>
     }),
   );
 
+/** A picture several times over, one under another. */
+export const stacked = (bytes, times) =>
+  withImage(bytes, (image) =>
+    render(image.width(), times * image.height(), 'JPEG', (canvas) => {
+      for (let n = 0; n < times; n++) {
+        canvas.drawImage(image, 0, n * image.height());
+      }
+    }),
+  );
+
 export function pixelsOf(bytes) {
   const { width, height, data } = withImage(bytes, (image) => {
     const size = { width: image.width(), height: image.height() };

@@ -9,6 +9,7 @@ import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
 import { NotifeeApiModule, notifications } from './native/notifications';
 import { proxy } from './native/opSqlite';
+import { runtime } from './native/tflite';
 import { KILLED, phone } from './phone';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
@@ -17,6 +18,9 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 jest.mock('@react-native-clipboard/clipboard', () => require('./native/clipboard'));
 jest.mock('@react-native-community/datetimepicker', () => require('./native/timePicker'));
 jest.mock('@shopify/react-native-skia', () => require('./native/skia'));
+jest.mock('../../model/eraser.tflite', () => 1);
+jest.mock('expo-asset', () => require('./native/tflite'));
+jest.mock('react-native-fast-tflite', () => require('./native/tflite'));
 jest.mock('expo-file-system', () => require('./native/expoFileSystem'));
 jest.mock('expo-localization', () => ({
   getLocales: () =>
@@ -39,12 +43,12 @@ beforeEach(async () => {
   await phone.settle();
   global.setTimeZone('Europe/London');
   phone.wipe();
-  [decoder, documents, notifications].forEach((double) => double.reset());
+  [decoder, documents, notifications, runtime].forEach((double) => double.reset());
 });
 
 // A warning or an error in the console fails the test. The stack navigator's import gives the first
-// of these, and a removal that a test made fail the second.
-const KNOWN = /^InteractionManager has been deprecated|^Error: EIO/;
+// of these, and a removal or a model that a test made fail the second.
+const KNOWN = /^InteractionManager has been deprecated|^Error: (EIO|TFLite)/;
 const complaints = [];
 console.warn = console.error = (...parts) =>
   parts[0] === KILLED || complaints.push(format(...parts));

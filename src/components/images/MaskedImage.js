@@ -51,6 +51,7 @@ function Tapes({ covers, size }) {
 /**
  * A side, saved or in a draft, under its strokes and masks. They are siblings in one view, laid out
  * from the same numbers in the same render, so no load, resize or zoom can show one without the other.
+ * Erased handwriting is in a file of its own, which is not opened before Reveal.
  *
  * @param {{ side: Side | SavedSide, size: Size, isRevealed?: boolean, label?: string }} props
  */
@@ -71,6 +72,9 @@ export function MaskedImage({ side, size, isRevealed = false, label }) {
     <View collapsable={false} style={[styles.frame, size]}>
       {'editedPath' in side ? (
         <StoredImage path={side.editedPath} label={label} contentFit="fill">
+          {isRevealed && side.writtenPath && (
+            <StoredImage path={side.writtenPath} contentFit="fill" />
+          )}
           {marks}
         </StoredImage>
       ) : (

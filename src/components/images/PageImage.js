@@ -32,20 +32,44 @@ function exactly({ x, y, w, h, degrees }) {
 /** @param {Props & { part?: UnitRect }} props */
 function Part({ side, size, part, ...props }) {
   const { openPage } = useNotebook();
-  const { originalPath, stripPaths, width, height, corners, isCleaned } = side;
+  const { originalPath, stripPaths, width, height, corners, isCleaned, erasedPath, brushStrokes } =
+    side;
   const open = useCallback(
     async (/** @type {boolean} */ isDamaged) =>
       isDamaged
         ? null
-        : openPage({ originalPath, stripPaths, width, height, corners, isCleaned }, part),
-    [openPage, originalPath, stripPaths, width, height, corners, isCleaned, part],
+        : openPage(
+            {
+              originalPath,
+              stripPaths,
+              width,
+              height,
+              corners,
+              isCleaned,
+              erasedPath,
+              brushStrokes,
+            },
+            part,
+          ),
+    [
+      openPage,
+      originalPath,
+      stripPaths,
+      width,
+      height,
+      corners,
+      isCleaned,
+      erasedPath,
+      brushStrokes,
+      part,
+    ],
   );
   const style = exactly(placementOf(side, size, part));
   return <OpenedImage open={open} contentFit="fill" style={style} {...props} />;
 }
 
 /**
- * A draft's side, straightened and cleaned, placed so that its crop fills `size`. Its parent clips
+ * A draft's side, straightened, erased and cleaned, placed so that its crop fills `size`. Its parent clips
  * it. A quick picture of the page comes first, and one with every pixel only when that would show.
  *
  * @param {Props & { zoom?: number }} props Children are drawn over it, from before it loads.

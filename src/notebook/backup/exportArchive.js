@@ -4,6 +4,7 @@ import { writeZip } from './zip';
 import { cutOut } from '../images/cutOut';
 import { fieldsOf } from '../items/fields';
 import { readItems } from '../items/readItems';
+import { withoutRenditions } from '../items/sides';
 import { progressOf } from '../progress';
 import { readReviewsOf } from '../review/reviews';
 import { scheduleOf } from '../review/schedule';
@@ -29,8 +30,8 @@ const ITEMS_PER_READ = 100;
  * @param {ReturnType<typeof writeZip>} zip
  */
 function createSidePacker({ images }, zip) {
-  /** @type {Map<string, string | null>} The entry of each original, which sides may share. */
-  const originals = new Map();
+  /** @type {Map<string, string | null>} The entry of each whole photo, which sides may share. */
+  const photos = new Map();
 
   /** @type {(path: string, name: string) => Promise<string | null>} Null for a file that is lost. */
   async function add(path, name) {
@@ -42,25 +43,39 @@ function createSidePacker({ images }, zip) {
   }
 
   /** @type {(side: SavedSide, files: PackedSide['files']) => PackedSide} */
-  const described = ({ originalPath, editedPath, thumbnailPath, ...side }, files) => ({
-    ...side,
-    files,
+  const described = (saved, files) => {
+    const { originalPath, erasedPath, brushStrokes, ...side } = withoutRenditions(saved);
+    return { ...side, files };
+  };
+
+  /** @param {SavedSide} side */
+  const addCrops = async ({ id, editedPath, writtenPath }) => ({
+    edited: await add(editedPath, `images/${id}.jpg`),
+    written: writtenPath && (await add(writtenPath, `written/${id}.jpg`)),
   });
 
   return {
     /** @param {SavedSide} side */
     async whole(side) {
-      const { id, originalPath, editedPath, thumbnailPath } = side;
-      const edited = await add(editedPath, `images/${id}.jpg`);
-      if (!originals.has(originalPath)) {
-        const isEdited = originalPath === editedPath;
-        originals.set(
-          originalPath,
-          isEdited ? edited : await add(originalPath, `originals/${id}.jpg`),
-        );
+      const { edited, written } = await addCrops(side);
+      // An item that was shared has its crops for photos.
+      const crops = new Map([
+        [side.editedPath, edited],
+        [side.writtenPath, written],
+      ]);
+      /** @type {(path: string, folder: string) => Promise<string | null>} */
+      async function addPhoto(path, folder) {
+        if (!photos.has(path)) {
+          photos.set(path, crops.get(path) ?? (await add(path, `${folder}/${side.id}.jpg`)));
+        }
+        return photos.get(path) ?? null;
       }
-      const thumbnail = await add(thumbnailPath, `thumbnails/${id}.jpg`);
-      return described(side, { edited, original: originals.get(originalPath) ?? null, thumbnail });
+      return described(side, {
+        edited,
+        original: await addPhoto(side.originalPath, 'originals'),
+        thumbnail: await add(side.thumbnailPath, `thumbnails/${side.id}.jpg`),
+        ...(side.erasedPath && { erased: await addPhoto(side.erasedPath, 'erased'), written }),
+      });
     },
 
     /**
@@ -68,8 +83,11 @@ function createSidePacker({ images }, zip) {
      * @param {SavedSide} side
      */
     async cropOnly(side) {
-      const edited = await add(side.editedPath, `images/${side.id}.jpg`);
-      return described(cutOut(side), { edited, original: edited, thumbnail: null });
+      const { edited, written } = await addCrops(side);
+      const whole = side.erasedPath
+        ? { original: written, erased: edited, written }
+        : { original: edited };
+      return described(cutOut(side), { edited, thumbnail: null, ...whole });
     },
   };
 }

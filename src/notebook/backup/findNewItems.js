@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 
+import { NOT_ERASED } from '../erasing/erasure';
 import { cutOut } from '../images/cutOut';
 import { readItems } from '../items/readItems';
 import { progressOf } from '../progress';
@@ -28,7 +29,7 @@ const NOT_CONTENT = /^(id|files|\w+Path)$/;
  * @param {Item | PackedItem} item
  */
 function contentOf({ questionText, answerText, note, sides }) {
-  const shown = sides.map((side) => cutOut({ originalPath: '', ...side }));
+  const shown = sides.map((side) => cutOut({ originalPath: '', ...NOT_ERASED, ...side }));
   const json = JSON.stringify(
     [[questionText, answerText, note].map(cleanText), shown],
     (key, value) =>

@@ -56,6 +56,9 @@ async function plan({ db, keeper }, items) {
       originalPath: pathFor(files.original),
       editedPath: pathFor(files.edited),
       thumbnailPath: pathFor(files.thumbnail),
+      erasedPath: files.erased === undefined ? null : pathFor(files.erased),
+      writtenPath: files.written === undefined ? null : pathFor(files.written),
+      brushStrokes: [],
     })),
   }));
   return { records, pathOf };

@@ -54,7 +54,8 @@ const crop = v.pipe(
 // Straightening a small part of a photo leaves the marks on the rest far off the page.
 const place = between(-1e6, 1e6);
 const extent = between(0, 1e6);
-const mask = v.object({ id, x: place, y: place, w: extent, h: extent });
+const area = v.object({ x: place, y: place, w: extent, h: extent });
+const mask = v.object({ id, ...area.entries });
 const stroke = v.object({
   id,
   points: v.pipe(
@@ -74,6 +75,18 @@ const corners = v.pipe(
 /** The name of an entry, or null for a file that the exporting notebook did not have. */
 const entry = v.nullable(v.string());
 
+const files = v.pipe(
+  v.object({
+    edited: entry,
+    original: entry,
+    thumbnail: entry,
+    /** Only with erased handwriting. */
+    erased: v.exactOptional(entry),
+    written: v.exactOptional(entry),
+  }),
+  v.check((each) => 'erased' in each === 'written' in each),
+);
+
 const side = v.object({
   id,
   kind: v.picklist(['question', 'answer']),
@@ -85,7 +98,8 @@ const side = v.object({
   turns: whole(0, 3),
   masks: v.array(mask),
   strokes: v.optional(v.array(stroke), []),
-  files: v.object({ edited: entry, original: entry, thumbnail: entry }),
+  erasedAreas: v.optional(v.array(area), []),
+  files,
 });
 
 const history = v.object({

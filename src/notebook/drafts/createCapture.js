@@ -66,12 +66,18 @@ export function createCapture({ db, drafts, images, keeper, writer }) {
    */
   const saveThen = (following) =>
     drafts.handOver(async (draft) => {
-      const { itemId, values, sides } = draft;
-      const fields = validFields(values, sides);
-      const next = following(draft, fields);
-      await writer.saveItems(async () => [{ id: itemId, fields, sides }], {
-        first: (tx) => writeDraft(tx, next),
-      });
+      const fields = validFields(draft.values, draft.sides);
+      /** @type {Draft | null} */
+      let next = null;
+      async function gather() {
+        const sides = [];
+        for (const side of draft.sides) {
+          sides.push(await images.bakeErasure(side));
+        }
+        next = following({ ...draft, sides }, fields);
+        return [{ id: draft.itemId, fields, sides }];
+      }
+      await writer.saveItems(gather, { first: (tx) => writeDraft(tx, next) });
       return next;
     });
 

@@ -83,7 +83,9 @@ export function createDraftStore({ db, reserve }, stored) {
       const both = [(await db.read(readDraft)).draft, state.draft];
       return both
         .flatMap((draft) => draft?.sides ?? [])
-        .flatMap((side) => [side.originalPath, ...(side.stripPaths ?? [])]);
+        .flatMap((side) =>
+          [side.originalPath, side.erasedPath ?? [], side.stripPaths ?? []].flat(),
+        );
     },
 
     /**

@@ -99,6 +99,11 @@ const draftSchema = object({
         .nullable()
         .defined(),
       isCleaned: boolean().required(),
+      erasedPath: string().nullable().defined(),
+      erasedAreas: array(rect).required(),
+      brushStrokes: array(
+        object({ id: text, mode: text, points: array().required(), width: size }),
+      ).required(),
       masks: array(rect).required(),
       strokes: array(
         object({ points: array().min(2).required(), colour: text, width: size }),

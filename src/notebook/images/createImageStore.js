@@ -1,19 +1,21 @@
-import { createPainter } from './createPainter';
 import { createPreviews } from './createPreviews';
 import { cutOut } from './cutOut';
 import { overlap, toFramed, unframed, WHOLE } from './geometry';
+import { asWritten } from './hidden';
 import { isLong, keptSize, stretchAround, stripsOf } from './longImages';
 import { backgroundFor } from './paper/backgroundFor';
 import { isPhotoOfPaper } from './paper/cleaning';
 import { framed, QUALITY, RENDITIONS, sourceOf, WHITE } from './renditions';
 import { isSmallThumbnail, mayBeSmallThumbnail } from './smallThumbnails';
+import { isErased } from '../erasing/erasure';
 import { readSideRenderedAs, uneditedSide } from '../items/sides';
 import { LIMITS } from '../limits';
 import { logUnexpected, NotebookError } from '../NotebookError';
 import { openWholeJpeg } from '../storage/openWholeJpeg';
 import { keepSpareCopy } from '../storage/spareCopies';
 
-/** @import { Source } from './renditions' */
+/** @import { Framing } from './geometry' */
+/** @import { Rendition } from './renditions' */
 /** @import { SavedSide, Side, SideKind } from '../items/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Bitmap, IncomingImage } from '../ports' */
@@ -33,10 +35,9 @@ function unlessLost(made) {
 /**
  * Makes the notebook's image files. All that writes one, but `open`, belongs inside a job of the
  * keeper.
- * @param {Pick<Parts, 'db' | 'device' | 'keeper'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'keeper' | 'painter'>} parts
  */
-export function createImageStore({ db, device: { files, codec, now }, keeper }) {
-  const painter = createPainter({ files, codec });
+export function createImageStore({ db, device: { files, codec, now }, keeper, painter }) {
   const { prepare, ...previews } = createPreviews({ files, painter });
 
   /** @param {IncomingImage} image */
@@ -109,46 +110,81 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
     db.write((tx) => keepSpareCopy(tx, path, jpeg, now())).catch(logUnexpected);
 
   /**
+   * Stores what a framing shows of a side's original, erased as the side is, as a photo of its own.
+   * @param {Side} side
+   * @param {Framing} framing
+   */
+  async function writePhoto(side, framing) {
+    const jpeg = unlessLost(
+      await painter.withSource({ ...side, isCleaned: false }, (source) =>
+        painter.jpegOf(framed(source, framing), QUALITY),
+      ),
+    );
+    const [path] = await keeper.newPaths(1);
+    await files.write(path, jpeg);
+    keepSpare(path, jpeg);
+    return path;
+  }
+
+  /**
    * A side of a long image, moved onto an original of its own: the stretch around its crop.
    * @param {Side} side
    * @returns {Promise<Side>}
    */
   async function onOwnOriginal(side) {
     const { stripPaths, ...stretch } = { ...side, crop: stretchAround(side), turns: 0 };
-    const jpeg = unlessLost(
-      await painter.withSource({ ...side, isCleaned: false }, (source) =>
-        painter.jpegOf(framed(source, stretch), QUALITY),
-      ),
-    );
-    const [originalPath] = await keeper.newPaths(1);
-    await files.write(originalPath, jpeg);
-    keepSpare(originalPath, jpeg);
-    const crop = overlap(toFramed(side.crop, stretch), WHOLE) ?? WHOLE;
-    return { ...cutOut(stretch), originalPath, crop, turns: side.turns, isCleaned: side.isCleaned };
-  }
-
-  /** @type {(source: Source, side: SavedSide, column: keyof typeof RENDITIONS) => Promise<void>} */
-  async function writeRendition(source, side, column) {
-    const { drawing, quality } = RENDITIONS[column];
-    await files.write(side[column], await painter.jpegOf(drawing(source, side), quality));
+    return {
+      ...cutOut(stretch),
+      originalPath: await writePhoto(asWritten(side), stretch),
+      erasedPath: isErased(side) ? await writePhoto(side, stretch) : null,
+      crop: overlap(toFramed(side.crop, stretch), WHOLE) ?? WHOLE,
+      turns: side.turns,
+      isCleaned: side.isCleaned,
+    };
   }
 
   /**
-   * Makes an edited image or a thumbnail again, where it was. Null without an intact original.
+   * A side with its brush strokes made into a file, which later questions on its page can share.
+   * A long image has no one file, so its strokes wait for its stretch.
+   * @param {Side} side
+   * @returns {Promise<Side>}
+   */
+  const bakeErasure = async (side) =>
+    side.brushStrokes.length === 0 || side.stripPaths
+      ? side
+      : { ...side, erasedPath: await writePhoto(side, unframed(side)), brushStrokes: [] };
+
+  /**
+   * Null without an intact original.
+   * @param {SavedSide} side
+   * @param {(column: Rendition) => boolean} isWanted
+   */
+  const writeRenditions = (side, isWanted) =>
+    painter.withDecodedKept(async () => {
+      for (const column of /** @type {Rendition[]} */ (Object.keys(RENDITIONS)).filter(isWanted)) {
+        const { shows, drawing, quality } = RENDITIONS[column];
+        const path = side[column];
+        if (path) {
+          const jpeg = await painter.withSource(shows?.(side) ?? side, (source) =>
+            painter.jpegOf(drawing(source, side), quality),
+          );
+          if (!jpeg) {
+            return null;
+          }
+          await files.write(path, jpeg);
+        }
+      }
+      return side;
+    });
+
+  /**
+   * Makes a rendition again, where it was. Null without an intact original.
    * @param {string} path
    */
   async function remake(path) {
     const side = await db.read((sql) => readSideRenderedAs(sql, path));
     return (
-      side &&
-      painter.withSource(side, async (source) => {
-        await writeRendition(
-          source,
-          side,
-          side.editedPath === path ? 'editedPath' : 'thumbnailPath',
-        );
-        return files.open(path);
-      })
+      side && (await writeRenditions(side, (column) => side[column] === path)) && files.open(path)
     );
   }
 
@@ -214,23 +250,22 @@ export function createImageStore({ db, device: { files, codec, now }, keeper }) 
      * @param {string} path
      */
     sideOn: (path) =>
-      painter.withFiles([path], async ([bitmap]) => uneditedSide(path, bitmap, 'question')),
+      painter.withOriginal(path, async (bitmap) => uneditedSide(path, bitmap, 'question')),
+
+    bakeErasure,
 
     /**
-     * Makes a side's edited image and thumbnail from its original.
+     * Makes a side's renditions from its original.
      * @param {Side} drafted
      * @returns {Promise<SavedSide>}
      */
     async render(drafted) {
-      const side = drafted.stripPaths ? await onOwnOriginal(drafted) : drafted;
+      const side = await (drafted.stripPaths ? onOwnOriginal : bakeErasure)(drafted);
+      const [editedPath, thumbnailPath, writtenPath = null] = await keeper.newPaths(
+        isErased(side) ? 3 : 2,
+      );
       return unlessLost(
-        await painter.withSource(side, async (source) => {
-          const [editedPath, thumbnailPath] = await keeper.newPaths(2);
-          const saved = { ...side, editedPath, thumbnailPath };
-          await writeRendition(source, saved, 'editedPath');
-          await writeRendition(source, saved, 'thumbnailPath');
-          return saved;
-        }),
+        await writeRenditions({ ...side, editedPath, thumbnailPath, writtenPath }, () => true),
       );
     },
   };

@@ -1,6 +1,8 @@
+import { createRecent } from './createRecent';
 import { pageSize, unframed, WHOLE } from './geometry';
 import { guessCorners } from './paper/guessCorners';
 import { framed, QUALITY } from './renditions';
+import { erasureKey, isErased } from '../erasing/erasure';
 import { openWholeJpeg } from '../storage/openWholeJpeg';
 
 /** @import { Painter } from './createPainter' */
@@ -11,7 +13,7 @@ import { openWholeJpeg } from '../storage/openWholeJpeg';
 
 /**
  * All that decides how a side's whole page looks.
- * @typedef {Pick<Side, 'originalPath' | 'stripPaths' | 'width' | 'height' | 'corners' | 'isCleaned'>} Page
+ * @typedef {Pick<Side, 'originalPath' | 'stripPaths' | 'width' | 'height' | 'corners' | 'isCleaned' | 'erasedPath' | 'brushStrokes'>} Page
  */
 
 /** The long edge of a page's first preview, which fills a screen and is quick to make. */
@@ -22,7 +24,8 @@ const GUESS_EDGE = 450;
 const PREVIEWS_KEPT = 8;
 
 /** @param {Page} page */
-const isAsStored = ({ corners, isCleaned, stripPaths }) => !corners && !isCleaned && !stripPaths;
+const isAsStored = (page) =>
+  !page.corners && !page.isCleaned && !page.stripPaths && !isErased(page);
 
 /** @param {Page} page */
 const isOwnPreview = (page) => isAsStored(page) && Math.max(page.width, page.height) <= SHARP_UP_TO;
@@ -39,14 +42,14 @@ export function needsDetail(page, shown) {
 }
 
 /**
- * Pictures of a draft's page as it is straightened and cleaned. They live in memory only, so they
+ * Pictures of a draft's page as it is straightened, erased and cleaned. They live in memory only, so they
  * need no clearing up and no room on the disk.
  *
  * @param {{ files: Files, painter: Painter }} parts
  */
 export function createPreviews({ files, painter }) {
-  /** @type {Map<string, Promise<string | null>>} The most lately used is last. */
-  const uris = new Map();
+  /** @type {ReturnType<typeof createRecent<string>>} */
+  const uris = createRecent(PREVIEWS_KEPT);
 
   /**
    * @param {Page} page
@@ -61,16 +64,9 @@ export function createPreviews({ files, painter }) {
         bitmap.toUri(QUALITY),
       );
 
-    const key = JSON.stringify([page.originalPath, page.corners, page.isCleaned, part]);
-    const uri = uris.get(key) ?? (decoded ? draw(decoded) : painter.withSource(page, draw));
-    uris.delete(key);
-    uris.set(key, uri);
-    [...uris.keys()].slice(0, -PREVIEWS_KEPT).forEach((old) => uris.delete(old));
-    uri.then(
-      (made) => made || uris.delete(key),
-      () => uris.delete(key),
+    return uris([page.originalPath, page.corners, page.isCleaned, erasureKey(page), part], () =>
+      decoded ? draw(decoded) : painter.withSource(page, draw),
     );
-    return uri;
   }
 
   return {
@@ -99,7 +95,7 @@ export function createPreviews({ files, painter }) {
      * @param {string} originalPath
      */
     guessCorners: (originalPath) =>
-      painter.withFiles([originalPath], async ([original]) =>
+      painter.withOriginal(originalPath, async (original) =>
         guessCorners(await painter.sample(original, { edge: GUESS_EDGE })),
       ),
   };

@@ -1,4 +1,5 @@
 import { framedSize, overlap, pageToPixels, toFramed, unframed, WHOLE } from './geometry';
+import { erasedOnPage } from './hidden';
 import { mapped } from './perspective';
 import { editedSize } from './renditions';
 import { boxesOf, flattened, pointsOf } from './strokes';
@@ -7,7 +8,7 @@ import { boxesOf, flattened, pointsOf } from './strokes';
 
 /**
  * The same side as if its edited image were its original. Masks and strokes stay on their ink, and
- * those that the crop cuts off are dropped.
+ * those that the crop cuts off are dropped. Its files are the caller's to replace.
  *
  * @template {Side} S
  * @param {S} side
@@ -23,6 +24,8 @@ export function cutOut(side) {
     ...side,
     ...unframed(size),
     isCleaned: false,
+    brushStrokes: [],
+    erasedAreas: erasedOnPage(side).flatMap((area) => inside(area) ?? []),
     masks: side.masks.flatMap(({ id, ...rect }) => {
       const mask = inside(rect);
       return mask ? { id, ...mask } : [];

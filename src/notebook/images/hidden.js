@@ -1,8 +1,30 @@
 import { boxAround, cornersOf, overlap, toFramed, WHOLE } from './geometry';
+import { carried } from './straightening';
 import { boxesOf } from './strokes';
+import { NOT_ERASED } from '../erasing/erasure';
 
 /** @import { UnitRect } from './geometry' */
-/** @import { Side } from '../items/sides' */
+/** @import { SavedSide, Side } from '../items/sides' */
+
+/**
+ * The side with its handwriting back, as Reveal and an answer key show it.
+ * @template {Side | SavedSide} S
+ * @param {S} side
+ * @returns {S}
+ */
+export const asWritten = (side) => ({
+  ...side,
+  ...NOT_ERASED,
+  ...('writtenPath' in side &&
+    side.writtenPath && { editedPath: side.writtenPath, writtenPath: null }),
+});
+
+/**
+ * @param {Side} side
+ * @returns {UnitRect[]} In page space.
+ */
+export const erasedOnPage = ({ erasedAreas, corners }) =>
+  erasedAreas.flatMap((area) => carried(area, null, corners) ?? []);
 
 /**
  * The smallest rectangle around what Reveal changes inside the crop, or null if it changes nothing.
@@ -11,14 +33,16 @@ import { boxesOf } from './strokes';
  */
 export function hiddenArea(side) {
   const strokes = side.strokes.filter(({ isHidden }) => isHidden);
-  const inside = [...side.masks, ...strokes.flatMap((stroke) => boxesOf(stroke, side))].flatMap(
-    (box) => overlap(toFramed(box, side), WHOLE) ?? [],
-  );
+  const inside = [
+    ...side.masks,
+    ...erasedOnPage(side),
+    ...strokes.flatMap((stroke) => boxesOf(stroke, side)),
+  ].flatMap((box) => overlap(toFramed(box, side), WHOLE) ?? []);
   return inside.length > 0 ? boxAround(inside.flatMap(cornersOf)) : null;
 }
 
 /**
- * Whether a mask or a hidden stroke lies inside the crop.
+ * Whether a mask, a hidden stroke or erased handwriting lies inside the crop.
  * @param {Side} side
  */
 export const hidesAnything = (side) => hiddenArea(side) !== null;

@@ -1,7 +1,7 @@
 /** Every picture that is made of a side, described once for both codecs. */
 
 import { coversOf, framedSize, pageSize, pageToPixels, toPixels, WHOLE } from './geometry';
-import { strokesBeforeReveal } from './hidden';
+import { asWritten, strokesBeforeReveal } from './hidden';
 import { inTurn, inverse, ontoBox } from './perspective';
 import { pageToOriginal } from './straightening';
 import { opacityOf, pathOf } from './strokes';
@@ -9,12 +9,19 @@ import { TAPE, tapeOver } from './tape';
 import { LIMITS } from '../limits';
 
 /** @import { Framing, Size, UnitRect } from './geometry' */
+/** @import { Matrix } from './perspective' */
+/** @import { Stroke } from './strokes' */
 /** @import { Side } from '../items/sides' */
 /** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
 
 /**
+ * An image, and where on the original it lies.
+ * @typedef {{ image: Bitmap, area: UnitRect }} Part
+ */
+
+/**
  * An original's pixels: one image, or the strips of a long one. With `glare`, its paper is cleaned.
- * @typedef {{ parts: { image: Bitmap, area: UnitRect }[], glare?: Bitmap }} Source
+ * @typedef {{ parts: Part[], glare?: Bitmap }} Source
  */
 
 export const WHITE = '#FFFFFF';
@@ -46,6 +53,31 @@ export const editedSize = (framing) => sizeWithin(framing, LIMITS.imageEdge);
 /** @param {Bitmap} image */
 export const sourceOf = (image) => ({ parts: [{ image, area: WHOLE }] });
 
+/** @param {Part} part The map from its pixels to the original. */
+const fromPart = ({ image, area }) =>
+  inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(area));
+
+/** @type {(area: UnitRect, size: Size) => Matrix} From the original to a picture of one area of it. */
+export const windowOnto = (area, size) =>
+  inTurn(inverse(ontoBox(area)), ontoBox(toPixels(WHOLE, size)));
+
+/**
+ * An area of the original at any size, clear where there is no part.
+ * @param {Part[]} parts
+ * @param {UnitRect} area
+ * @param {Size} size
+ * @returns {Drawing & { steps: ImageStep[] }}
+ */
+export function placed(parts, area, { width, height }) {
+  const size = { width, height };
+  const steps = parts.map((part) => {
+    // Without rounding errors, a codec can see that it need only copy.
+    const matrix = inTurn(fromPart(part), windowOnto(area, size)).map((n) => Number(n.toFixed(9)));
+    return { image: part.image, matrix, isMuchSmaller: matrix[0] < 0.5 };
+  });
+  return { size, background: 'transparent', steps };
+}
+
 /**
  * What a framing shows of a source, without masks or strokes.
  * @param {Source} source
@@ -62,7 +94,7 @@ export function framed({ parts, glare }, framing, longEdge = LIMITS.imageEdge, b
   /** @type {(image: Bitmap, area: UnitRect) => ImageStep} */
   const step = (image, area) => ({
     image,
-    matrix: inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(area), toDrawing),
+    matrix: inTurn(fromPart({ image, area }), toDrawing),
     isMuchSmaller: pageWidth * area.w < image.width / 2 - 1,
   });
 
@@ -78,6 +110,17 @@ export function framed({ parts, glare }, framing, longEdge = LIMITS.imageEdge, b
   return { size, background, steps };
 }
 
+/** @type {(strokes: Stroke[], framing: Framing, size: Size) => PathStep[]} */
+export function strokeSteps(strokes, framing, size) {
+  const matrix = pageToPixels(framing, size);
+  return strokes.map((stroke) => ({
+    path: pathOf(stroke, matrix),
+    colour: stroke.colour,
+    opacity: opacityOf(stroke),
+    width: (stroke.width * size.width) / framedSize(framing).width,
+  }));
+}
+
 /**
  * Masks are painted into the file and hidden strokes are left out of it, so no list can show the
  * answer, however its rows are recycled.
@@ -87,16 +130,9 @@ export function framed({ parts, glare }, framing, longEdge = LIMITS.imageEdge, b
  */
 function thumbnail(source, side) {
   const { size, background, steps } = framed(source, side, THUMBNAIL.edge);
-  const matrix = pageToPixels(side, size);
   const point = (THUMBNAIL.pixelsInPoint * Math.max(size.width, size.height)) / THUMBNAIL.edge;
 
-  /** @type {PathStep[]} */
-  const strokes = strokesBeforeReveal(side).map((stroke) => ({
-    path: pathOf(stroke, matrix),
-    colour: stroke.colour,
-    opacity: opacityOf(stroke),
-    width: (stroke.width * size.width) / framedSize(side).width,
-  }));
+  const strokes = strokeSteps(strokesBeforeReveal(side), side, size);
   const tapes = coversOf(side.masks, side, size).flatMap((cover) => [
     { path: tapeOver(cover, point), colour: TAPE.edge, width: 1.5 * point },
     { path: tapeOver(cover, point), colour: TAPE.colour },
@@ -104,11 +140,14 @@ function thumbnail(source, side) {
   return { size, background, steps: [...steps, ...strokes, ...tapes] };
 }
 
+/** @typedef {'editedPath' | 'thumbnailPath' | 'writtenPath'} Rendition */
+
 /**
  * How to make each file of a side from its original.
- * @type {Record<'editedPath' | 'thumbnailPath', { drawing: (source: Source, side: Side) => Drawing, quality: number }>}
+ * @type {Record<Rendition, { shows?: (side: Side) => Side, drawing: (source: Source, side: Side) => Drawing, quality: number }>}
  */
 export const RENDITIONS = {
-  editedPath: { drawing: (source, side) => framed(source, side), quality: QUALITY },
+  editedPath: { drawing: framed, quality: QUALITY },
   thumbnailPath: { drawing: thumbnail, quality: 0.8 },
+  writtenPath: { shows: asWritten, drawing: framed, quality: QUALITY },
 };

@@ -3,6 +3,7 @@ import { dequal } from 'dequal/lite';
 import { boxAround, clamp, cornersOf, grown, isFramed, overlap, WHOLE } from './geometry';
 import { clipped, depthOf, inverse, mapped, ontoQuad, turnOf, UNIT_SQUARE } from './perspective';
 import { flattened, pointsOf } from './strokes';
+import { isErased, NOT_ERASED } from '../erasing/erasure';
 
 /** @import { Point, UnitRect } from './geometry' */
 /** @import { Quad } from './perspective' */
@@ -96,7 +97,7 @@ export function straightened(side, corners) {
 }
 
 /** @param {Side} side */
-export const canRevert = (side) => isFramed(side) || side.isCleaned;
+export const canRevert = (side) => isFramed(side) || side.isCleaned || isErased(side);
 
 /**
  * The original again, with the masks and strokes still on it.
@@ -105,6 +106,7 @@ export const canRevert = (side) => isFramed(side) || side.isCleaned;
  */
 export const reverted = (side) => ({
   ...straightened(side, null),
+  ...NOT_ERASED,
   crop: WHOLE,
   turns: 0,
   isCleaned: false,

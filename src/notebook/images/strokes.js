@@ -20,7 +20,7 @@ const HIGHLIGHTER_OPACITY = 0.38;
 export const opacityOf = (stroke) => (stroke.isHighlighter ? HIGHLIGHTER_OPACITY : 1);
 
 /**
- * @param {Stroke} stroke
+ * @param {{ points: number[] }} stroke
  * @returns {Point[]}
  */
 export const pointsOf = ({ points }) =>
@@ -31,7 +31,7 @@ export const flattened = (points) => points.flatMap(({ x, y }) => [x, y]);
 
 /**
  * An SVG path that rounds each bend, for the screen and for the codecs alike.
- * @param {Stroke} stroke
+ * @param {{ points: number[] }} stroke
  * @param {Matrix} toPixels
  */
 export function pathOf(stroke, toPixels) {
@@ -48,7 +48,7 @@ export function pathOf(stroke, toPixels) {
  * @param {T[]} points
  * @returns {T[][]} A dot is one segment.
  */
-const segmentsOf = (points) => points.map((point, n) => [points[Math.max(n - 1, 0)], point]);
+export const segmentsOf = (points) => points.map((point, n) => [points[Math.max(n - 1, 0)], point]);
 
 /**
  * Rectangles that together hold all of a stroke's ink.

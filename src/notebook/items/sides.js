@@ -1,8 +1,10 @@
+import { NOT_ERASED } from '../erasing/erasure';
 import { unframed } from '../images/geometry';
 import { FILE_COLUMNS, markLoose, unmarkLoose } from '../storage/looseFiles';
 import { newId } from '../storage/newId';
 import { groupedBy, insert, LIST, list } from '../storage/statements';
 
+/** @import { Erasure } from '../erasing/erasure' */
 /** @import { Framing, Size, UnitRect } from '../images/geometry' */
 /** @import { Stroke } from '../images/strokes' */
 /** @import { Sql } from '../ports' */
@@ -16,7 +18,7 @@ import { groupedBy, insert, LIST, list } from '../storage/statements';
  * Only a draft's side has `stripPaths`. They hold a long image at the side's size, and its original
  * is then a shrunken copy.
  *
- * @typedef {Framing & {
+ * @typedef {Framing & Erasure & {
  *   id: string,
  *   kind: SideKind,
  *   originalPath: string,
@@ -27,7 +29,10 @@ import { groupedBy, insert, LIST, list } from '../storage/statements';
  * }} Side
  */
 
-/** @typedef {Side & { editedPath: string, thumbnailPath: string }} SavedSide */
+/**
+ * `writtenPath` is the edited image with its handwriting, where that was erased.
+ * @typedef {Side & { editedPath: string, thumbnailPath: string, writtenPath: string | null }} SavedSide
+ */
 
 /**
  * @param {string} originalPath
@@ -40,6 +45,7 @@ export const uneditedSide = (originalPath, size, kind) => ({
   kind,
   originalPath,
   ...unframed(size),
+  ...NOT_ERASED,
   isCleaned: false,
   masks: [],
   strokes: [],
@@ -67,14 +73,14 @@ export const withFraming = ({ corners, cropX: x, cropY: y, cropW: w, cropH: h, .
   crop: { x, y, w, h },
 });
 
-/** @param {Record<(typeof FILE_COLUMNS)[number], string>} side */
-export const filesOf = (side) => FILE_COLUMNS.map((column) => side[column]);
+/** @param {Record<(typeof FILE_COLUMNS)[number], string | null>} side */
+export const filesOf = (side) => FILE_COLUMNS.flatMap((column) => side[column] ?? []);
 
 /**
  * @param {SavedSide} side
  * @returns {Side}
  */
-export const withoutRenditions = ({ editedPath, thumbnailPath, ...side }) => side;
+export const withoutRenditions = ({ editedPath, thumbnailPath, writtenPath, ...side }) => side;
 
 /**
  * @param {Sql} sql
@@ -94,6 +100,8 @@ export async function readSides(sql, itemSeqs) {
   const sides = rows.map(({ position, ...side }) => ({
     ...withFraming(side),
     isCleaned: Boolean(side.isCleaned),
+    erasedAreas: JSON.parse(side.erasedAreas),
+    brushStrokes: [],
     masks: masksOf(side.id),
     strokes: strokesOf(side.id).map(({ position: _, ...stroke }) => ({
       ...stroke,
@@ -124,8 +132,8 @@ export async function readFramingsOn(sql, originalPath) {
  */
 export async function readSideRenderedAs(sql, path) {
   const [row] = await sql(
-    'SELECT id, itemSeq FROM sides WHERE editedPath = ? OR thumbnailPath = ? LIMIT 1',
-    [path, path],
+    'SELECT id, itemSeq FROM sides WHERE editedPath = ? OR thumbnailPath = ? OR writtenPath = ? LIMIT 1',
+    [path, path, path],
   );
   const sidesOf = await readSides(sql, row ? [row.itemSeq] : []);
   return sidesOf(row?.itemSeq).find(({ id }) => id === row.id) ?? null;
@@ -154,11 +162,21 @@ export async function writeSides(sql, items) {
       .flatMap((kind) => sides.filter((side) => side.kind === kind))
       .map((side, position) => ({ ...side, itemSeq: seq, position })),
   );
-  const rows = placed.map(({ crop, corners, isCleaned, masks, strokes, stripPaths, ...side }) => {
-    const { x: cropX, y: cropY, w: cropW, h: cropH } = crop;
-    const page = { corners: corners && JSON.stringify(corners), isCleaned: Number(isCleaned) };
-    return { ...side, ...page, cropX, cropY, cropW, cropH };
-  });
+  const rows = placed.map(
+    ({ crop, corners, isCleaned, masks, strokes, stripPaths, brushStrokes, ...side }) => {
+      const { x: cropX, y: cropY, w: cropW, h: cropH } = crop;
+      const page = { corners: corners && JSON.stringify(corners), isCleaned: Number(isCleaned) };
+      return {
+        ...side,
+        ...page,
+        erasedAreas: JSON.stringify(side.erasedAreas),
+        cropX,
+        cropY,
+        cropW,
+        cropH,
+      };
+    },
+  );
   const maskRows = placed.flatMap(({ id: sideId, masks }) =>
     masks.map((mask, position) => ({ ...mask, sideId, position })),
   );

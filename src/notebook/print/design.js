@@ -9,7 +9,10 @@ import { isLongerThan } from '../text/isLongerThan';
 export const FORMATS = /** @type {const} */ (['pdf', 'odt']);
 export const WORKING_SPACES = /** @type {const} */ (['none', 'some', 'plenty']);
 
-export const MIME_TYPES = { pdf: 'application/pdf', odt: 'application/vnd.oasis.opendocument.text' };
+export const MIME_TYPES = {
+  pdf: 'application/pdf',
+  odt: 'application/vnd.oasis.opendocument.text',
+};
 
 /** @typedef {(typeof FORMATS)[number]} Format */
 /** @typedef {(typeof WORKING_SPACES)[number]} WorkingSpace */

@@ -3,6 +3,7 @@ import { markLoose, readLooseFiles, unmarkLoose } from './looseFiles';
 import { newId } from './newId';
 import { dropSpareCopies, readSettledFiles } from './spareCopies';
 import { batchesOf } from './statements';
+import { dropPatches, readPatchedPhotos } from '../erasing/patches';
 import { logUnexpected } from '../NotebookError';
 
 /** @import { Database } from './database' */
@@ -28,13 +29,15 @@ export function createFileKeeper({ db, device: { files, now }, reserve, readHeld
     const held = new Set(await readHeldFiles());
     const loose = (await db.read(readLooseFiles)).filter((path) => !held.has(path));
     const settled = await db.read((sql) => readSettledFiles(sql, now()));
+    const patched = (await db.read(readPatchedPhotos)).filter((path) => !held.has(path));
     for (const batch of batchesOf(loose, REMOVALS_AT_ONCE)) {
       await Promise.all(batch.map(files.remove));
     }
-    if (loose.length + settled.length > 0) {
+    if (loose.length + settled.length + patched.length > 0) {
       await reserve.write(async (tx) => {
         await unmarkLoose(tx, loose);
         await dropSpareCopies(tx, [...loose, ...settled]);
+        await dropPatches(tx, patched);
       });
     }
     await reserve.fill();

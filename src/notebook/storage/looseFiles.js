@@ -10,7 +10,13 @@ import { LIST, list } from './statements';
 /** @import { Sql } from '../ports' */
 
 /** The columns of `sides` that name a file. Any number of sides may name the same one. */
-export const FILE_COLUMNS = /** @type {const} */ (['originalPath', 'editedPath', 'thumbnailPath']);
+export const FILE_COLUMNS = /** @type {const} */ ([
+  'originalPath',
+  'editedPath',
+  'thumbnailPath',
+  'erasedPath',
+  'writtenPath',
+]);
 
 /**
  * Lists those of the files that no side names.

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useBackGuard } from '../../components/hooks/useBackGuard';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { isErased } from '../../notebook/erasing/erasure';
 import { isFramed } from '../../notebook/images/geometry';
 
 /**
@@ -24,7 +25,7 @@ export function AddedImageGuard({ side }) {
   }
 
   useBackGuard(() => {
-    const hasWork = isFramed(side) || side.masks.length + side.strokes.length > 0;
+    const hasWork = isFramed(side) || isErased(side) || side.masks.length + side.strokes.length > 0;
     setIsAsking(hasWork);
     if (!hasWork) {
       notebook.removeSide(side.id);

@@ -2,6 +2,8 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BrushMarks } from './tools/brush/BrushMarks';
+import { BrushStatus } from './tools/brush/BrushStatus';
 import { onCanvas } from './tools/shown';
 import { useDrag } from './useDrag';
 import { boxStyle } from '../../components/images/boxStyle';
@@ -11,6 +13,7 @@ import { toFrame, viewportStyle } from '../../components/images/viewport';
 import { ON_PHOTO } from '../../components/theme';
 import { Gesture, GestureDetector } from '../../device/nativeViews';
 import { overlap, toPixels, WHOLE } from '../../notebook/images/geometry';
+import { asWritten } from '../../notebook/images/hidden';
 import { TAPE } from '../../notebook/images/tape';
 
 /** @import { Edit, State, Tool } from './tools/tool' */
@@ -34,9 +37,10 @@ const ClearTape = memo((/** @type {PixelRect} */ rect) => (
  * @param {Tool} props.tool
  * @param {import('./useView').CanvasView} props.view
  * @param {import('../../notebook/drafts/drafts').EarlierCrop[]} props.earlierCrops
+ * @param {import('./tools/brush/useErasing').Erasing} props.erasing
  * @param {(edit: Edit) => void} props.onEdit
  */
-export function Canvas({ state, tool, view, earlierCrops, onEdit }) {
+export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
   const { t } = useTranslation();
   const { shown, viewport, frame, pinch } = view;
   const { gesture: drag, preview } = useDrag({
@@ -62,46 +66,59 @@ export function Canvas({ state, tool, view, earlierCrops, onEdit }) {
   };
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        testID="canvas"
-        collapsable={false}
-        style={styles.canvas}
-        onLayout={({ nativeEvent: { layout } }) =>
-          view.setFrame({ width: layout.width, height: layout.height })
-        }
-        {...wheel}
-      >
-        <View collapsable={false} style={[styles.photo, boxStyle(image)]}>
-          <View style={[viewportStyle({ ...viewport, x: 0, y: 0 }), shown.size]}>
-            <Photo
-              side={shown.framing}
-              size={shown.size}
-              zoom={viewport.scale}
-              label={t('editor.photo')}
-            />
+    <View style={styles.stage}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="canvas"
+          collapsable={false}
+          style={styles.canvas}
+          onLayout={({ nativeEvent: { layout } }) =>
+            view.setFrame({ width: layout.width, height: layout.height })
+          }
+          {...wheel}
+        >
+          <View collapsable={false} style={[styles.photo, boxStyle(image)]}>
+            <View style={[viewportStyle({ ...viewport, x: 0, y: 0 }), shown.size]}>
+              <Photo
+                side={state.isComparing ? asWritten(shown.framing) : shown.framing}
+                size={shown.size}
+                zoom={viewport.scale}
+                label={t('editor.photo')}
+              />
+            </View>
           </View>
+          {ink && (
+            <>
+              <Strokes {...ink} strokes={strokes} />
+              {/* On a layer of its own, so that a move draws one line again and not all. */}
+              {preview?.liveStroke && <Strokes {...ink} strokes={[preview.liveStroke]} />}
+              {masks.map((mask) => {
+                const rect = overlap(onCanvas(mask, shown, viewport), window);
+                return rect && <ClearTape key={mask.id} {...rect} />;
+              })}
+              <BrushMarks
+                {...{ shown, viewport, window }}
+                strokes={erasing.waiting.concat(preview?.brushStroke ?? [])}
+                outcome={erasing.outcome}
+              />
+              {tool.Overlay && (
+                <tool.Overlay
+                  {...state}
+                  {...preview}
+                  {...{ shown, viewport, frame, earlierCrops }}
+                />
+              )}
+            </>
+          )}
         </View>
-        {ink && (
-          <>
-            <Strokes {...ink} strokes={strokes} />
-            {/* On a layer of its own, so that a move draws one line again and not all. */}
-            {preview?.liveStroke && <Strokes {...ink} strokes={[preview.liveStroke]} />}
-            {masks.map((mask) => {
-              const rect = overlap(onCanvas(mask, shown, viewport), window);
-              return rect && <ClearTape key={mask.id} {...rect} />;
-            })}
-            {tool.Overlay && (
-              <tool.Overlay {...state} {...preview} {...{ shown, viewport, frame, earlierCrops }} />
-            )}
-          </>
-        )}
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+      <BrushStatus erasing={erasing} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stage: { flex: 1 },
   canvas: { flex: 1, overflow: 'hidden', direction: 'ltr', backgroundColor: ON_PHOTO.canvas },
   photo: { overflow: 'hidden' },
   tape: { borderWidth: 1, borderColor: TAPE.edge, backgroundColor: ON_PHOTO.clearTape },

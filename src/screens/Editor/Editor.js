@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Canvas } from './Canvas';
 import { ToolButton } from './ToolButton';
+import { useErasing } from './tools/brush/useErasing';
 import { onCanvas } from './tools/shown';
 import { TOOLS } from './tools/tools';
 import { useEdits } from './useEdits';
@@ -11,6 +12,7 @@ import { useView } from './useView';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { ZoomButton } from '../../components/images/ZoomButton';
+import { describeError } from '../../components/language/describeError';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
@@ -27,15 +29,32 @@ export const Editor = memo(
   function SideEditor({ side, firstTool = 'crop', earlierCrops = [], warning, onNext }) {
     const { t } = useTranslation();
     const { state, change, canUndo, undo } = useEdits(side);
-    const [toolName, setToolName] = useState(firstTool);
+    const erasing = useErasing(side, change);
+    const [chosenTool, setToolName] = useState(firstTool);
+    /** @param {ToolName} name */
+    const isDisabled = (name) => name === 'brush' && erasing.isUnavailable;
+    const toolName = isDisabled(chosenTool) ? 'crop' : chosenTool;
     const tool = TOOLS[toolName];
     const view = useView(state, tool);
     const leaveTool = () => change(tool.leave?.(state) ?? {});
+
+    /** @param {Edit} edit */
+    const onEdit = (edit) => (edit.brushStroke ? erasing.paint(edit.brushStroke) : change(edit));
+    const isErasing = erasing.waiting.length > 0;
 
     function toggleZoom() {
       const selected = side.masks.find(({ id }) => id === state.selectedMaskId);
       const { x, y, w, h } = onCanvas(selected ?? side.crop, view.shown, view.viewport);
       view.toggleAt({ x: x + w / 2, y: y + h / 2 });
+    }
+
+    /** @param {ToolName} name */
+    function choose(name) {
+      leaveTool();
+      setToolName(name);
+      if (name === 'brush') {
+        erasing.open();
+      }
     }
 
     /** @param {ToolName} name */
@@ -45,12 +64,8 @@ export const Editor = memo(
           label={t(`editor.${name}`)}
           icon={TOOLS[name].icon}
           isOn={name === toolName}
-          onPress={() => {
-            if (name !== toolName) {
-              leaveTool();
-              setToolName(name);
-            }
-          }}
+          disabled={isDisabled(name)}
+          onPress={() => name !== toolName && choose(name)}
         />
       );
 
@@ -60,22 +75,26 @@ export const Editor = memo(
           isRepeatable
           icon="undo"
           label={t('common.undo')}
-          disabled={!canUndo}
-          onPress={undo}
+          disabled={!canUndo && !isErasing}
+          onPress={isErasing ? erasing.cancel : undo}
         />
         <IconButton
           isRepeatable
           icon="image-refresh-outline"
           label={t('editor.revert')}
           disabled={!canRevert(side)}
-          onPress={() => change({ side: reverted(side), isA4: false, corners: null })}
+          onPress={() => {
+            erasing.cancel();
+            change({ side: reverted(side), isA4: false, corners: null });
+          }}
         />
         <Button
           look="main"
           label={t('editor.next')}
+          isBusy={erasing.isAwaited}
           onPress={() => {
             leaveTool();
-            onNext();
+            erasing.whenDone(onNext);
           }}
         />
       </View>
@@ -83,10 +102,10 @@ export const Editor = memo(
 
     const toolbar = (
       <>
-        <Notice message={warning} />
+        <Notice message={warning ?? describeError(t, erasing.failure)} />
         <tool.Options
           {...state}
-          onEdit={change}
+          onEdit={onEdit}
           onDone={(/** @type {Edit} */ edit) => {
             change(edit);
             setToolName('crop');
@@ -111,13 +130,21 @@ export const Editor = memo(
           />
           {buttonFor('mask')}
           {buttonFor('pen')}
+          {buttonFor('brush')}
         </View>
       </>
     );
 
     return (
       <Screen shape="canvas" title={t(`sides.${side.kind}`)} action={actions} footer={toolbar}>
-        <Canvas state={state} tool={tool} view={view} earlierCrops={earlierCrops} onEdit={change} />
+        <Canvas
+          state={state}
+          tool={tool}
+          view={view}
+          earlierCrops={earlierCrops}
+          erasing={erasing}
+          onEdit={onEdit}
+        />
       </Screen>
     );
   },

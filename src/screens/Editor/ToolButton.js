@@ -12,11 +12,12 @@ import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
  * @param {() => void} props.onPress
  * @param {boolean} [props.isOn] For a tool that stays chosen, or a switch.
  * @param {boolean} [props.isSwitch] Being on shows as a tick, since a tool is chosen beside it.
+ * @param {boolean} [props.disabled]
  * @param {string} [props.name] For screen readers, where the label is cut short to fit.
  */
-export function ToolButton({ label, icon, onPress, isOn, isSwitch, name = label }) {
+export function ToolButton({ label, icon, onPress, isOn, isSwitch, disabled, name = label }) {
   const styles = useStyles();
-  const tone = isOn ? 'accent' : 'text';
+  const tone = disabled ? 'outline' : isOn ? 'accent' : 'text';
   return (
     <Tappable
       aria-label={name}
@@ -24,6 +25,7 @@ export function ToolButton({ label, icon, onPress, isOn, isSwitch, name = label 
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
       isRepeatable
+      disabled={disabled}
       onPress={onPress}
       style={[styles.tool, isOn && !isSwitch && styles.on]}
     >

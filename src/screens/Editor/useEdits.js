@@ -14,6 +14,8 @@ const FIRST_SETTINGS = {
   guess: null,
   corners: null,
   pen: FIRST_PEN,
+  brush: { mode: 'erase', width: 1 },
+  isComparing: false,
 };
 
 /**

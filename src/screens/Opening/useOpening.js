@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { speak } from '../../components/language/i18n';
 import { codec } from '../../device/codec';
+import { loadEraser } from '../../device/eraserModel';
 import { exchange } from '../../device/exchange';
 import { files } from '../../device/files';
 import { setNotebookAside } from '../../device/folder';
@@ -36,6 +37,7 @@ export function useOpening() {
         exchange,
         codec,
         lettering,
+        loadEraser,
         now: () => Date.now(),
       });
       speak((await notebook.readSettings()).language);

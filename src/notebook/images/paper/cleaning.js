@@ -120,20 +120,33 @@ function paperColours(survey) {
 }
 
 /**
- * The image that whitens a photo's paper when it is stretched over it as a colour dodge.
  * @param {Pixels} sample
+ * @param {(level: number) => number} change What to make of each channel of the paper's colour.
  * @returns {Pixels}
  */
-export function glareFor(sample) {
+function imageOfPaper(sample, change) {
   const survey = surveyOf(sample);
   const colours = paperColours(survey);
 
   const rgba = new Uint8Array(survey.light.length * 4).fill(255);
   for (let at = 0; at < colours.length; at++) {
-    rgba[at + Math.floor(at / 3)] = 255 - Math.max(WHITE_POINT * colours[at], 1);
+    rgba[at + Math.floor(at / 3)] = change(colours[at]);
   }
   return { width: survey.columns, height: survey.rows, rgba };
 }
+
+/**
+ * A photo's paper with nothing on it, to stretch over the photo.
+ * @param {Pixels} sample
+ */
+export const paperFor = (sample) => imageOfPaper(sample, (level) => level);
+
+/**
+ * The image that whitens a photo's paper when it is stretched over it as a colour dodge.
+ * @param {Pixels} sample
+ */
+export const glareFor = (sample) =>
+  imageOfPaper(sample, (level) => 255 - Math.max(WHITE_POINT * level, 1));
 
 /**
  * Whether a picture is a photo of writing on paper: much of it is one pale surface that has marks

@@ -6,6 +6,7 @@ import type { Point, Size } from '../../../notebook/images/geometry';
 import type { Quad } from '../../../notebook/images/perspective';
 import type { Stroke } from '../../../notebook/images/strokes';
 import type { EarlierCrop } from '../../../notebook/drafts/drafts';
+import type { BrushStroke } from '../../../notebook/erasing/erasure';
 import type { Side } from '../../../notebook/items/sides';
 
 export type Pen = {
@@ -24,6 +25,9 @@ export type Settings = {
   guess: Quad | null;
   corners: Quad | null;
   pen: Pen;
+  brush: { mode: 'erase' | 'restore' | 'wipe'; width: number };
+  /** The photo shows as it was written. */
+  isComparing: boolean;
 };
 
 /** A change to the side, to the settings, or to both. A drag shows it before it is made. */
@@ -32,6 +36,8 @@ export type Edit = Partial<Settings> & {
   /** Shown during a drag only: the stroke being drawn, and the corner being held. */
   liveStroke?: Stroke;
   heldCorner?: number;
+  /** Becomes a change to the side once the model has run. */
+  brushStroke?: BrushStroke;
 };
 
 export type State = Settings & { side: Side };

@@ -1,3 +1,5 @@
+import { BrushOptions } from './brush/BrushOptions';
+import { startBrushDrag } from './brush/startBrushDrag';
 import { CropOptions } from './crop/CropOptions';
 import { CropOverlay } from './crop/CropOverlay';
 import { startCropDrag } from './crop/startCropDrag';
@@ -12,7 +14,13 @@ import { StraightenOverlay } from './straighten/StraightenOverlay';
 import { WHOLE } from '../../../notebook/images/geometry';
 import { straightened } from '../../../notebook/images/straightening';
 
-/** @typedef {'crop' | 'straighten' | 'mask' | 'pen'} ToolName */
+/** @typedef {'crop' | 'straighten' | 'mask' | 'pen' | 'brush'} ToolName */
+
+/**
+ * An answer image is hidden whole until Reveal, so nothing on it needs hiding.
+ * @param {import('../../../notebook/items/sides').Side} side
+ */
+const isQuestion = (side) => side.kind === 'question';
 
 /**
  * Each tool that takes drags. Crop shows the whole page and Straighten the whole photo; the rest
@@ -39,8 +47,7 @@ export const TOOLS = {
   },
   mask: {
     icon: 'bandage',
-    // An answer image is hidden whole until Reveal.
-    isFor: (side) => side.kind === 'question',
+    isFor: isQuestion,
     framingFor: (side) => side,
     startDrag: startMaskDrag,
     leave: () => ({ selectedMaskId: null }),
@@ -52,5 +59,13 @@ export const TOOLS = {
     framingFor: (side) => side,
     startDrag: startPenDrag,
     Options: PenOptions,
+  },
+  brush: {
+    icon: 'auto-fix',
+    isFor: isQuestion,
+    framingFor: (side) => side,
+    startDrag: startBrushDrag,
+    leave: () => ({ isComparing: false }),
+    Options: BrushOptions,
   },
 };

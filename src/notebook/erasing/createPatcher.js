@@ -1,0 +1,99 @@
+import { readTilesDone, writePatch } from './patches';
+import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, touches } from './tiles';
+import { fromPixels, grown, overlap, unframed, WHOLE } from '../images/geometry';
+import { asWritten } from '../images/hidden';
+import { surveyOf } from '../images/paper/survey';
+import { framed, placed } from '../images/renditions';
+import { NotebookError } from '../NotebookError';
+import { progressOf } from '../progress';
+
+/** @import { BrushStroke } from './erasure' */
+/** @import { Tile } from './tiles' */
+/** @import { Size } from '../images/geometry' */
+/** @import { Source } from '../images/renditions' */
+/** @import { Side } from '../items/sides' */
+/** @import { Parts } from '../openNotebook' */
+/** @import { Model } from '../ports' */
+/** @import { Watcher } from '../progress' */
+
+// At a quarter of the model's size the paper's grain is gone, and a faint pencil line is not.
+const GLANCE_EDGE = PATCH / 4;
+const BARE_PAPER = 0.955;
+
+/**
+ * Runs the model over a photo, each tile once.
+ * @param {Pick<Parts, 'db' | 'device' | 'painter'>} parts
+ * @param {Promise<Model>} loading
+ */
+export function createPatcher({ db, device: { codec }, painter }, loading) {
+  /** @type {(source: Source, photo: Size, tile: Tile) => Promise<boolean>} */
+  async function isBlank(source, photo, tile) {
+    const crop = overlap(fromPixels(boxOf(tile), photo), WHOLE) ?? WHOLE;
+    const drawing = framed(source, { ...unframed(photo), crop }, GLANCE_EDGE);
+    const { light, darkest } = surveyOf(await painter.pixelsOf(drawing));
+    return light.every((paper, cell) => darkest[cell] >= BARE_PAPER * paper);
+  }
+
+  /**
+   * @param {Source} source
+   * @param {Size} photo
+   * @param {Tile} tile
+   */
+  async function run({ parts }, photo, tile) {
+    const margin = (tile.edge * (INPUT - PATCH)) / PATCH / 2;
+    const seen = fromPixels(grown(boxOf(tile), margin, margin), photo);
+    const { rgba } = await painter.pixelsOf(placed(parts, seen, { width: INPUT, height: INPUT }));
+    const [facts, patch] = await (await loading).run(rgba);
+    const [zoom, printPixels, patchPixels] = new Float32Array(facts);
+    return { zoom, printPixels, patch: patchPixels > 0 ? new Uint8Array(patch) : null };
+  }
+
+  /** @type {(source: Source, photo: Size, tile: Tile) => Promise<Uint8Array | null>} */
+  async function pngFor(source, photo, tile) {
+    const rgba = !(await isBlank(source, photo, tile)) && (await run(source, photo, tile)).patch;
+    if (!rgba) {
+      return null;
+    }
+    const patch = codec.fromPixels({ width: PATCH, height: PATCH, rgba });
+    return patch.toPng().finally(patch.dispose);
+  }
+
+  /**
+   * Makes the patches that a stroke paints with, unless they are there. No two calls may overlap.
+   * @param {Side} side
+   * @param {BrushStroke} stroke
+   * @param {Watcher} watcher Hears nothing if no tile has to be run.
+   */
+  return async function patchUnder(side, stroke, watcher) {
+    const done = await db.read((sql) => readTilesDone(sql, side.originalPath));
+    /** @param {number} edge */
+    const missing = (edge) =>
+      tilesOf(side, edge).filter(
+        (tile) =>
+          !done.some(({ x, y }) => x === tile.x && y === tile.y) &&
+          touches(stroke, boxOf(tile), side),
+      );
+    if (done.length > 0 && missing(done[0].edge).length === 0) {
+      return;
+    }
+
+    progressOf(watcher, 1)(0);
+    const isIntact = await painter.withSource(
+      { ...asWritten(side), isCleaned: false },
+      async (source) => {
+        const edge = done[0]?.edge ?? tileEdgeFor(side, await run(source, side, probeOf(side)));
+        const tiles = missing(edge);
+        const advance = progressOf(watcher, tiles.length);
+        for (const tile of tiles) {
+          const png = await pngFor(source, side, tile);
+          await db.write((tx) => writePatch(tx, side.originalPath, tile, png));
+          advance(1);
+        }
+        return true;
+      },
+    );
+    if (!isIntact) {
+      throw new NotebookError('original-lost');
+    }
+  };
+}

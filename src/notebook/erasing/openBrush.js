@@ -1,0 +1,91 @@
+import { createPatcher } from './createPatcher';
+import { areasBetween, tracesBetween } from './differences';
+import { erasureKey, usesModel } from './erasure';
+import { createRecent } from '../images/createRecent';
+import { asWritten } from '../images/hidden';
+import { logUnexpected, NotebookError } from '../NotebookError';
+import { createQueue } from '../storage/createQueue';
+
+/** @import { Look } from './differences' */
+/** @import { BrushStroke, Erasure } from './erasure' */
+/** @import { UnitRect } from '../images/geometry' */
+/** @import { Side } from '../items/sides' */
+/** @import { Parts } from '../openNotebook' */
+/** @import { Watcher } from '../progress' */
+/** @typedef {ReturnType<typeof openBrush>} Brush */
+
+const LOOK_EDGE = 400;
+const LOOKS_KEPT = 8;
+
+/**
+ * Loads the model, and keeps a photo decoded between strokes, until `close`.
+ * @param {Pick<Parts, 'db' | 'device' | 'painter'>} parts
+ */
+export function openBrush(parts) {
+  const { device, painter } = parts;
+  const loading = device.loadEraser().catch((cause) => {
+    logUnexpected(cause);
+    throw new NotebookError('eraser-unavailable');
+  });
+  const patchUnder = createPatcher(parts, loading);
+  const stopKeeping = painter.keepDecoded();
+  /** @type {ReturnType<typeof createRecent<Look>>} */
+  const looks = createRecent(LOOKS_KEPT);
+  const enqueue = createQueue();
+
+  /** @param {Side} side */
+  async function lookAt(side) {
+    const look = await looks([side.originalPath, erasureKey(side)], () =>
+      painter.withSource({ ...side, isCleaned: false }, (source) =>
+        Promise.all(
+          source.parts.map(async ({ image, area }) => ({
+            pixels: await painter.sample(image, { edge: LOOK_EDGE }),
+            area,
+          })),
+        ),
+      ),
+    );
+    if (!look) {
+      throw new NotebookError('original-lost');
+    }
+    return look;
+  }
+
+  /**
+   * @param {Side} side
+   * @param {BrushStroke} stroke
+   * @param {Watcher} watcher
+   * @returns {Promise<{ erasure: Erasure, traces: UnitRect[] } | null>}
+   */
+  async function paint(side, stroke, watcher) {
+    if (usesModel(stroke)) {
+      await patchUnder(side, stroke, watcher);
+    }
+    const erasure = { erasedPath: side.erasedPath, brushStrokes: [...side.brushStrokes, stroke] };
+    const [written, before] = [await lookAt(asWritten(side)), await lookAt(side)];
+    const after = await lookAt({ ...side, ...erasure });
+    const traces = tracesBetween(before, after);
+    // What the learner wipes may be too faint to show in a small copy.
+    return traces.length > 0 || stroke.mode === 'wipe'
+      ? { erasure: { ...erasure, erasedAreas: areasBetween(written, after) }, traces }
+      : null;
+  }
+
+  return {
+    /** Rejects if the model cannot load. */
+    ready: loading.then(() => {}),
+
+    /**
+     * Gives what a stroke makes of a side, with the traces of what it changed, or null if it changes
+     * nothing.
+     * @type {(side: Side, stroke: BrushStroke, watcher?: Watcher) => ReturnType<typeof paint>}
+     */
+    paint: (side, stroke, watcher = {}) => enqueue(() => paint(side, stroke, watcher)),
+
+    close: () =>
+      enqueue(async () => {
+        stopKeeping();
+        (await loading.catch(() => null))?.close();
+      }),
+  };
+}

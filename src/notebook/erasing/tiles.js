@@ -1,0 +1,78 @@
+/** How a photo is cut up for the model. model/README.md gives the contract. */
+
+import { cornersOf, grown } from '../images/geometry';
+import { clipped } from '../images/perspective';
+import { pointsOf, segmentsOf } from '../images/strokes';
+import { LIMITS } from '../limits';
+
+/** @import { BrushStroke } from './erasure' */
+/** @import { PixelRect, Size } from '../images/geometry' */
+
+/**
+ * A square of the original, on whole pixels so that neighbours meet without a seam.
+ * @typedef {{ x: number, y: number, edge: number }} Tile
+ */
+
+/** The model looks at `INPUT` pixels each way, and patches the middle `PATCH` of them. */
+export const INPUT = 512;
+export const PATCH = 448;
+
+const PROBE_EDGE = 1024;
+const ENOUGH_PRINT = 1500;
+const USUAL_ZOOM = 1.5;
+const LARGEST_SCALE = 2;
+const LONGEST_EDGE = 2688;
+
+/** @param {Size} photo A long screenshot is treated as so many pages. */
+const pageEdge = ({ width, height }) => Math.min(Math.max(width, height), LIMITS.imageEdge);
+
+/**
+ * @param {Tile} tile
+ * @returns {PixelRect}
+ */
+export const boxOf = ({ x, y, edge }) => ({ x, y, w: edge, h: edge });
+
+/**
+ * The tile from which the size of a photo's type is judged.
+ * @param {Size} photo
+ * @returns {Tile}
+ */
+export function probeOf(photo) {
+  const edge = PATCH * Math.max(1, pageEdge(photo) / PROBE_EDGE);
+  return { x: (photo.width - edge) / 2, y: (photo.height - edge) / 2, edge };
+}
+
+/**
+ * The edge of the tiles that show the model its type at the size that it was trained on.
+ * @param {Size} photo
+ * @param {{ zoom: number, printPixels: number }} probed
+ */
+export function tileEdgeFor(photo, { zoom, printPixels }) {
+  const wanted = (PATCH / probeOf(photo).edge) * (printPixels >= ENOUGH_PRINT ? zoom : USUAL_ZOOM);
+  return Math.round(PATCH / Math.min(wanted, LARGEST_SCALE, LONGEST_EDGE / pageEdge(photo)));
+}
+
+/**
+ * @param {Size} photo
+ * @param {number} edge
+ * @returns {Tile[]}
+ */
+export function tilesOf({ width, height }, edge) {
+  /** @param {number} length */
+  const starts = (length) => Array.from({ length: Math.ceil(length / edge) }, (_, n) => n * edge);
+  return starts(height).flatMap((y) => starts(width).map((x) => ({ x, y, edge })));
+}
+
+/**
+ * Whether a stroke paints any of a rectangle of the photo.
+ * @param {BrushStroke} stroke
+ * @param {PixelRect} box
+ * @param {Size} photo
+ */
+export function touches(stroke, box, { width, height }) {
+  const reach = cornersOf(grown(box, stroke.width / 2, stroke.width / 2));
+  const line = pointsOf(stroke).map(({ x, y }) => ({ x: x * width, y: y * height }));
+  return (
+    stroke.mode === 'eraseAll' || segmentsOf(line).some((ends) => clipped(ends, reach).length > 0)
+  );
+}
