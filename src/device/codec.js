@@ -14,7 +14,7 @@ import {
 } from '@shopify/react-native-skia';
 
 /** @import { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia' */
-/** @import { Codec, Drawing, Drawn, ImageStep, PathStep } from '../notebook/ports' */
+/** @import { Codec, Drawing, Drawn, ImageStep, PathStep, Pixels } from '../notebook/ports' */
 
 const FORMAT_IN_URI = /^data:image\/(\w+)|^file:.*\.(\w+)$/;
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
@@ -106,6 +106,14 @@ function bitmapOf(image) {
   };
 }
 
+/** @type {(pixels: Pixels, alphaType: AlphaType) => Drawn} */
+function rasterOf({ width, height, rgba }, alphaType) {
+  const data = Skia.Data.fromBytes(/** @type {Uint8Array} */ (rgba));
+  const image = Skia.Image.MakeImage({ ...RGBA, width, height, alphaType }, data, width * 4);
+  data.dispose();
+  return bitmapOf(unlessOutOfMemory(image));
+}
+
 /** @type {(canvas: SkCanvas, step: ImageStep, paint: SkPaint) => void} */
 function drawImage(canvas, { image, matrix, isMuchSmaller }, paint) {
   canvas.save();
@@ -168,18 +176,20 @@ export const codec = {
     return bitmapOf(image);
   },
 
-  fromPixels({ width, height, rgba }) {
-    const data = Skia.Data.fromBytes(/** @type {Uint8Array} */ (rgba));
-    const image = Skia.Image.MakeImage({ ...RGBA, width, height }, data, width * 4);
-    data.dispose();
-    return bitmapOf(unlessOutOfMemory(image));
-  },
+  fromPixels: (pixels) => rasterOf(pixels, AlphaType.Unpremul),
 
   async fromPng(png) {
     const data = Skia.Data.fromBytes(png);
-    const image = Skia.Image.MakeImageFromEncoded(data);
+    const decoded = unlessOutOfMemory(Skia.Image.MakeImageFromEncoded(data));
+    const size = { width: decoded.width(), height: decoded.height() };
+    // Unless it is premultiplied, scaling blends the black of its clear pixels into their neighbours.
+    const rgba = decoded.readPixels(0, 0, { ...RGBA, ...size, alphaType: AlphaType.Premul });
+    decoded.dispose();
     data.dispose();
-    return bitmapOf(unlessOutOfMemory(image));
+    return rasterOf(
+      { ...size, rgba: /** @type {Uint8Array} */ (unlessOutOfMemory(rgba)) },
+      AlphaType.Premul,
+    );
   },
 
   draw({ size, background, steps }) {

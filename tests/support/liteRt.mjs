@@ -17,7 +17,10 @@ async function compile(bytes) {
     // eslint-disable-next-line no-new-func
     globalThis.ModuleFactory = new Function('require', '__dirname', code)(require, FOLDER);
   };
-  await loadLiteRt(`${FOLDER}/litert_wasm_compat_internal.js`);
+  // It warns that Node has no WebGPU.
+  const { warn } = console;
+  console.warn = () => {};
+  await loadLiteRt(`${FOLDER}/litert_wasm_compat_internal.js`).finally(() => (console.warn = warn));
   const model = await loadAndCompile(new Uint8Array(bytes), { accelerator: 'wasm' });
 
   return {

@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: 2 - GUTTER,
+    marginHorizontal: -GUTTER,
     marginBottom: -6,
   },
 });

@@ -58,7 +58,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderColor: colours.raised,
   },
-  label: { fontSize: 11, lineHeight: 16 },
+  label: { fontSize: 11, lineHeight: 16, letterSpacing: -0.3 },
   tick: {
     position: 'absolute',
     top: -2,
