@@ -14,6 +14,7 @@ const TABS = /** @type {const} */ ([
   { name: 'Today', icon: 'book-open-page-variant-outline' },
   { name: 'Upcoming', icon: 'calendar-month-outline' },
   { name: 'Add', icon: 'plus-box' },
+  { name: 'Stats', icon: 'chart-box-outline' },
   { name: 'All', icon: 'bookshelf' },
 ]);
 

@@ -4,6 +4,7 @@ import { startTransition, useEffect, useState } from 'react';
 import { guardedScreen } from './guardedScreen';
 import { TabBar } from './TabBar';
 import { AllScreen } from '../screens/All/AllScreen';
+import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 import { UpcomingScreen } from '../screens/Upcoming/UpcomingScreen';
 
@@ -31,6 +32,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Upcoming" component={UpcomingScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="All" component={AllScreen} />
     </Tab.Navigator>
   );

@@ -5,15 +5,22 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { OpenedAs } from '../notebook/drafts/drafts';
 import type { SideKind } from '../notebook/items/sides';
 import type { NameKind } from '../notebook/names/kinds';
+import type { Mode } from '../notebook/review/session';
+import type { View } from '../screens/All/useFilters';
 
-export type TabRoutes = { Today: undefined; Upcoming: undefined; All: undefined };
+export type TabRoutes = {
+  Today: undefined;
+  Upcoming: undefined;
+  Stats: undefined;
+  All: View | undefined;
+};
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind } | undefined;
   Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
   Metadata: undefined;
-  Review: { itemId: string; isSingleItem?: boolean } | { mode: 'marking'; itemIds: string[] };
+  Review: { mode: Mode; itemIds: string[] };
   Paper: { itemIds: string[] } | { paperId: string };
   Papers: undefined;
   Paywall: { limit: 'items' | 'paper' } | undefined;
@@ -24,6 +31,7 @@ export type StackRoutes = {
 
 declare global {
   type ScreenProps<Name extends keyof StackRoutes> = { route: RouteProp<StackRoutes, Name> };
+  type TabParams<Name extends keyof TabRoutes> = TabRoutes[Name];
 
   namespace ReactNavigation {
     interface RootParamList extends StackRoutes {}

@@ -7,6 +7,7 @@ import moment from 'moment';
  */
 
 const DAY = 'YYYY-MM-DD';
+const DAY_MS = 86_400_000;
 
 /**
  * The device's local date at an instant.
@@ -43,10 +44,19 @@ export const isDay = (text) =>
 export const addDays = (day, count) => moment.utc(day).add(count, 'days').format(DAY);
 
 /**
+ * A number of days that ends with today. Both ends are included.
+ * @param {number} count
+ * @param {Day} today
+ * @returns {{ from: Day, to: Day }}
+ */
+export const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today });
+
+/**
+ * Not through Moment, since a chart asks for each of its days. A bare date is parsed as UTC.
  * @param {Day} from
  * @param {Day} to
  */
-export const daysBetween = (from, to) => moment.utc(to).diff(moment.utc(from), 'days');
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /**
  * Each calendar month that the span touches, latest first.

@@ -1,16 +1,19 @@
 import { readNeedsBackup } from './backup/createArchives';
-import { readItem } from './items/readItems';
+import { readEachItem, readItem } from './items/readItems';
 import { readSharedNames } from './items/retag';
 import * as due from './lists/due';
 import { readHistory } from './lists/history';
-import { findItemIds, findItems, readFirstDay } from './lists/search';
+import { readRowsOf } from './lists/rows';
+import { countItems, findItemIds, findItems, readFirstDay } from './lists/search';
 import { readNameList } from './names/editNames';
 import { readNames } from './names/names';
-import { readPaper, readPapers } from './print/papers';
+import { readPaper, readPaperRows, readPapers } from './print/papers';
+import { readCatchUpIds, readDueIds } from './review/queues';
 import { readReviews } from './review/reviews';
 import { readTotals } from './settings/clearAll';
 import { readReminderPlan } from './settings/reminderPlan';
 import { readSettings } from './settings/settings';
+import { readStats, readWeakestIds } from './stats/readStats';
 import { readPlan } from './subscription/plan';
 
 /** @import { Sql } from './ports' */
@@ -48,22 +51,29 @@ export function createReads(db) {
   return {
     readToday: read(due.readToday, WHOLE_ITEMS),
     readTodayCounts: read(due.readTodayCounts, WHOLE_ITEMS),
-    readNextDue: read(due.readNextDue, WHOLE_ITEMS),
+    readDueIds: read(readDueIds, WHOLE_ITEMS),
+    readCatchUpIds: read(readCatchUpIds, WHOLE_ITEMS),
     readDueOn: read(due.readDueOn, WHOLE_ITEMS),
     readDueCount: read(due.readDueCount, ['items', 'schedule']),
     readSoonestDue: read(due.readSoonestDue, ['items', 'schedule']),
     readUpcomingCounts: read(due.readUpcomingCounts, ['items', 'schedule']),
     readHistory: read(readHistory, WHOLE_ITEMS),
     findItems: read(findItems, WHOLE_ITEMS),
+    countItems: read(countItems, WHOLE_ITEMS),
+    readRowsOf: read(readRowsOf, WHOLE_ITEMS),
+    readStats: read(readStats, WHOLE_ITEMS),
+    readWeakestIds: read(readWeakestIds, WHOLE_ITEMS),
     readFirstDay: read(readFirstDay, ['items']),
     readItem: read(readItem, WHOLE_ITEMS),
+    readEachItem: read(readEachItem, WHOLE_ITEMS),
     readReviews: read(readReviews, ['items', 'schedule']),
     findItemIds: read(findItemIds, WHOLE_ITEMS),
     readNames: read(readNames, ['names']),
     readNameList: read(readNameList, ['items', 'names']),
     readSharedNames: read(readSharedNames, ['items', 'names']),
     readPapers: read(readPapers, ['papers', 'items']),
-    readPaper: read(readPaper, ['papers', ...WHOLE_ITEMS]),
+    readPaper: read(readPaper, ['papers', 'items']),
+    readPaperRows: read(readPaperRows, WHOLE_ITEMS),
     readPlan: read(readPlan, ['items', 'settings']),
     readSettings: read(readSettings, ['settings']),
     readTotals: read(readTotals, ['items', 'schedule']),

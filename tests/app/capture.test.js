@@ -16,6 +16,8 @@ test('check 1: a first run is empty and offers to add', async () => {
   expect(screen.getAllByRole('radio', { name: /, 0 due$/ })).toHaveLength(30);
   await app.choose('History');
   expect(screen.getByText('No reviews yet')).toBeOnTheScreen();
+  await app.openTab('Stats');
+  expect(screen.getByText('No stats yet')).toBeOnTheScreen();
   await app.openTab('All');
   expect(screen.getByText('No items yet')).toBeOnTheScreen();
 

@@ -18,7 +18,7 @@ test('the loop runs in Chinese on a Chinese phone, and what is stored does not d
   await app.tap('保存');
   await app.tap('{{count}} $t(appName) <b>, 数学, 今天到期');
   await app.tap('显示答案');
-  await app.tap('1 星，1 天后再复习');
+  await app.tap('1 星, 不会, 1 天后再复习');
   expect(screen.getByText('复习了 1 道题')).toBeOnTheScreen();
   expect(tables().items).toMatchObject([{ state: 'active', dueDay: '2027-01-06' }]);
 });

@@ -11,6 +11,8 @@ test('check 1: a first run is empty and offers to add', async ({ learner, page }
   await expect(emptyDays(page)).toHaveCount(30);
   await learner.choose('History');
   await expect(learner.heading('No reviews yet')).toBeVisible();
+  await learner.openTab('Stats');
+  await expect(learner.heading('No stats yet')).toBeVisible();
   await learner.openTab('All');
   await expect(learner.heading('No items yet')).toBeVisible();
 });
@@ -79,7 +81,7 @@ test('check 4: four stars on three due dates give 7, 14 and 28 days', async ({ l
     await returnToAppAt(page, `2027-01-${day}T12:00Z`);
     await learner.tap(/^Q, Maths, Due today/);
     await learner.tap('Reveal');
-    await learner.tap(`4 stars, back in ${days} days`);
+    await learner.tap(`4 stars, Good, back in ${days} days`);
     await learner.tap('Done');
   }
   await learner.openTab('All');

@@ -46,6 +46,12 @@ test('tags that were typed as a list come apart, in their order', async () => {
   expect((await notebook.readNames()).tags).toHaveLength(5);
 });
 
+test('ratings from before there were totals are counted', async () => {
+  const { subjects } = await (await reopen()).readStats({}, '2027-01-05');
+  const counted = subjects.reduce((sum, { ratings }) => sum + ratings, 0);
+  expect([counted > 0, counted]).toEqual([true, tables().reviews.length]);
+});
+
 test('stored text is found by the new rules, and is itself unchanged', async () => {
   const note = 'photo\u00ADsynthesis 3–5';
   changeDatabase(`UPDATE items SET note = '${note}' WHERE seq = ${GERMAN}`);

@@ -68,6 +68,14 @@ async function whole(read, offset = 0) {
   return page.length < 3 ? page : [...page, ...(await whole(read, offset + 3))];
 }
 
+/** Each subject's first, then each one's second. The subject that has waited longest leads. */
+function inTurns(due) {
+  const alike = (item) => due.filter(({ subject }) => subject === item.subject);
+  return due.toSorted(
+    (a, b) => alike(a).indexOf(a) - alike(b).indexOf(b) || alike(a)[0].due - alike(b)[0].due,
+  );
+}
+
 async function expectToday(notebook, { items, reviews, day }) {
   const today = dayAt(day);
   const due = items
@@ -84,11 +92,18 @@ async function expectToday(notebook, { items, reviews, day }) {
     names.map((name) => ({ name, due: count(due, name), done: count(done, name) })),
   );
 
+  const isBehind = due.length > 10 && due.some((item) => item.due <= day - 3);
+  expect(await notebook.readDueIds(today)).toEqual(ids(isBehind ? inTurns(due) : due));
+  expect(await notebook.readCatchUpIds(today)).toEqual(
+    ids(isBehind ? inTurns(due.filter((item) => item.due < day)).slice(0, 10) : []),
+  );
   if (due.length > 0) {
-    const current = await notebook.readItem(due.at(-1).id);
-    const others = due.slice(0, -1);
-    const next = others.find(({ subject }) => subject === current.subject) ?? others[0];
-    expect((await notebook.readNextDue(today, current))?.id).toBe(next?.id);
+    const first = due.at(-1);
+    const itsSubject = due.filter((item) => item !== first && item.subject === first.subject);
+    const others = due.filter((item) => item.subject !== first.subject);
+    expect(await notebook.readDueIds(today, first.id)).toEqual(
+      ids([first, ...itsSubject, ...(isBehind ? inTurns(others) : others)]),
+    );
   }
 }
 

@@ -1,4 +1,6 @@
-import { afterRating, freshSchedule } from '../../src/notebook/review/schedule';
+import fc from 'fast-check';
+
+import { afterRating, freshSchedule, leftCompleted } from '../../src/notebook/review/schedule';
 
 /** Rates on each due date in turn. */
 function replay(ratings) {
@@ -29,4 +31,38 @@ test('the interval counts from the day of the review, early or late', () => {
   const schedule = { ...freshSchedule('2027-03-01'), streakHigh: 1 };
   expect(afterRating(schedule, 4, '2027-02-20').dueDay).toBe('2027-03-06');
   expect(afterRating(schedule, 3, '2028-02-27').dueDay).toBe('2028-03-01');
+});
+
+test.each([
+  { stars: 5, state: 'completed', intervalDays: 0 },
+  { stars: 4, state: 'completed', intervalDays: 0 },
+  { stars: 3, state: 'active', intervalDays: 3 },
+  { stars: 1, state: 'active', intervalDays: 1 },
+])('$stars stars on a paper leave a completed item $state', ({ stars, ...after }) => {
+  const markedCompleted = { ...freshSchedule('2027-01-05'), state: 'completed' };
+  for (const schedule of [markedCompleted, replay([5, 5, 5]).at(-1)]) {
+    expect(afterRating(schedule, stars, '2027-06-01')).toMatchObject(after);
+  }
+});
+
+test('the history alone tells which ratings left an item completed', () => {
+  const steps = fc.array(fc.constantFrom(2, 4, 5, 5, 5, 5, 'reset', 'complete'), { maxLength: 20 });
+  const agrees = (all) => {
+    let schedule = freshSchedule('2027-01-05');
+    const reviews = [];
+    for (const step of all) {
+      if (step === 'reset') {
+        schedule = freshSchedule('2027-01-05');
+      } else if (step === 'complete') {
+        schedule = { ...schedule, state: 'completed' };
+      } else {
+        schedule = afterRating(schedule, step, '2027-01-05');
+        reviews.push({ stars: step, intervalAfter: schedule.intervalDays, state: schedule.state });
+      }
+    }
+    expect(reviews.map((_, index) => leftCompleted(reviews, index))).toEqual(
+      reviews.map(({ state }) => state === 'completed'),
+    );
+  };
+  fc.assert(fc.property(steps, agrees), { seed: 12, numRuns: 500 });
 });

@@ -7,14 +7,19 @@ import { RADIUS, themedStyles } from '../theme';
  * @param {import('react').ComponentProps<typeof Tappable> & {
  *   label: string,
  *   isOn?: boolean,
+ *   isQuiet?: boolean,
  *   icon?: import('./Icon').IconName,
  * }} props
  */
-export function Chip({ label, isOn, icon, ...props }) {
+export function Chip({ label, isOn, isQuiet, icon, ...props }) {
   const styles = useStyles();
   const tone = isOn ? 'accent' : 'text';
   return (
-    <Tappable aria-label={label} {...props} style={[styles.chip, isOn && styles.on]}>
+    <Tappable
+      aria-label={label}
+      {...props}
+      style={[styles.chip, isOn && styles.on, isQuiet && styles.quiet]}
+    >
       <Text tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -41,5 +46,6 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.accent,
     backgroundColor: colours.tint,
   },
+  quiet: { borderWidth: 0 },
   label: { flexShrink: 1, fontSize: 15 },
 }));

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 /** @typedef {{ x: number, y: number, liftsInMs: number | null }} Shield */
 
 // The touches of a double tap are up to 300 ms apart, and land within a fingertip of each other.
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 const REACH = 28;
 // A browser sends its click a moment after the finger lifts.
 const AFTER_TOUCH_MS = 60;

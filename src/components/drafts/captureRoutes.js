@@ -2,6 +2,7 @@
 
 import { StackActions } from '@react-navigation/native';
 
+/** @import { StackActionType } from '@react-navigation/native' */
 /** @import { Draft } from '../../notebook/drafts/drafts' */
 
 /**
@@ -10,17 +11,23 @@ import { StackActions } from '@react-navigation/native';
  */
 export const hasFirstSide = ({ sides, firstSideId }) => sides.some(({ id }) => id === firstSideId);
 
-/** @param {Draft} draft */
-const itemBehind = ({ isEdit, itemId, fromItemId }) => (isEdit ? itemId : fromItemId);
-
 /**
- * The action that leaves a draft's screens for the one that it began on.
+ * The action that leaves a draft's screens for the one that it began on. An edit begins on the
+ * screen under its form, which may be a session.
  * @param {Draft} draft
+ * @returns {(state: import('@react-navigation/native').NavigationState) => StackActionType}
  */
-export const leaveDraft = (draft) => {
-  const itemId = itemBehind(draft);
-  return itemId ? StackActions.popTo('Item', { itemId }) : StackActions.popTo('Tabs');
-};
+export const leaveDraft =
+  ({ isEdit, fromItemId }) =>
+  ({ routes }) => {
+    if (isEdit) {
+      const { name, params } = routes[routes.findIndex((route) => route.name === 'Metadata') - 1];
+      return StackActions.popTo(name, params);
+    }
+    return fromItemId
+      ? StackActions.popTo('Item', { itemId: fromItemId })
+      : StackActions.popTo('Tabs');
+  };
 
 /**
  * The action that opens the page of a draft from `saveAndNext` or `startOnPageOf`: back to the
@@ -37,7 +44,7 @@ export const openPage = ({ firstSideId: sideId, fromItemId }) =>
  */
 export function resumeDraft(navigation, draft) {
   const { sides, firstSideId, openSideId, openedAs } = draft;
-  const itemId = itemBehind(draft);
+  const itemId = draft.isEdit ? draft.itemId : draft.fromItemId;
   const isInEditor = sides.some(({ id }) => id === openSideId);
   const isAtFirstSide = isInEditor && openedAs === 'first';
   const steps = [

@@ -11,15 +11,15 @@ import { opacityOf, pathOf } from '../../notebook/images/strokes';
 /** @import { Framing, PixelRect, Size } from '../../notebook/images/geometry' */
 /** @import { Stroke } from '../../notebook/images/strokes' */
 
-const Line = memo(
-  /** @param {{ stroke: Stroke, matrix: number[], fade: number }} props */
-  function OneLine({ stroke, matrix, fade }) {
+export const StrokeLine = memo(
+  /** @param {{ stroke: Stroke, matrix: number[], colour?: string, fade?: number }} props */
+  function OneLine({ stroke, matrix, colour = stroke.colour, fade = 1 }) {
     return (
       <Path
         testID="stroke"
         d={pathOf(stroke, matrix)}
         fill="none"
-        stroke={stroke.colour}
+        stroke={colour}
         strokeWidth={stroke.width}
         strokeOpacity={opacityOf(stroke) * fade}
         strokeLinecap="round"
@@ -56,7 +56,7 @@ export function Strokes({
   const lines = useMemo(
     () =>
       strokes.map((stroke) => (
-        <Line
+        <StrokeLine
           key={stroke.id}
           stroke={stroke}
           matrix={matrix}

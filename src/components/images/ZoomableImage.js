@@ -1,19 +1,26 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { boxStyle } from './boxStyle';
 import { MaskedImage } from './MaskedImage';
+import { useLiftedMasks } from './useLiftedMasks';
+import { useLoneTap } from './useLoneTap';
 import { useZoom } from './useZoom';
-import { isWithin, toFrame, viewportStyle } from './viewport';
+import { isWithin, toContent, toFrame, viewportStyle } from './viewport';
 import { ZoomButton } from './ZoomButton';
 import { Gesture, GestureDetector } from '../../device/nativeViews';
 import { fit, framedSize, toPixels } from '../../notebook/images/geometry';
 import { hiddenArea } from '../../notebook/images/hidden';
-import { useKeptInView, useScrollBy } from '../layout/ScrollingPage';
+import { DOUBLE_TAP_MS } from '../controls/DoubleTapShield';
+import { Text } from '../controls/Text';
+import { useHasComeNear, useKeptInView, useScrollBy } from '../layout/ScrollingPage';
 import { usePageLayout } from '../layout/usePageLayout';
-import { GUTTER, themedStyles } from '../theme';
+import { GUTTER, themedStyles, TOUCH } from '../theme';
 
 const SHARE_OF_WINDOW_HEIGHT = 0.62;
+// A mask over one word is much smaller than a fingertip.
+const MASK_REACH = 12;
 
 /** The room for an image on a page. */
 function useRoom() {
@@ -27,16 +34,25 @@ function useRoom() {
 /**
  * A saved image that zooms in place, by pinch, double tap or button. When its masks come off, what
  * they hid is brought into sight.
- * @param {{ side: import('../../notebook/items/sides').SavedSide, isMasked: boolean, label: string }} props
+ *
+ * @param {object} props
+ * @param {import('../../notebook/items/sides').SavedSide} props.side
+ * @param {string} props.label
+ * @param {boolean} props.isMasked
+ * @param {boolean} [props.canLift] A tap on a mask lifts that one.
+ * @param {boolean} [props.isLazy] It is not opened until the page has been scrolled near it.
  */
-export function ZoomableImage({ side, isMasked, label }) {
+export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy = false }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const room = useRoom();
   const scrollBy = useScrollBy();
+  const [figureRef, isNear] = useHasComeNear(isLazy);
   const size = fit(framedSize(side), room);
   /** @param {number} scale A question is often a thin strip, so the frame grows with the zoom. */
   const frameAt = (scale) => ({ ...room, height: Math.min(size.height * scale, room.height) });
-  const { viewport, isZoomed, pinch, panBy, resetZoom, toggleAt } = useZoom(size, frameAt, 0);
+  const zoom = useZoom(size, frameAt, 0);
+  const { viewport, isZoomed, pinch, panBy, toggleAt } = zoom;
   const frame = frameAt(viewport.scale);
 
   const area = useMemo(() => hiddenArea(side), [side]);
@@ -46,9 +62,16 @@ export function ZoomableImage({ side, isMasked, label }) {
   if (isMasked !== wasMasked) {
     setWasMasked(isMasked);
     if (!isMasked && answer && !isWithin(answer, frame)) {
-      resetZoom();
+      zoom.resetZoom();
     }
   }
+
+  const lifts = canLift && isMasked;
+  const lifting = useLiftedMasks(side, size, lifts);
+  const loneTap = useLoneTap(
+    (point) => lifting.toggleNear(toContent(point, viewport), MASK_REACH / viewport.scale),
+    zoom.countPinches,
+  );
 
   const gesture = useMemo(() => {
     // A finger on the image scrolls the page until it is zoomed, and again from its edge.
@@ -57,27 +80,43 @@ export function ZoomableImage({ side, isMasked, label }) {
       .enabled(isZoomed)
       .maxPointers(1)
       .onChange(({ changeX, changeY }) => scrollBy(-panBy({ x: changeX, y: changeY }).y));
-    const doubleTap = Gesture.Tap().runOnJS(true).numberOfTaps(2).maxDistance(12).onStart(toggleAt);
-    return Gesture.Simultaneous(pinch, pan, doubleTap);
-  }, [isZoomed, pinch, panBy, scrollBy, toggleAt]);
+    const doubleTap = Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_MS)
+      .maxDistance(12)
+      .onStart(toggleAt);
+    return Gesture.Simultaneous(pinch, pan, doubleTap, loneTap);
+  }, [isZoomed, pinch, panBy, scrollBy, toggleAt, loneTap]);
 
   return (
-    <View style={styles.figure}>
-      <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
-        <View collapsable={false} style={[styles.frame, frame]}>
-          {answer && <View ref={answerRef} collapsable={false} style={boxStyle(answer)} />}
-          <View style={viewportStyle(viewport)}>
-            <MaskedImage side={side} isRevealed={!isMasked} size={size} label={label} />
-          </View>
-        </View>
-      </GestureDetector>
-      <ZoomButton isZoomed={isZoomed} onPress={() => toggleAt({ x: 0, y: 0 })} />
+    <View ref={figureRef} collapsable={false} style={[styles.figure, { width: frame.width }]}>
+      <View testID="figure" style={[styles.frame, frame]}>
+        {answer && <View ref={answerRef} collapsable={false} style={boxStyle(answer)} />}
+        {isNear && (
+          <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
+            <View collapsable={false} style={StyleSheet.absoluteFill}>
+              <View style={viewportStyle(viewport)}>
+                <MaskedImage side={lifting.side} isRevealed={!isMasked} size={size} label={label} />
+              </View>
+            </View>
+          </GestureDetector>
+        )}
+      </View>
+      <View style={styles.below}>
+        {lifts && !isLazy && side.masks.length > 1 && (
+          <Text variant="caption" tone="muted" style={styles.hint}>
+            {t('content.liftHint')}
+          </Text>
+        )}
+        {isNear && <ZoomButton isZoomed={isZoomed} onPress={() => toggleAt({ x: 0, y: 0 })} />}
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  figure: { alignSelf: 'center', alignItems: 'flex-end' },
+  figure: { alignSelf: 'center' },
   frame: {
     overflow: 'hidden',
     direction: 'ltr',
@@ -86,4 +125,11 @@ const useStyles = themedStyles((colours) => ({
     outlineColor: colours.rule,
     backgroundColor: colours.tint,
   },
+  below: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: TOUCH,
+  },
+  hint: { flex: 1 },
 }));

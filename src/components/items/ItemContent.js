@@ -12,8 +12,8 @@ import { Section } from '../layout/Section';
 /** @import { Item } from '../../notebook/items/readItems' */
 /** @import { SideKind } from '../../notebook/items/sides' */
 
-/** @param {{ item: Item, kind: SideKind, isMasked: boolean }} props */
-function Side({ item, kind, isMasked }) {
+/** @param {{ item: Item, kind: SideKind, isMasked: boolean, canLift?: boolean }} props */
+function Side({ item, kind, isMasked, canLift }) {
   const { t } = useTranslation();
   const text = item[`${kind}Text`];
   const images = item.sides.filter((side) => side.kind === kind);
@@ -24,6 +24,8 @@ function Side({ item, kind, isMasked }) {
           key={side.editedPath}
           side={side}
           isMasked={isMasked}
+          canLift={canLift}
+          isLazy={index > 0}
           label={t(`content.image.${kind}`, { number: index + 1 })}
         />
       ))}
@@ -66,12 +68,12 @@ function Revealed({ item }) {
  * then the answer and the note are not rendered at all.
  */
 export const ItemContent = memo(
-  /** @param {{ item: Item, isRevealed: boolean }} props */
-  function Content({ item, isRevealed }) {
+  /** @param {{ item: Item, isRevealed: boolean, canLift?: boolean }} props `canLift` lets a tap lift one mask. */
+  function Content({ item, isRevealed, canLift }) {
     return (
       <View style={styles.stack}>
         <SubjectLabel item={item} variant="label" />
-        <Side item={item} kind="question" isMasked={!isRevealed} />
+        <Side item={item} kind="question" isMasked={!isRevealed} canLift={canLift} />
         {isRevealed && <Revealed item={item} />}
       </View>
     );

@@ -1,32 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
-
 import { ItemRow } from './ItemRow';
 import { RuledList } from './RuledList';
+import { useOpenItem } from './useOpenItem';
 
-/** @typedef {import('../../notebook/lists/rows').Row | import('../../notebook/lists/history').HistoryRow} AnyRow */
+/** @import { Row } from '../../notebook/lists/rows' */
 
-/** @param {AnyRow} row */
-const keyOf = (row) => ('reviewId' in row ? row.reviewId : row.id);
+/** @param {Row} row */
+const keyOf = (row) => row.id;
 
 /**
  * A list whose rows open Item detail or, during a selection, join and leave it.
  * @param {object} props
- * @param {AnyRow[] | undefined} props.rows
+ * @param {Row[] | undefined} props.rows
  * @param {() => void} props.loadMore
  * @param {import('react').ReactNode} props.empty
+ * @param {import('react').ReactElement} [props.header]
  * @param {unknown} [props.topic]
  * @param {boolean} [props.isUnderDay]
  * @param {Set<string> | null} [props.selected]
  * @param {(id: string) => void} [props.onToggle] Also gets a long press.
  */
 export function ItemList({ isUnderDay, selected, onToggle, ...list }) {
-  const navigation = useNavigation();
-  const open = useCallback(
-    (/** @type {string} */ itemId) => navigation.navigate('Item', { itemId }),
-    [navigation],
-  );
-
+  const open = useOpenItem();
   return (
     <RuledList
       {...list}

@@ -1,39 +1,50 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RowImage } from './RowImage';
+import { RuledRow } from './RuledRow';
 import { StarRow } from './StarRow';
 import { describeSubject, Swatch } from './SubjectLabel';
 import { Icon } from '../controls/Icon';
-import { Tappable } from '../controls/Tappable';
 import { Text } from '../controls/Text';
 import { useToday } from '../data/useToday';
 import { describeDay, describeDue } from '../language/dates';
-import { GUTTER, themedStyles } from '../theme';
 
 /** @import { HistoryRow } from '../../notebook/lists/history' */
 /** @import { Row } from '../../notebook/lists/rows' */
+/** @import { MissedRow } from '../../notebook/stats/readStats' */
+/** @typedef {Row | HistoryRow | MissedRow} AnyRow */
 
 /**
  * What a list's own headings say already, and its rows leave out.
  * @typedef {{ isUnderSubject?: boolean, isUnderDay?: boolean }} Setting
  */
 
-/** From the edge of a list to its red margin line. */
-export const MARGIN_WIDTH = 40;
+/**
+ * @param {import('i18next').TFunction} t
+ * @param {AnyRow} row
+ * @param {string} today
+ * @returns {{ text: string, isOverdue?: boolean }}
+ */
+function statusOf(t, row, today) {
+  if ('reviewId' in row) {
+    return { text: t('row.reviewed', { day: describeDay(t, row.day, today) }) };
+  }
+  if ('misses' in row) {
+    return { text: t('row.missed', { misses: row.misses, ratings: row.ratings }) };
+  }
+  return describeDue(t, row, today);
+}
 
 /**
  * @param {import('i18next').TFunction} t
- * @param {Row | HistoryRow} row
+ * @param {AnyRow} row
  * @param {string} today
  * @param {Setting} setting
  */
 function wordsFor(t, row, today, { isUnderSubject, isUnderDay }) {
-  const status =
-    'reviewId' in row
-      ? { text: t('row.reviewed', { day: describeDay(t, row.day, today) }), isOverdue: false }
-      : describeDue(t, row, today);
+  const status = statusOf(t, row, today);
   const showsStatus = !isUnderDay || status.isOverdue;
   const question = row.questionText.replace(/\s+/g, ' ');
   const topic = isUnderSubject ? row.learningContent : describeSubject(row);
@@ -59,7 +70,7 @@ function wordsFor(t, row, today, { isUnderSubject, isUnderDay }) {
 export const ItemRow = memo(
   /**
    * @param {Setting & {
-   *   row: Row | HistoryRow,
+   *   row: AnyRow,
    *   isSelected?: boolean,
    *   onPress: (id: string) => void,
    *   onLongPress?: (id: string) => void,
@@ -67,70 +78,50 @@ export const ItemRow = memo(
    */
   function Row({ row, isSelected, onPress, onLongPress, ...setting }) {
     const { t } = useTranslation();
-    const styles = useStyles();
     const { question, topic, status, name } = wordsFor(t, row, useToday(), setting);
 
     return (
-      <Tappable
+      <RuledRow
         aria-label={name}
         // The browser's word for a chosen button, then the phones'.
         aria-pressed={isSelected}
         accessibilityState={{ selected: isSelected }}
         onPress={() => onPress(row.id)}
         onLongPress={onLongPress && (() => onLongPress(row.id))}
-        style={[styles.row, isSelected && styles.selected]}
-      >
-        <View style={styles.margin}>
-          {isSelected === undefined ? (
+        isTinted={isSelected}
+        mark={
+          isSelected === undefined ? (
             !setting.isUnderSubject && <Swatch colour={row.colour} size={9} />
           ) : (
             <Icon
               name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
               tone={isSelected ? 'accent' : 'outline'}
             />
-          )}
-        </View>
-        <View style={styles.writing}>
-          {row.thumbnail && <RowImage {...row.thumbnail} />}
-          {/* Each text ends in a space, for tools that match a row's text to its name. */}
-          {question ? <Text numberOfLines={row.thumbnail ? 1 : 3}>{`${question} `}</Text> : null}
-          {topic || status || row.stars ? (
-            <View style={styles.caption}>
-              <Text variant="caption" tone="muted" numberOfLines={1} style={styles.topic}>
-                {topic && `${topic} `}
+          )
+        }
+      >
+        {row.thumbnail && <RowImage {...row.thumbnail} />}
+        {/* Each text ends in a space, for tools that match a row's text to its name. */}
+        {question ? <Text numberOfLines={row.thumbnail ? 1 : 3}>{`${question} `}</Text> : null}
+        {topic || status || row.stars ? (
+          <View style={styles.caption}>
+            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.topic}>
+              {topic && `${topic} `}
+            </Text>
+            {status && (
+              <Text variant="caption" tone="muted">
+                {status}
               </Text>
-              {status && (
-                <Text variant="caption" tone="muted">
-                  {status}
-                </Text>
-              )}
-              {row.stars && <StarRow stars={row.stars} size={13} />}
-            </View>
-          ) : null}
-        </View>
-      </Tappable>
+            )}
+            {row.stars && <StarRow stars={row.stars} size={13} />}
+          </View>
+        ) : null}
+      </RuledRow>
     );
   },
 );
 
-const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1, borderColor: colours.rule },
-  selected: { backgroundColor: colours.tint },
-  margin: {
-    width: MARGIN_WIDTH + 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderEndWidth: 1,
-    borderColor: colours.margin,
-  },
-  writing: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: 4,
-    paddingVertical: 10,
-    paddingStart: 12,
-    paddingEnd: GUTTER,
-  },
+const styles = StyleSheet.create({
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  topic: { flexGrow: 1, flexShrink: 1 },
-}));
+  topic: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+});

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { MARGIN_WIDTH } from './ItemRow';
+import { MARGIN_WIDTH } from './RuledRow';
 import { themedStyles } from '../theme';
 
 // Anchoring would leave a new first row out of sight above the top. The offset is kept either way.
@@ -22,10 +22,11 @@ const DRAW_DISTANCE = 250;
  *   rows: T[] | undefined,
  *   loadMore: () => void,
  *   empty: import('react').ReactNode,
+ *   header?: import('react').ReactElement,
  *   topic?: unknown,
  * }} props A new `topic` takes the list back to its top.
  */
-export function RuledList({ rows, loadMore, empty, topic, ...list }) {
+export function RuledList({ rows, loadMore, empty, header, topic, ...list }) {
   const styles = useStyles();
   const ref = useRef(/** @type {import('@shopify/flash-list').FlashListRef<T> | null} */ (null));
   useEffect(() => {
@@ -42,6 +43,7 @@ export function RuledList({ rows, loadMore, empty, topic, ...list }) {
         {...list}
         ref={ref}
         data={rows}
+        ListHeaderComponent={header}
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}

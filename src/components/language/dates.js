@@ -26,6 +26,9 @@ export const formatTime = (t, time) => format(t, moment(time), 'dateAndTime');
 /** @type {Partial<Record<number, 'yesterday' | 'today' | 'tomorrow'>>} */
 const NEAR_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
 
+/** @type {(a: Day, b: Day) => boolean} */
+const isSameYear = (a, b) => a.slice(0, 4) === b.slice(0, 4);
+
 /**
  * "today", "13 Jan" or, in another year, "13 Jan 2026".
  * @param {TFunction} t
@@ -34,8 +37,9 @@ const NEAR_DAYS = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
  */
 export function describeDay(t, day, today) {
   const near = NEAR_DAYS[daysBetween(today, day)];
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
-  return near ? t(`nearDays.${near}`) : formatDay(t, day, isThisYear ? 'dayAndMonth' : 'date');
+  return near
+    ? t(`nearDays.${near}`)
+    : formatDay(t, day, isSameYear(day, today) ? 'dayAndMonth' : 'date');
 }
 
 /**
@@ -51,4 +55,16 @@ export function describeDue(t, { state, dueDay }, today) {
   const isOverdue = dueDay < today;
   const day = describeDay(t, dueDay, today);
   return { text: t(isOverdue ? 'row.overdue' : 'row.due', { day }), isOverdue };
+}
+
+/**
+ * A heading: "Today · Tuesday 5 January", "Friday 8 January" or, in another year, "Fri 8 Jan 2026".
+ * @param {TFunction} t
+ * @param {Day} day
+ * @param {Day} today
+ */
+export function nameDay(t, day, today) {
+  const near = NEAR_DAYS[daysBetween(today, day)];
+  const date = formatDay(t, day, isSameYear(day, today) ? 'weekdayInFull' : 'weekdayAndDate');
+  return near ? t(`dayHeadings.${near}`, { date }) : date;
 }

@@ -1,16 +1,24 @@
 import { View } from 'react-native';
 
+import { Text } from '../controls/Text';
 import { GUTTER, themedStyles } from '../theme';
 
 /**
  * The tinted band over a group of rows.
- * @param {{ label: string, children: import('react').ReactNode }} props
+ * @param {{ label: string, detail?: string, children?: import('react').ReactNode }} props A child
+ *   is drawn in the label's place.
  */
-export function GroupHeading({ label, children }) {
+export function GroupHeading({ label, detail, children }) {
   const styles = useStyles();
+  const name = detail ? `${label}, ${detail}` : label;
   return (
-    <View accessible role="heading" aria-label={label} style={styles.heading}>
-      {children}
+    <View accessible role="heading" aria-label={name} style={styles.heading}>
+      {children ?? <Text variant="label">{label}</Text>}
+      {detail ? (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { offsetToShow, offsetToShowMore } from './scrolling';
+import { isNear, offsetToShow, offsetToShowMore } from './scrolling';
 import { Chip } from '../controls/Chip';
 import { GUTTER } from '../theme';
 
@@ -10,11 +10,12 @@ import { GUTTER } from '../theme';
 /**
  * @typedef {object} Page
  * @property {(view: View) => () => void} keepInView Until what it returns is called.
+ * @property {(view: View, onNear: () => void) => () => void} awaitNear Until what it returns is called.
  * @property {(distance: number) => void} scrollBy
  */
 
 const PageContext = createContext(
-  /** @type {Page} */ ({ keepInView: () => () => {}, scrollBy() {} }),
+  /** @type {Page} */ ({ keepInView: () => () => {}, awaitNear: () => () => {}, scrollBy() {} }),
 );
 
 export const useScrollBy = () => use(PageContext).scrollBy;
@@ -36,6 +37,21 @@ export function useKeptInView(isKept, cause) {
 }
 
 /**
+ * Gives a ref, and whether its view has yet come into sight or near it.
+ * @param {boolean} isAwaited Otherwise it counts as near from the start.
+ */
+export function useHasComeNear(isAwaited) {
+  const { awaitNear } = use(PageContext);
+  const ref = useRef(/** @type {View | null} */ (null));
+  const [hasCome, setHasCome] = useState(!isAwaited);
+  useEffect(
+    () => (!hasCome && ref.current ? awaitNear(ref.current, () => setHasCome(true)) : undefined),
+    [awaitNear, hasCome],
+  );
+  return /** @type {const} */ ([ref, hasCome]);
+}
+
+/**
  * @param {View} view
  * @param {View} content
  * @returns {Promise<Span>}
@@ -51,9 +67,10 @@ const spanOf = (view, content) =>
  * @param {object} props
  * @param {string} [props.moreLabel] Offered while a view that is kept in sight runs on below.
  * @param {boolean} [props.isDense] For a form.
+ * @param {boolean} [props.isSnug] No taller than its content, which leaves the rest to a sibling.
  * @param {import('react').ReactNode} props.children
  */
-export function ScrollingPage({ moreLabel, isDense, children }) {
+export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const content = useRef(/** @type {View | null} */ (null));
   const [hasMore, setHasMore] = useState(false);
@@ -61,6 +78,8 @@ export function ScrollingPage({ moreLabel, isDense, children }) {
   const page = useMemo(() => {
     /** @type {Set<View>} */
     const kept = new Set();
+    /** @type {Map<View, { onNear: () => void, span?: Span }>} */
+    const awaited = new Map();
     /** @type {Span[]} */
     let spans = [];
     let visible = { top: 0, bottom: 0 };
@@ -69,6 +88,7 @@ export function ScrollingPage({ moreLabel, isDense, children }) {
     function noteOffset(top, height = visible.bottom - visible.top) {
       visible = { top, bottom: top + height };
       setHasMore(offsetToShowMore(spans, visible) !== null);
+      awaited.forEach(({ span, onNear }) => span && isNear(span, visible) && onNear());
     }
 
     /** @param {number | null} y */
@@ -81,9 +101,13 @@ export function ScrollingPage({ moreLabel, isDense, children }) {
 
     async function measure() {
       const parent = content.current;
-      const measured = parent
-        ? await Promise.all([...kept].map((view) => spanOf(view, parent)))
-        : [];
+      if (!parent) {
+        return;
+      }
+      const [measured] = await Promise.all([
+        Promise.all([...kept].map((view) => spanOf(view, parent))),
+        ...[...awaited].map(async ([view, entry]) => (entry.span = await spanOf(view, parent))),
+      ]);
       spans = measured.sort((a, b) => a.top - b.top);
       noteOffset(visible.top);
     }
@@ -115,11 +139,17 @@ export function ScrollingPage({ moreLabel, isDense, children }) {
           setHasMore(false);
         };
       },
+      /** @type {Page['awaitNear']} */
+      awaitNear(view, onNear) {
+        // It is measured with the content, which it has made longer.
+        awaited.set(view, { onNear });
+        return () => awaited.delete(view);
+      },
     };
   }, []);
 
   return (
-    <View style={styles.page}>
+    <View style={isSnug ? styles.snug : styles.page}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -144,6 +174,7 @@ export function ScrollingPage({ moreLabel, isDense, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  snug: { flexShrink: 1 },
   content: { gap: 20, padding: GUTTER },
   dense: { gap: 10 },
   more: { position: 'absolute', bottom: 8, alignSelf: 'center' },

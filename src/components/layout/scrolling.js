@@ -26,3 +26,14 @@ export function offsetToShowMore(spans, visible) {
   const step = 0.8 * (visible.bottom - visible.top);
   return hidden > 1 ? visible.top + Math.min(hidden + GUTTER, step) : null;
 }
+
+/**
+ * Whether a span is in sight, or close enough to be made ready. A page that has not been scrolled
+ * makes ready only what shows.
+ * @param {Span} span
+ * @param {Span} visible
+ */
+export function isNear(span, visible) {
+  const reach = visible.top > 0 ? visible.bottom - visible.top : 0;
+  return span.top < visible.bottom + reach && span.bottom > visible.top - reach;
+}

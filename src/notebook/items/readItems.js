@@ -70,3 +70,14 @@ export async function readItems(sql, ids) {
  * @returns {Promise<Item | null>}
  */
 export const readItem = async (sql, id) => (await readItems(sql, [id]))[0] ?? null;
+
+/**
+ * An answer for each id, which tells an item that is gone from one that was not asked for.
+ * @param {Sql} sql
+ * @param {string[]} ids
+ * @returns {Promise<{ id: string, item: Item | null }[]>}
+ */
+export async function readEachItem(sql, ids) {
+  const items = await readItems(sql, ids);
+  return ids.map((id) => ({ id, item: items.find((item) => item.id === id) ?? null }));
+}

@@ -1,8 +1,7 @@
-/** What is due: Today, the review queue and the days ahead. Overdue items count under today. */
+/** What is due: Today and the days ahead. Overdue items count under today. */
 
 import { readRows } from './rows';
 import { addDays } from '../days';
-import { readItem } from '../items/readItems';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
@@ -10,11 +9,6 @@ import { readItem } from '../items/readItems';
 /** @typedef {{ id: string, name: string, colour: string, due: number, done: number }} SubjectCount */
 
 const UPCOMING_DAYS = 30;
-
-const DUE_BY_SUBJECT = `
-  FROM subjects s CROSS JOIN items i ON i.subjectId = s.id
-  WHERE i.state = 'active' AND i.dueDay <= ?`;
-const TODAY_ORDER = 'ORDER BY s.nameKey, i.dueDay, i.seq';
 
 /**
  * The subjects with something due or done today. An item rated twice is done once.
@@ -45,25 +39,9 @@ export async function readTodayCounts(sql, today) {
  * @returns {Promise<Row[]>}
  */
 export function readToday(sql, today, page) {
-  return readRows(sql, `SELECT i.seq AS itemSeq ${DUE_BY_SUBJECT} ${TODAY_ORDER}`, [today], page);
-}
-
-/**
- * The item to review after `current`: the rest of its subject first, then Today from the top.
- * @param {Sql} sql
- * @param {Day} today
- * @param {{ id: string, subjectId: string }} current
- */
-export async function readNextDue(sql, today, current) {
-  const others = `SELECT i.id ${DUE_BY_SUBJECT} AND i.id != ?`;
-  const [{ id }] = await sql(
-    `SELECT coalesce(
-       (${others} AND s.id = ? ${TODAY_ORDER} LIMIT 1),
-       (${others} ${TODAY_ORDER} LIMIT 1)
-     ) AS id`,
-    [today, current.id, current.subjectId, today, current.id],
-  );
-  return id ? readItem(sql, id) : null;
+  const choice = `SELECT i.seq AS itemSeq FROM subjects s CROSS JOIN items i ON i.subjectId = s.id
+                  WHERE i.state = 'active' AND i.dueDay <= ? ORDER BY s.nameKey, i.dueDay, i.seq`;
+  return readRows(sql, choice, [today], page);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { framedSize } from '../images/geometry';
 import { FRAMING_COLUMNS, withFraming } from '../items/sides';
+import { list } from '../storage/statements';
 
 /** @import { Day } from '../days' */
 /** @import { Size } from '../images/geometry' */
@@ -61,4 +62,17 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
       ...row,
       thumbnail: path && { path, size: framedSize({ width, height, corners, crop, turns }) },
     }));
+}
+
+/**
+ * Those of the items that exist, in the order given.
+ * @param {Sql} sql
+ * @param {string[]} ids
+ * @param {Page} page
+ * @returns {Promise<Row[]>}
+ */
+export function readRowsOf(sql, ids, page) {
+  const choice = `SELECT seq AS itemSeq FROM json_each(?) wanted
+                  CROSS JOIN items ON items.id = wanted.value ORDER BY wanted.key`;
+  return readRows(sql, choice, [list(ids)], page);
 }

@@ -15,10 +15,31 @@ import { searchWords } from '../text/folding';
  * @property {string[]} [ids]
  * @property {string} [search]
  * @property {string} [subjectId]
+ * @property {string} [learningContentId]
+ * @property {string} [reasonId]
  * @property {string} [tagId]
+ * @property {number[]} [lastStars] Any of these. An item that has no rating has 0.
  * @property {ItemState} [state]
  * @property {{ from: Day, to: Day }} [created] Both days included.
  */
+
+/**
+ * Orders totals `t` by average. Of equals, the one that rests on more ratings is more surely weak.
+ * What has no rating comes last.
+ */
+export const WEAKEST_FIRST = '1.0 * t.stars / t.ratings NULLS LAST, t.ratings DESC';
+
+/** @typedef {keyof typeof ORDERS} Order */
+
+const ORDERS = {
+  newest: { join: '', by: 'i.createdAt DESC, i.seq DESC' },
+  // Completed items are not due, and come last.
+  due: { join: '', by: 'i.state, i.dueDay, i.seq' },
+  weakest: {
+    join: 'LEFT JOIN ratingTotals t ON t.itemSeq = i.seq',
+    by: `${WEAKEST_FIRST}, i.seq DESC`,
+  },
+};
 
 /**
  * A word is in an item's text or in one of its names. Names are searched in their own tables, so a
@@ -36,25 +57,31 @@ const HAS_WORD = `(instr(f.text, ?) ${Object.entries(NAME_KINDS)
 /**
  * The FROM and WHERE of the items `i` that pass the filters.
  * @param {Filters} filters
+ * @param {string} [join]
  */
-function passing({ ids, search = '', subjectId, tagId, state, created }) {
+export function passing(filters, join = '') {
+  const { ids, search = '', subjectId, learningContentId, reasonId, tagId } = filters;
+  const { lastStars, state, created } = filters;
   const words = searchWords(search);
   /** @type {[condition: string, value: string | number | undefined][]} */
   const candidates = [
     [`i.id IN ${LIST}`, ids && list(ids)],
     ['i.subjectId = ?', subjectId],
+    ['i.learningContentId = ?', learningContentId],
+    [`coalesce(i.stars, 0) IN ${LIST}`, lastStars && list(lastStars)],
     ['i.state = ?', state],
     ['i.createdAt >= ?', created && startOfDay(created.from)],
     ['i.createdAt < ?', created && startOfDay(addDays(created.to, 1))],
     // The plus keeps SQLite walking the index in order instead of sorting every tagged item.
     ['+i.seq IN (SELECT itemSeq FROM itemTags WHERE tagId = ?)', tagId],
+    ['+i.seq IN (SELECT itemSeq FROM itemReasons WHERE reasonId = ?)', reasonId],
     ...words.map((word) => /** @type {[string, string]} */ ([HAS_WORD, word])),
   ];
   const used = candidates.filter(([, value]) => value !== undefined);
 
   return {
     clauses: `FROM items i ${words.length > 0 ? 'CROSS JOIN itemSearch f ON f.itemSeq = i.seq' : ''}
-              WHERE ${used.map(([condition]) => condition).join(' AND ') || 'TRUE'}`,
+              ${join} WHERE ${used.map(([condition]) => condition).join(' AND ') || 'TRUE'}`,
     // A condition takes its value at each of its places.
     params: used.flatMap(([condition, value]) =>
       Array(condition.split('?').length - 1).fill(value),
@@ -63,32 +90,48 @@ function passing({ ids, search = '', subjectId, tagId, state, created }) {
 }
 
 /**
- * The items that pass the filters, newest first.
+ * @param {string} column
+ * @param {Filters & { order?: Order }} query
+ */
+function selecting(column, { order = 'newest', ...filters }) {
+  const { clauses, params } = passing(filters, ORDERS[order].join);
+  return { select: `SELECT ${column} ${clauses} ORDER BY ${ORDERS[order].by}`, params };
+}
+
+/**
+ * The items that pass the filters, by default the newest first.
  * @param {Sql} sql
- * @param {Filters} filters
+ * @param {Filters & { order?: Order }} query
  * @param {Page} page
  * @returns {Promise<Row[]>}
  */
-export function findItems(sql, filters, page) {
-  const { clauses, params } = passing(filters);
-  const choice = `SELECT i.seq AS itemSeq ${clauses} ORDER BY i.createdAt DESC, i.seq DESC`;
-  return readRows(sql, choice, params, page);
+export function findItems(sql, query, page) {
+  const { select, params } = selecting('i.seq AS itemSeq', query);
+  return readRows(sql, select, params, page);
 }
 
 /**
  * Every item that passes the filters, loaded or not, in the same order.
  * @param {Sql} sql
- * @param {Filters} filters
+ * @param {Filters & { order?: Order }} query
  * @returns {Promise<string[]>}
  */
-export async function findItemIds(sql, filters) {
-  const { clauses, params } = passing(filters);
+export async function findItemIds(sql, query) {
+  const { select, params } = selecting('i.id', query);
   // One row, since each has a cost on its way from SQLite's thread.
-  const [{ ids }] = await sql(
-    `SELECT json_group_array(id) AS ids FROM (SELECT i.id ${clauses} ORDER BY i.createdAt DESC, i.seq DESC)`,
-    params,
-  );
+  const [{ ids }] = await sql(`SELECT json_group_array(id) AS ids FROM (${select})`, params);
   return JSON.parse(ids);
+}
+
+/**
+ * @param {Sql} sql
+ * @param {Filters} filters
+ * @returns {Promise<number>}
+ */
+export async function countItems(sql, filters) {
+  const { clauses, params } = passing(filters);
+  const [{ count }] = await sql(`SELECT count(*) AS count ${clauses}`, params);
+  return count;
 }
 
 /**

@@ -1,6 +1,6 @@
 /** Every write that moves an item's schedule, and the record of its ratings. */
 
-import { afterRating, freshSchedule, SCHEDULE_FIELDS } from './schedule';
+import { afterRating, freshSchedule, leftCompleted, SCHEDULE_FIELDS } from './schedule';
 import { dayOf } from '../days';
 import { NotebookError } from '../NotebookError';
 import { newId } from '../storage/newId';
@@ -12,6 +12,7 @@ import { groupedBy, insert, LIST, list, update } from '../storage/statements';
 /** @import { Transaction } from '../storage/database' */
 
 /** @typedef {{ id: string, reviewedAt: number, day: Day, stars: Stars, intervalAfter: number }} Review */
+/** @typedef {Review & { leftCompleted: boolean }} PastReview */
 
 /**
  * What a write did to a schedule, with all that Undo needs.
@@ -51,12 +52,13 @@ async function reschedule(tx, itemId, now, change) {
  * @param {number} now
  * @param {string} itemId
  * @param {Stars} stars
+ * @param {{ takesCompleted?: boolean }} [options]
  * @returns {Promise<Rating>}
  */
-export async function rate(tx, now, itemId, stars) {
+export async function rate(tx, now, itemId, stars, { takesCompleted = false } = {}) {
   const day = dayOf(now);
   const { seq, ...rescheduling } = await reschedule(tx, itemId, now, (before) => {
-    if (before.state !== 'active') {
+    if (before.state !== 'active' && !takesCompleted) {
       throw new NotebookError('item-inactive');
     }
     return afterRating(before, stars, day);
@@ -126,7 +128,9 @@ export async function readReviewsOf(sql, itemIds) {
 /**
  * @param {Sql} sql
  * @param {string} itemId
- * @returns {Promise<Review[]>} Newest first.
+ * @returns {Promise<PastReview[]>} Newest first.
  */
 export const readReviews = async (sql, itemId) =>
-  (await readReviewsOf(sql, [itemId]))(itemId).reverse();
+  (await readReviewsOf(sql, [itemId]))(itemId)
+    .map((review, index, all) => ({ ...review, leftCompleted: leftCompleted(all, index) }))
+    .reverse();

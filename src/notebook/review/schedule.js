@@ -17,6 +17,9 @@ import { addDays } from '../days';
 /** @type {readonly Stars[]} */
 export const STARS = [1, 2, 3, 4, 5];
 
+/** A rating of this many stars or fewer is a miss. `ratingTotals` is counted by it too. */
+export const MISSED_UP_TO = 2;
+
 /** @type {(keyof Schedule)[]} */
 export const SCHEDULE_FIELDS = [
   'state',
@@ -47,7 +50,8 @@ export function freshSchedule(today) {
 }
 
 /**
- * @param {Pick<Schedule, 'streakHigh' | 'streakFive'>} schedule
+ * A completed item is rated only on a paper. It stays completed, with no interval, if it went well.
+ * @param {Pick<Schedule, 'streakHigh' | 'streakFive'> & { state?: ItemState }} schedule
  * @param {Stars} stars
  * @param {Day} today
  * @returns {Schedule}
@@ -56,14 +60,31 @@ export function afterRating(schedule, stars, today) {
   const streakHigh = stars >= 4 ? schedule.streakHigh + 1 : 0;
   const streakFive = stars === 5 ? schedule.streakFive + 1 : 0;
   const doublings = stars >= 4 ? Math.min(streakHigh - 1, MAX_DOUBLINGS) : 0;
-  const intervalDays = BASE_DAYS[stars] * 2 ** doublings;
+  const staysCompleted = schedule.state === 'completed' && stars >= 4;
+  const intervalDays = staysCompleted ? 0 : BASE_DAYS[stars] * 2 ** doublings;
 
   return {
-    state: streakFive >= FIVES_TO_COMPLETE ? 'completed' : 'active',
+    state: staysCompleted || streakFive >= FIVES_TO_COMPLETE ? 'completed' : 'active',
     stars,
     intervalDays,
     streakHigh,
     streakFive,
     dueDay: addDays(today, intervalDays),
   };
+}
+
+/**
+ * Whether a past rating left its item completed. A reset is not recorded, but shows in the interval:
+ * fives on both sides of one do not reach that of three in a row.
+ * @param {{ stars: Stars, intervalAfter: number }[]} reviews An item's, oldest first.
+ * @param {number} index
+ */
+export function leftCompleted(reviews, index) {
+  const { intervalAfter } = reviews[index];
+  const run = reviews.slice(Math.max(index + 1 - FIVES_TO_COMPLETE, 0), index + 1);
+  return (
+    intervalAfter === 0 ||
+    (run.filter(({ stars }) => stars === 5).length === FIVES_TO_COMPLETE &&
+      intervalAfter >= BASE_DAYS[5] * 2 ** (FIVES_TO_COMPLETE - 1))
+  );
 }

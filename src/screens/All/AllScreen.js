@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FilterBar } from './FilterBar';
+import { ResultsBar } from './ResultsBar';
 import { SearchBox } from './SearchBox';
 import { SelectionBar } from './SelectionBar';
 import { useFilters } from './useFilters';
@@ -45,14 +46,16 @@ function NothingShown({ hasItems, onClear }) {
   );
 }
 
-export function AllScreen() {
+/** @param {{ route: { params?: TabParams<'All'> } }} props */
+export function AllScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const task = useTask();
-  const { search, setSearch, menus, filters, clear } = useFilters();
+  const filtering = useFilters(route.params);
+  const { search, order, filters, change, clear } = filtering;
   const hasItems = useRead('readFirstDay') !== null;
-  const pages = usePages('findItems', filters);
+  const pages = usePages('findItems', { ...filters, order });
   const { ids: selected, toggle, start, stop, selectAll } = useSelection();
   const [outcome, setOutcome] = useState(/** @type {string | null} */ (null));
   useFocusEffect(useCallback(() => () => setOutcome(null), []));
@@ -98,24 +101,25 @@ export function AllScreen() {
       {...header}
       footer={
         selected ? (
-          <>
-            <Notice message={task.error} />
-            <SelectionBar selected={selected} run={task.run} onDone={finish} />
-          </>
+          <SelectionBar selected={selected} order={order} run={task.run} onDone={finish} />
         ) : (
           outcome && <Status message={outcome} />
         )
       }
     >
       <View style={styles.controls}>
-        <SearchBox value={search} onChange={setSearch} />
-        <FilterBar menus={menus} />
+        <SearchBox value={search} onChange={(text) => change({ search: text })} />
+        <FilterBar filtering={filtering} />
+        {hasItems && (
+          <ResultsBar filtering={filtering} isSelecting={selected !== null} run={task.run} />
+        )}
       </View>
+      <Notice isInset message={task.error} />
       <ItemList
         {...pages}
         selected={selected}
         onToggle={toggle}
-        topic={JSON.stringify(filters)}
+        topic={JSON.stringify([filters, order])}
         empty={<NothingShown hasItems={hasItems} onClear={clear} />}
       />
     </Screen>

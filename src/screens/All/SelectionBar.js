@@ -13,6 +13,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 /** @typedef {'pdf' | 'zip' | 'retag' | 'delete'} SheetName */
 
 const ACTIONS = /** @type {const} */ ([
+  { name: 'practise', icon: 'repeat' },
   { name: 'pdf', icon: 'file-pdf-box' },
   { name: 'zip', icon: 'folder-zip-outline' },
   { name: 'paper', icon: 'file-document-edit-outline' },
@@ -24,10 +25,11 @@ const ACTIONS = /** @type {const} */ ([
  * What can be done to the selected items. Each action gets them in the list's order.
  * @param {object} props
  * @param {Set<string>} props.selected
+ * @param {import('../../notebook/lists/search').Order} props.order
  * @param {import('../../components/hooks/useTask').RunTask} props.run
  * @param {(outcome: string | null) => void} props.onDone
  */
-export function SelectionBar({ selected, run, onDone }) {
+export function SelectionBar({ selected, order, run, onDone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
@@ -37,8 +39,10 @@ export function SelectionBar({ selected, run, onDone }) {
 
   /** @param {(typeof ACTIONS)[number]['name']} name */
   async function start(name) {
-    const ids = await notebook.findItemIds({ ids: [...selected] });
-    if (name === 'paper') {
+    const ids = await notebook.findItemIds({ ids: [...selected], order });
+    if (name === 'practise') {
+      navigation.navigate('Review', { mode: 'practice', itemIds: ids });
+    } else if (name === 'paper') {
       navigation.navigate('Paper', { itemIds: ids });
     } else {
       setOpen({ name, ids });

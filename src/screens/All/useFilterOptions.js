@@ -4,45 +4,64 @@ import { useTranslation } from 'react-i18next';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { formatDay } from '../../components/language/dates';
-import { addDays, monthsBetween } from '../../notebook/days';
+import { monthsBetween } from '../../notebook/days';
+import { MISSED_UP_TO, STARS } from '../../notebook/review/schedule';
+import { nameKey } from '../../notebook/text/cleaning';
 
-/** @typedef {{ id: string, label: string, filters: import('../../notebook/lists/search').Filters }} Option */
-/** @typedef {(typeof FILTER_NAMES)[number]} FilterName */
+/** @typedef {{ id: string, label: string }} Option */
+/** @typedef {Record<import('./filters').FilterName, Option[]>} Options */
 
-export const FILTER_NAMES = /** @type {const} */ (['subject', 'tag', 'state', 'created']);
+/** @param {{ id: string, name: string }} named */
+const optionFor = ({ id, name }) => ({ id, label: name });
 
 /**
  * What each filter can be set to.
- * @returns {Record<FilterName, Option[]>}
+ * @param {string | undefined} subjectId Narrows the learning content.
+ * @returns {Options}
  */
-export function useFilterOptions() {
+export function useFilterOptions(subjectId) {
   const { t } = useTranslation();
   const today = useToday();
   const names = useRead('readNames');
   const firstDay = useRead('readFirstDay') ?? today;
 
   return useMemo(() => {
-    const { subjects = [], tags = [] } = names ?? {};
+    const { subjects = [], learningContents = [], reasons = [], tags = [] } = names ?? {};
+    /** @param {{ name: string }} subject */
+    function contentsOf({ name }) {
+      const key = nameKey(name);
+      return learningContents
+        .filter(({ subjectKey }) => subjectKey === key)
+        .map((each) => ({ id: each.id, label: subjectId ? each.name : `${name} · ${each.name}` }));
+    }
+
     return {
-      subject: subjects.map(({ id, name }) => ({ id, label: name, filters: { subjectId: id } })),
-      tag: tags.map(({ id, name }) => ({ id, label: name, filters: { tagId: id } })),
+      subject: subjects.map(optionFor),
+      learningContent: subjects.filter(({ id }) => id === (subjectId ?? id)).flatMap(contentsOf),
+      reason: reasons.map(optionFor),
+      lastRating: [
+        {
+          id: STARS.slice(0, MISSED_UP_TO).join(),
+          label: t('all.ratedUpTo', { stars: MISSED_UP_TO }),
+        },
+        ...STARS.map((count) => ({ id: `${count}`, label: t('counts.stars', { count }) })),
+        { id: '0', label: t('all.notRated') },
+      ],
+      tag: tags.map(optionFor),
       state: /** @type {const} */ (['active', 'completed']).map((state) => ({
         id: state,
         label: t(`states.${state}`),
-        filters: { state },
       })),
       created: [
         ...[1, 7, 30].map((days) => ({
           id: `${days}`,
           label: days === 1 ? t('all.createdToday') : t('all.createdLately', { days }),
-          filters: { created: { from: addDays(today, 1 - days), to: today } },
         })),
-        ...monthsBetween(firstDay, today).map((created) => ({
-          id: created.from,
-          label: formatDay(t, created.from, 'monthAndYear'),
-          filters: { created },
+        ...monthsBetween(firstDay, today).map(({ from }) => ({
+          id: from,
+          label: formatDay(t, from, 'monthAndYear'),
         })),
       ],
     };
-  }, [t, names, firstDay, today]);
+  }, [t, names, subjectId, firstDay, today]);
 }

@@ -1,45 +1,64 @@
 import { useState } from 'react';
 
-import { FILTER_NAMES, useFilterOptions } from './useFilterOptions';
+import { FILTER_NAMES, filtersFor } from './filters';
+import { useFilterOptions } from './useFilterOptions';
+import { useToday } from '../../components/data/useToday';
 
-/** @import { FilterName, Option } from './useFilterOptions' */
-/** @import { Filters } from '../../notebook/lists/search' */
-
-/**
- * @typedef {object} Menu
- * @property {FilterName} name
- * @property {Option[]} options
- * @property {Option | undefined} chosen
- * @property {(id: string | undefined) => void} choose
- */
+/** @import { Choices, FilterName } from './filters' */
+/** @import { Options } from './useFilterOptions' */
+/** @import { Order } from '../../notebook/lists/search' */
 
 /**
- * The search and filters of All. A choice is kept by its id and looked up afresh, so "Today" moves
- * on at midnight. One that is no longer offered is forgotten, and cannot come back by itself.
+ * What All is set to show.
+ * @typedef {object} View
+ * @property {Choices} [choices]
+ * @property {string[]} [missedIds] Items from the most missed in Stats.
+ * @property {string} [search]
+ * @property {Order} [order]
  */
-export function useFilters() {
-  const options = useFilterOptions();
-  const [search, setSearch] = useState('');
-  const [ids, setIds] = useState(/** @type {Partial<Record<FilterName, string>>} */ ({}));
 
-  /** @type {Menu[]} */
-  const menus = FILTER_NAMES.map((name) => ({
-    name,
-    options: options[name],
-    chosen: options[name].find(({ id }) => id === ids[name]),
-    choose: (id) => setIds({ ...ids, [name]: id }),
-  }));
-  menus.find(({ name, chosen }) => ids[name] && !chosen)?.choose(undefined);
+/** @typedef {ReturnType<typeof useFilters>} Filtering */
+
+/**
+ * Forgets each choice that was offered and no longer is, so that it cannot come back by itself.
+ * One that Stats has just made may not be offered yet, and stays.
+ * @type {(choices: Choices, before: Options, after: Options) => Choices}
+ */
+function withoutWithdrawn(choices, before, after) {
+  /** @type {(options: Options, name: FilterName) => boolean} */
+  const offers = (options, name) => options[name].some(({ id }) => id === choices[name]);
+  const kept = FILTER_NAMES.filter((name) => offers(after, name) || !offers(before, name));
+  return Object.fromEntries(kept.map((name) => [name, choices[name]]));
+}
+
+/**
+ * The search, filters and order of All.
+ * @param {View | undefined} asked By another screen. Each new one replaces all that was set.
+ */
+export function useFilters(asked) {
+  const today = useToday();
+  const [view, setView] = useState(asked ?? {});
+  const { choices = {}, missedIds, search = '', order = 'newest' } = view;
+  const options = useFilterOptions(choices.subject);
+  /** @param {View} changes */
+  const change = (changes) => setView({ ...view, ...changes });
+
+  const [seen, setSeen] = useState({ asked, options });
+  if (asked !== seen.asked || options !== seen.options) {
+    setSeen({ asked, options });
+    const isNew = asked && asked !== seen.asked;
+    setView(isNew ? asked : { ...view, choices: withoutWithdrawn(choices, seen.options, options) });
+  }
 
   return {
+    choices,
+    missedIds,
     search,
-    setSearch,
-    menus,
-    /** @type {Filters} */
-    filters: Object.assign({ search }, ...menus.map(({ chosen }) => chosen?.filters)),
-    clear() {
-      setSearch('');
-      setIds({});
-    },
+    order,
+    options,
+    change,
+    filters: { ...filtersFor(choices, today), ids: missedIds, search },
+    isNarrowed: Boolean(search || missedIds) || FILTER_NAMES.some((name) => choices[name]),
+    clear: () => setView({ order }),
   };
 }

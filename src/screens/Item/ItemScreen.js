@@ -2,7 +2,6 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DraftButton } from './DraftButton';
 import { Facts } from './Facts';
 import { ItemActions } from './ItemActions';
 import { PastReviews } from './PastReviews';
@@ -12,6 +11,8 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { openPage } from '../../components/drafts/captureRoutes';
+import { DraftButton } from '../../components/drafts/DraftButton';
+import { EditButton } from '../../components/drafts/EditButton';
 import { useLastPresent } from '../../components/hooks/useLastPresent';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemContent } from '../../components/items/ItemContent';
@@ -41,7 +42,6 @@ export function ItemScreen({ route }) {
   // Leaving covers the answer again.
   useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
 
-  const edit = () => notebook.startEdit(itemId).then(() => navigation.navigate('Metadata'));
   const cutAnother = async () =>
     navigation.dispatch(openPage(await notebook.startOnPageOf(itemId)));
 
@@ -55,15 +55,7 @@ export function ItemScreen({ route }) {
     <Screen
       title={t('item.title')}
       subtitle={item ? describeDue(t, item, today).text : undefined}
-      action={
-        <DraftButton
-          look="quiet"
-          label={t('item.edit')}
-          icon="pencil-outline"
-          begin={edit}
-          run={run}
-        />
-      }
+      action={<EditButton look="quiet" itemId={itemId} run={run} />}
       footer={
         (error || outcome) && (
           <>
@@ -79,7 +71,7 @@ export function ItemScreen({ route }) {
             <Button
               look="main"
               label={t('item.reviewNow')}
-              onPress={() => navigation.navigate('Review', { itemId, isSingleItem: true })}
+              onPress={() => navigation.navigate('Review', { mode: 'review', itemIds: [itemId] })}
             />
           )}
           <ItemContent item={item} isRevealed={isRevealed} />

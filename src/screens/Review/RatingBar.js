@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BUTTON_HEIGHT } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
@@ -9,15 +8,34 @@ import { useToday } from '../../components/data/useToday';
 import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
 import { afterRating, STARS } from '../../notebook/review/schedule';
 
+/** @import { TFunction } from 'i18next' */
 /** @import { Schedule, Stars } from '../../notebook/review/schedule' */
 
-const STAR_SIZE = 16;
+const RATING_NAMES = /** @type {const} */ ({
+  1: 'forgot',
+  2: 'wrong',
+  3: 'shaky',
+  4: 'good',
+  5: 'easy',
+});
 
 /**
- * The five ratings, each with what it would do. The prompt under them takes Reveal's place, so
- * that a quick learner's next tap is never on the spot of the last.
- *
- * @param {{ schedule: Schedule, onRate: (stars: Stars) => void }} props
+ * @param {TFunction} t
+ * @param {Schedule} after
+ * @returns {{ short: string, spoken: string }}
+ */
+function describeOutcome(t, { state, intervalDays }) {
+  const wait = t('counts.days', { count: intervalDays });
+  return state === 'active'
+    ? { short: wait, spoken: t('review.backIn', { wait }) }
+    : { short: t('states.completed'), spoken: t('states.completed') };
+}
+
+/**
+ * The five ratings under their prompt, each with what it would do.
+ * @param {object} props
+ * @param {Schedule | null} props.schedule Null where a rating changes nothing.
+ * @param {(stars: Stars) => void} props.onRate
  */
 export function RatingBar({ schedule, onRate }) {
   const { t } = useTranslation();
@@ -26,68 +44,58 @@ export function RatingBar({ schedule, onRate }) {
 
   return (
     <>
+      <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.prompt}>
+        {t('review.prompt')}
+      </Text>
       <View style={styles.ratings}>
         {STARS.map((stars) => {
-          const { state, intervalDays } = afterRating(schedule, stars, today);
-          const wait = state === 'active' && t('counts.days', { count: intervalDays });
-          const words = { stars: t('counts.stars', { count: stars }), wait };
+          const word = t(`review.ratings.${RATING_NAMES[stars]}`);
+          const outcome = schedule && describeOutcome(t, afterRating(schedule, stars, today));
+          const name = [t('counts.stars', { count: stars }), word, outcome?.spoken];
           return (
             <Tappable
               key={stars}
-              aria-label={t(wait ? 'review.rating' : 'review.lastRating', words)}
+              aria-label={name.filter(Boolean).join(', ')}
               onPress={() => onRate(stars)}
               style={styles.rating}
             >
-              <View style={[styles.stars, stars === 4 && styles.twoByTwo]}>
+              <Text maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.word}>
+                {word}
+              </Text>
+              <View style={styles.stars}>
                 {STARS.slice(0, stars).map((star) => (
-                  <Icon key={star} name="star" size={STAR_SIZE} tone="star" />
+                  <Icon key={star} name="star" size={10} tone="star" />
                 ))}
               </View>
-              <Text maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
-                {wait || t('review.finish')}
-              </Text>
+              {outcome && (
+                <Text tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
+                  {outcome.short}
+                </Text>
+              )}
             </Tappable>
           );
         })}
-      </View>
-      <View style={styles.prompt}>
-        <Text variant="label" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.centred}>
-          {t('review.prompt')}
-        </Text>
-        <Text
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-          style={styles.centred}
-        >
-          {t('review.scale')}
-        </Text>
       </View>
     </>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  ratings: { flexDirection: 'row', gap: 4 },
+  prompt: { textAlign: 'center' },
+  ratings: { flexDirection: 'row', gap: 4, marginHorizontal: -8 },
+  // Equal, unless "Completed" needs more than its share.
   rating: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     paddingVertical: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colours.outline,
   },
-  stars: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'center',
-    width: 3 * STAR_SIZE + 2,
-    minHeight: 2 * STAR_SIZE + 4,
-  },
-  twoByTwo: { width: 2 * STAR_SIZE + 2 },
-  outcome: { fontSize: 13, lineHeight: 16, textAlign: 'center' },
-  prompt: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
-  centred: { textAlign: 'center' },
+  stars: { flexDirection: 'row' },
+  word: { minWidth: 52, fontSize: 14, lineHeight: 18, fontWeight: '600', textAlign: 'center' },
+  outcome: { paddingHorizontal: 1, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 }));

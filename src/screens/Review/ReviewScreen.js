@@ -1,54 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RatingBar } from './RatingBar';
+import { Controls } from './Controls';
+import { Pages } from './Pages';
+import { Progress } from './Progress';
 import { Summary } from './Summary';
+import { usePad } from './usePad';
 import { useSession } from './useSession';
 import { Button } from '../../components/controls/Button';
-import { useRead } from '../../components/data/useRead';
-import { useToday } from '../../components/data/useToday';
-import { ItemContent } from '../../components/items/ItemContent';
+import { IconButton } from '../../components/controls/IconButton';
+import { EditButton } from '../../components/drafts/EditButton';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { MODES, summaryOf } from '../../notebook/review/session';
 
-/** @param {ScreenProps<'Review'>} props */
-export function ReviewScreen({ route }) {
+/**
+ * Review, practice and marking a paper.
+ * @param {ScreenProps<'Review'>} props
+ */
+export function ReviewScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const { itemId, isSingleItem = false } = route.params;
   const navigation = useNavigation();
-  const today = useToday();
-  const session = useSession(itemId, isSingleItem);
-  const due = useRead('readDueCount', today);
-  const { item, isRevealed } = session;
+  const { session, task, items, isOver, ...actions } = useSession(params.mode, params.itemIds);
+  const { mode, itemIds, outcomes, canUndo } = session;
+  const padState = usePad();
+  // With the answer in sight there is nothing to work out.
+  const pad = MODES[mode].showsAnswers ? null : padState;
+  const summary = isOver ? summaryOf(session) : null;
+  const left = itemIds.length - outcomes.length;
 
   return (
     <Screen
       shape="figure"
-      title={t('review.title')}
-      subtitle={item && due && !isSingleItem ? t('review.left', { due }) : undefined}
+      title={t(`review.titles.${mode}`)}
+      subtitle={isOver || itemIds.length === 1 ? undefined : t('review.left', { left })}
       action={
-        session.lastRated && (
-          <Button look="quiet" label={t('common.undo')} icon="undo" onPress={session.undo} />
-        )
+        <>
+          {canUndo && <IconButton label={t('common.undo')} icon="undo" onPress={actions.undo} />}
+          {items.current && <EditButton look="icon" itemId={items.current.id} run={task.run} />}
+        </>
       }
       footer={
         <>
-          <Notice message={session.error} />
-          {item && isRevealed && <RatingBar schedule={item} onRate={session.rate} />}
-          {item && !isRevealed && (
-            <Button look="main" label={t('common.reveal')} onPress={session.reveal} />
+          <Notice message={task.error} />
+          {items.current && (
+            <Controls session={session} item={items.current} pad={pad} {...actions} />
           )}
-          {item === null && (
-            <Button look="main" label={t('common.done')} onPress={navigation.goBack} />
+          {summary && summary.missedIds.length > 0 && (
+            <Button
+              label={t('review.retry', { count: summary.missedIds.length })}
+              icon="repeat"
+              onPress={() => actions.practise(summary.missedIds)}
+            />
           )}
+          {summary && <Button look="main" label={t('common.done')} onPress={navigation.goBack} />}
         </>
       }
     >
-      <ScrollingPage key={item?.id} moreLabel={t('content.moreOfAnswer')}>
-        {item && <ItemContent item={item} isRevealed={isRevealed} />}
-        {item === null && <Summary ratings={session.ratings} />}
-      </ScrollingPage>
+      {!isOver && <Progress session={session} />}
+      <Pages session={session} items={items} pad={pad}>
+        {summary && <Summary mode={mode} summary={summary} />}
+      </Pages>
     </Screen>
   );
 }

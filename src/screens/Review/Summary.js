@@ -1,66 +1,85 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { Tally } from './Tally';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
+import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
-import { StarRow } from '../../components/items/StarRow';
+import { ItemList } from '../../components/items/ItemList';
 import { describeDay } from '../../components/language/dates';
-import { themedStyles } from '../../components/theme';
-import { STARS } from '../../notebook/review/schedule';
+import { GroupHeading } from '../../components/layout/GroupHeading';
+import { GUTTER, themedStyles } from '../../components/theme';
+import { MODES } from '../../notebook/review/session';
 
-/** @param {{ ratings: import('../../notebook/review/reviews').Rating[] }} props */
-export function Summary({ ratings }) {
+/** @import { Mode, summaryOf } from '../../notebook/review/session' */
+
+/** What the notebook asks for next. */
+function useOutlook() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const today = useToday();
   const due = useRead('readDueCount', today);
   const soonest = useRead('readSoonestDue');
-  // A session that runs past midnight can meet an item again. Its last rating stands.
-  const outcomes = [...new Map(ratings.map((rating) => [rating.itemId, rating])).values()];
-  const completed = outcomes.filter(({ after }) => after.state === 'completed').length;
+  if (!soonest || due === undefined) {
+    return null;
+  }
+  return due > 0
+    ? t('review.stillDue', { count: due })
+    : t('review.next', { day: describeDay(t, soonest, today) });
+}
 
-  return (
-    <>
+/** @param {{ mode: Mode, summary: ReturnType<typeof summaryOf> }} props */
+export function Summary({ mode, summary: { ratings, skipped, completed, missedIds } }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const outlook = useOutlook();
+  const missed = usePages('readRowsOf', missedIds);
+  const remarks = [
+    completed > 0 && t('review.mastered', { completed }),
+    skipped > 0 && t('review.skipped', { skipped }),
+    MODES[mode].isRecorded ? outlook : t('review.notes.practice'),
+  ];
+
+  const figures = (
+    <View style={styles.figures}>
       <View style={styles.headline}>
-        <Icon name="check-circle-outline" size={44} tone="accent" />
+        <Icon name="check-circle-outline" size={36} tone="accent" />
         <Text role="heading" variant="title" style={styles.centred}>
-          {t('review.reviewed', { count: outcomes.length })}
+          {t(`review.finished.${mode}`, { count: ratings.length })}
         </Text>
-        {completed > 0 && <Text style={styles.centred}>{t('review.mastered', { completed })}</Text>}
-        {soonest && due !== undefined && (
-          <Text tone="muted" style={styles.centred}>
-            {due > 0
-              ? t('review.stillDue', { count: due })
-              : t('review.next', { day: describeDay(t, soonest, today) })}
+        {remarks.filter(Boolean).map((remark) => (
+          <Text key={`${remark}`} tone="muted" style={styles.centred}>
+            {remark}
           </Text>
-        )}
+        ))}
       </View>
-      <View>
-        {[...STARS].reverse().map((stars) => {
-          const count = outcomes.filter((rating) => rating.stars === stars).length;
-          return (
-            <View key={stars} style={styles.tally}>
-              <StarRow stars={stars} />
-              <Text tone={count > 0 ? 'text' : 'muted'}>{count}</Text>
-            </View>
-          );
-        })}
-      </View>
-    </>
+      {ratings.length > 0 && <Tally ratings={ratings} />}
+    </View>
+  );
+  const alone = <ScrollView tabIndex={0}>{figures}</ScrollView>;
+
+  return missedIds.length === 0 ? (
+    alone
+  ) : (
+    <ItemList
+      {...missed}
+      header={
+        <>
+          {figures}
+          <GroupHeading
+            label={t('review.missed')}
+            detail={t('counts.items', { count: missedIds.length })}
+          />
+        </>
+      }
+      empty={alone}
+    />
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  headline: { alignItems: 'center', gap: 8, paddingTop: 32, paddingBottom: 12 },
+  figures: { gap: 16, padding: GUTTER, backgroundColor: colours.page },
+  headline: { alignItems: 'center', gap: 4 },
   centred: { textAlign: 'center' },
-  tally: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-  },
 }));

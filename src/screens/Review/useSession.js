@@ -1,62 +1,83 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useNotebook } from '../../components/data/useNotebook';
-import { useToday } from '../../components/data/useToday';
+import { useRead } from '../../components/data/useRead';
 import { useTask } from '../../components/hooks/useTask';
+import {
+  advanced,
+  covered,
+  MODES,
+  placeOf,
+  startSession,
+  undone,
+  without,
+} from '../../notebook/review/session';
 
-/** @import { Item } from '../../notebook/items/readItems' */
-/** @import { Rating } from '../../notebook/review/reviews' */
-
-/**
- * The item and whether it is revealed are one value, so the next item cannot arrive uncovered.
- * @typedef {object} Session
- * @property {Item | null | undefined} item Undefined while it loads, and null at the end.
- * @property {boolean} isRevealed
- * @property {Rating[]} ratings
- * @property {Item | null} lastRated What Undo brings back.
- */
-
-/** @type {Session} */
-const START = { item: undefined, isRevealed: false, ratings: [], lastRated: null };
+/** @import { Stars } from '../../notebook/review/schedule' */
+/** @import { Mode } from '../../notebook/review/session' */
 
 /**
- * @param {string} firstItemId
- * @param {boolean} isSingleItem Ends after that item instead of going on through Today.
+ * Runs a session on the notebook. The current item is read together with its neighbours, so that
+ * neither a rating nor Undo waits for a read.
+ *
+ * @param {Mode} mode
+ * @param {string[]} itemIds
  */
-export function useSession(firstItemId, isSingleItem) {
+export function useSession(mode, itemIds) {
   const notebook = useNotebook();
-  const today = useToday();
-  const { run, error } = useTask();
-  const [session, setSession] = useState(START);
-  const { item, ratings, lastRated } = session;
+  const task = useTask();
+  const [session, setSession] = useState(() => startSession(mode, itemIds, Math.random));
+  // Leaving, as for Edit, covers the answer again.
+  useFocusEffect(useCallback(() => () => setSession(covered), []));
 
-  useEffect(() => {
-    run(async () => setSession({ ...START, item: await notebook.readItem(firstItemId) }));
-  }, [run, notebook, firstItemId]);
+  const place = placeOf(session);
+  const nearby = useRead(
+    'readEachItem',
+    Object.values(place).flatMap((id) => id ?? []),
+  );
+  /** @param {string | undefined} id */
+  const itemWith = (id) => nearby?.find((each) => each.id === id)?.item;
+
+  const deletedId = [place.current, place.next].find((id) => itemWith(id) === null);
+  if (deletedId) {
+    setSession(without(session, deletedId));
+  }
+
+  /** @param {Stars} [stars] */
+  const moveOn = (stars) =>
+    task.run(async () => {
+      const itemId = place.current;
+      if (itemId) {
+        const { isRecorded, takesCompleted } = MODES[session.mode];
+        const rating =
+          stars && isRecorded ? await notebook.rate(itemId, stars, { takesCompleted }) : undefined;
+        setSession(advanced(session, { itemId, stars, rating }));
+      }
+    });
 
   return {
-    ...session,
-    error,
+    session,
+    task,
+    isOver: place.current === undefined,
+    items: {
+      previous: itemWith(place.previous),
+      current: itemWith(place.current),
+      next: itemWith(place.next),
+    },
 
     reveal: () => setSession({ ...session, isRevealed: true }),
-
-    /** @param {import('../../notebook/review/schedule').Stars} stars */
-    rate: (stars) =>
-      run(async () => {
-        if (item) {
-          // Read first: a failure after the write would leave a rated item up for rating again.
-          const next = isSingleItem ? null : await notebook.readNextDue(today, item);
-          const rating = await notebook.rate(item.id, stars);
-          setSession({ ...START, item: next, ratings: [...ratings, rating], lastRated: item });
-        }
-      }),
-
+    rate: moveOn,
+    skip: () => moveOn(),
     undo: () =>
-      run(async () => {
-        if (lastRated) {
-          await notebook.undoRescheduling(ratings[ratings.length - 1]);
-          setSession({ ...START, item: lastRated, ratings: ratings.slice(0, -1) });
+      task.run(async () => {
+        const rating = session.outcomes.at(-1)?.rating;
+        if (rating) {
+          await notebook.undoRescheduling(rating);
         }
+        setSession(undone(session));
       }),
+    /** @param {string[]} ids */
+    practise: (ids) => setSession(startSession('practice', ids, Math.random)),
   };
 }

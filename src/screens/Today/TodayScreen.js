@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupHint } from './BackupHint';
+import { CatchUp } from './CatchUp';
 import { DraftBanner } from './DraftBanner';
 import { SubjectHeading } from './SubjectHeading';
 import { ImportButton } from '../../components/backup/ImportButton';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
+import { useNotebook } from '../../components/data/useNotebook';
 import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
+import { useTask } from '../../components/hooks/useTask';
 import { ItemRow } from '../../components/items/ItemRow';
 import { RuledList } from '../../components/items/RuledList';
 import { formatDay } from '../../components/language/dates';
 import { Message } from '../../components/layout/Message';
+import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SettingsButton } from '../../components/layout/SettingsButton';
 import { GUTTER } from '../../components/theme';
@@ -43,6 +47,8 @@ function withHeadings(rows, subjects, due) {
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { readDueIds } = useNotebook();
+  const { run, error } = useTask();
   const today = useToday();
   const subjects = useRead('readTodayCounts', today);
   const { rows, loadMore } = usePages('readToday', today);
@@ -55,8 +61,12 @@ export function TodayScreen() {
     [rows, subjects, due],
   );
   const review = useCallback(
-    (/** @type {string} */ itemId) => navigation.navigate('Review', { itemId }),
-    [navigation],
+    (/** @type {string | undefined} */ firstId) =>
+      run(async () => {
+        const itemIds = await readDueIds(today, firstId);
+        navigation.navigate('Review', { mode: 'review', itemIds });
+      }),
+    [run, readDueIds, today, navigation],
   );
 
   return (
@@ -70,11 +80,13 @@ export function TodayScreen() {
       {due + done > 0 && (
         <View style={styles.summary}>
           <Text variant="heading">{t('today.counts', { due, done })}</Text>
-          {rows?.[0] && (
-            <Button look="main" label={t('today.start')} onPress={() => review(rows[0].id)} />
+          {due > 0 && (
+            <Button look="main" label={t('today.start')} onPress={() => review(undefined)} />
           )}
         </View>
       )}
+      <Notice isInset message={error} />
+      <CatchUp />
       <RuledList
         rows={entries}
         loadMore={loadMore}

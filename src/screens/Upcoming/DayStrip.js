@@ -1,10 +1,11 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { formatDay } from '../../components/language/dates';
+import { usePageLayout } from '../../components/layout/usePageLayout';
 import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
 
 /** @import { Day } from '../../notebook/days' */
@@ -39,14 +40,28 @@ const DayCell = memo(
 );
 
 /**
+ * Scrolls the selected day to its middle.
  * @param {{ days: { day: Day, count: number }[], selected: Day, onSelect: (day: Day) => void }} props
  */
 export function DayStrip({ days, selected, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const { bodyWidth } = usePageLayout();
+  const [length, setLength] = useState(0);
+
+  // The cells are about equally wide, at any text size.
+  const index = days.findIndex(({ day }) => day === selected);
+  const middle = GUTTER + ((index + 0.5) / days.length) * (length - 2 * GUTTER);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, middle - bodyWidth / 2) });
+  }, [middle, bodyWidth]);
+
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={scroller}
+        onContentSizeChange={setLength}
         horizontal
         role="radiogroup"
         aria-label={t('upcoming.day')}

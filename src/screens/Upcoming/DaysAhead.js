@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayStrip } from './DayStrip';
@@ -6,13 +5,14 @@ import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
-import { formatDay } from '../../components/language/dates';
+import { formatDay, nameDay } from '../../components/language/dates';
+import { GroupHeading } from '../../components/layout/GroupHeading';
 import { Message } from '../../components/layout/Message';
 
-export function DaysAhead() {
+/** @param {{ picked: string, onPick: (day: string) => void }} props */
+export function DaysAhead({ picked, onPick }) {
   const { t } = useTranslation();
   const today = useToday();
-  const [picked, setPicked] = useState(today);
   const days = useRead('readUpcomingCounts', today);
   // The picked day leaves the strip when the date moves on.
   const day = picked > today && days?.some((each) => each.day === picked) ? picked : today;
@@ -21,7 +21,11 @@ export function DaysAhead() {
   return (
     days && (
       <>
-        <DayStrip days={days} selected={day} onSelect={setPicked} />
+        <DayStrip days={days} selected={day} onSelect={onPick} />
+        <GroupHeading
+          label={nameDay(t, day, today)}
+          detail={t('upcoming.due', { due: days.find((each) => each.day === day)?.count ?? 0 })}
+        />
         <ItemList
           {...pages}
           isUnderDay

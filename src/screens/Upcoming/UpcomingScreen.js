@@ -12,6 +12,7 @@ import { GUTTER } from '../../components/theme';
 export function UpcomingScreen() {
   const { t } = useTranslation();
   const [segment, setSegment] = useState(/** @type {'ahead' | 'history'} */ ('ahead'));
+  const [picked, setPicked] = useState('');
   return (
     <Screen isTab action={<SettingsButton />} title={t('tabs.Upcoming')}>
       <View style={styles.segments}>
@@ -22,7 +23,7 @@ export function UpcomingScreen() {
           onChange={setSegment}
         />
       </View>
-      {segment === 'history' ? <History /> : <DaysAhead />}
+      {segment === 'history' ? <History /> : <DaysAhead picked={picked} onPick={setPicked} />}
     </Screen>
   );
 }

@@ -1,0 +1,105 @@
+/** One pass over a list of items. Review, practice and marking differ only by `MODES`. */
+
+import { MISSED_UP_TO } from './schedule';
+
+/** @import { Rating } from './reviews' */
+/** @import { Stars } from './schedule' */
+
+export const MODES = {
+  review: { isRecorded: true, isShuffled: false, showsAnswers: false, takesCompleted: false },
+  practice: { isRecorded: false, isShuffled: true, showsAnswers: false, takesCompleted: true },
+  marking: { isRecorded: true, isShuffled: false, showsAnswers: true, takesCompleted: true },
+};
+
+/** @typedef {keyof typeof MODES} Mode */
+
+/**
+ * What became of an item. A skip has no stars, and practice has no rating to take back.
+ * @typedef {{ itemId: string, stars?: Stars, rating?: Rating }} Outcome
+ */
+
+/**
+ * The place in the list and whether it is revealed are one value, so the next item cannot arrive
+ * uncovered.
+ * @typedef {object} Session
+ * @property {Mode} mode
+ * @property {string[]} itemIds
+ * @property {Outcome[]} outcomes One for each item before the current one.
+ * @property {boolean} isRevealed
+ * @property {boolean} canUndo
+ */
+
+/**
+ * @param {string[]} ids
+ * @param {() => number} random
+ */
+function shuffled(ids, random) {
+  const all = [...ids];
+  for (let last = all.length - 1; last > 0; last--) {
+    const other = Math.floor(random() * (last + 1));
+    [all[last], all[other]] = [all[other], all[last]];
+  }
+  return all;
+}
+
+/**
+ * Hides the answer again, in the modes that hide it.
+ * @template {{ mode: Mode }} T
+ * @param {T} session
+ */
+export const covered = (session) => ({ ...session, isRevealed: MODES[session.mode].showsAnswers });
+
+/**
+ * @param {Mode} mode
+ * @param {string[]} ids
+ * @param {() => number} random From 0 up to 1.
+ * @returns {Session}
+ */
+export function startSession(mode, ids, random) {
+  const itemIds = MODES[mode].isShuffled ? shuffled(ids, random) : ids;
+  return covered({ mode, itemIds, outcomes: [], canUndo: false });
+}
+
+/**
+ * The current item, which is undefined at the end, and those on either side of it.
+ * @param {Session} session
+ * @returns {Record<'previous' | 'current' | 'next', string | undefined>}
+ */
+export const placeOf = ({ itemIds, outcomes: { length }, canUndo }) => ({
+  previous: canUndo ? itemIds[length - 1] : undefined,
+  current: itemIds[length],
+  next: itemIds[length + 1],
+});
+
+/** @type {(session: Session, outcome: Outcome) => Session} */
+export const advanced = (session, outcome) =>
+  covered({ ...session, outcomes: [...session.outcomes, outcome], canUndo: true });
+
+/** @type {(session: Session) => Session} */
+export const undone = (session) =>
+  covered({ ...session, outcomes: session.outcomes.slice(0, -1), canUndo: false });
+
+/**
+ * Leaves out an item that has not been reached, and turns out to have been deleted.
+ * @type {(session: Session, itemId: string) => Session}
+ */
+export const without = (session, itemId) => ({
+  ...session,
+  itemIds: session.itemIds.filter((id) => id !== itemId),
+});
+
+/** @param {Session} session */
+export function summaryOf({ outcomes }) {
+  const ratings = outcomes.flatMap(({ stars }) => stars ?? []);
+  /** @type {(outcome: Outcome) => boolean} */
+  const completes = ({ rating }) =>
+    rating?.before.state === 'active' && rating.after.state === 'completed';
+  return {
+    ratings,
+    skipped: outcomes.length - ratings.length,
+    completed: outcomes.filter(completes).length,
+    missedIds: outcomes
+      .filter(({ stars }) => stars && stars <= MISSED_UP_TO)
+      .map(({ itemId }) => itemId),
+  };
+}

@@ -1,0 +1,190 @@
+/** What keeps going wrong. docs/guide.md says what each figure counts. */
+
+import { lastDays } from '../days';
+import { readRows } from '../lists/rows';
+import { passing, WEAKEST_FIRST } from '../lists/search';
+import { MISSED_UP_TO } from '../review/schedule';
+
+/** @import { Day } from '../days' */
+/** @import { Row } from '../lists/rows' */
+/** @import { Sql } from '../ports' */
+
+/**
+ * What Stats looks at.
+ * @typedef {object} Scope
+ * @property {number} [days] The period, which ends with today. Without it, all time.
+ * @property {string} [subjectId]
+ */
+
+/** @typedef {{ id: string, name: string, count: number }} ReasonCount */
+/** @typedef {Row & { ratings: number, misses: number }} MissedRow */
+/** @typedef {{ day: Day, ratings: number, misses: number }} DayCount */
+
+/**
+ * A subject or a learning content that has been rated.
+ * @typedef {object} Area
+ * @property {string} subjectId
+ * @property {string} subject
+ * @property {string} colour
+ * @property {string} [learningContentId]
+ * @property {string} [learningContent]
+ * @property {number} ratings
+ * @property {number} average
+ */
+
+const MOST_MISSED = 10;
+const WEAK_PAPER_ITEMS = 10;
+
+/**
+ * The condition on reviews or totals that keeps the subject's, and its values. The plus has SQLite
+ * test each row as it passes, instead of looking up every item's.
+ * @param {Scope} scope
+ * @returns {[string, string[]]}
+ */
+const ofSubject = ({ subjectId }) =>
+  subjectId
+    ? ['+itemSeq IN (SELECT seq FROM items WHERE subjectId = ?)', [subjectId]]
+    : ['TRUE', []];
+
+/**
+ * The FROM and WHERE of the scope's reviews. They have no last day, since a rating given before a
+ * flight west can be dated tomorrow.
+ * @param {Scope} scope
+ * @param {Day} today
+ */
+function reviewsIn(scope, today) {
+  const [condition, params] = ofSubject(scope);
+  return {
+    clauses: `FROM reviews INDEXED BY reviewsByDay WHERE day >= ? AND ${condition}`,
+    params: [scope.days ? lastDays(scope.days, today).from : '', ...params],
+  };
+}
+
+/**
+ * A table with the columns of `ratingTotals`, and a row for each item that was rated in the scope.
+ * @param {Scope} scope
+ * @param {Day} today
+ */
+function totalsIn(scope, today) {
+  if (!scope.days) {
+    const [condition, params] = ofSubject(scope);
+    return { table: `(SELECT * FROM ratingTotals WHERE ${condition})`, params };
+  }
+  const { clauses, params } = reviewsIn(scope, today);
+  return {
+    table: `(SELECT itemSeq, count(*) AS ratings, sum(stars) AS stars,
+                    sum(stars <= ${MISSED_UP_TO}) AS misses ${clauses} GROUP BY itemSeq)`,
+    params,
+  };
+}
+
+/**
+ * Counts through All's own filters, so that a reason's row opens as many items as it says.
+ * @type {(sql: Sql, scope: Scope, today: Day) => Promise<ReasonCount[]>}
+ */
+function readReasons(sql, { days, subjectId }, today) {
+  const { clauses, params } = passing({
+    subjectId,
+    created: days ? lastDays(days, today) : undefined,
+  });
+  const among = params.length > 0 ? `WHERE itemSeq IN (SELECT i.seq ${clauses})` : '';
+  return sql(
+    `SELECT id, name, count
+     FROM (SELECT reasonId, count(*) AS count FROM itemReasons ${among} GROUP BY reasonId)
+     CROSS JOIN reasons ON id = reasonId ORDER BY count DESC, nameKey`,
+    params,
+  );
+}
+
+/**
+ * Sums rows that come in the order of their names, which then settles ties.
+ * @param {any[]} rows
+ * @param {'subjectId' | 'learningContentId'} key
+ * @returns {Area[]} The lowest average first, and of equals the one with more ratings.
+ */
+function rankedBy(rows, key) {
+  const areas = new Map();
+  for (const row of rows.filter((each) => each[key])) {
+    const { ratings = 0, stars = 0 } = areas.get(row[key]) ?? {};
+    areas.set(row[key], { ...row, ratings: ratings + row.ratings, stars: stars + row.stars });
+  }
+  return [...areas.values()]
+    .map(({ stars, ...area }) => ({ ...area, average: stars / area.ratings }))
+    .sort((a, b) => a.average - b.average || b.ratings - a.ratings);
+}
+
+/** @type {(sql: Sql, scope: Scope, today: Day) => Promise<{ subjects: Area[], learningContents: Area[] }>} */
+async function readAreas(sql, scope, today) {
+  const { table, params } = totalsIn(scope, today);
+  const rows = await sql(
+    `SELECT a.*, s.name AS subject, s.colour, c.name AS learningContent
+     FROM (SELECT learningContentId, subjectId, sum(t.ratings) AS ratings, sum(t.stars) AS stars
+           FROM items INDEXED BY itemsByLearningContent CROSS JOIN ${table} t ON t.itemSeq = seq
+           GROUP BY learningContentId, subjectId) a
+     CROSS JOIN subjects s ON s.id = a.subjectId
+     LEFT JOIN learningContents c ON c.id = a.learningContentId
+     ORDER BY s.nameKey, c.nameKey`,
+    params,
+  );
+  const ofSubjects = rows.map(({ learningContentId, learningContent, ...row }) => row);
+  return {
+    subjects: rankedBy(ofSubjects, 'subjectId'),
+    learningContents: rankedBy(rows, 'learningContentId'),
+  };
+}
+
+/** @type {(sql: Sql, scope: Scope, today: Day) => Promise<MissedRow[]>} */
+function readMostMissed(sql, scope, today) {
+  const { table, params } = totalsIn(scope, today);
+  const choice = `SELECT itemSeq, ratings, misses FROM ${table} t WHERE misses > 0
+                  ORDER BY misses DESC, ${WEAKEST_FIRST}, itemSeq DESC`;
+  return readRows(sql, choice, params, { offset: 0, limit: MOST_MISSED });
+}
+
+/**
+ * The days that have ratings, earliest first.
+ * @type {(sql: Sql, scope: Scope, today: Day) => Promise<DayCount[]>}
+ */
+async function readDays(sql, scope, today) {
+  const { clauses, params } = reviewsIn(scope, today);
+  return sql(
+    `SELECT day, count(*) AS ratings, sum(stars <= ${MISSED_UP_TO}) AS misses ${clauses}
+     GROUP BY day ORDER BY day`,
+    params,
+  );
+}
+
+/** @typedef {Awaited<ReturnType<typeof readStats>>} Stats */
+
+/**
+ * Every figure, with the scope that they are of.
+ * @param {Sql} sql
+ * @param {Scope} scope
+ * @param {Day} today
+ */
+export async function readStats(sql, scope, today) {
+  const [reasons, areas, mostMissed, days] = await Promise.all([
+    readReasons(sql, scope, today),
+    readAreas(sql, scope, today),
+    readMostMissed(sql, scope, today),
+    readDays(sql, scope, today),
+  ]);
+  return { scope, reasons, ...areas, mostMissed, days };
+}
+
+/**
+ * The items for a paper from weak areas, the weakest first.
+ * @param {Sql} sql
+ * @param {Scope} scope
+ * @param {Day} today
+ * @returns {Promise<string[]>}
+ */
+export async function readWeakestIds(sql, scope, today) {
+  const { table, params } = totalsIn(scope, today);
+  const rows = await sql(
+    `SELECT id FROM (SELECT itemSeq FROM ${table} t ORDER BY ${WEAKEST_FIRST}, itemSeq DESC LIMIT ?)
+     CROSS JOIN items ON seq = itemSeq`,
+    [...params, WEAK_PAPER_ITEMS],
+  );
+  return rows.map(({ id }) => id);
+}
