@@ -81,7 +81,7 @@ test('check 4: four stars on three due dates give 7, 14 and 28 days', async ({ l
     await returnToAppAt(page, `2027-01-${day}T12:00Z`);
     await learner.tap(/^Q, Maths, Due today/);
     await learner.tap('Reveal');
-    await learner.tap(`4 stars, Good, back in ${days} days`);
+    await learner.tap(`4 stars, Good, ${days} days to the next review`);
     await learner.tap('Done');
   }
   await learner.openTab('All');

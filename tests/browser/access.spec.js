@@ -34,6 +34,8 @@ for (const colorScheme of ['light', 'dark']) {
       const { button, heading, tap, openTab } = learner;
 
       await check('empty Today', button('Add a mistake'));
+      await openTab('Stats');
+      await check('empty Stats', heading('No stats yet'));
       await openTab('Add');
       await check('Add', button('Camera'));
       await learner.pickFile('Camera', worksheet());
@@ -60,11 +62,22 @@ for (const colorScheme of ['light', 'dark']) {
       await check('Today', button('Start review'));
       await tap('Start review');
       await check('Review', learner.image('Question image 1'));
+      await tap('Scratch pad');
+      await learner.drag([0.2, 0.3], [0.6, 0.7], await learner.image('Your working').boundingBox());
+      await check('scratch pad', button('Clear working'));
       await tap('Reveal');
       await check('revealed', button(/^1 star/));
       await tap(/^1 star/);
       await check('summary', button('Done'));
-      await tap('Done');
+      await tap('Retry 1 as practice');
+      await tap('Reveal');
+      await check('practice', button('5 stars, Easy'));
+      await tap('Back');
+      await openTab('Stats');
+      await check('Stats', learner.image(/^Chart/));
+      await learner.row('Missed 1 of 1').click();
+      await check('All, from Stats', button('Clear'));
+      await tap('Clear');
       await openTab('Upcoming');
       await check('Upcoming', heading('Nothing due today'));
       await learner.choose('History');

@@ -1,4 +1,4 @@
-import { expect, screenPixels, test } from './fixtures';
+import { expect, returnToAppAt, screenPixels, test } from './fixtures';
 import { AROUND_BOTH, OVER_ANSWER, picture, pixelsOf, worksheet } from '../support/pictures';
 
 /** Every frame that Chromium paints during `action`, on a slowed processor. */
@@ -105,6 +105,85 @@ test('no frame shows a masked answer or a hidden stroke: lists, the next item, z
   await learner.tap('Back');
   await learner.tap('Reveal');
   await expect.poll(async () => (await screenPixels(page)).countNear(RED_PEN)).toBeGreaterThan(500);
+});
+
+test('no frame shows a masked answer: Undo, lifting another mask, zoom, Skip, Edit, the summary, Stats, practice', async ({
+  learner,
+  page,
+}) => {
+  const blanks = {
+    yellow: { x: 0.1, y: 0.1, w: 0.2, h: 0.2 },
+    red: { x: 0.4, y: 0.4, w: 0.4, h: 0.3 },
+  };
+  const around = ({ x, y, w, h }) => ({ x: x - 0.04, y: y - 0.04, w: w + 0.08, h: h + 0.08 });
+  await learner.type('First');
+  await learner.photograph(
+    picture({ width: 800, height: 600, background: 'white', patches: Object.entries(blanks) }),
+    { masks: Object.values(blanks).map(around) },
+  );
+  await learner.save({ 'Question text': 'Blanks' });
+  await learner.tap('Start review');
+  await learner.rate(1);
+  await learner.rate(1);
+  await learner.tap('Done');
+  await returnToAppAt(page, '2027-01-06T10:00Z');
+  await learner.tap('Start review');
+  await learner.rate(1);
+  await learner.rate(1);
+  await expect.poll(async () => (await screenPixels(page)).count('red')).toBe(0);
+
+  const masks = page.getByTestId('mask').and(page.locator(':not([inert] *)'));
+  const pause = () => page.waitForTimeout(900);
+  /** Sent without waiting, since a slowed page would stretch the gap between them. */
+  async function tapsAt(...points) {
+    const session = await page.context().newCDPSession(page);
+    const send = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await Promise.all(
+      points.flatMap((point) => [send('touchStart', [point]), send('touchEnd', [])]),
+    );
+    await pause();
+  }
+
+  const frames = await framesDuring(page, async () => {
+    await learner.tap('Undo');
+    await expect(masks).toHaveCount(2);
+    await pause();
+    const [yellow, red] = await Promise.all(
+      [0, 1].map((n) => masks.nth(n).boundingBox().then(centreOf)),
+    );
+    await tapsAt(yellow);
+    await expect(masks).toHaveCount(1);
+
+    await tapsAt(red, red);
+    await learner.tap('Zoom out');
+    await tapsAt(red, { x: red.x + 25, y: red.y });
+    await pinch(page, red, 20, 20);
+    await pause();
+    await pinch(page, red, 20, 90);
+    await pause();
+    await learner.tap('Zoom out');
+    await learner.tap('Scratch pad');
+
+    await learner.tap('Edit');
+    await learner.tap('Back');
+    await expect(masks).toHaveCount(2);
+    await learner.tap('Edit');
+    await learner.save({ Note: 'Edited' });
+    await learner.tap('Skip');
+    await learner.tap('Done');
+
+    await learner.openTab('Stats');
+    await learner.row('Blanks').click();
+    await learner.tap('Clear');
+    await learner.tap('Practise');
+    await learner.tap('Skip');
+    await learner.tap('Skip');
+    await learner.heading('0 items practised').waitFor();
+  });
+
+  expect(frames.filter((frame) => frame.count('yellow') > 1000).length).toBeGreaterThan(0);
+  expect(frames.filter((frame) => frame.count('red') > 0)).toHaveLength(0);
 });
 
 test('a pinch in the Editor zooms about the fingers and draws nothing', async ({

@@ -31,27 +31,32 @@ export function useDrag({ name, countPinches = () => 0, ...options }) {
   const [preview, setPreview] = useState(/** @type {Edit | null} */ (null));
 
   const gesture = useMemo(() => {
-    /** @type {{ from: Point, pinches: number, drag?: Drag<Edit> } | null} */
-    let touch = null;
+    /**
+     * In an object, because Babel's worklets plugin gives a gesture's callbacks copies of variables.
+     * @type {{ touch?: { from: Point, pinches: number, drag?: Drag<Edit> } }}
+     */
+    const finger = {};
 
     /** @param {Point} point */
     const inContent = (point) => toContent(point, latest.current.viewport);
 
     /** @param {Point} point */
     function begin(point) {
-      touch = { from: inContent(point), pinches: latest.current.countPinches() };
+      finger.touch = { from: inContent(point), pinches: latest.current.countPinches() };
     }
 
     // The first finger of a pinch begins a drag too, which must come to nothing.
-    const currentDrag = () =>
-      touch?.pinches === latest.current.countPinches()
+    function currentDrag() {
+      const { touch } = finger;
+      return touch?.pinches === latest.current.countPinches()
         ? (touch.drag ??= latest.current.start(touch.from))
         : null;
+    }
 
     /** @param {Point} to */
     function end(to) {
       const drag = currentDrag();
-      touch = null;
+      finger.touch = undefined;
       if (drag) {
         latest.current.commit((drag.endAt ?? drag.moveTo)(to));
       }
@@ -71,7 +76,7 @@ export function useDrag({ name, countPinches = () => 0, ...options }) {
       .withTestId(name ? `${name} tap` : 'tap')
       .maxDistance(2 * SLOP)
       .onBegin(begin)
-      .onEnd((_, isComplete) => isComplete && touch && end(touch.from));
+      .onEnd((_, isComplete) => isComplete && finger.touch && end(finger.touch.from));
     return Gesture.Exclusive(pan, tap);
   }, [latest, name]);
 

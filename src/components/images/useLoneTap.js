@@ -21,7 +21,7 @@ export function useLoneTap(onTap, countPinches) {
   useEffect(() => () => clearTimeout(waiting.current), []);
 
   return useMemo(() => {
-    let touch = { isFirst: true, pinches: 0 };
+    const touch = { isFirst: true, pinches: 0 };
 
     /** @param {() => void} [ifAlone] */
     function awaitAnother(ifAlone) {
@@ -36,7 +36,8 @@ export function useLoneTap(onTap, countPinches) {
       .withTestId('lone tap')
       .maxDistance(SLOP)
       .onBegin(() => {
-        touch = { isFirst: waiting.current === undefined, pinches: countPinches() };
+        touch.isFirst = waiting.current === undefined;
+        touch.pinches = countPinches();
         clearTimeout(waiting.current);
       })
       .onFinalize(({ x, y }, isTap) => {

@@ -8,6 +8,7 @@ import { MAX_WIDTH } from '../theme';
 /** @import { Point, Size } from '../../notebook/images/geometry' */
 /** @import { Viewport } from './viewport' */
 
+const ORIGIN = { x: 0, y: 0 };
 const BUTTON_SCALE = 2.5;
 const MOST_BEYOND_BUTTON = 3.2;
 
@@ -39,9 +40,8 @@ export function useZoom(content, frameAt, margin) {
 
     const resetZoom = () => setWanted(UNZOOMED);
 
-    let focus = { x: 0, y: 0 };
-    let start = { viewport: UNZOOMED, focus };
-    let pinches = 0;
+    // In an object, because Babel's worklets plugin gives a gesture's callbacks copies of variables.
+    const fingers = { focus: ORIGIN, start: { viewport: UNZOOMED, focus: ORIGIN }, pinches: 0 };
 
     /**
      * The pinch's own focal point is in window coordinates in the browser, and jumps when one finger
@@ -50,7 +50,7 @@ export function useZoom(content, frameAt, margin) {
      */
     function followFingers({ allTouches: [first, second] }) {
       if (second) {
-        focus = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+        fingers.focus = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
       }
     }
 
@@ -59,21 +59,22 @@ export function useZoom(content, frameAt, margin) {
       .withTestId('pinch')
       .onTouchesDown((event) => {
         // Two fingers that never move apart start no pinch, and must not count as a tap either.
-        pinches += Number(event.allTouches.length > 1);
+        fingers.pinches += Number(event.allTouches.length > 1);
         followFingers(event);
       })
       .onTouchesMove(followFingers)
       .onStart(() => {
-        pinches++;
-        start = { viewport: latest.current.viewport, focus };
+        fingers.pinches++;
+        fingers.start = { viewport: latest.current.viewport, focus: fingers.focus };
       })
-      .onUpdate(({ scale }) =>
-        setWanted(zoomed(start.viewport, scale, maxScale(), start.focus, focus)),
-      );
+      .onUpdate(({ scale }) => {
+        const { start, focus } = fingers;
+        setWanted(zoomed(start.viewport, scale, maxScale(), start.focus, focus));
+      });
 
     return {
       pinch,
-      countPinches: () => pinches,
+      countPinches: () => fingers.pinches,
       zoomBy,
       resetZoom,
 
@@ -84,7 +85,7 @@ export function useZoom(content, frameAt, margin) {
       panBy(delta) {
         const from = latest.current.viewport;
         const to = latest.current.settle({ ...from, x: from.x + delta.x, y: from.y + delta.y });
-        zoomBy(1, { x: 0, y: 0 }, delta);
+        zoomBy(1, ORIGIN, delta);
         return { x: from.x + delta.x - to.x, y: from.y + delta.y - to.y };
       },
 

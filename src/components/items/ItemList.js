@@ -4,11 +4,10 @@ import { useOpenItem } from './useOpenItem';
 
 /** @import { Row } from '../../notebook/lists/rows' */
 
-/** @param {Row} row */
-const keyOf = (row) => row.id;
-
 /**
- * A list whose rows open Item detail or, during a selection, join and leave it.
+ * A list whose rows open Item detail or, during a selection, join and leave it. They are keyed
+ * by place: keyed by item they would keep their old order for the keyboard after a new sort.
+ *
  * @param {object} props
  * @param {Row[] | undefined} props.rows
  * @param {() => void} props.loadMore
@@ -24,7 +23,6 @@ export function ItemList({ isUnderDay, selected, onToggle, ...list }) {
   return (
     <RuledList
       {...list}
-      keyExtractor={keyOf}
       renderItem={({ item }) => (
         <ItemRow
           row={item}

@@ -60,7 +60,8 @@ export function RatingBar({ schedule, onRate }) {
               style={styles.rating}
             >
               <Text maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.word}>
-                {word}
+                {/* The space is for tools that match a button's text to its name. */}
+                {`${word} `}
               </Text>
               <View style={styles.stars}>
                 {STARS.slice(0, stars).map((star) => (
