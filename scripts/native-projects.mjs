@@ -97,6 +97,15 @@ function checkReminders(manifest) {
   assert.ok(existsSync(`${ANDROID}/res/drawable/${icon}.xml`), `${icon} is a drawable`);
 }
 
+function checkBilling(manifest) {
+  const asked = namesOf(manifest['uses-permission'].filter(({ $ }) => !$['tools:node']));
+  assert.ok(
+    asked.includes('com.android.vending.BILLING') && asked.includes('android.permission.INTERNET'),
+  );
+  const [, id] = read('android/app/build.gradle').match(/applicationId "(.+)"/);
+  assert.ok(read('src/notebook/subscription/product.js').includes(`androidPackage: '${id}'`));
+}
+
 export const checkProject = {
   async ios() {
     const info = plist.default.parse(read(`${IOS}/Info.plist`));
@@ -112,5 +121,6 @@ export const checkProject = {
     await checkAndroidLanguages(application);
     await checkAndroidDocuments(application);
     checkReminders(manifest);
+    checkBilling(manifest);
   },
 };

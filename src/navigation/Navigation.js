@@ -9,6 +9,7 @@ import { useCallback, useMemo } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { Tabs } from './Tabs';
+import { useFreshSubscription } from './useFreshSubscription';
 import { useReminders } from './useReminders';
 import { useNotebook } from '../components/data/useNotebook';
 import { useBackButton } from '../components/hooks/useBackButton';
@@ -21,6 +22,7 @@ import { MetadataScreen } from '../screens/Metadata/MetadataScreen';
 import { NamesScreen } from '../screens/Names/NamesScreen';
 import { PaperScreen } from '../screens/Paper/PaperScreen';
 import { PapersScreen } from '../screens/Papers/PapersScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
@@ -64,6 +66,7 @@ export function Navigation() {
 
   const { getDraftState } = useNotebook();
   useChosenLanguage();
+  useFreshSubscription();
   useReminders(
     // An unfinished item is safe, and waits on Today. A Save under way ends there anyway.
     useCallback(() => {
@@ -84,6 +87,7 @@ export function Navigation() {
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="Paper" component={PaperScreen} />
         <Stack.Screen name="Papers" component={PapersScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Names" component={NamesScreen} />
       </Stack.Navigator>

@@ -18,6 +18,7 @@ import { createFileKeeper } from './storage/createFileKeeper';
 import { createReserve } from './storage/createReserve';
 import { openDatabase } from './storage/openDatabase';
 import { restoreSpareCopies } from './storage/spareCopies';
+import { createSubscription } from './subscription/createSubscription';
 
 /** @import { Device } from './ports' */
 /** @import { Database, Transaction } from './storage/database' */
@@ -92,6 +93,7 @@ export async function openNotebook(device) {
     ...createNameEditor(parts),
     ...createArchives(parts),
     ...createPrinting(parts),
+    ...createSubscription(parts),
     deleteItems: writer.deleteItems,
     retag: write(retag),
     /** @param {Partial<import('./settings/settings').Settings>} changes */

@@ -122,6 +122,7 @@
  * @property {Exchange} exchange
  * @property {Codec} codec
  * @property {import('./print/lettering').Lettering} lettering
+ * @property {import('./subscription/billing').Billing} billing
  * @property {() => Promise<Model>} loadEraser
  * @property {() => number} now Milliseconds since the epoch.
  */

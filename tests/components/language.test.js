@@ -19,7 +19,8 @@ const flatten = (tree, prefix = '') =>
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const KEYS = [...new Set(flatten(en).map(([key]) => key.replace(PLURAL, '')))];
-const slotsOf = (text) => (text.match(/{{\w+/g) ?? []).sort();
+// A plural form may put its count in words.
+const slotsOf = (text) => (text.match(/{{(?!count)\w+/g) ?? []).sort();
 
 test.each([
   ['en', en],

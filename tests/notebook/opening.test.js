@@ -1,3 +1,4 @@
+import { openBilling } from '../../src/device/billing';
 import { codec } from '../../src/device/codec';
 import { exchange } from '../../src/device/exchange';
 import { files } from '../../src/device/files';
@@ -62,7 +63,7 @@ test('foreign keys and full flushes are on', async () => {
   await phone.restart();
   const sql = await openSql();
   expect(await sql('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
-  await openNotebook({ sql, files, exchange, codec, now });
+  await openNotebook({ sql, files, exchange, codec, billing: openBilling(), now });
   expect(await sql('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
   await expect(sql('DELETE FROM subjects')).rejects.toThrow('FOREIGN KEY');
 });
@@ -72,7 +73,7 @@ test('a first start that is killed at any write leaves a notebook that opens', a
   for (let hasStruck = true; hasStruck; write++) {
     phone.wipe();
     const mishap = phone.planMishap('kill', write);
-    openNotebook({ sql: await openSql(), files, exchange, codec, now });
+    openNotebook({ sql: await openSql(), files, exchange, codec, billing: openBilling(), now });
     await phone.settle();
     hasStruck = mishap.hasStruck;
     await add(await reopen(), { questionText: 'Q' });

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
+import { openBilling } from '../../src/device/billing';
 import { codec } from '../../src/device/codec';
 import { loadEraser } from '../../src/device/eraserModel';
 import { exchange } from '../../src/device/exchange';
@@ -40,6 +41,7 @@ export async function reopen({ restarts = true } = {}) {
     codec,
     lettering,
     loadEraser,
+    billing: openBilling(),
     now,
   });
   await phone.settle();

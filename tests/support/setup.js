@@ -7,6 +7,7 @@ import { NativeModules } from 'react-native';
 
 import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
+import { shop } from './native/iap';
 import { NotifeeApiModule, notifications } from './native/notifications';
 import { proxy } from './native/opSqlite';
 import { runtime } from './native/tflite';
@@ -28,6 +29,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-image', () => require('./native/expoImage'));
 jest.mock('expo-image-manipulator', () => require('./native/imageManipulator'));
+jest.mock('react-native-iap', () => require('./native/iap'));
 jest.mock('react-native-image-crop-picker', () => require('./native/picker'));
 jest.mock(
   'react-native-safe-area-context',
@@ -43,7 +45,7 @@ beforeEach(async () => {
   await phone.settle();
   global.setTimeZone('Europe/London');
   phone.wipe();
-  [decoder, documents, notifications, runtime].forEach((double) => double.reset());
+  [decoder, documents, notifications, runtime, shop].forEach((double) => double.reset());
 });
 
 // A warning or an error in the console fails the test. The stack navigator's import gives the first

@@ -7,6 +7,7 @@ import { LIMITS } from '../limits';
 import { readLastSubject } from '../names/names';
 import { NotebookError } from '../NotebookError';
 import { readLooseFiles } from '../storage/looseFiles';
+import { checkNewItemAllowed } from '../subscription/plan';
 import { isLongerThan } from '../text/isLongerThan';
 
 /** @import { Draft, OpenedAs } from './drafts' */
@@ -17,9 +18,9 @@ import { isLongerThan } from '../text/isLongerThan';
 
 /**
  * Takes an item from its first photo or word, through the draft, to the writer.
- * @param {Pick<Parts, 'db' | 'drafts' | 'images' | 'keeper' | 'writer'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'images' | 'keeper' | 'writer'>} parts
  */
-export function createCapture({ db, drafts, images, keeper, writer }) {
+export function createCapture({ db, device, drafts, images, keeper, writer }) {
   /** @param {Draft} draft */
   function begin(draft) {
     if (drafts.getState().hasWork) {
@@ -70,6 +71,9 @@ export function createCapture({ db, drafts, images, keeper, writer }) {
       /** @type {Draft | null} */
       let next = null;
       async function gather() {
+        if (!draft.isEdit) {
+          await db.read((sql) => checkNewItemAllowed(sql, device.now()));
+        }
         const sides = [];
         for (const side of draft.sides) {
           sides.push(await images.bakeErasure(side));

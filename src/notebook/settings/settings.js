@@ -19,6 +19,7 @@ export const NO_ENTITLEMENT = {
   entitlementActive: false,
   entitlementCheckedAt: 0,
   entitlementSeenAt: 0,
+  isCustomer: false,
 };
 
 /** @type {Settings} */

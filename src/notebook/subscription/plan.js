@@ -6,23 +6,29 @@ import { readSettings } from '../settings/settings';
 /** @import { Sql } from '../ports' */
 
 /**
- * What the store last said, and when. `entitlementSeenAt` is the latest time that the clock has
- * shown since.
- * @typedef {{ entitlementActive: boolean, entitlementCheckedAt: number, entitlementSeenAt: number }} Entitlement
+ * @typedef {object} Entitlement
+ * @property {boolean} entitlementActive What the store last said,
+ * @property {number} entitlementCheckedAt and when.
+ * @property {number} entitlementSeenAt The latest time that the clock has shown since.
+ * @property {boolean} isCustomer A purchase has been begun or found, so the store may have news.
  */
 
 export const FREE = { items: 100, paperQuestions: 10 };
-export const GRACE_DAYS = 7;
 
-const GRACE_MS = GRACE_DAYS * 24 * 60 * 60_000;
+const NEAR = 10;
+const GRACE_MS = 7 * 24 * 60 * 60_000;
 // A phone corrects its own clock by less than this.
 const DRIFT_MS = 10 * 60_000;
+
+/** @param {number} itemCount */
+export const isNearLimit = (itemCount) => itemCount >= FREE.items - NEAR;
 
 /**
  * A subscription is `unconfirmed` once the store has been silent for too long. A clock that was set
  * back cannot say how long that was, so it has the same effect.
  * @param {Entitlement} entitlement
  * @param {number} now
+ * @returns {'free' | 'subscribed' | 'unconfirmed'}
  */
 function statusOf({ entitlementActive, entitlementCheckedAt, entitlementSeenAt }, now) {
   if (!entitlementActive) {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SourceSheet } from './SourceSheet';
+import { useLimitNote } from './useLimitNote';
 import { useNotebook } from '../../components/data/useNotebook';
 import { WaitingDraftSheet } from '../../components/drafts/WaitingDraftSheet';
 
@@ -15,6 +16,7 @@ export function AddScreen({ route }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
+  const limitNote = useLimitNote();
   const [waiting, setWaiting] = useState(() => {
     const { draft, hasWork } = notebook.getDraftState();
     return !kind && hasWork ? draft : null;
@@ -53,6 +55,7 @@ export function AddScreen({ route }) {
   ) : (
     <SourceSheet
       title={kind ? t(`add.to.${kind}`) : t('common.addMistake')}
+      detail={kind ? undefined : limitNote}
       offersTyping={!kind}
       onContent={add}
       onClose={navigation.goBack}

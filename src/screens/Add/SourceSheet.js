@@ -36,11 +36,12 @@ const SOURCE_WIDTH = 66;
 /**
  * @param {object} props
  * @param {string} props.title
+ * @param {string} [props.detail]
  * @param {boolean} props.offersTyping
  * @param {(content: Content) => Promise<void>} props.onContent
  * @param {() => void} props.onClose
  */
-export function SourceSheet({ title, offersTyping, onContent, onClose }) {
+export function SourceSheet({ title, detail, offersTyping, onContent, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
@@ -68,7 +69,7 @@ export function SourceSheet({ title, offersTyping, onContent, onClose }) {
     refusal && t(`add.refusals.${refusal.type === 'denied' ? refusal.permission : refusal.type}`);
 
   return (
-    <Sheet title={title} onClose={() => !isStoring && onClose()}>
+    <Sheet title={title} detail={detail} onClose={() => !isStoring && onClose()}>
       <Notice message={message ?? task.error} />
       {denial?.openSettings && (
         <Button label={t('common.openSettings')} onPress={denial.openSettings} />

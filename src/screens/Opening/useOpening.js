@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { speak } from '../../components/language/i18n';
+import { openBilling } from '../../device/billing';
 import { codec } from '../../device/codec';
 import { loadEraser } from '../../device/eraserModel';
 import { exchange } from '../../device/exchange';
@@ -38,6 +39,7 @@ export function useOpening() {
         codec,
         lettering,
         loadEraser,
+        billing: openBilling(),
         now: () => Date.now(),
       });
       speak((await notebook.readSettings()).language);

@@ -6,6 +6,7 @@ import { ClearAllRow } from './ClearAllRow';
 import { LanguageRow } from './LanguageRow';
 import { ReminderRows } from './ReminderRows';
 import { StorageRow } from './StorageRow';
+import { SubscriptionRows } from './SubscriptionRows';
 import { version } from '../../../package.json';
 import { BackupProgress } from '../../components/backup/BackupProgress';
 import { useBackup } from '../../components/backup/useBackup';
@@ -76,6 +77,9 @@ export function SettingsScreen() {
               <Icon name="chevron-right" tone="outline" />
             </ListRow>
           ))}
+
+          <Group title={t('subscription.title')} />
+          <SubscriptionRows />
 
           <Group title={t('settings.app')} />
           <LanguageRow language={settings.language} />
