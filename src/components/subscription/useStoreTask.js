@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTask } from '../hooks/useTask';
@@ -10,6 +11,8 @@ export function useStoreTask() {
   const { t } = useTranslation();
   const task = useTask();
   const [outcome, setOutcome] = useState(/** @type {StoreOutcome | null} */ (null));
+  // Another screen may ask the store something else.
+  useFocusEffect(useCallback(() => () => setOutcome(null), []));
 
   /** @returns {{ news?: string, error?: string }} */
   function describe() {

@@ -30,6 +30,7 @@ export function PaywallScreen({ route }) {
   const colours = useColours();
   const navigation = useNavigation();
   const notebook = useNotebook();
+  const isSandbox = notebook.storeName === 'sandbox';
   const status = usePlan()?.status;
   const { offer, trouble, retry } = useOffer();
   const task = useStoreTask();
@@ -61,11 +62,9 @@ export function PaywallScreen({ route }) {
           <Text variant="heading" style={styles.centred}>
             {t(`subscription.price.${offer.unit}`, { price: offer.price, count: offer.count })}
           </Text>
-          {notebook.storeName === 'sandbox' && (
-            <Text variant="caption" tone="star" style={styles.centred}>
-              {t('subscription.sandbox')}
-            </Text>
-          )}
+          <Text variant="caption" tone={isSandbox ? 'star' : 'muted'} style={styles.centred}>
+            {t(isSandbox ? 'subscription.sandbox' : 'subscription.renews')}
+          </Text>
           <Button
             look="main"
             label={t('subscription.subscribe')}
