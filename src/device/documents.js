@@ -97,7 +97,9 @@ export async function saveFile({ uri, name, mimeType }) {
 /**
  * Opens the share sheet. The chosen app may read the file after this has resolved.
  * @param {OutgoingFile} file
+ * @returns {Promise<boolean>} True once an app is chosen, false when cancelled.
  */
 export async function shareFile({ uri, mimeType }) {
-  await loadShare().open({ url: uri, type: mimeType, failOnCancel: false });
+  const { success } = await loadShare().open({ url: uri, type: mimeType, failOnCancel: false });
+  return success;
 }

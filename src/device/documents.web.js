@@ -34,4 +34,4 @@ export async function saveFile(file) {
 }
 
 /** @type {typeof import('./documents').shareFile} */
-export const shareFile = async (file) => download(file);
+export const shareFile = saveFile;

@@ -19,9 +19,9 @@ export async function backUp(notebook, watcher) {
 
 export async function share(notebook, ids, withHistory = false) {
   let bytes;
-  await notebook.shareItems('Shared', { ids, withHistory }, async ({ uri }) => {
-    bytes = phone.readUri(uri);
-  });
+  await notebook.shareItems('Shared', { ids, withHistory }, async ({ uri }) =>
+    Boolean((bytes = phone.readUri(uri))),
+  );
   return bytes;
 }
 
@@ -72,7 +72,7 @@ export function everything() {
   const all = tables();
   const idOf = new Map(all.items.map(({ seq, id }) => [seq, id]));
   const hashOf = (path) => createHash('sha1').update(phone.read(path)).digest('hex');
-  const owner = (row) => `${idOf.get(row.itemSeq) ?? row.sideId ?? ''}`;
+  const owner = (row) => `${idOf.get(row.itemSeq) ?? row.sideId ?? row.paperId ?? ''}`;
 
   const comparable = ({ seq, itemSeq, position, ...row }) => ({
     ...Object.fromEntries(

@@ -1,10 +1,12 @@
 import { dayOf } from '../days';
 import { NotebookError } from '../NotebookError';
+import { shareOutgoing, writeOutgoing } from '../outgoing';
 import { readSettings, writeSettings } from '../settings/settings';
 
 /** @import { Choice } from './exportArchive' */
 /** @import { Archive } from './openArchive' */
 /** @import { Parts } from '../openNotebook' */
+/** @import { Deliver } from '../outgoing' */
 /** @import { Exchange, Sql } from '../ports' */
 /** @import { Watcher } from '../progress' */
 
@@ -60,26 +62,18 @@ export function createArchives(parts) {
    * @param {Choice | null} choice
    * @param {Watcher} watcher
    */
-  async function write(title, choice, watcher) {
-    const name = `${title} ${dayOf(device.now())}.zip`;
-    const outgoing = await device.exchange.create(name);
-    try {
-      const result = await keeper.run(() => load.exportArchive()(parts, outgoing, choice, watcher));
-      const file = { uri: await outgoing.finish(), name, mimeType: 'application/zip' };
-      return { ...result, file, discard: outgoing.discard };
-    } catch (error) {
-      await outgoing.discard();
-      throw error;
-    }
-  }
-
-  /** @typedef {{ uri: string, name: string, mimeType: string }} NamedFile */
+  const write = (title, choice, watcher) =>
+    writeOutgoing(
+      device.exchange,
+      { name: `${title} ${dayOf(device.now())}.zip`, mimeType: 'application/zip' },
+      (file) => keeper.run(() => load.exportArchive()(parts, file, choice, watcher)),
+    );
 
   return {
     /**
      * Counts as a backup only if `save` says that the file was saved.
      * @param {string} title Begins the file's name.
-     * @param {(file: NamedFile) => Promise<boolean>} save
+     * @param {Deliver} save
      * @param {Watcher} [watcher]
      */
     async backUp(title, save, watcher = {}) {
@@ -92,15 +86,14 @@ export function createArchives(parts) {
     },
 
     /**
-     * The receiving app may read the file later, so it stays until the next start.
      * @param {string} title
      * @param {Choice} choice
-     * @param {(file: NamedFile) => Promise<void>} share
+     * @param {Deliver} share
      * @param {Watcher} [watcher]
      */
     async shareItems(title, choice, share, watcher = {}) {
-      const { file, discard, lostImages } = await write(title, choice, watcher);
-      await share(file).catch((error) => discard().then(() => Promise.reject(error)));
+      const { lostImages, ...outgoing } = await write(title, choice, watcher);
+      await shareOutgoing(outgoing, share);
       return { lostImages };
     },
 

@@ -42,8 +42,9 @@ function slimmerOf({ fileEntries, pendingErrors }) {
 /**
  * @param {OutgoingFile} file
  * @param {number} now
+ * @param {zip.ZipWriterConstructorOptions} [options]
  */
-export function writeZip(file, now) {
+export function writeZip(file, now, options) {
   // Headers come as many small pieces, and each write to a file has a fixed cost.
   const buffer = new Uint8Array(2 * CHUNK_BYTES);
   let used = 0;
@@ -65,7 +66,7 @@ export function writeZip(file, now) {
     },
     close: flush,
   });
-  const writer = new zip.ZipWriter(sink, { ...STORED, lastModDate: new Date(now) });
+  const writer = new zip.ZipWriter(sink, { ...STORED, lastModDate: new Date(now), ...options });
   const slim = slimmerOf(writer);
 
   return {

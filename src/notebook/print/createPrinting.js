@@ -1,2 +1,82 @@
-/** @param {import('../openNotebook').Parts} _parts */
-export const createPrinting = (_parts) => ({});
+import { faultInCount, faultInTitle } from './design';
+import { deletePaper, keepPaper } from './papers';
+import { LIMITS } from '../limits';
+import { NotebookError } from '../NotebookError';
+import { shareOutgoing } from '../outgoing';
+import { checkPaperAllowed } from '../subscription/plan';
+
+/** @import { Design } from './design' */
+/** @import { ListKind, Words } from './printout' */
+/** @import { Fault } from '../NotebookError' */
+/** @import { Deliver } from '../outgoing' */
+/** @import { Watcher } from '../progress' */
+
+/** @param {Fault | null} fault */
+function refuse(fault) {
+  if (fault) {
+    throw new NotebookError(fault.code, fault.details);
+  }
+}
+
+/** @param {Design} design */
+const checkDesign = ({ title, itemIds }) =>
+  refuse(faultInTitle(title) ?? faultInCount(itemIds.length));
+
+/** @param {import('../openNotebook').Parts} parts */
+export function createPrinting(parts) {
+  const { db, device, reserve } = parts;
+  /** @type {ReturnType<typeof import('./createPress').createPress> | undefined} */
+  let press;
+  // The PDF library is large, and most runs never need it.
+  const loadPress = () => (press ??= require('./createPress').createPress(parts));
+
+  return {
+    /**
+     * @param {{ kind: ListKind, itemIds: string[] }} order
+     * @param {Words} words
+     * @param {Deliver} share
+     * @param {Watcher} [watcher]
+     */
+    async exportPdf(order, words, share, watcher = {}) {
+      refuse(faultInCount(order.itemIds.length, LIMITS.pdfItems));
+      const printed = await loadPress().print(order, words, watcher);
+      return { isShared: await shareOutgoing(printed, share), lostImages: printed.lostImages };
+    },
+
+    /**
+     * The paper is stored once its file is made, since the app may be closed behind the share sheet.
+     * @param {Design} design
+     * @param {string | null} earlierId The past paper that it was made from.
+     * @param {Words} words
+     * @param {Deliver} share
+     * @param {Watcher & { onKept?: (paperId: string) => void }} [watcher]
+     */
+    async exportPaper(design, earlierId, words, share, watcher = {}) {
+      checkDesign(design);
+      await db.read((sql) => checkPaperAllowed(sql, device.now(), design.itemIds.length));
+      const printed = await loadPress().print({ kind: 'paper', ...design }, words, watcher);
+      const { title, itemIds } = printed.printout;
+
+      await shareOutgoing(printed, async (file) => {
+        const kept = { ...design, title, itemIds };
+        const paperId = await db.write((tx) => keepPaper(tx, device.now(), kept, earlierId));
+        watcher.onKept?.(paperId);
+        return share(file);
+      });
+      return { lostImages: printed.lostImages };
+    },
+
+    /**
+     * @param {Design} design
+     * @param {Words} words
+     * @param {Watcher} [watcher]
+     */
+    async previewPaper(design, words, watcher = {}) {
+      checkDesign(design);
+      return loadPress().preview({ kind: 'paper', ...design }, words, watcher);
+    },
+
+    /** @param {string} id */
+    deletePaper: (id) => reserve.write((tx) => deletePaper(tx, id)),
+  };
+}

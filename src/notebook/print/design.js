@@ -61,15 +61,13 @@ export function faultInCount(count, limit = LIMITS.paperItems) {
   return count === 0 ? { code: 'nothing-to-print' } : null;
 }
 
-/**
- * @param {string[]} ids
- * @param {string} id
- * @param {number} by How many places later.
- */
-export function moved(ids, id, by) {
+/** @param {{ subject: string }[]} items */
+export const subjectsOf = (items) => [...new Set(items.map(({ subject }) => subject))];
+
+/** @type {(ids: string[], id: string, index: number) => string[]} */
+export function moved(ids, id, index) {
   const others = ids.filter((other) => other !== id);
-  others.splice(Math.max(ids.indexOf(id) + by, 0), 0, id);
-  return others;
+  return [...others.slice(0, index), id, ...others.slice(index)];
 }
 
 /**

@@ -12,9 +12,6 @@ import { groupedBy, insert, list, update } from '../storage/statements';
 /** @import { Transaction } from '../storage/database' */
 /** @typedef {Design & { id: string, createdAt: number }} Paper */
 
-/** Those of a list of ids that are items, each with its place in the list as `key`. */
-const LISTED_ITEMS = 'json_each(?) listed CROSS JOIN items ON items.id = listed.value';
-
 /**
  * Newest first.
  * @param {Sql} sql
@@ -27,15 +24,14 @@ export async function readPapers(sql, id = null) {
     [id],
   );
   const questions = await sql(
-    `SELECT paperId, id FROM paperItems JOIN items ON seq = itemSeq
-     WHERE paperId = coalesce(?, paperId) ORDER BY position`,
+    'SELECT paperId, itemId FROM paperItems WHERE paperId = coalesce(?, paperId) ORDER BY position',
     [id],
   );
   const questionsOf = groupedBy(questions, 'paperId');
   return papers.map((paper) => ({
     ...paper,
     withAnswers: Boolean(paper.withAnswers),
-    itemIds: questionsOf(paper.id).map((item) => item.id),
+    itemIds: questionsOf(paper.id).map(({ itemId }) => itemId),
   }));
 }
 
@@ -49,21 +45,22 @@ export const readPaper = async (sql, id) => (id && (await readPapers(sql, id))[0
  * @returns {Promise<Row[]>}
  */
 export const readPaperRows = (sql, itemIds) =>
-  readRows(sql, `SELECT seq AS itemSeq FROM ${LISTED_ITEMS} ORDER BY listed.key`, [list(itemIds)], {
-    offset: 0,
-    limit: itemIds.length,
-  });
+  readRows(
+    sql,
+    `SELECT seq AS itemSeq FROM json_each(?) listed CROSS JOIN items ON items.id = listed.value
+     ORDER BY listed.key`,
+    [list(itemIds)],
+    { offset: 0, limit: itemIds.length },
+  );
 
 /**
  * @param {Transaction} tx
- * @param {Paper} paper Ids that are no item's are left out.
+ * @param {Paper} paper
  */
 export async function insertPaper(tx, { itemIds, withAnswers, ...paper }) {
   await insert(tx, 'papers', [{ ...paper, withAnswers: Number(withAnswers) }]);
-  await tx(`INSERT INTO paperItems SELECT ?, listed.key, seq FROM ${LISTED_ITEMS}`, [
-    paper.id,
-    list(itemIds),
-  ]);
+  const questions = itemIds.map((itemId, position) => ({ paperId: paper.id, position, itemId }));
+  await insert(tx, 'paperItems', questions);
   tx.report('papers');
 }
 

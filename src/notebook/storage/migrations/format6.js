@@ -1,4 +1,7 @@
-/** Exam papers. A deleted item leaves its papers, and they stay. */
+/**
+ * Exam papers. A deleted item leaves its papers, and they stay. An import writes papers before their
+ * items, so that key is checked at the commit.
+ */
 export const FORMAT_6 = [
   `CREATE TABLE papers (
     id TEXT PRIMARY KEY,
@@ -11,8 +14,8 @@ export const FORMAT_6 = [
   `CREATE TABLE paperItems (
     paperId TEXT NOT NULL REFERENCES papers ON DELETE CASCADE,
     position INTEGER NOT NULL,
-    itemSeq INTEGER NOT NULL REFERENCES items ON DELETE CASCADE,
+    itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
     PRIMARY KEY (paperId, position)
   ) STRICT`,
-  'CREATE INDEX paperItemsByItem ON paperItems (itemSeq)',
+  'CREATE INDEX paperItemsByItem ON paperItems (itemId)',
 ];

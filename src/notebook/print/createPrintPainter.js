@@ -1,0 +1,167 @@
+import { baselineOf, FONTS, HAIRLINE, INK, lineHeightOf, PAGE } from './page';
+import { OVERHANG } from './text/createTypesetter';
+import { createPainter } from '../images/createPainter';
+import { cutOut } from '../images/cutOut';
+import { coversOf, toPage, toPixels, WHOLE } from '../images/geometry';
+import { asWritten, strokesBeforeReveal } from '../images/hidden';
+import { inTurn, inverse, ontoBox } from '../images/perspective';
+import { framed, sourceOf, strokeSteps, WHITE } from '../images/renditions';
+
+/** @import { Mark, Page } from './layout/marks' */
+/** @import { Phrase } from './lettering' */
+/** @import { Picture, Words } from './printout' */
+/** @import { Box, Size } from '../images/geometry' */
+/** @import { Source } from '../images/renditions' */
+/** @import { Side } from '../items/sides' */
+/** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
+/** @typedef {ReturnType<typeof createPrintPainter>} PrintPainter */
+
+/** Pixels to the point. */
+const SCALES = { picture: 200 / 72, text: 300 / 72, preview: 2 };
+const QUALITY = 0.8;
+
+/** @param {Box} box */
+const pathAround = ({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}z`;
+
+/** @type {(size: Size, scale: number) => Size} */
+const inPixels = ({ width, height }, scale) => ({
+  width: Math.ceil(width * scale),
+  height: Math.ceil(height * scale),
+});
+
+/** @type {(image: Bitmap, box: Box) => ImageStep} */
+const placed = (image, box) => ({
+  image,
+  matrix: inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(box)),
+  isMuchSmaller: false,
+});
+
+/**
+ * Blanks are painted into the pixels and hidden strokes are left out, so that nothing can be lifted
+ * off the picture or found behind it.
+ * @param {Source} source
+ * @param {Side} whole The side, as it lies on that source.
+ * @param {Picture} picture
+ * @param {number} scale
+ * @returns {Drawing}
+ */
+function drawingOf(source, whole, { part, width, height, isRevealed }, scale) {
+  const side = { ...whole, crop: toPage(part, whole) };
+  const drawing = framed(source, side, Math.ceil(Math.max(width, height) * scale));
+  const { size } = drawing;
+  const hairline = Math.max(1, (HAIRLINE * size.width) / width);
+
+  const strokes = strokeSteps(isRevealed ? side.strokes : strokesBeforeReveal(side), side, size);
+  const blanks = coversOf(isRevealed ? [] : side.masks, side, size).map(pathAround);
+  /** @type {PathStep[]} Outlines first, so that masks that overlap make one blank. */
+  const covers = [
+    ...blanks.map((path) => ({ path, colour: INK.muted, width: 2 * hairline })),
+    ...blanks.map((path) => ({ path, colour: WHITE })),
+  ];
+  return { ...drawing, steps: [...drawing.steps, ...strokes, ...covers] };
+}
+
+/**
+ * Makes the pixels of one printout: its pictures, its drawn text, and previews of its pages.
+ * @param {Pick<import('../openNotebook').Parts, 'db' | 'device'>} parts
+ * @param {Words} words
+ */
+export function createPrintPainter(parts, words) {
+  const { codec, lettering } = parts.device;
+  const painter = createPainter(parts);
+  /** @type {Set<string>} */
+  const lostSides = new Set();
+
+  /** @type {(phrase: Phrase, width: number, scale: number) => Bitmap} */
+  function letter(phrase, width, scale) {
+    const size = phrase.size * scale;
+    return lettering.draw(
+      { ...phrase, size },
+      inPixels({ width, height: lineHeightOf(phrase) }, scale),
+      { x: OVERHANG * size, baseline: baselineOf(phrase) * scale },
+    );
+  }
+
+  /** @type {(picture: Picture, scale: number) => import('../ports').Drawn} */
+  function drawLost(picture, scale) {
+    const size = inPixels(picture, scale);
+    const phrase = { ...FONTS.caption, text: words.imageUnavailable, isRightToLeft: false };
+    const label = letter(phrase, picture.width, scale);
+    const frame = { path: pathAround(toPixels(WHOLE, size)), colour: INK.rule, width: scale };
+    const inset = { ...toPixels(WHOLE, label), x: 6 * scale, y: 3 * scale };
+    try {
+      return codec.draw({ size, background: WHITE, steps: [frame, placed(label, inset)] });
+    } finally {
+      label.dispose();
+    }
+  }
+
+  /**
+   * From the edited image, which is quickest, or else from the original.
+   * @param {Picture} picture
+   * @param {number} scale
+   */
+  async function drawPicture(picture, scale) {
+    const side = picture.isRevealed ? asWritten(picture.side) : picture.side;
+    /** @type {(source: Source, on: Side) => Promise<import('../ports').Drawn>} */
+    const draw = async (source, on) => codec.draw(drawingOf(source, on, picture, scale));
+    const drawn =
+      (await painter.withOriginal(side.editedPath, (image) =>
+        draw(sourceOf(image), cutOut(side)),
+      )) ?? (await painter.withSource(side, (source) => draw(source, side)));
+    if (!drawn) {
+      lostSides.add(side.id);
+    }
+    return drawn ?? drawLost(picture, scale);
+  }
+
+  /** @type {(mark: Exclude<Mark, { type: 'rule' }>, scale: number) => Promise<Bitmap>} */
+  async function previewOf(mark, scale) {
+    if (mark.type === 'picture') {
+      return drawPicture(mark.picture, scale);
+    }
+    // The system's font stands in for Helvetica, and is then fitted to its width.
+    const { run } = mark;
+    const own = lettering.measure({ ...run, size: run.size * scale }) / scale;
+    return letter(run, own + (run.isDrawn ? 2 : 1.5) * OVERHANG * run.size, scale);
+  }
+
+  return {
+    countLost: () => lostSides.size,
+
+    /** @param {Picture} picture */
+    async pictureJpeg(picture) {
+      const drawn = await drawPicture(picture, SCALES.picture);
+      return drawn.encode(QUALITY).finally(drawn.dispose);
+    },
+
+    /** @param {import('./text/createTypesetter').Run} run */
+    async textJpeg(run) {
+      const strip = letter(run, run.width, SCALES.text);
+      const steps = [placed(strip, toPixels(WHOLE, strip))];
+      const size = { width: strip.width, height: strip.height };
+      return painter.jpegOf({ size, background: WHITE, steps }, QUALITY).finally(strip.dispose);
+    },
+
+    /** @param {Page} page */
+    async pageUri(page) {
+      const scale = SCALES.preview;
+      /** @type {Drawing['steps']} */
+      const steps = [];
+      try {
+        for (const mark of page) {
+          const box = toPixels(/** @type {Box} */ (mark), { width: scale, height: scale });
+          steps.push(
+            mark.type === 'rule'
+              ? { path: pathAround(box), colour: mark.colour }
+              : placed(await previewOf(mark, scale), box),
+          );
+        }
+        const drawing = { size: inPixels(PAGE, scale), background: WHITE, steps };
+        return await painter.withDrawn(drawing, (drawn) => drawn.toUri(QUALITY));
+      } finally {
+        steps.forEach((step) => 'image' in step && step.image.dispose());
+      }
+    },
+  };
+}

@@ -1,0 +1,49 @@
+/** What each kind of printout says of an item. Only `answerTo` holds what is hidden until Reveal. */
+
+import { hidesAnything } from '../../images/hidden';
+
+/** @import { FontName } from '../page' */
+/** @import { Words } from '../printout' */
+/** @import { Item } from '../../items/readItems' */
+/** @import { SavedSide, SideKind } from '../../items/sides' */
+/** @import { Review } from '../../review/reviews' */
+
+/** @typedef {{ text: string, font: FontName } | { side: SavedSide, isRevealed: boolean }} Content */
+
+/** @type {(text: string, font?: FontName) => Content[]} */
+export const written = (text, font = 'body') => (text ? [{ text, font }] : []);
+
+/** @type {(item: Item, kind: SideKind, isRevealed: boolean) => Content[]} */
+const images = ({ sides }, kind, isRevealed) =>
+  sides.filter((side) => side.kind === kind).map((side) => ({ side, isRevealed }));
+
+/** @type {(label: string, contents: Content[]) => Content[]} */
+const labelled = (label, contents) =>
+  contents.length > 0 ? [...written(label, 'label'), ...contents] : [];
+
+/** @type {(item: Item) => Content[]} */
+export const questionOf = (item) => [
+  ...written(item.questionText),
+  ...images(item, 'question', false),
+];
+
+/**
+ * The page as it was written, the answer and the note.
+ * @type {(item: Item, words: Words) => Content[]}
+ */
+export function answerTo(item, words) {
+  const answer = [...written(item.answerText), ...images(item, 'answer', true)];
+  const isUnanswered = answer.length === 0 && !item.sides.some(hidesAnything);
+  return [
+    ...images(item, 'question', true),
+    ...(isUnanswered ? written(words.noAnswer, 'caption') : labelled(words.answer, answer)),
+    ...labelled(words.note, written(item.note)),
+  ];
+}
+
+/** @type {(reviews: Review[], words: Words) => Content[]} */
+export const historyOf = (reviews, words) =>
+  labelled(
+    words.history,
+    written(reviews.map(words.review).join('\n') || words.notReviewed, 'caption'),
+  );
