@@ -6,6 +6,7 @@ import { backUp, everything, importZip, outgoingFiles } from '../support/archive
 import { add, draftIn, reopen, setNow, strokeThrough, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { worksheet } from '../support/pictures';
+import { exportPaper } from '../support/printing';
 
 const text = fc.oneof(
   fc.string({ unit: 'grapheme', maxLength: 12 }),
@@ -94,6 +95,12 @@ async function fill(notebook, items) {
   await notebook.startEdit(await add(notebook, { images }));
   await notebook.replaceSide({ ...draftIn(notebook).sides[0], originalPath, turns: 1 });
   await notebook.save();
+
+  const ids = await notebook.findItemIds({});
+  const choices = { title: '"<&>  函数', withAnswers: true, workingSpace: 'plenty', format: 'odt' };
+  await exportPaper(notebook, ids, choices);
+  await exportPaper(notebook, [await add(notebook, { questionText: 'Gone' }), first]);
+  await notebook.deleteItems(await notebook.findItemIds({ search: 'Gone' }));
 }
 
 test('back up, clear and import give every table and file back, in another zone too', async () => {

@@ -17,7 +17,8 @@ import { cleanText } from '../text/cleaning';
 /**
  * An item of the archive with an id that is free. Each twin is an item here that may be the same
  * one: it is if each of its pairs, an entry and a file, holds the same picture.
- * @typedef {{ packed: PackedItem, id: string, twins: [entry: string, path: string][][] }} Arrival
+ * @typedef {{ packed: PackedItem, id: string, twins: Twin[] }} Arrival
+ * @typedef {{ id: string, pairs: [entry: string, path: string][] }} Twin
  */
 
 const ITEMS_PER_READ = 200;
@@ -62,13 +63,11 @@ async function meetNamesakes(db, arrivals) {
     const { packed } = arrival;
     const namesake = /** @type {Item} */ (byId.get(arrival.id));
     if (dequal(contentOf(namesake), contentOf(packed))) {
-      arrival.twins.push(
-        packed.sides.flatMap(({ files: { edited } }, index) =>
-          edited
-            ? [/** @type {[string, string]} */ ([edited, namesake.sides[index].editedPath])]
-            : [],
-        ),
+      /** @type {Twin['pairs']} */
+      const pairs = packed.sides.flatMap(({ files: { edited } }, index) =>
+        edited ? [[edited, namesake.sides[index].editedPath]] : [],
       );
+      arrival.twins.push({ id: namesake.id, pairs });
     }
     arrival.id = nextIdAfter(arrival.id);
   }
@@ -78,11 +77,12 @@ async function meetNamesakes(db, arrivals) {
 }
 
 /**
- * The archive's items that are not here yet, each with an id that is free.
+ * The archive's items that are not here yet, each with an id that is free. `idsHere` leads from
+ * the id of any item in the archive to the one that it has, or will have, in this notebook.
  * @param {Pick<Parts, 'db' | 'images'>} parts
  * @param {Archive} archive
  * @param {import('../progress').Watcher} watcher
- * @returns {Promise<PackedItem[]>}
+ * @returns {Promise<{ newItems: PackedItem[], idsHere: Map<string, string> }>}
  */
 export async function findNewItems({ db, images }, archive, watcher) {
   /** @type {Arrival[]} */
@@ -93,7 +93,9 @@ export async function findNewItems({ db, images }, archive, watcher) {
 
   /** @type {Map<string, string[]>} */
   const pathsToCompare = new Map();
-  for (const [entry, path] of arrivals.flatMap(({ twins }) => twins.flat())) {
+  for (const [entry, path] of arrivals.flatMap(({ twins }) =>
+    twins.flatMap(({ pairs }) => pairs),
+  )) {
     pathsToCompare.set(entry, [...(pathsToCompare.get(entry) ?? []), path]);
   }
   const advance = progressOf(watcher, pathsToCompare.size);
@@ -108,15 +110,18 @@ export async function findNewItems({ db, images }, archive, watcher) {
     advance(1);
   });
 
-  // The id that follows another may be that of a later item of this very archive.
+  const newItems = [];
+  const idsHere = new Map();
   const usedIds = new Set();
-  return arrivals
-    .filter(
-      ({ twins }) => !twins.some((pairs) => pairs.every((pair) => equalPairs.has(pair.join()))),
-    )
-    .map(({ packed, id: freeId }) => {
-      const id = usedIds.has(freeId) ? newId() : freeId;
+  for (const { packed, id: freeId, twins } of arrivals) {
+    const same = twins.find(({ pairs }) => pairs.every((pair) => equalPairs.has(pair.join())));
+    // The id that follows another may be that of a later item of this very archive.
+    const id = same?.id ?? (usedIds.has(freeId) ? newId() : freeId);
+    idsHere.set(packed.id, id);
+    if (!same) {
       usedIds.add(id);
-      return { ...packed, id };
-    });
+      newItems.push({ ...packed, id });
+    }
+  }
+  return { newItems, idsHere };
 }

@@ -1,5 +1,5 @@
 import { findNewItems } from './findNewItems';
-import { unpackNames, unpackSettings } from './packedNotebook';
+import { unpackNames, unpackPapers, unpackSettings } from './packedNotebook';
 import { cleanFields, EMPTY_FORM } from '../items/fields';
 import { NotebookError } from '../NotebookError';
 import { progressOf, stretchOf } from '../progress';
@@ -99,13 +99,14 @@ export async function importArchive(parts, archive, watcher) {
   const advance = progressOf(stretchOf(watcher, 0.9, 1), items.length);
   /** @type {ItemRecord[]} */
   let records = [];
+  /** @type {Map<string, string>} */
+  let idsHere;
 
   await parts.writer.saveItems(
     async () => {
-      const planned = await plan(
-        parts,
-        await findNewItems(parts, archive, stretchOf(watcher, 0, 0.1)),
-      );
+      const found = await findNewItems(parts, archive, stretchOf(watcher, 0, 0.1));
+      idsHere = found.idsHere;
+      const planned = await plan(parts, found.newItems);
       await unpackImages(parts, archive, planned.pathOf, stretchOf(watcher, 0.1, 0.9));
       return (records = planned.records);
     },
@@ -114,6 +115,7 @@ export async function importArchive(parts, archive, watcher) {
         advance(0);
         if (notebook) {
           await unpackSettings(tx, notebook, exportedAt);
+          await unpackPapers(tx, notebook, idsHere);
           await unpackNames(
             tx,
             notebook,

@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { isDay } from '../days';
 import { canStraighten } from '../images/straightening';
 import { LIMITS } from '../limits';
+import { FORMATS, WORKING_SPACES } from '../print/design';
 import { cleanName } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
 
@@ -138,6 +139,19 @@ const item = v.pipe(
 /** @param {number} limit */
 const named = (limit) => ({ id, name: name(limit), isKept: v.boolean(), createdAt: time });
 
+/** @param {{ id: string }[]} all */
+const haveOwnIds = (all) => new Set(all.map((each) => each.id)).size === all.length;
+
+const paper = v.object({
+  id,
+  title: text(LIMITS.paperTitle),
+  itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
+  withAnswers: v.boolean(),
+  workingSpace: v.picklist(WORKING_SPACES),
+  format: v.picklist(FORMATS),
+  createdAt: time,
+});
+
 const notebook = v.object({
   subjects: v.array(v.object({ ...named(LIMITS.subject), colour })),
   learningContents: v.array(
@@ -145,6 +159,13 @@ const notebook = v.object({
   ),
   reasons: v.array(v.object(named(LIMITS.reason))),
   tags: v.array(v.object(named(LIMITS.tag))),
+  papers: v.optional(
+    v.pipe(
+      v.array(paper),
+      v.check((papers) => haveOwnIds(papers)),
+    ),
+    [],
+  ),
   settings: v.partial(
     v.object({
       reminderOn: v.boolean(),
@@ -154,9 +175,6 @@ const notebook = v.object({
     }),
   ),
 });
-
-/** @param {{ id: string }[]} all */
-const haveOwnIds = (all) => new Set(all.map((each) => each.id)).size === all.length;
 
 export const manifestSchema = v.object({
   app: v.literal(APP),

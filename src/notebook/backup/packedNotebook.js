@@ -1,7 +1,9 @@
-/** What a backup holds beside its items: the names and the settings. */
+/** What a backup holds beside its items: the names, the papers and the settings. */
 
 import { LISTED_KINDS } from '../names/kinds';
 import { ensureNames } from '../names/names';
+import { cleanTitle } from '../print/design';
+import { insertPaper, readPapers } from '../print/papers';
 import { NO_ENTITLEMENT, readStoredSettings, writeSettings } from '../settings/settings';
 import { LIST, list } from '../storage/statements';
 import { cleanName, nameKey } from '../text/cleaning';
@@ -37,6 +39,7 @@ export async function packNotebook(sql) {
     ),
     reasons: await pack('SELECT * FROM reasons n'),
     tags: await pack('SELECT * FROM tags n'),
+    papers: (await readPapers(sql)).reverse(),
     settings,
   };
 }
@@ -101,6 +104,20 @@ export async function unpackNames(tx, packed, arriving, now) {
   for (const kind of LISTED_KINDS) {
     const usedKeys = keysOf(arriving.flatMap((fields) => fields[kind]));
     await restore(tx, kind, needed(packed[kind], usedKeys), now);
+  }
+}
+
+/**
+ * Adds the papers that are not here yet.
+ * @param {Transaction} tx
+ * @param {PackedNotebook} packed
+ * @param {Map<string, string>} idsHere The id in this notebook of each item of the archive.
+ */
+export async function unpackPapers(tx, { papers }, idsHere) {
+  const present = new Set((await tx('SELECT id FROM papers')).map(({ id }) => id));
+  for (const paper of papers.filter(({ id }) => !present.has(id))) {
+    const itemIds = [...new Set(paper.itemIds.flatMap((id) => idsHere.get(id) ?? []))];
+    await insertPaper(tx, { ...paper, title: cleanTitle(paper.title), itemIds });
   }
 }
 

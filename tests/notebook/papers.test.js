@@ -1,0 +1,115 @@
+import { altered, backUp, importZip, manifestOf, share } from '../support/archives';
+import { add, edit, reopen, setNow, tables } from '../support/notebook';
+import { readPdf } from '../support/printed';
+import { exportPaper, exportPdf } from '../support/printing';
+
+let notebook;
+let a, b, c;
+
+beforeEach(async () => {
+  notebook = await reopen();
+  a = await add(notebook, { questionText: 'A' });
+  b = await add(notebook, { questionText: 'B' });
+  c = await add(notebook, { questionText: 'C' });
+});
+
+test('an exported paper is stored, and outlasts a restart', async () => {
+  const choices = { title: 'Mock', withAnswers: true, workingSpace: 'plenty', format: 'odt' };
+  const { paperId } = await exportPaper(notebook, [c, a, b], choices);
+  expect(await (await reopen()).readPapers()).toEqual([
+    { ...choices, id: paperId, itemIds: [c, a, b], createdAt: Date.parse('2027-01-05T10:00Z') },
+  ]);
+});
+
+test('exporting again changes the paper, unless its questions differ', async () => {
+  const { paperId: earlierId } = await exportPaper(notebook, [a, b]);
+  await exportPaper(notebook, [a, b], { earlierId, title: 'Renamed' });
+  setNow('2027-01-06T10:00');
+  await exportPaper(notebook, [b, a], { earlierId, title: 'Turned' });
+  expect(await notebook.readPapers()).toMatchObject([
+    { title: 'Turned', itemIds: [b, a] },
+    { title: 'Renamed', itemIds: [a, b], id: earlierId },
+  ]);
+});
+
+test('a paper survives the editing and the deletion of its items', async () => {
+  const { paperId } = await exportPaper(notebook, [c, a, b]);
+  await edit(notebook, b, { questionText: 'B2' });
+  await notebook.deleteItems([c]);
+  await add(notebook, { questionText: 'In the place of C' });
+
+  const { itemIds } = await notebook.readPaper(paperId);
+  const { bytes } = await exportPaper(notebook, itemIds, { earlierId: paperId });
+  expect(readPdf(bytes).lines.slice(2)).toEqual(['1. A', '2. B2']);
+
+  await notebook.deleteItems([a, b]);
+  expect(await notebook.readPapers()).toMatchObject([{ id: paperId, itemIds: [] }]);
+  await expect(exportPaper(notebook, itemIds)).rejects.toMatchObject({ code: 'nothing-to-print' });
+});
+
+test('deleting a paper leaves its items', async () => {
+  await notebook.deletePaper((await exportPaper(notebook, [a, b])).paperId);
+  const { papers, paperItems, items } = tables();
+  expect([papers.length, paperItems.length, items.length]).toEqual([0, 0, 3]);
+});
+
+test('the free limit holds for a paper of 11, and not for Export PDF', async () => {
+  const ids = [a, b, c];
+  while (ids.length < 11) {
+    ids.push(await add(notebook, { questionText: 'More' }));
+  }
+  await expect(exportPaper(notebook, ids)).rejects.toMatchObject({ code: 'paper-limit' });
+  await exportPaper(notebook, ids.slice(1));
+  expect(readPdf((await exportPdf(notebook, 'questions', ids)).bytes).lines).toHaveLength(11);
+});
+
+describe('in a backup', () => {
+  let paperId;
+  let zip;
+  beforeEach(async () => {
+    ({ paperId } = await exportPaper(notebook, [c, a, b]));
+    zip = await backUp(notebook);
+    await notebook.deletePaper(paperId);
+  });
+
+  test('a paper follows its items to their ids here, and is not doubled', async () => {
+    await edit(notebook, a, { questionText: 'Changed since' });
+    await notebook.deleteItems([b]);
+    await importZip(notebook, zip);
+    await importZip(notebook, zip);
+
+    const [{ itemIds }, ...others] = await notebook.readPapers();
+    const rows = await notebook.readPaperRows(itemIds);
+    expect(rows.map(({ questionText }) => questionText)).toEqual(['C', 'A', 'B']);
+    expect([itemIds.map((id) => [a, b, c].includes(id)), others]).toEqual([
+      [true, false, true],
+      [],
+    ]);
+  });
+
+  test('papers may be left out, and so may their items', async () => {
+    await importZip(
+      notebook,
+      altered(zip, (manifest) => delete manifest.notebook.papers),
+    );
+    expect(await notebook.readPapers()).toEqual([]);
+    await importZip(
+      notebook,
+      altered(zip, (manifest) => manifest.items.pop()),
+    );
+    expect(await notebook.readPapers()).toMatchObject([{ itemIds: [a, b] }]);
+  });
+
+  test('an impossible paper refuses the archive', async () => {
+    const bad = altered(zip, (manifest) => (manifest.notebook.papers[0].format = 'doc'));
+    await expect(importZip(notebook, bad)).rejects.toMatchObject({
+      code: 'archive-bad-value',
+      details: { place: 'notebook.papers.0.format' },
+    });
+  });
+});
+
+test('a shared ZIP holds no paper', async () => {
+  await exportPaper(notebook, [a, b], { title: 'Private' });
+  expect(JSON.stringify(manifestOf(await share(notebook, [a, b])))).not.toContain('Private');
+});
