@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import * as app from '../support/app';
+import { outgoingFiles } from '../support/archives';
+import { documents } from '../support/native/documents';
+import { add, reopen, tables } from '../support/notebook';
+import { phone } from '../support/phone';
+import { OVER_ANSWER, pixelsOf, worksheet } from '../support/pictures';
+import { MILLIMETRE, readOdt, readPdf } from '../support/printed';
+
+// Reanimated follows a scroll view by its native tag, which React Native's double leaves out.
+beforeEach(() => ScrollView.prototype.getScrollableNode.mockReturnValue(1));
+
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const photo = () => ({ images: [{ bytes: worksheet(), masks: [OVER_ANSWER] }] });
+
+/** The builder's questions, as a screen reader names them. */
+const questions = () => screen.getAllByLabelText(/^\d+\. /).map(({ props }) => props['aria-label']);
+
+/** Adds questions "Q1" and so on, of which the first has a photo, and selects them all. */
+async function select(count) {
+  const notebook = await reopen();
+  for (let n = 1; n <= count; n++) {
+    await add(notebook, { questionText: `Q${n}`, answerText: `A${n}`, ...(n === 1 && photo()) });
+  }
+  await app.launch();
+  await app.openTab('All');
+  await app.tap('Select');
+  await app.tap('Select all');
+}
+
+async function build(count) {
+  await select(count);
+  await app.tap('Build exam paper');
+}
+
+describe('Export PDF', () => {
+  beforeEach(async () => {
+    await select(3);
+    await app.tap('Export PDF');
+  });
+
+  test('check 7: an A4 PDF of 3 questions and their answers reaches the share sheet', async () => {
+    await app.choose('Answers');
+    await app.tap('Export');
+
+    const [{ name, bytes }] = documents.shared;
+    const { pages, lines, jpegs } = readPdf(bytes);
+    expect(name).toBe('Maths answers 2027-01-05.pdf');
+    expect(pages[0].width / MILLIMETRE).toBeCloseTo(210);
+    expect(pages[0].height / MILLIMETRE).toBeCloseTo(297);
+    expect(lines).toEqual([1, 2, 3].flatMap((n) => [`${n}. Q${n}`, 'Answer', `A${n}`]));
+    expect(pixelsOf(jpegs[0]).count('red')).toBeGreaterThan(5000);
+    expect(app.button('Select')).toBeOnTheScreen();
+  });
+
+  test('a full disk says so, a cancelled share says nothing, and neither leaves a file', async () => {
+    phone.isFull = true;
+    await app.tap('Export');
+    expect(screen.getByRole('alert')).toHaveTextContent(/not enough storage/);
+
+    phone.isFull = false;
+    documents.shareAnswer = 'cancel';
+    await app.tap('Export');
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(app.button('Export')).toBeOnTheScreen();
+    expect(outgoingFiles()).toEqual([]);
+  });
+
+  test('a missing image is mentioned', async () => {
+    phone.imageFiles.forEach((path) => phone.write(path, null));
+    await app.tap('Export');
+    expectText(/^1 image is missing/);
+    expect(documents.shared).toHaveLength(1);
+  });
+});
+
+test('check 10: an ODT has 5 numbered questions in the chosen order', async () => {
+  await build(6);
+  expect(questions()).toEqual(['1. Q6', '2. Q5', '3. Q4', '4. Q3', '5. Q2', '6. Q1']);
+  await app.tap('Move question 6 up');
+  await app.tap('Move question 1 down');
+  await app.tap('Remove question 3');
+  await app.fill({ Title: 'Mock exam' });
+  await app.flip('Include answer key');
+  await app.choose('None');
+  await app.choose('ODT');
+  await app.tap('Export');
+
+  const [{ name, bytes }] = documents.shared;
+  const { headings, lists } = readOdt(bytes);
+  expect([name, headings[0]]).toEqual(['Mock exam 2027-01-05.odt', 'Mock exam']);
+  expect(lists[0]).toEqual([['Q5'], ['Q6'], ['Q3'], ['Q1', '[picture]'], ['Q2']]);
+  expect(lists[1].map((paragraphs) => paragraphs.at(-1))).toEqual(['A5', 'A6', 'A3', 'A1', 'A2']);
+});
+
+test('Shuffle always changes the order, and a removal can be undone', async () => {
+  await build(2);
+  await app.tap('Shuffle');
+  expect(questions()).toEqual(['1. Q1', '2. Q2']);
+  await app.tap('Remove question 1');
+  expect(questions()).toEqual(['1. Q2']);
+  await app.tap('Undo');
+  expect(questions()).toEqual(['1. Q1', '2. Q2']);
+});
+
+test('Preview shows the pages, and Back leads to the paper as it was', async () => {
+  await build(1);
+  await app.flip('Include answer key');
+  await app.tap('Preview');
+  expectText('2 pages');
+  const [paper, key] = app.imagesOnScreen().slice(-2);
+  expect([paper, key].map((page) => page.count('green') > 5000)).toEqual([true, true]);
+  expect([paper, key].map((page) => page.count('red') > 0)).toEqual([false, true]);
+
+  await app.tap('Back');
+  expect(screen.getByRole('switch', { name: 'Include answer key' })).toBeChecked();
+  expect([documents.shared, tables().papers]).toEqual([[], []]);
+});
+
+test('a title that is too long is refused, and Back asks before it is lost', async () => {
+  await build(1);
+  await app.fill({ Title: 'x'.repeat(81) });
+  await app.tap('Export');
+  expect(screen.getAllByRole('alert')[0]).toHaveTextContent(/limit is 80/);
+  expect(documents.shared).toEqual([]);
+
+  await app.tap('Back');
+  await app.tap('Keep editing');
+  expect(app.field('Title')).toHaveDisplayValue('x'.repeat(81));
+  await app.tap('Back');
+  await app.tap('Discard');
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+describe('a past paper', () => {
+  beforeEach(async () => {
+    await build(2);
+    await app.tap('Move question 2 up');
+    await app.tap('Export');
+    await app.launch();
+    await app.openTab('All');
+    await app.tap('Exam papers');
+    await app.tap(/^Maths practice paper, 2 questions, PDF/);
+  });
+
+  test('can be exported again, and deleted', async () => {
+    await app.choose('ODT');
+    await app.tap('Export');
+    expect(readOdt(documents.shared[1].bytes).lists[0].map(([first]) => first)).toEqual([
+      'Q1',
+      'Q2',
+    ]);
+    expect(tables().papers).toMatchObject([{ format: 'odt' }]);
+
+    await app.tap('Delete paper');
+    await app.tap('Delete');
+    expectText('No papers yet');
+  });
+
+  test('is marked in its printed order, and each rating is a review', async () => {
+    await app.tap('Shuffle');
+    await app.tap('Mark this paper');
+    expectText('A1');
+    await app.tap(/^2 stars/);
+    expectText('A2');
+    await app.tap(/^5 stars/);
+    expect(tables().reviews.map(({ itemSeq, stars }) => [itemSeq, stars])).toEqual([
+      [1, 2],
+      [2, 5],
+    ]);
+  });
+});
