@@ -17,14 +17,16 @@ def orthogonalise(matrix: Tensor) -> Tensor:
 
 
 class Muon:
-    def __init__(self, weights: list[Tensor]) -> None:
-        self.weights = weights
-        self.velocities = [torch.zeros_like(weight) for weight in weights]
+    """For one weight, so that several can be stepped at once."""
+
+    def __init__(self, weight: Tensor) -> None:
+        self.weight = weight
+        self.velocity = torch.zeros_like(weight)
 
     @torch.no_grad()
     def step(self, rate: float) -> None:
-        for weight, velocity in zip(self.weights, self.velocities, strict=True):
-            assert weight.grad is not None
-            velocity.lerp_(weight.grad, 1 - MOMENTUM)
-            update = orthogonalise(weight.grad.lerp(velocity, MOMENTUM).flatten(1))
-            weight.mul_(1 - rate * WEIGHT_DECAY).sub_(update.view_as(weight), alpha=rate)
+        weight = self.weight
+        assert weight.grad is not None
+        self.velocity.lerp_(weight.grad, 1 - MOMENTUM)
+        update = orthogonalise(weight.grad.lerp(self.velocity, MOMENTUM).flatten(1))
+        weight.mul_(1 - rate * WEIGHT_DECAY).sub_(update.view_as(weight), alpha=rate)

@@ -7,7 +7,7 @@ from torch.nn import functional
 from torch.nn.utils import fuse_conv_bn_eval
 
 WIDTHS = (16, 32, 64, 96)
-DEPTHS = (0, 1, 1, 2)
+DEPTHS = (0, 1, 1, 3)
 
 
 class Conv(nn.Module):
@@ -68,7 +68,7 @@ class Eraser(nn.Module):
         for layer in list(self.eval().modules()):
             if isinstance(layer, Conv) and isinstance(layer.norm, nn.BatchNorm2d):
                 layer.conv, layer.norm = fuse_conv_bn_eval(layer.conv, layer.norm), nn.Identity()
-        return self
+        return self.requires_grad_()  # Folding leaves the new biases frozen.
 
     def forward(self, x: Tensor) -> tuple[Tensor, Tensor]:
         skips = []

@@ -1,55 +1,70 @@
-"""Trains the network in rounds, each on fresh pages. It resumes from the last finished round."""
+"""Trains the network on a stream of fresh pages. It resumes from the last checkpoint."""
 
 import argparse
 import time
+from concurrent.futures import ThreadPoolExecutor
 
 import torch
 from torch import Tensor
-from torch.nn import functional
 
 from trainer import glyphs
-from trainer.arrays import Array
-from trainer.dataset import HAND, PRINT, Pool
+from trainer.dataset import Pool, examples
+from trainer.loss import losses
 from trainer.muon import Muon
 from trainer.network import Conv, Eraser
 from trainer.paths import CHECKPOINT
 
-ROUNDS = 13
-PAGES = 1700  # In a round. Seeds count up from 0.
-STEPS = 3000  # In a round.
-# Muon's and Adam's rates: in the first round, which has batch norms, and afterwards.
-FIRST_RATES = (0.012, 0.003)
+STEPS = 60_000
+NORMED_SHARE = 0.04  # Of the steps: the first ones, which have batch norms.
+SAVE_EVERY = 500
+FIRST_PAGES = 200  # In the pool at the start. Each step adds one, and seeds count up from 0.
+# Muon's and Adam's rates, with batch norms and afterwards.
+NORMED_RATES = (0.012, 0.003)
 RATES = (0.004, 0.001)
 WARM_UP = 100
-INK_COST = 6  # Of an error on ink, against one on paper.
-PRINT_COST = 2  # Of taking print for handwriting, against the reverse.
+SHARDS = 4
 
 
-def loneliness(ink: Tensor) -> Tensor:
-    """About 1 in text and more where ink is sparse, since a lone sign matters as much as a word."""
-    density = functional.avg_pool2d(functional.avg_pool2d(ink, 8), 5, 1, 2, count_include_pad=False)
-    result: Tensor = functional.interpolate(0.27 / (density + 0.07), scale_factor=8)
-    return result
+def one_core() -> None:
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
 
 
-def losses(network: Eraser, crops: Array, sizes: Array) -> Tensor:
-    """One loss for each crop."""
-    pixels = torch.from_numpy(crops).permute(0, 3, 1, 2)
-    contrast = torch.empty(len(crops), 1, 1, 1).uniform_(0.8, 1.2)
-    dark = (pixels[:, :3] * (contrast / 255)).clamp_(max=1)
-    hand, printed = (((pixels[:, 3:] & bit) > 0).float() for bit in (HAND, PRINT))
-    logits, size = network(dark.contiguous(memory_format=torch.channels_last))
+class Learner:
+    """Gives each thread whole shards of a batch, which is faster than sharing each convolution."""
 
-    only_print = printed * (1 - hand)
-    weights = torch.cat([hand + only_print * PRINT_COST, hand * 0.7 + only_print * 0.7], 1)
-    weights = 1 + weights * INK_COST * loneliness(torch.maximum(hand, printed))
-    ink = functional.binary_cross_entropy_with_logits(
-        logits, torch.cat([hand, printed], 1), weights, reduction="none"
-    )
-    error = functional.smooth_l1_loss(
-        size, torch.from_numpy(sizes).view(-1, 1, 1, 1).expand_as(size), reduction="none", beta=0.2
-    )
-    return ink.mean((1, 2, 3)) + 0.1 * (error * functional.avg_pool2d(printed, 16)).mean((1, 2, 3))
+    def __init__(self, network: Eraser, rates: tuple[float, float], threads: int) -> None:
+        self.network = network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
+        self.rates = rates
+        self.threads = ThreadPoolExecutor(threads, initializer=one_core)
+        self.weights = list(network.parameters())
+        hidden = [layer.conv.weight for layer in network.modules() if isinstance(layer, Conv)][1:]
+        self.muons = [Muon(weight) for weight in hidden]
+        rest = [p for p in self.weights if not any(p is weight for weight in hidden)]
+        self.adam = torch.optim.AdamW(rest, betas=(0.9, 0.99), weight_decay=0, fused=True)
+
+    def learn(self, crops: Tensor, sizes: Tensor, gains: Tensor) -> tuple[Tensor, ...]:
+        """Returns a shard's losses, then its gradients."""
+        pixels = crops.permute(0, 3, 1, 2)
+        dark = (pixels[:, :3] * (gains / 255)).clamp_(max=1)
+        logits, size = self.network(dark.contiguous(memory_format=torch.channels_last))
+        loss = losses(logits, size, pixels[:, 3:].contiguous(), sizes)
+        return loss.detach(), *torch.autograd.grad(loss.mean() / SHARDS, self.weights)
+
+    def step(self, pool: Pool, rate: float) -> None:
+        cells, crops, sizes = pool.draw()
+        gains = torch.empty(len(crops), 1, 1, 1).uniform_(0.8, 1.2)
+        batch = (torch.from_numpy(crops), torch.from_numpy(sizes), gains)
+        shards = self.threads.map(self.learn, *(part.chunk(SHARDS) for part in batch))
+        loss, *gradients = zip(*shards, strict=True)
+        pool.report(cells, torch.cat(loss).numpy())
+        for weight, (first, *others) in zip(self.weights, gradients, strict=True):
+            weight.grad = torch.empty_like(weight).copy_(sum(others, first))
+        torch.nn.utils.clip_grad_norm_(self.weights, 2, foreach=True)
+        muon_rate, adam_rate = self.rates
+        self.adam.param_groups[0]["lr"] = adam_rate * rate
+        self.adam.step()
+        list(self.threads.map(lambda muon: muon.step(muon_rate * rate), self.muons))
 
 
 def schedule(step: int, total: int) -> float:
@@ -57,49 +72,40 @@ def schedule(step: int, total: int) -> float:
     return min((step + 1) / WARM_UP, 1, (1 - step / total) / 0.8)
 
 
-def train_round(network: Eraser, index: int, rounds: int, threads: int) -> None:
-    pool = Pool(range(index * PAGES, (index + 1) * PAGES), threads)
-    network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
-    hidden: list[Tensor] = [m.conv.weight for m in network.modules() if isinstance(m, Conv)][1:]
-    muon = Muon(hidden)
-    rest = [p for p in network.parameters() if not any(p is weight for weight in hidden)]
-    adam = torch.optim.AdamW(rest, betas=(0.9, 0.99), weight_decay=0, fused=True)
-    muon_rate, adam_rate = RATES if index else FIRST_RATES
-    torch.manual_seed(index)
-    for step in range(index * STEPS, (index + 1) * STEPS):
-        cells, crops, sizes = pool.draw()
-        loss = losses(network, crops, sizes)
-        pool.report(cells, loss.detach().numpy())
-        network.zero_grad()
-        torch.autograd.backward(loss.mean())
-        torch.nn.utils.clip_grad_norm_(network.parameters(), 2, foreach=True)
-        rate = schedule(step, rounds * STEPS)
-        adam.param_groups[0]["lr"] = adam_rate * rate
-        adam.step()
-        muon.step(muon_rate * rate)
-        if (step + 1) % 500 == 0:
-            print(f"{time.strftime('%X')} step {step + 1}: loss {pool.usual_loss:.4f}", flush=True)
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--rounds", type=int, default=ROUNDS)
-    parser.add_argument("--threads", type=int, default=3)
+    parser.add_argument("--steps", type=int, default=STEPS)
+    parser.add_argument("--threads", type=int, default=2)
     arguments = parser.parse_args()
-    torch.set_num_threads(arguments.threads)
-    torch.set_flush_denormal(True)
+    one_core()
     torch.manual_seed(0)
+    glyphs.build()
 
     network, done = Eraser(), 0
     if CHECKPOINT.exists():
         saved = torch.load(CHECKPOINT)
         network.fold().load_state_dict(saved["weights"])
-        done = saved["rounds"]
-    else:
-        glyphs.build()
-    for index in range(done, arguments.rounds):
-        train_round(network, index, arguments.rounds, arguments.threads)
-        torch.save({"weights": network.fold().state_dict(), "rounds": index + 1}, CHECKPOINT)
+        done = saved["steps"]
+    pool, pages = Pool(done), examples(done)
+    for _ in range(FIRST_PAGES):
+        pool.add(next(pages))
+
+    def advance(learner: Learner, step: int) -> None:
+        pool.add(next(pages))
+        learner.step(pool, schedule(step, arguments.steps))
+
+    if not done:
+        learner = Learner(network, NORMED_RATES, 1)  # Threads would race for the norms' averages.
+        done = round(arguments.steps * NORMED_SHARE)
+        for step in range(done):
+            advance(learner, step)
+    learner = Learner(network.fold(), RATES, arguments.threads)
+    for step in range(done + 1, arguments.steps + 1):
+        advance(learner, step - 1)
+        if step % SAVE_EVERY == 0 or step == arguments.steps:
+            torch.save({"weights": network.state_dict(), "steps": step}, CHECKPOINT)
+            print(f"{time.strftime('%X')} step {step}: loss {pool.usual_loss:.4f}", flush=True)
+    pages.close()
 
 
 if __name__ == "__main__":
