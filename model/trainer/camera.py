@@ -7,24 +7,27 @@ from trainer.arrays import Array, blur, resized
 from trainer.chance import Chance
 from trainer.sheet import PAGE, SIDE
 
+type Warp = tuple[Array, Array]  # In the fixed-point form that OpenCV remaps fastest.
 
-def warp(chance: Chance) -> Array:
+SMALLEST_EM = 9.5  # Pixels. Type is hardly readable below it.
+
+
+def warp(chance: Chance) -> Warp:
     """Where on the sheet each pixel is taken from: a tilted, slightly curled page."""
     turn = chance.gauss(0, 0.025) if chance.maybe(0.85) else chance.gauss(0, 0.15)
     turn += np.pi / 2 * chance.among({0: 100.0, 1: 1, 2: 0.4, 3: 1})
     matrix = np.array([[np.cos(turn), np.sin(turn)], [-np.sin(turn), np.cos(turn)]])
     axis = np.arange(SIDE, dtype=np.float32) - SIDE / 2
     xs, ys = axis[None], axis[:, None]
-    curl = chance.uniform(0, 4)
+    curl = chance.uniform(0, 2) ** 2
     rows = (matrix + chance.normal(2, 2) * 0.02).astype(np.float32)
-    return np.stack(
-        [a * xs + b * ys + SIDE / 2 + chance.field(SIDE, 250) * curl for a, b in rows], 2
-    )
+    x, y = (a * xs + b * ys + SIDE / 2 + chance.field(SIDE, 250) * curl for a, b in rows)
+    return cv2.convertMaps(x, y, cv2.CV_16SC2)
 
 
-def coverage(plate: Array, where: Array) -> Array:
+def coverage(plate: Array, where: Warp) -> Array:
     """The share of each of the page's pixels that a plate covers."""
-    warped = cv2.remap(plate, where[..., 0], where[..., 1], cv2.INTER_LINEAR)
+    warped = cv2.remap(plate, *where, cv2.INTER_LINEAR)
     return resized(warped, PAGE, PAGE).astype(np.float32) / 255
 
 
@@ -52,29 +55,40 @@ def compress(image: Array, quality: int) -> Array:
     return np.asarray(cv2.imdecode(data, cv2.IMREAD_COLOR_RGB))
 
 
+def develop(image: Array, chance: Chance) -> Array:
+    """What a phone or a scanning app does to the sensor's picture. Returns 8-bit RGB."""
+    if chance.maybe(0.4):
+        image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
+    if chance.maybe(0.3):  # A scanning app's boost.
+        black, white = chance.uniform(0, 0.4), chance.uniform(0.85, 1)
+        paper = np.percentile(image[::4, ::4], 75, (0, 1)).astype(np.float32)
+        image = (image / paper - black) / (white - black)
+    pixels: Array = (np.clip(image, 0, 1) ** chance.uniform(0.8, 1.4) * 255).astype(np.uint8)
+    grey = cv2.cvtColor(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
+    saturation = chance.among({1.0: 5.0, 0: 1.2, chance.uniform(0.4, 1.3): 3})
+    pixels = cv2.addWeighted(pixels, saturation, grey, 1 - saturation, 0)
+    return compress(pixels, chance.randint(40, 95)) if chance.maybe(0.7) else pixels
+
+
 def photograph(reflectance: Array, chance: Chance, em: float) -> Array:
-    """Returns 8-bit RGB. Blur and lost resolution stop short of making the type unreadable."""
-    if chance.maybe(0.07):  # A screenshot or a clean scan.
-        return np.asarray(np.clip(reflectance * 255, 0, 255), np.uint8)
+    """Returns 8-bit RGB. Blur and lost resolution stop short of making the type unreadable.
+
+    A picture taken with few pixels is enlarged again, as an app enlarges small type.
+    """
+    fewest = min(1, SMALLEST_EM / em)
+    resolution = chance.among(
+        {1.0: 6.0, chance.uniform(fewest, 1): 2.5, min(1, fewest * chance.uniform(1, 1.5)): 1.5}
+    )
+    if chance.maybe(0.08):  # A screenshot or a clean scan.
+        image = resized(reflectance, PAGE * resolution, PAGE * resolution)
+        return resized(np.asarray(np.clip(image * 255, 0, 255), np.uint8), PAGE, PAGE)
     image = light(reflectance, chance)
-    image = blur(image, chance.uniform(0.25, min(1.2, 0.2 + em / 42)))
+    image = blur(image, chance.uniform(0.2, min(1.3, 0.2 + em / chance.choice((25, 42, 70)))))
     if chance.maybe(0.1):
         shake = np.zeros((3, 3), np.float32)
         shake[1, 1], shake[chance.randrange(3), chance.choice((0, 2))] = 0.6, 0.4
         image = cv2.filter2D(image, -1, shake)
-    if chance.maybe(0.45):
-        side = PAGE * chance.uniform(min(1, max(0.5, 12 / em)), 1)
-        image = resized(image, side, side)
+    image = resized(image, PAGE * resolution, PAGE * resolution)
     side = len(image)
     image += chance.normal(side, side, chance.choice((1, 1, 3))) * chance.log_uniform(0.001, 0.015)
-    if chance.maybe(0.4):
-        image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
-    if chance.maybe(0.22):  # A scanning app's boost.
-        black, white = chance.uniform(0, 0.35), chance.uniform(0.8, 1)
-        image = (image / np.percentile(image[::4, ::4], 75, (0, 1)) - black) / (white - black)
-    pixels = (np.clip(image, 0, 1) ** chance.uniform(0.8, 1.3) * 255).astype(np.uint8)
-    if chance.maybe(0.18):
-        pixels = cv2.cvtColor(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
-    if chance.maybe(0.75):
-        pixels = compress(pixels, chance.randint(40, 95))
-    return resized(pixels, PAGE, PAGE)
+    return resized(develop(image, chance), PAGE, PAGE)

@@ -14,7 +14,7 @@ from trainer.paths import FONTS, PACKAGES, ROOT
 
 # Fontsource names a file <family>-<subset>-<weight>-<style>.woff2.
 SUBSETS = "latin|cyrillic|greek|chinese-simplified|japanese|korean|arabic|devanagari|thai|hebrew"
-FONT_FILE = re.compile(rf"-({SUBSETS}|emoji)-(300|400|700)-(normal|italic)\.woff2$")
+FONT_FILE = re.compile(rf"-({SUBSETS}|emoji|2-symbols)-(300|400|700)-(normal|italic)\.woff2$")
 
 
 def fetch_npm(name: str, version: str) -> Path:

@@ -20,34 +20,91 @@ def scatter(setter: Typesetter, box: Box, count: int) -> Array:
 def caption(setter: Typesetter, x: float, y: float, text: str | None = None) -> None:
     chance = setter.chance
     setter.x, setter.y = x - 0.3 * setter.size, y + 0.35 * setter.size
-    if text is None and chance.maybe(0.65):
-        setter.put(chance.choice("ABCDEFGOPMNxyabl"), chance.choice((setter.italic, None)), 0.9)
+    scale = chance.uniform(0.5, 1)
+    if text is None and chance.maybe(0.12):
+        setter.put(chance.choice(("{}", "{}(x)", "({})")).format(words.word(chance)), None, scale)
+    elif text is None and chance.maybe(0.65):
+        setter.put(chance.choice("ABCDEFGOPMNxyablαθ"), chance.choice((setter.italic, None)), 0.9)
     else:
         unit = chance.choice(("", "", "°", " cm", "m"))
-        setter.put(text or words.number(chance) + unit, None, 0.85)
+        setter.put(text or words.number(chance) + unit, None, max(scale, 0.7))
+
+
+def arrowhead(setter: Typesetter, start: Array, end: Array, plate: Plate) -> None:
+    chance = setter.chance
+    along = (end - start) / (np.hypot(*(end - start)) + 1e-6) * setter.size
+    along *= chance.uniform(0.3, 0.8)
+    across = along[::-1] * (1, -1) * chance.uniform(0.2, 0.45)
+    head = [end - along + across, end, end - along - across]
+    (setter.sheet.fill if chance.maybe(0.75) else setter.sheet.line)(head, plate)
 
 
 def arrow(setter: Typesetter, start: Array, end: Array) -> None:
-    along = (end - start) / (np.hypot(*(end - start)) + 1e-6) * setter.size * 0.45
-    across = along[::-1] * (0.35, -0.35)
-    head = [end - along + across, end, end - along - across]
     setter.sheet.line([start, end], setter.plate)
-    (setter.sheet.fill if setter.chance.maybe(0.7) else setter.sheet.line)(head, setter.plate)
+    arrowhead(setter, start, end, setter.plate)
 
 
 def shade(setter: Typesetter, path: Array) -> None:
-    sheet = setter.sheet
-    if setter.chance.maybe(0.5):
-        sheet.fill(path, Plate.TINT)
+    chance, sheet = setter.chance, setter.sheet
+    if chance.maybe(0.4):
+        sheet.fill(path, chance.among({Plate.TINT: 4.0, Plate.COLOUR: 1, Plate.FAINT: 1}))
         return
     inside = np.zeros_like(sheet.plates[0])
     cv2.fillPoly(inside, [path.astype(np.int32)], 255)
     hatching, side = np.zeros_like(inside), len(inside)
-    pitch = max(4, round(setter.size * setter.chance.uniform(0.12, 0.6)))
-    for lean in setter.chance.sample((-side, 0, side), setter.chance.choice((1, 1, 2))):
+    pitch, width = max(5, round(setter.size * chance.log_uniform(0.12, 1.2))), chance.randint(1, 2)
+    for lean in chance.sample((-side, 0, side), chance.choice((1, 2)), counts=(2, 1, 2)):
         for x in range(-side, 2 * side, pitch):
-            cv2.line(hatching, (x, 0), (x + lean, side), 255, 1, cv2.LINE_AA)
+            cv2.line(hatching, (x, 0), (x + lean, side), 255, width, cv2.LINE_AA)
     sheet.stamp(hatching & inside, 0, 0, setter.plate)
+
+
+def swatch(setter: Typesetter, box: Box) -> None:
+    """A large shaded area."""
+    outline = setter.chance.choice((box.outline, arc(*box.centre, box.width / 2, box.height / 2)))
+    setter.sheet.line(outline, setter.plate)
+    shade(setter, outline)
+
+
+def drawing(setter: Typesetter, box: Box) -> None:
+    """The parts that any drawing program offers, joined at random, in mixed weights and inks."""
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    anchors = scatter(setter, box, 5)
+    for _ in range(chance.randint(3, 7)):
+        a, b, c = (anchors[i] for i in chance.sample(range(5), 3))
+        plate = Plate.COLOUR if chance.maybe(0.25) else setter.plate
+        weight = chance.choice((0.6, 1, 1, 1, 1.5, 2.5))
+        dash = size * chance.uniform(0.08, 0.4) * chance.maybe(0.2)
+        match chance.among({"line": 4.0, "arcs": 3, "curve": 1, "outline": 1.5}):
+            case "line":
+                paths = [resample([a, b], 4)]
+            case "arcs":
+                radius, start = size * chance.log_uniform(0.5, 3), chance.uniform(0, math.tau)
+                end = start + min(math.tau, chance.uniform(0.7, 8))
+                radii = radius + np.arange(chance.choice((1, 1, 1, 2, 3))) * size * 0.2
+                paths = [arc(a[0], a[1], r, r, start, end) for r in radii]
+            case "curve":
+                t = np.linspace(0, 1, 60)[:, None]
+                paths = [(1 - t) ** 2 * a + 2 * t * (1 - t) * c + t * t * b]
+            case _:
+                frame = Box(a[0], a[1], *size * chance.arrays.uniform(1, 4, 2))
+                paths = [rounded(resample(frame.outline, size / 2), chance.choice((0, 3)))]
+        for path in paths:
+            sheet.line(path, plate, weight, dash)
+        middle, before = path[len(path) // 2], path[len(path) // 2 - 1]
+        match chance.among({"plain": 3.0, "arrow": 2, "dot": 1.5, "equal": 1.2}):
+            case "arrow":
+                arrowhead(setter, path[-min(len(path), 4)], path[-1], plate)
+            case "dot":
+                sheet.fill(arc(path[0, 0], path[0, 1], size * 0.13, size * 0.13), plate)
+            case "equal":
+                along = (middle - before) / (np.hypot(*(middle - before)) + 1e-6) * size * 0.2
+                across = along[::-1] * (1.4, -1.4)
+                for index in range(chance.randint(1, 3)):
+                    centre = middle + along * index
+                    sheet.line([centre - across, centre + across], plate)
+        if chance.maybe(0.5):
+            caption(setter, *(path[-1] + chance.normal(2) * size * 0.6))
 
 
 def geometry(setter: Typesetter, box: Box) -> None:
@@ -115,12 +172,14 @@ def graph(setter: Typesetter, box: Box) -> None:
     t = np.linspace(-1, 1, 80)
     for _ in range(chance.randint(1, 2)):
         wave = np.sin(t * chance.uniform(2, 9) + chance.random())
-        shapes = (2 * t * t - 1, wave * 0.6, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
-        ys = box.centre[1] + chance.choice(shapes) * box.height * chance.choice((-0.45, 0.45))
+        forms = (2 * t * t - 1, wave * 0.6, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
+        ys = box.centre[1] + chance.choice(forms) * box.height * chance.choice((-0.45, 0.45))
         curve = np.stack([box.centre[0] + t * box.width * chance.uniform(0.2, 0.45), ys], 1)
-        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], setter.plate, chance.uniform(1, 1.8))
+        plate = Plate.COLOUR if chance.maybe(0.3) else setter.plate
+        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], plate, chance.uniform(0.8, 1.8))
         x, y = curve[chance.randrange(80)]
-        sheet.fill(arc(x, y, size * 0.12, size * 0.12), setter.plate)
+        if chance.maybe(0.5):
+            sheet.fill(arc(x, y, size * 0.12, size * 0.12), plate)
 
 
 def chart(setter: Typesetter, box: Box) -> None:
@@ -154,7 +213,7 @@ def rays(setter: Typesetter, box: Box) -> None:
         angle, length = chance.uniform(-1.4, 0.7), box.height * chance.uniform(0.4, 0.7)
         along = np.array((math.cos(angle), math.sin(angle)))
         t: Array = np.linspace(-length, length, max(12, round(length / size * 10)))
-        offset: Array = t * t / length * chance.choice((0, 0, chance.uniform(-0.4, 0.4)))
+        offset: Array = t * t / length * chance.choice((0, 0, 0, chance.uniform(-0.4, 0.4)))
         if chance.maybe(0.2):
             along = np.array(chance.choice(((1, 0), (0, 1))))
             offset = (np.arange(len(t)) % 2 - 0.5) * size * 0.8 * (np.abs(t) < size)
@@ -200,24 +259,86 @@ def table(setter: Typesetter, box: Box) -> None:
 
 
 def writing_grid(setter: Typesetter, box: Box) -> None:
-    """Squares with dashed guides, for Chinese characters, under their pinyin."""
+    """Groups of squares with dashed guides, for Chinese characters, under their pinyin."""
     chance, sheet, size = setter.chance, setter.sheet, setter.size
-    side, dash = size * chance.uniform(1.5, 2.6), size * chance.uniform(0.08, 0.2)
-    guide, diagonals = chance.choice((Plate.FAINT, setter.plate)), chance.maybe(0.25)
+    side, dash = size * chance.uniform(1.4, 2.6), size * chance.uniform(0.06, 0.2)
+    guide = chance.choice((Plate.FAINT, setter.plate, setter.plate))
+    guides, printed = chance.among({0: 1.0, 1: 5, 2: 1.5}), chance.choice((0.05, 0.15, 0.5))
     for y in np.arange(box.y + size * 1.3, box.bottom - side * 0.6, side + size * 1.8):
-        setter.x, setter.y = box.x, float(y) - size * 0.4
-        setter.pinyin(box.right - side)
         for x in np.arange(box.x, box.right - side, side):
             if chance.maybe(0.2):
                 continue
             cell = Box(float(x), float(y), side, side)
+            setter.x, setter.y = cell.x + side * 0.1, cell.y - size * 0.4
+            setter.syllable(min(1, side / size / 2.2))
             corners = cell.outline
             middles = (corners[:-1] + corners[1:]) / 2
             sheet.line(corners, setter.plate)
-            for ends in (middles, corners)[: 1 + diagonals]:
-                sheet.line(ends[[0, 2]], guide, 0.5, dash)
-                sheet.line(ends[[1, 3]], guide, 0.5, dash)
-            setter.answer(cell, 0.15)
+            for ends in (middles, corners)[:guides]:
+                sheet.line(ends[[0, 2]], guide, 0.6, dash)
+                sheet.line(ends[[1, 3]], guide, 0.6, dash)
+            if chance.maybe(printed):
+                scale = side / size * chance.uniform(0.55, 0.8)
+                setter.x, setter.y = cell.centre + np.array((-0.5, 0.36)) * size * scale
+                setter.put(words.hanzi(chance, 1), setter.chinese, scale)
+            else:
+                sheet.squares.append(cell)
+
+
+def shapes(setter: Typesetter, box: Box) -> None:
+    """A row of small, exact shapes to count or compare, or a figure made of blocks."""
+    chance, sheet = setter.chance, setter.sheet
+    side = setter.size * chance.uniform(0.8, 2.2)
+    blocks, weight = chance.maybe(0.35), chance.uniform(1, 1.6)
+    corners, pitch = chance.choice((3, 4, 5, 6, 10, 40, 40)), side * (1 if blocks else 1.35)
+    angles = np.linspace(0, math.tau, corners + 1) + (math.pi / 4 if corners == 4 else 0)
+    radii = np.where((np.arange(corners + 1) % 2 == 1) & (corners == 10), 0.22, 0.55) * side
+    shape = np.stack([np.sin(angles), -np.cos(angles)], 1) * radii[:, None]
+    for y in np.arange(box.y, box.bottom - side, pitch)[:3]:
+        for x in np.arange(box.x, box.right - side, pitch)[:7]:
+            cell = Box(float(x), float(y), side, side)
+            if chance.maybe(0.7):
+                outline = cell.outline if blocks else shape + cell.centre
+                sheet.line(outline, setter.plate, weight)
+                if chance.maybe(0.12):
+                    sheet.fill(outline, chance.choice((setter.plate, Plate.TINT, Plate.FAINT)))
+
+
+def dial(setter: Typesetter, box: Box) -> None:
+    """A clock, a meter or a pie chart."""
+    chance, sheet = setter.chance, setter.sheet
+    radius, centre = min(box.width, box.height) * 0.48, np.array(box.centre)
+    sheet.line(arc(*box.centre, radius, radius), setter.plate, chance.uniform(1, 2.5))
+    numbered = chance.maybe(0.6)
+    for hour in range(1, 13):
+        outward = np.array((math.sin(hour * math.tau / 12), -math.cos(hour * math.tau / 12)))
+        if numbered:
+            sheet.line(centre + np.outer((0.92, 1), outward) * radius, setter.plate)
+        if numbered and (hour % 3 == 0 or radius > setter.size * 3):
+            x, y = centre + outward * radius * 0.72
+            caption(setter, x, y, str(hour))
+        if chance.maybe(0.22):
+            arrow(setter, centre, centre + outward * radius * (0.55 if numbered else 1))
+
+
+def number_line(setter: Typesetter, box: Box) -> None:
+    """A scale with hops or a brace over it."""
+    chance, sheet, size = setter.chance, setter.sheet, setter.size
+    y, step = box.centre[1], size * chance.uniform(0.3, 0.9)
+    arrow(setter, np.array((box.x, y)), np.array((box.right, y)))
+    hops = chance.maybe(0.4)
+    for index, x in enumerate(np.arange(box.x, box.right - size, step)):
+        sheet.line([(x, y), (x, y - size * (0.2 if index % 5 else 0.4))], setter.plate)
+        if index % 5 == 0:
+            caption(setter, float(x), y + size * 0.8, str(index))
+            if hops:
+                hop = arc(float(x) + step * 2.5, y - size * 0.4, step * 2.5, size, math.pi)
+                sheet.line(hop, setter.plate, dash=size * 0.2 * chance.maybe(0.3))
+    if not hops:
+        half = [(-1, 0), (-1, -0.4), (-0.8, -0.4), (-0.2, -0.4), (0, -0.4), (0, -0.8)]
+        for side in (-1, 1):
+            brace = np.array(half) * (side * box.width * 0.35, size) + (box.centre[0], y - size)
+            sheet.line(rounded(brace), setter.plate)
 
 
 def column_sum(setter: Typesetter, box: Box) -> None:
@@ -278,12 +399,17 @@ def picture(setter: Typesetter, box: Box) -> None:
 FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     geometry: 4,
     solid: 1,
-    graph: 2.5,
+    graph: 3.5,
     chart: 1.5,
-    rays: 2.5,
+    rays: 2,
     diagram: 2,
     table: 3,
-    writing_grid: 2,
+    writing_grid: 1,
+    shapes: 2,
+    swatch: 0.7,
+    drawing: 4,
+    dial: 0.8,
+    number_line: 1,
     column_sum: 0.8,
     clip_art: 3,
     picture: 1.2,

@@ -23,6 +23,7 @@ LATIN = {
     "sans/arimo-latin-400-normal*": 1.5,
     "sans/*-latin-400-normal*": 4,
     "s*/*-latin-*": 4,
+    "sans/comic*-latin-*normal*": 0.7,
 }
 ITALIC = {"maths/KaTeX_Math-Italic*": 2.0, "serif/*-latin-400-italic*": 2, "serif/tinos-l*ic.*": 2}
 CHINESE = {
@@ -33,6 +34,7 @@ CHINESE = {
     "world/lxgw*": 0.7,
     "world/zcool*chinese*": 0.2,
 }
+PINYIN = {"world/g*00mp*": 2.0, "world/lxgw*": 1, "world/noto-sans-sc-chinese*": 2}
 ICONS = {"world/noto-emoji*": 4.0, "world/material*": 1}
 # For other scripts: a file pattern, and the first and last letter to draw from.
 SCRIPTS = (
@@ -40,12 +42,25 @@ SCRIPTS = (
     ("s*/*-greek-*", "α", "ω"),
     ("world/*-japanese-*", "ぁ", "ヶ"),
     ("world/noto-s*-chinese-*", "ぁ", "ヶ"),
-    ("world/zen*-japanese-*", "ァ", "ヶ"),
+    ("world/*-japanese-*", "ぁ", "ん"),
+    ("world/*-japanese-*", "ァ", "ー"),
+    ("world/noto-s*-chinese-*", "ァ", "ー"),
+    ("world/lxgw*", "ぁ", "ヶ"),
     ("world/*-korean-*", "가", "힣"),
     ("world/*-arabic-[47]*", "ا", "ي"),
     ("world/*-devanagari-[347]*", "अ", "ौ"),
     ("world/*-thai-[347]*", "ก", "ู"),
     ("world/*-hebrew-[347]*", "א", "ת"),
+)
+SYMBOLS = (
+    ("world/noto-sans-math-*", "←", "⇔"),
+    ("world/noto-sans-math-*", "∀", "⊥"),
+    ("world/noto-sans-math-*", "\U0001d434", "\U0001d467"),  # Italic letters.
+    ("world/noto-sans-symbols-2-symbols*", "■", "◯"),
+    ("world/noto-sans-symbols-2-symbols*", "✁", "❧"),
+    ("world/g*00mp*", "①", "⒛"),
+    ("maths/KaTeX_Math-Italic*", "α", "ω"),
+    ("maths/KaTeX_Caligraphic-Regular*", "A", "Z"),
 )
 
 

@@ -4,7 +4,7 @@ import numpy as np
 
 from trainer.arrays import resample, rounded
 from trainer.chance import Chance
-from trainer.figures import FIGURES
+from trainer.figures import FIGURES, writing_grid
 from trainer.sheet import SIDE, Box, Plate, Sheet
 from trainer.typesetter import Typesetter
 
@@ -23,7 +23,7 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
         else:
             setter.knockout = style == "reversed"
             sheet.fill(shape, setter.plate if setter.knockout else Plate.TINT)
-    chance.among({setter.prose: 10.0, setter.options: 2, setter.sums: 3, setter.pinyin: 0.4})(end)
+    chance.among({setter.prose: 10.0, setter.options: 2, setter.sums: 3, setter.pinyin: 0.5})(end)
     setter.knockout = False
     if setter.x < SIDE - 3 * setter.size:
         sheet.blanks.append(Box(setter.x, top, SIDE - setter.x, height))
@@ -32,12 +32,12 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
 
 def figure_row(setter: Typesetter, top: float, left: float) -> float:
     chance = setter.chance
-    height = min(SIDE * 0.7, setter.size * chance.uniform(3.5, 9))
+    height = min(SIDE * 0.85, setter.size * chance.uniform(3.5, 11))
     while left < SIDE * 0.8:
         box = Box(left, top + setter.size * 0.4, height * chance.uniform(0.9, 2), height)
         if chance.maybe(0.85):
             chance.among(FIGURES)(setter, box)
-        if chance.maybe(0.22):
+        if chance.maybe(0.15):
             setter.sheet.spaces.append(box)
         left = box.right + setter.size * chance.uniform(1, 3)
     return height + setter.size
@@ -64,11 +64,16 @@ def working_row(setter: Typesetter, top: float, left: float) -> float:
 
 
 def worksheet(chance: Chance, em: float) -> Sheet:
-    sheet = Sheet(em, max(1, round(em * chance.uniform(0.015, 0.06))))
+    sheet = Sheet(em, em * chance.log_uniform(0.016, 0.07))
     setter = Typesetter(sheet, chance)
     leading = chance.uniform(1.2, 2.3)
     margin = chance.uniform(-2 * em, SIDE * 0.15)
-    kinds = {"text": 7.0, "figure": chance.choice((0.2, 1, 4)), "working": chance.choice((1, 2, 4))}
+    kinds = {
+        "text": 7.0,
+        "figure": chance.choice((0.3, 1.5, 5)),
+        "working": chance.choice((1, 2, 4)),
+    }
+    kinds["squares"] = chance.choice((0, 0, 3)) if setter.language == "chinese" else 0
     if chance.maybe(0.12):
         x = margin - em * 0.7
         sheet.line([(x, 0), (x, SIDE)], chance.choice(list(Plate)), chance.uniform(1, 3))
@@ -84,6 +89,9 @@ def worksheet(chance: Chance, em: float) -> Sheet:
                 top += text_row(setter, top, left, SIDE, leading)
             case "figure":
                 top += figure_row(setter, top, left)
+            case "squares":
+                writing_grid(setter, Box(left, top, SIDE, setter.size * 4))
+                top += setter.size * 4.3
             case _:
                 top += working_row(setter, top, left)
     return sheet

@@ -1,36 +1,43 @@
 """What pupils and teachers put on a worksheet: answers, working, ticks, rings and scribbles."""
 
 import math
+from collections.abc import Callable
 
 import numpy as np
 
 from trainer import words
-from trainer.arrays import arc, rounded
+from trainer.arrays import Array, arc, rounded
 from trainer.chance import Chance
 from trainer.pen import Pen
 from trainer.sheet import SIDE, Box, Sheet
 from trainer.writer import Writer
 
 
+def character(writer: Writer, box: Box) -> None:
+    """One Chinese character in the middle of a writing square."""
+    chance = writer.chance
+    height = box.height * np.clip(0.5 * writer.height / writer.em, 0.38, 0.72)
+    x, y = np.array(box.centre) + chance.normal(2) * box.height * 0.04
+    writer.write(words.hanzi(chance, 1), x - height * 0.48, y + height * 0.45, math.inf, height)
+
+
 def answer(writer: Writer, box: Box) -> None:
     chance, em = writer.chance, writer.em
-    height = min(writer.height * chance.uniform(0.9, 1.1), box.height * 1.05)
-    y = min(box.bottom, box.centre[1] + height * 0.75) - em * chance.uniform(-0.08, 0.25)
-    if box.width > 3.5 * em and chance.maybe(0.8):
+    height = min(writer.height * chance.uniform(0.85, 1.15), box.height * 1.25)
+    y = min(box.bottom, box.centre[1] + height * 0.7) - em * chance.uniform(-0.1, 0.25)
+    if box.width > 3.5 * em and chance.maybe(0.7):
         x = box.x + chance.uniform(0, min(3 * em, box.width * 0.3))
         writer.line(x, y, x + (box.right - x) * chance.uniform(0.4, 1.05), height)
         return
     count = max(1, min(3, int(box.width / height / 0.8)))
-    kind = chance.among({"number": 5.0, "choice": 2.5, "sign": 1.5, "hanzi": 3, "fraction": 0.4})
-    if box.height > 1.45 * em and box.width == box.height and chance.maybe(0.7):
-        kind, height, y = "hanzi", box.height * chance.uniform(0.5, 0.7), box.bottom - em * 0.4
+    kind = chance.among({"number": 4.0, "choice": 3.5, "sign": 3.5, "hanzi": 2.5, "fraction": 0.4})
     text = {
-        "choice": chance.choice("AABBCCDDEFTabcd"),
-        "sign": chance.choice("√×<>=+-√×"),
-        "hanzi": words.hanzi(chance, max(1, count - 1)),
+        "choice": chance.choice("AABBCCCDDEFTabcd"),
+        "sign": chance.choice("√√√√××<>=+-○○○△△□☆"),
+        "hanzi": words.hanzi(chance, chance.randint(1, count)),
     }.get(kind, words.number(chance)[: count + 1])
-    x = box.centre[0] - len(text) * height * (0.52 if kind == "hanzi" else 0.35)
-    x += chance.gauss(0, 0.12) * em
+    x = box.centre[0] - len(text) * height * (0.52 if kind == "hanzi" else 0.38)
+    x += chance.gauss(0, 0.15) * em
     if kind == "fraction":
         writer.fraction(x, y, height)
     else:
@@ -53,47 +60,128 @@ def working(writer: Writer, box: Box) -> None:
         y += height * chance.uniform(1.25, 2)
 
 
-def mark(writer: Writer, word: Box) -> None:
-    """Puts one mark on or beside a printed word."""
-    chance, em, pen = writer.chance, writer.em, writer.pen
-    x, y = np.array(word.centre) + chance.normal(2) * em * 0.12
-    kinds = {"tick": 4.0, "cross": 1.5, "ring": 3, "underline": 2, "wave": 0.6, "strike": 1.5}
-    match chance.among(kinds | {"scribble": 0.8, "link": 1.2, "note": 2.5}):
-        case "tick":
-            shape = np.array([(-0.3, -0.3), (-0.05, 0.05), (0.1, 0.05), (0.5, -0.4), (1, -0.9)])
-            shape = (shape + chance.normal(5, 2) * 0.06) * em * chance.log_uniform(0.9, 6)
-            pen.sweep(rounded(shape + (x, y + em / 2), chance.choice((0, 2, 2))), em)
-        case "cross":
-            size = em * chance.log_uniform(0.4, 1.5)
-            for lean in (-1, 1):
-                ends = np.array([(-lean, -1), (0, 0), (lean, 1)]) + chance.normal(3, 2) * 0.17
-                pen.sweep(rounded(ends * size + (x, y)), em)
-        case "ring":
-            start = chance.uniform(0, math.tau)
-            rx, ry = word.width / 2 + em * chance.uniform(0.15, 0.5), em * chance.uniform(0.55, 1)
-            ring = arc(0, 0, rx, ry, start, start + math.tau * chance.uniform(0.92, 1.25))
-            ring *= np.linspace(1, chance.choice((0.8, 0.88, 1.12, 1.25)), len(ring))[:, None]
-            pen.sweep(ring @ (np.eye(2) + chance.normal(2, 2) * 0.1) + (x, y), em)
-        case "underline" | "wave" as kind:
-            xs = np.arange(0, word.width + em * chance.uniform(0.5, 5), 2)
-            ys = xs * chance.gauss(0, 0.03) + np.sin(xs / em * 9) * em * 0.1 * (kind == "wave")
-            pen.sweep(np.stack([word.x + xs, word.bottom + em * 0.15 + ys], 1), em)
-        case "strike":
-            reach = np.array((chance.uniform(0.4, 1.8), chance.uniform(-1, 1))) * em
-            pen.sweep(rounded([(x, y) - reach, (x, y) + chance.normal(2) * 3, (x, y) + reach]), em)
-        case "scribble":
-            turns = chance.randint(5, 14)
-            zigzag = np.stack([np.linspace(-1, 1, turns), (np.arange(turns) % 2 - 0.5) * 1.2], 1)
-            zigzag = (zigzag + chance.normal(turns, 2) * 0.2) * em
-            pen.sweep(rounded(zigzag + (x, y + em * chance.uniform(0, 2))), em)
-        case "link":
-            reach = chance.normal(2) * em * 3
-            bend = reach / 2 + chance.normal(2) * em * 0.6
-            pen.sweep(rounded(np.array([(0, 0), bend, reach]) + (x, y), 3), em)
-        case _:
-            baseline = y + em * chance.uniform(-1, 1.5)
-            right = x + em * chance.uniform(1, 6)
-            writer.line(x, baseline, right, writer.height * chance.uniform(0.6, 1))
+def heading(degrees: float) -> Array:
+    return np.array((math.cos(math.radians(degrees)), -math.sin(math.radians(degrees))))
+
+
+def stroke(writer: Writer, start: Array, end: Array) -> None:
+    """A line as straight as a free hand makes it."""
+    bow = writer.chance.normal(2) * np.hypot(*(end - start)) * 0.06
+    writer.pen.sweep(rounded([start, (start + end) / 2 + bow, end], 3), writer.em)
+
+
+def tick(writer: Writer, word: Box) -> None:
+    """From a pupil's small, sharp tick to a teacher's long one with a round bottom."""
+    chance = writer.chance
+    length, rise = writer.em * chance.log_uniform(0.9, 9), chance.uniform(25, 62)
+    down = heading(chance.uniform(98, 145)) * length * chance.uniform(0.22, 0.7)
+    bend = chance.uniform(4, 18) * chance.choice((-1, -1, 1))
+    up, tail = heading(rise) * length * 0.55, heading(rise + bend) * length * 0.45
+    belly = np.array((length * chance.choice((0, 1, 1)) * chance.uniform(0.02, 0.12), 0))
+    hook = [down + chance.normal(2) * writer.em * 0.15] if chance.maybe(0.3) else []
+    path = [*hook, down, down * 0.5 - belly * 0.6, -belly, belly, up, up + tail]
+    foot = np.array((word.centre[0], word.bottom)) + chance.normal(2) * writer.em * 0.4
+    writer.pen.sweep(rounded(np.array(path) + foot, 3), writer.em, quick=True)
+    if chance.maybe(0.08):  # Half right.
+        stroke(writer, foot + up + down * 0.4, foot + up - down * 0.4)
+
+
+def cross(writer: Writer, word: Box) -> None:
+    chance = writer.chance
+    size = writer.em * chance.log_uniform(0.4, 2)
+    for degrees in (50, 130):
+        reach = heading(chance.gauss(degrees, 10)) * size
+        centre = word.centre + chance.normal(2) * size * 0.15
+        stroke(writer, centre + reach, centre - reach)
+
+
+def ring(writer: Writer, word: Box) -> None:
+    chance, em = writer.chance, writer.em
+    start = chance.uniform(0, math.tau)
+    rx, ry = word.width / 2 + em * chance.uniform(0.1, 0.5), em * chance.uniform(0.55, 1)
+    path = arc(0, 0, rx, ry, start, start + math.tau * chance.uniform(0.9, 1.25))
+    path *= np.linspace(1, 1 + chance.gauss(0, 0.13), len(path))[:, None]
+    lobes = np.linspace(0, chance.uniform(12, 22), len(path))[:, None] + chance.uniform(0, 6)
+    path *= 1 + np.sin(lobes) * chance.uniform(0.02, 0.07)
+    path = path @ (np.eye(2) + chance.normal(2, 2) * 0.1) + chance.normal(2) * em * 0.12
+    writer.pen.sweep(path + word.centre, em)
+
+
+def underline(writer: Writer, word: Box) -> None:
+    chance, em = writer.chance, writer.em
+    xs = np.arange(0, word.width + em * chance.uniform(0.5, 6), 2)
+    ys = xs * chance.gauss(0, 0.03) + np.sin(xs / xs[-1] * 4) * em * chance.uniform(0.04, 0.12)
+    if chance.maybe(0.25):
+        phase = xs / em * chance.uniform(6, 13) + np.sin(xs / em * 2)
+        ys += np.sin(phase) * em * chance.uniform(0.06, 0.14)
+    y = word.bottom + em * chance.choice((0.1, 0.15, 0.25, -0.45))
+    writer.pen.sweep(np.stack([word.x + xs, y + ys], 1), em)
+
+
+def strike(writer: Writer, word: Box) -> None:
+    chance = writer.chance
+    reach = heading(chance.uniform(-70, 70)) * writer.em * chance.uniform(0.6, 1.8)
+    for repeat in range(chance.choice((1, 1, 1, 2))):
+        centre = np.array(word.centre) + repeat * writer.em * 0.2
+        stroke(writer, centre - reach, centre + reach)
+
+
+def divide(writer: Writer, word: Box) -> None:
+    """An upright stroke, whole or in dashes, that parts syllables, phrases or digits."""
+    chance = writer.chance
+    reach = heading(chance.gauss(85, 13)) * writer.em * chance.uniform(0.55, 1.2)
+    centre = np.array((word.x + word.width * chance.random(), word.centre[1]))
+    dashes = chance.choice((1, 1, 2, 3, 4))
+    for start in np.linspace(1, -1, dashes, endpoint=False):
+        top = centre + reach * start + chance.normal(2) * writer.em * 0.03
+        stroke(writer, top, top - reach * (2 if dashes == 1 else chance.uniform(1, 1.6) / dashes))
+
+
+def scribble(writer: Writer, word: Box) -> None:
+    chance, em = writer.chance, writer.em
+    turns = chance.randint(5, 22)
+    zigzag = np.stack([np.linspace(-1, 1, turns), (np.arange(turns) % 2 - 0.5) * 1.2], 1)
+    zigzag = (zigzag + chance.normal(turns, 2) * 0.2) * em * chance.uniform(0.5, 1.2)
+    writer.pen.sweep(rounded(zigzag + word.centre + (0, em * chance.uniform(0, 2))), em)
+
+
+def link(writer: Writer, word: Box) -> None:
+    """A line or an arrow that leads somewhere else."""
+    chance, em = writer.chance, writer.em
+    reach = chance.normal(2) * em * 3
+    bend = reach / 2 + chance.normal(2) * em * 0.7
+    writer.pen.sweep(rounded(np.array([(0, 0), bend, reach]) + word.centre, 3), em)
+    if chance.maybe(0.35):
+        back = (bend - reach) / (np.hypot(*(bend - reach)) + 1e-6) * em * 0.4
+        across = back[::-1] * (0.6, -0.6)
+        writer.pen.sweep(np.array([back + across, (0, 0), back - across]) + reach + word.centre, em)
+
+
+def sign(writer: Writer, word: Box) -> None:
+    """A lone letter, bracket or shape."""
+    chance = writer.chance
+    x, y = (word.x, word.bottom) + chance.normal(2) * writer.em * 0.7
+    writer.write(chance.choice("ABCD()()△○☆?√×123"), x, y, math.inf, writer.height)
+
+
+def note(writer: Writer, word: Box) -> None:
+    chance, (x, y) = writer.chance, word.centre
+    baseline, right = y + writer.em * chance.uniform(-1, 1.5), x + writer.em * chance.uniform(1, 6)
+    writer.line(x, baseline, right, writer.height * chance.uniform(0.55, 1))
+
+
+MARKS: dict[Callable[[Writer, Box], None], float] = {
+    tick: 4,
+    cross: 1.2,
+    ring: 2.5,
+    underline: 2,
+    strike: 1.3,
+    divide: 1.8,
+    scribble: 0.6,
+    link: 1.2,
+    sign: 1.5,
+    note: 2,
+}
 
 
 def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
@@ -105,14 +193,18 @@ def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
     for blank in sheet.blanks:
         if chance.maybe(diligence):
             answer(pupil if chance.maybe(0.9) else teacher, blank)
+    for square in sheet.squares:
+        if chance.maybe(diligence):
+            character(pupil, square)
     for space in sheet.spaces:
         if chance.maybe(diligence):
             working(pupil if chance.maybe(0.85) else teacher, space)
     targets = sheet.words + [blank for blank in sheet.blanks if blank.width < 5 * sheet.em] * 3
+    targets += [Box(*space.centre, sheet.em, sheet.em) for space in sheet.spaces] * 3
     for writer in (pupil, teacher):
-        if targets and chance.maybe(0.65):
-            for word in chance.choices(
-                targets, k=chance.randint(1, round(SIDE / sheet.em / 3) + 1)
-            ):
-                mark(writer, word)
+        if targets and chance.maybe(0.7):
+            habit = tick if writer is teacher else chance.among(MARKS)
+            count = chance.randint(1, round(SIDE / sheet.em / 3) + 1)
+            for word in chance.sample(targets, min(count, len(targets))):
+                (habit if chance.maybe(0.35) else chance.among(MARKS))(writer, word)
     return [pupil.pen, teacher.pen]

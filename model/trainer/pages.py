@@ -12,15 +12,15 @@ from trainer.chance import Chance
 from trainer.contract import IDEAL_EM
 from trainer.layout import worksheet
 from trainer.marking import mark_up
-from trainer.sheet import PAGE, SIDE, Plate, Sheet
+from trainer.sheet import PAGE, SIDE, Plate
 
 COVERED = 0.2  # A pixel is labelled as ink when this much of it is covered.
 # The ranges of hue, saturation and value of each kind of ink.
 INKS = {
     "black": ((0, 1), (0, 0.2), (0.02, 0.33)),
-    "pencil": ((0, 1), (0, 0.06), (0.3, 0.66)),
-    "blue": ((0.58, 0.7), (0.4, 0.9), (0.25, 0.75)),
-    "red": ((-0.07, 0.03), (0.45, 0.9), (0.55, 0.95)),
+    "pencil": ((0, 1), (0, 0.06), (0.25, 0.62)),
+    "blue": ((0.57, 0.72), (0.3, 0.9), (0.25, 0.8)),
+    "red": ((-0.08, 0.03), (0.4, 0.9), (0.42, 0.95)),
     "colour": ((0, 1), (0.4, 1), (0.35, 0.85)),
     "faint": ((0, 1), (0, 0.4), (0.55, 0.85)),
     "tint": ((0, 1), (0, 0.3), (0.72, 0.98)),
@@ -44,12 +44,18 @@ def lay(reflectance: Array, cover: Array, colour: Array) -> None:
     reflectance *= cv2.merge([1 - cover * (1 - channel) for channel in colour])
 
 
-def blemish(reflectance: Array, sheet: Sheet, chance: Chance) -> None:
-    """Adds what is neither print nor handwriting: show-through, a crease, the paper's edge."""
+def blemish(reflectance: Array, hand: Array, printed: Array, chance: Chance) -> None:
+    """Adds show-through, dust, a crease or the desk. The desk must stay, so it counts as print."""
     if chance.maybe(0.3):
-        back = cv2.resize(sheet.plates[Plate.BLACK], (PAGE, PAGE), interpolation=cv2.INTER_AREA)
-        back = np.roll(back[:, ::-1], chance.randrange(PAGE), 0).astype(np.float32) / 255
-        reflectance *= 1 - blur(back, chance.uniform(0.8, 2))[..., None] * chance.uniform(0.03, 0.2)
+        back = np.roll(1 - reflectance[:, ::-1], chance.randrange(PAGE), 0)
+        back = blur(back, chance.uniform(0.7, 2))
+        back *= np.clip(1 + chance.field(PAGE, chance.log_uniform(2, 60)) * 0.4, 0, 2)[..., None]
+        reflectance *= 1 - back * chance.uniform(0.03, 0.2)
+    if chance.maybe(0.15):
+        dust = np.zeros((PAGE, PAGE), np.float32)
+        ys, xs = chance.arrays.integers(0, PAGE, (2, round(chance.log_uniform(3, 200))))
+        dust[ys, xs] = chance.arrays.random(len(ys)) ** 2 * 2
+        reflectance *= 1 - np.minimum(blur(dust, chance.uniform(0.5, 0.9)), 0.8)[..., None]
     if chance.maybe(0.15):
         axis = np.arange(PAGE, dtype=np.float32)
         across = axis[None] + axis[:, None] * chance.gauss(0, 0.05) + chance.field(PAGE, 150) * 2
@@ -59,13 +65,16 @@ def blemish(reflectance: Array, sheet: Sheet, chance: Chance) -> None:
             reflectance *= 1 - crease[..., None] * chance.uniform(0.1, 0.5)
         else:
             desk = np.clip(chance.uniform(2, 25) - across, 0, 1)
-            grain = chance.uniform(0.2, 0.8) + chance.field(PAGE, chance.uniform(2, 20)) * 0.06
-            reflectance *= 1 - (desk * grain)[..., None]
+            grain = chance.uniform(0.3, 0.9) + chance.field(PAGE, chance.uniform(2, 20)) * 0.06
+            wood = 1 - grain[..., None] * (1 - ink(chance, "colour") * 0.5)
+            reflectance += (wood - reflectance) * desk[..., None]
+            hand &= desk < COVERED
+            printed |= desk > COVERED
 
 
 def make_page(seed: int) -> Page:
     chance = Chance(seed)
-    em = chance.log_uniform(10, 64) if chance.maybe(0.2) else IDEAL_EM * 2 ** chance.gauss(0, 0.25)
+    em = chance.log_uniform(10, 64) if chance.maybe(0.14) else IDEAL_EM * 2 ** chance.gauss(0, 0.25)
     sheet = worksheet(chance, em * SIDE / PAGE)
     where = camera.warp(chance)
     reflectance = np.ones((PAGE, PAGE, 3), np.float32)
@@ -74,7 +83,7 @@ def make_page(seed: int) -> Page:
     black = ink(chance, "black")
     colours = {
         Plate.BLACK: black if chance.maybe(0.85) else ink(chance, "pencil") * 0.8,
-        Plate.COLOUR: ink(chance, chance.choice(("colour", "colour", "red", "blue", "black"))),
+        Plate.COLOUR: ink(chance, chance.among({"colour": 5.0, "red": 1, "blue": 1.5, "black": 2})),
         Plate.FAINT: ink(chance, "faint"),
         Plate.TINT: ink(chance, "tint"),
     }
@@ -93,9 +102,9 @@ def make_page(seed: int) -> Page:
             )
         lay(reflectance, cover, colour)
 
-    for pen in mark_up(sheet, chance) if chance.maybe(0.85) else []:
+    for pen in mark_up(sheet, chance) if chance.maybe(0.87) else []:
         image = pen.plate()
-        if pen.width > 2.5 and chance.maybe(0.4):
+        if pen.width > 2.5 and chance.maybe(0.15 if pen.ball else 0.4):
             image = camera.reweigh(image, chance)
         cover = camera.coverage(image, where)
         hand |= cover > COVERED * 0.8
@@ -104,5 +113,5 @@ def make_page(seed: int) -> Page:
         as_print = pen.kind == "black" and chance.maybe(0.4)
         lay(reflectance, cover, black if as_print else ink(chance, pen.kind))
 
-    blemish(reflectance, sheet, chance)
+    blemish(reflectance, hand, printed, chance)
     return Page(camera.photograph(reflectance, chance, em), hand, printed, em)

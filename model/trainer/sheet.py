@@ -51,11 +51,12 @@ def fixed_point(points: ArrayLike) -> Array:
 
 
 class Sheet:
-    def __init__(self, em: float, line_width: int) -> None:
+    def __init__(self, em: float, line_width: float) -> None:
         self.em = em
         self.line_width = line_width
         self.plates = np.zeros((len(Plate), SIDE, SIDE), np.uint8)
         self.blanks: list[Box] = []  # Room for an answer, which sits on the bottom edge.
+        self.squares: list[Box] = []  # Room for one Chinese character.
         self.spaces: list[Box] = []  # Room for working.
         self.words: list[Box] = []  # Print that might be ringed or underlined.
 
@@ -72,8 +73,9 @@ class Sheet:
             points = resample(path, dash / 3)
             paths = [points[start : start + 4] for start in range(0, len(points), 6)]
         width = max(1, round(self.line_width * weight))
+        shade = 255 * min(1, 0.25 + self.line_width * weight)  # A hairline is fainter.
         lines = [fixed_point(part) for part in paths]
-        cv2.polylines(self.plates[plate], lines, False, 255, width, cv2.LINE_AA, SUBPIXEL_BITS)
+        cv2.polylines(self.plates[plate], lines, False, shade, width, cv2.LINE_AA, SUBPIXEL_BITS)
 
     def fill(self, path: ArrayLike, plate: Plate) -> None:
         cv2.fillPoly(self.plates[plate], [fixed_point(path)], 255, cv2.LINE_AA, SUBPIXEL_BITS)

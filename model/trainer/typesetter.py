@@ -3,6 +3,8 @@
 import string
 from pathlib import Path
 
+import numpy as np
+
 from trainer import fonts, words
 from trainer.arrays import arc
 from trainer.chance import Chance
@@ -10,6 +12,12 @@ from trainer.sheet import Box, Plate, Sheet
 
 SIGNS = "+-=×÷<>+−=×÷+−=≤≥≠≈±·:/∠△⊥∥°′π%∈∪∞→∵∴√∫∑αβθλΔ[]{}|"
 BULLETS = "①②③④⑤⑥●○■□▲△★☆◆◇※→←↑√×"
+TONES = (
+    ((-0.14, -0.7), (0.14, -0.7)),
+    ((-0.08, -0.64), (0.1, -0.8)),
+    ((-0.13, -0.8), (0, -0.65), (0.13, -0.8)),
+    ((-0.1, -0.8), (0.08, -0.64)),
+)
 
 
 class Typesetter:
@@ -18,7 +26,9 @@ class Typesetter:
     def __init__(self, sheet: Sheet, chance: Chance) -> None:
         self.sheet = sheet
         self.chance = chance
-        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 1.3})
+        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 2})
+        self.blanks = chance.choice((1, 2.2, 5))  # Against 10 for words.
+        self.chinese_pinyin = chance.maybe(0.4)
         self.script = chance.choice(fonts.SCRIPTS)
         self.x = self.y = 0.0
         self.size = sheet.em
@@ -56,15 +66,19 @@ class Typesetter:
         chance = self.chance
         if self.language == "chinese" and chance.maybe(0.9):
             self.put(words.hanzi(chance, chance.randint(1, 4)), self.chinese)
+            if chance.maybe(0.03):
+                self.syllable()
             if chance.maybe(0.25):
                 self.put(chance.choice("，，，。。、？：；！“”《》…—"), self.chinese)
             return
         if self.language == "other" or chance.maybe(0.03):
             letters = fonts.letters(self.other, *self.script[1:])
+            if "ア" in letters:  # The long vowel is by far the commonest sign in katakana.
+                letters = letters + ["ー"] * 10
             self.put("".join(chance.choices(letters, k=chance.randint(1, 7))), self.other)
         else:
             font = fonts.choose(chance, fonts.LATIN) if chance.maybe(0.05) else None
-            self.put(words.word(chance), font)
+            self.put(words.accented(chance) if chance.maybe(0.08) else words.word(chance), font)
         if chance.maybe(0.2):
             self.put(chance.choice([*',,..?:;!-"', "'s", "é", "ü", "/", "&"]))
         self.skip(0.25, 0.35)
@@ -119,6 +133,24 @@ class Typesetter:
         self.put(self.chance.choice(fonts.letters(font, "\u2600", "\U0001faff")), font)
         self.skip(0.1, 0.5)
 
+    def dingbat(self) -> None:
+        """An arrow, a mathematical sign, a shape or a printed tick."""
+        pattern, first, last = self.chance.choice(fonts.SYMBOLS)
+        font = self.chance.choice(fonts.matching(pattern))
+        self.put(self.chance.choice(fonts.letters(font, first, last)), font)
+        self.skip(0.1, 0.4)
+
+    def emphasis(self, left: float) -> None:
+        """Puts dots or an even wave under what was just set."""
+        size, y = self.size, self.y + self.size * 0.3
+        if self.chance.maybe(0.6):
+            for x in np.arange(left + size / 2, self.x, size):
+                self.sheet.fill(arc(float(x), y, size * 0.07, size * 0.07), self.plate)
+        else:
+            xs = np.arange(left, self.x + 2)
+            wave = np.sin(xs / size * self.chance.uniform(12, 22)) * size * 0.06
+            self.sheet.line(np.stack([xs, y + wave], 1), self.plate)
+
     def operator(self) -> None:
         """A tall sign or bracket from displayed mathematics."""
         font = fonts.choose(self.chance, {"maths/*Size*": 1})
@@ -159,13 +191,17 @@ class Typesetter:
         cursor = self.x, self.y
         self.x = max(box.x + 0.1 * self.size, box.centre[0] - 0.6 * self.size)
         self.y = box.centre[1] + 0.35 * self.size
-        if box.width > 3 * self.size:
+        if box.width > 2.5 * self.size:
             self.x = box.x + 0.3 * self.size
-            self.chance.choice((self.word, self.term))()
+            size, self.size = self.size, self.size * self.chance.choice((1, 1, 0.8, 0.6))
+            self.chance.choice((self.word, self.word, self.term))()
+            self.size = size
         elif self.language == "chinese" and self.chance.maybe(0.4):
             self.put(words.hanzi(self.chance, 1), self.chinese)
         else:
-            self.put(self.chance.choice([*"ABCDTF<>=+×√?/", *[words.number(self.chance)[:2]] * 14]))
+            self.put(
+                self.chance.choice([*"ABCDTF<>=+×√?/○△", *[words.number(self.chance)[:2]] * 14])
+            )
         self.x, self.y = cursor
 
     def blank(self) -> None:
@@ -194,8 +230,8 @@ class Typesetter:
 
     def prose(self, right: float) -> None:
         chance = self.chance
-        parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: 2.2}
-        parts |= {self.icon: 0.2, self.operator: 0.2, self.symbols: 0.6}
+        parts = {self.word: 10.0, self.term: 1.5, self.formula: 0.6, self.blank: self.blanks}
+        parts |= {self.icon: 0.2, self.operator: 0.2, self.symbols: 0.6, self.dingbat: 0.5}
         if chance.maybe(0.4):
             self.label()
         while self.x < right:
@@ -203,6 +239,8 @@ class Typesetter:
             chance.among(parts)()
             if chance.maybe(0.025):
                 self.rule(start, self.x, -0.2)
+            elif chance.maybe(0.02):
+                self.emphasis(start)
 
     def options(self, right: float) -> None:
         while self.x < right:
@@ -215,8 +253,22 @@ class Typesetter:
             self.formula()
             self.skip(0.5, 3)
 
+    def syllable(self, scale: float = 1) -> None:
+        """Pinyin. Few fonts have every tone, so in a Latin font the mark is drawn."""
+        chance = self.chance
+        onset, vowel, coda = words.syllable(chance)
+        if self.chinese_pinyin:
+            font = fonts.choose(chance, fonts.PINYIN)
+            self.put(onset + chance.choice(words.TONED[vowel]) + coda, font, scale)
+            return
+        self.put(onset, None, scale)
+        start = self.x
+        self.put(vowel.replace("i", "ı"), None, scale)
+        tone = np.array(chance.choice(TONES)) * self.size * scale
+        self.sheet.line(tone + ((start + self.x) / 2, self.y), self.plate)
+        self.put(coda, None, scale)
+
     def pinyin(self, right: float) -> None:
         while self.x < right:
-            pattern = self.chance.choice(("world/g*00mp*", "world/lxgw*"))
-            self.put(self.chance.choice(words.PINYIN), self.chance.choice(fonts.matching(pattern)))
+            self.syllable()
             self.skip(0.4, 1.5)

@@ -27,7 +27,8 @@ ENGLISH = """
     answer question choose complete calculate value equal area angle length figure total solve
     explain graph speed energy quickly jump zero school friend yesterday happy cm kg ml
 """.split()
-PINYIN = "bā mǎ dì hé guó xué shēng yǔ wén qiū tiān chūn fēng huā niǎo lǜ zhǐ jiào yī lì".split()
+TONED = {"a": "āáǎà", "e": "ēéěè", "i": "īíǐì", "o": "ōóǒò", "u": "ūúǔù"}
+ONSETS = "b p m f d t n l g k h j q x zh ch sh r z c s y w ji xi qi gu hu li".split()
 
 
 def number(chance: Chance) -> str:
@@ -37,9 +38,21 @@ def number(chance: Chance) -> str:
 
 def word(chance: Chance) -> str:
     text = chance.choice(ENGLISH)
-    if chance.maybe(0.15):
+    if chance.maybe(0.25):
         text = "".join(chance.choices(string.ascii_lowercase, k=chance.randint(1, 8)))
     return chance.among({text: 20, text.title(): 4}) if chance.maybe(0.96) else text.upper()
+
+
+def accented(chance: Chance) -> str:
+    text = word(chance)
+    place = chance.randrange(len(text))
+    return text[:place] + chance.choice("àáâãäåçèéêëíîñóôöøúüßœ¿«»") + text[place + 1 :]
+
+
+def syllable(chance: Chance) -> tuple[str, str, str]:
+    """Pinyin, in three parts: the tone goes on the second."""
+    coda = chance.choice(("", "", "n", "ng", "o", "i", "u"))
+    return chance.choice(ONSETS), chance.choice(list(TONED)), coda
 
 
 def hanzi(chance: Chance, count: int) -> str:
@@ -55,7 +68,7 @@ def variable(chance: Chance) -> str:
 
 def working(chance: Chance) -> str:
     """A sum or an equation, such as 14×5=70."""
-    text = chance.choice(["", "", "", "", "=", "-", "∠", "△"])
+    text = chance.choice([*[""] * 6, "=", "=", "-", "∠", "△", "∵", "∴", "≈", "→", "(1)", "(2)"])
     for sign in [*chance.choices("+-×÷+-×/<>:", k=chance.randint(0, 2)), "=", ""]:
         term = number(chance) if chance.maybe(0.75) else variable(chance)
         text += (f"({term})" if chance.maybe(0.08) else term) + sign

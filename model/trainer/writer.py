@@ -13,14 +13,15 @@ class Writer:
         self.chance = chance
         self.pen = pen
         self.em = em
-        self.height = em * chance.log_uniform(0.65, 1.45)
-        self.mess = chance.uniform(0.45, 1.5)
+        self.height = em * chance.log_uniform(0.6, 1.5)
+        pen.width = min(pen.width, max(1.3, self.height * 0.115))  # Small writing takes a fine nib.
+        self.mess = chance.uniform(0.3, 1.5)
         self.slant = chance.gauss(0.08, 0.14)
         self.climb = chance.gauss(0.07, 0.07)
         self.stretch = chance.uniform(0.75, 1.2)
         self.spacing = chance.uniform(0, 0.25)
         self.joining = chance.choice((0, 0, 0.15, 0.5))
-        self.schooled = chance.choice((0, 0.3, 0.7, 1))
+        self.schooled = chance.choice((0, 0.4, 0.8, 1))
         self.latin = chance.choice(alphabets().latin)
         self.brush = chance.choice(alphabets().brush) if chance.maybe(0.3) else {}
 
