@@ -5,6 +5,9 @@ import tensorflow as tf
 import torch
 
 from trainer import graph, paper
+from trainer.contract import TILE
+from trainer.erase import Model
+from trainer.export import convert
 from trainer.network import Eraser
 
 
@@ -26,3 +29,22 @@ def test_network_is_rebuilt_exactly() -> None:
     rebuilt = graph.label(tf.constant(dark.permute(0, 2, 3, 1).numpy()), network.fold())
     for actual, expected in zip(rebuilt, (*logits[0].sigmoid(), size[0, 0]), strict=True):
         np.testing.assert_allclose(actual[0, :, :, 0], expected, atol=1e-4)
+
+
+def test_converted_file_paints_what_the_graph_does() -> None:
+    """The converter has been seen to drop steps without a word."""
+    network = Eraser().fold().requires_grad_(False)
+    for weight in network.parameters():
+        weight.zero_()
+    # Wired so that whatever is dark is handwriting.
+    network.get_parameter("down.0.conv.weight")[0, 0, 1, 1] = 1
+    network.get_parameter("up.0.conv.weight")[0, 0, 1, 1] = 1
+    network.get_parameter("ink.weight")[:4, 0, 1, 1] = 40
+    network.get_parameter("ink.bias").fill_(-10)
+    tile = np.full((TILE, TILE, 4), 255, np.uint8)
+    tile[200:204, 100:300, :3] = 0
+
+    patch = Model(convert(network)).run(tile).patch
+    expected = graph.erase_tile(tf.constant(tile[None]), network, graph.Thresholds())["patch"][0]
+    np.testing.assert_allclose(patch.astype(int), expected, atol=1)
+    assert patch[:, 150, 3].nonzero()[0].tolist() == list(range(162, 178))

@@ -15,15 +15,16 @@ from trainer.network import Conv, Eraser, Residual
 
 @dataclass(frozen=True)
 class Thresholds:
-    """Ink is erased if it is `likely` handwriting and lies near enough that is `sure` to be."""
+    """Ink is erased if it is `likely` handwriting and joins enough that is `sure` to be."""
 
     likely: float = 0.3
-    sure: float = 0.94
-    sure_pixels: int = 30
+    sure: float = 0.9
+    sure_pixels: int = 20
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
-    spread: int = 6  # Steps of 8 px by which support then follows a stroke.
+    spread: int = 8  # Steps of 8 px by which support then follows a stroke.
     printed: float = 0.5
-    border: int = 2  # Pixels erased round each stroke, to take its blur and halo.
+    border: int = 2  # Pixels erased round each stroke, to take its blur.
+    halo: int = 3  # Cells of 2 px erased on bare paper, to take what sharpening and JPEG leave.
 
 
 def grow(x: tf.Tensor, radius: int) -> tf.Tensor:
@@ -33,6 +34,10 @@ def grow(x: tf.Tensor, radius: int) -> tf.Tensor:
 
 def mean(x: tf.Tensor, side: int) -> tf.Tensor:
     return tf.nn.avg_pool2d(tf.nn.avg_pool2d(x, (1, side), 1, "SAME"), (side, 1), 1, "SAME")
+
+
+def largest(x: tf.Tensor, factor: int) -> tf.Tensor:
+    return tf.nn.max_pool2d(x, factor, factor, "VALID")
 
 
 def shrink(x: tf.Tensor, factor: int) -> tf.Tensor:
@@ -52,7 +57,7 @@ def trim(x: tf.Tensor) -> tf.Tensor:
 
 
 def brightest_paper(photo: tf.Tensor) -> tf.Tensor:
-    cells = tf.nn.max_pool2d(shrink(photo, 2), 2, 2, "VALID")
+    cells = largest(shrink(photo, 2), 2)
     closed = -grow(-grow(cells, PAPER_CLOSING // 2), PAPER_CLOSING // 2)
     return enlarge(tf.maximum(closed, PAPER_FLOOR), PAPER_CELL)
 
@@ -86,26 +91,24 @@ def label(dark: tf.Tensor, network: Eraser) -> tuple[tf.Tensor, tf.Tensor, tf.Te
 
 
 def nearby(photo: tf.Tensor, weight: tf.Tensor, cell: int, sides: tuple[int, ...]) -> tf.Tensor:
-    """The weighted mean colour round each pixel, from the smallest square that has any weight."""
+    """The weighted mean colour round each cell, from the smallest square that has any weight."""
     colours, weights = shrink(photo * weight, cell), shrink(weight, cell)
     total, count = shrink(photo, cell) * 1e-8, 1e-8
     for rank, side in enumerate(sides):
         total += mean(colours, side) * 0.02**rank
         count += mean(weights, side) * 0.02**rank
-    return enlarge(total / count, cell)
+    return total / count
 
 
-def decide(hand: tf.Tensor, printed: tf.Tensor, limits: Thresholds) -> tuple[tf.Tensor, ...]:
-    """Masks of handwriting, of print, and of every pixel that is to be painted over."""
-    is_print = over(printed, limits.printed)
-    sure = shrink(over(hand, limits.sure) * (1 - is_print), 4)
+def find_hand(hand: tf.Tensor, is_print: tf.Tensor, limits: Thresholds) -> tf.Tensor:
+    """A mask of handwriting, without the doubtful specks that print gives rise to."""
+    unprinted = hand * (1 - is_print)
+    sure = shrink(over(unprinted, limits.sure), 4)
     supported = over(mean(sure, limits.reach), limits.sure_pixels / (4 * limits.reach) ** 2)
-    strokes = tf.nn.max_pool2d(over(hand, 0.5) * (1 - is_print), 4, 4, "VALID")
+    strokes = over(largest(unprinted, 4), 0.5)
     for _ in range(limits.spread):
         supported = tf.maximum(supported, grow(supported * strokes, 2))
-    is_hand = over(hand, limits.likely) * enlarge(supported, 4, "nearest")
-    protected = grow(is_print * (1 - is_hand), 1)
-    return is_hand, is_print, tf.maximum(is_hand, grow(is_hand, limits.border) * (1 - protected))
+    return over(hand, limits.likely) * enlarge(supported, 4, "nearest")
 
 
 def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str, tf.Tensor]:
@@ -114,18 +117,26 @@ def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str
     photo = pixels[..., :3] * on_page
     dark = darkness(photo) * on_page
     hand, printed, size = label(dark, network)
-    is_hand, is_print, alpha = decide(hand * on_page, printed * on_page, limits)
+    is_print = over(printed * on_page, limits.printed)
+    is_hand = find_hand(hand * on_page, is_print, limits)
 
     grey = tf.nn.conv2d(dark, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
     inked = tf.maximum(over(hand + printed, 0.4), over(grey, 0.3))
-    paper = nearby(photo, (1 - grow(inked, 2)) * on_page, 4, (3, 9, 25))
+    only_print, border = is_print * (1 - is_hand), grow(is_hand, limits.border)
+    other_ink = tf.maximum(only_print, inked * (1 - border))
+    alpha = tf.maximum(is_hand, border * (1 - grow(only_print, 1)))
+    halo = grow(largest(is_hand, 2), limits.halo) * (1 - grow(largest(other_ink, 2), 1))
+    alpha = trim(tf.maximum(alpha, enlarge(halo, 2, "nearest")))
+
+    bare = 1 - grow(largest(tf.maximum(inked, 1 - on_page), 2), 1)
+    paper = enlarge(nearby(shrink(photo, 2), bare, 4, (3, 7, 13)), 8)
     # Where a stroke crosses print, the pixel takes the colour of the print beside it.
-    ink = nearby(photo, is_print * (1 - is_hand) * grey, 2, (5, 13))
-    fill = paper + (tf.maximum(ink, photo) - paper) * is_print
-    patch = trim(tf.concat([fill * alpha + 0.5, alpha * 255], 3))
+    ink = enlarge(nearby(photo, only_print * grey, 4, (3, 7)), 4)
+    fill = trim(paper + (tf.maximum(ink, photo) - paper) * is_print)
+    patch = tf.concat([fill * alpha + 0.5, alpha * 255], 3)
 
     weight = shrink(is_print, 16)
     cells = tf.reduce_sum(weight)
     zoom = tf.exp(tf.reduce_sum(size * weight) / (cells + 1e-3) * -tf.math.log(2.0))
-    facts = tf.stack([zoom, cells * 16**2, tf.reduce_sum(trim(alpha))])
+    facts = tf.stack([zoom, cells * 16**2, tf.reduce_sum(alpha)])
     return {"patch": tf.cast(tf.minimum(patch, 255), tf.uint8), "facts": facts}
