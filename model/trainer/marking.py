@@ -186,7 +186,7 @@ MARKS: dict[Callable[[Writer, Box], None], float] = {
 
 def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
     """Has a pupil fill in the sheet and a teacher mark it, and returns their pens."""
-    first = chance.among({"black": 6.0, "pencil": 2.2, "blue": 1.6, "red": 0.3})
+    first = chance.among({"black": 6.0, "pencil": 2.2, "blue": 2.4, "red": 0.6})
     second = chance.among({"red": 6.0, "black": 2, "blue": 1, "pencil": 1})
     pupil, teacher = (Writer(chance, Pen(chance, sheet.em, k), sheet.em) for k in (first, second))
     diligence = chance.uniform(0.5, 1)

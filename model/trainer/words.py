@@ -66,10 +66,12 @@ def variable(chance: Chance) -> str:
     return "".join(chance.sample("ABCDEFOPMN", chance.randint(1, 3)))
 
 
-def working(chance: Chance) -> str:
+def working(chance: Chance, gap: str) -> str:
     """A sum or an equation, such as 14×5=70."""
     text = chance.choice([*[""] * 6, "=", "=", "-", "∠", "△", "∵", "∴", "≈", "→", "(1)", "(2)"])
     for sign in [*chance.choices("+-×÷+-×/<>:", k=chance.randint(0, 2)), "=", ""]:
         term = number(chance) if chance.maybe(0.75) else variable(chance)
-        text += (f"({term})" if chance.maybe(0.08) else term) + sign
+        if chance.maybe(0.12):
+            term = number(chance)[:2] + chance.choice("xxxyabn")
+        text += (f"({term})" if chance.maybe(0.08) else term) + gap + sign + gap
     return text

@@ -15,11 +15,12 @@ class Writer:
         self.em = em
         self.height = em * chance.log_uniform(0.6, 1.5)
         pen.width = min(pen.width, max(1.3, self.height * 0.115))  # Small writing takes a fine nib.
-        self.mess = chance.uniform(0.3, 1.5)
+        self.mess = chance.uniform(0.15, 1.45)
         self.slant = chance.gauss(0.08, 0.14)
-        self.climb = chance.gauss(0.07, 0.07)
+        self.climb = chance.gauss(0.05, 0.07)
         self.stretch = chance.uniform(0.75, 1.2)
         self.spacing = chance.uniform(0, 0.25)
+        self.gap = chance.choice(("", "", " "))  # Round the signs of a sum.
         self.joining = chance.choice((0, 0, 0.15, 0.5))
         self.schooled = chance.choice((0, 0.4, 0.8, 1))
         self.latin = chance.choice(alphabets().latin)
@@ -101,5 +102,5 @@ class Writer:
                 if chance.maybe(0.2):
                     x = self.fraction(x, y, height)
                 unit = f"({words.hanzi(chance, 1)})" if chance.maybe(0.2) else ""
-                text = words.working(chance) + unit + "  "
+                text = words.working(chance, self.gap) + unit + "  "
             x = self.write(text, x, y, right, height)
