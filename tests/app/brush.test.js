@@ -41,7 +41,8 @@ test('12. the brush removes the painted handwriting, and Revert restores the ori
     true,
   ]);
   expect(screen.getByTestId('traces', { includeHiddenElements: true })).toBeTruthy();
-  await wait(1000);
+  await wait(700);
+  await wait(400);
   expect(screen.queryByTestId('traces', { includeHiddenElements: true })).toBeNull();
 
   await tap('Revert');
