@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import * as app from '../support/app';
-import { add, reopen, setNow, TODAY } from '../support/notebook';
+import { add, reopen, setNow, tables, TODAY } from '../support/notebook';
 
 const statsRows = () =>
   screen
@@ -84,6 +85,8 @@ test('a row opens a name that All has not seen yet', async () => {
 });
 
 test('a paper from weak areas holds the rated items of the filter, the weakest first', async () => {
+  // Reanimated follows the builder's scroll view by a tag that React Native's double leaves out.
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   await app.tap('A paper from my weak areas');
   expect(
     screen.getAllByText(/^(Old|Hard|Easy|New)\b/).map((text) => text.children[0].trim()),
@@ -131,4 +134,24 @@ test('History has a heading for each day, and Upcoming names the day that it lis
   ]);
   await app.choose('Next 30 days');
   expect(headings()).toContain('Monday 11 January, 1 due');
+});
+
+test('marking a paper brings back a completed item that went wrong, and Undo completes it again', async () => {
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+  const stateOfHard = () => tables().items.find((item) => item.questionText === 'Hard').state;
+  await app.tap(/^Hard, /);
+  await app.tap(/^Hard, /);
+  await app.tap('Mark completed');
+  await app.tap('Back');
+  await app.openTab('Stats');
+  await app.tap('A paper from my weak areas');
+  await app.tap('Export');
+  await app.tap('Mark this paper');
+
+  expect([app.findsButton('Reveal'), app.findsButton('Scratch pad')]).toEqual([null, null]);
+  await app.tap('2 stars, Wrong, 1 day to the next review');
+  expect(stateOfHard()).toBe('active');
+  await app.tap('Undo');
+  await app.tap('4 stars, Good, Completed');
+  expect([stateOfHard(), tables().reviews.length]).toEqual(['completed', 6]);
 });

@@ -1,24 +1,6 @@
-import { source as axeSource } from 'axe-core';
-
+import { findFaults } from './accessibility';
 import { expect, test } from './fixtures';
 import { OVER_ANSWER, worksheet } from '../support/pictures';
-
-async function findFaults() {
-  const { violations } = await window.axe.run();
-  const faults = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-
-  const controls =
-    ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input, textarea)';
-  for (const control of document.querySelectorAll(`${controls}:not([inert] *)`)) {
-    const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < 44) {
-      faults.push(`small target: ${control.ariaLabel} is ${width} × ${height}`);
-    }
-  }
-  return faults;
-}
 
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
@@ -27,9 +9,7 @@ for (const colorScheme of ['light', 'dark']) {
     test('every screen passes axe, with targets of 44 pt', async ({ learner, page }) => {
       async function check(name, landmark) {
         await landmark.waitFor();
-        await page.mouse.move(0, 0);
-        await page.evaluate(axeSource);
-        expect.soft(await page.evaluate(findFaults), name).toEqual([]);
+        expect.soft(await findFaults(page), name).toEqual([]);
       }
       const { button, heading, tap, openTab } = learner;
 

@@ -175,8 +175,12 @@ export async function rate(stars) {
   await tap(new RegExp(`^${stars} star`));
 }
 
+/** Without the thumbnails that lie under large images. */
 export const imagesOnScreen = () =>
-  screen.queryAllByTestId('image').map((image) => pixelsOf(phone.readUri(image.props.source.uri)));
+  screen
+    .queryAllByTestId('image')
+    .filter((image) => hostParentOf(image).props.testID !== 'previewed')
+    .map((image) => pixelsOf(phone.readUri(image.props.source.uri)));
 
 /** How many pixels of a colour the saved images on screen show past the masks drawn over them. */
 export function visiblePixels(colour) {

@@ -1,29 +1,25 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, themedStyles } from '../theme';
+import { Bar } from '../layout/Bar';
+import { useColours } from '../theme';
 
 /**
- * Fills the rest of its row.
- * @param {{ label: string, percent: number }} props
+ * By default it fills the rest of its row.
+ * @param {{ label: string, percent: number, style?: import('react-native').ViewStyle }} props
  */
-export function ProgressBar({ label, percent }) {
-  const styles = useStyles();
+export function ProgressBar({ label, percent, style = styles.inRow }) {
   return (
-    <View
+    <Bar
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
+      aria-valuenow={Math.floor(percent)}
+      share={percent / 100}
+      style={[{ backgroundColor: useColours().rule }, style]}
+    />
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  track: { flex: 1, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colours.rule },
-  bar: { height: 8, backgroundColor: colours.accent },
-}));
+const styles = StyleSheet.create({ inRow: { flex: 1 } });

@@ -9,7 +9,7 @@ const STEP = 50;
 /**
  * The start of a list that sits in a scrolling page, where every row that shows is mounted.
  * @template T
- * @param {{ all: T[], children: (each: T) => import('react').ReactNode }} props
+ * @param {{ all: T[], children: (each: T, place: number) => import('react').ReactNode }} props
  */
 export function ShowMore({ all, children: render }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { themedStyles } from '../theme';
  * @property {string} [label] Leave out where the control around the image names it.
  * @property {'fill' | 'contain'} contentFit
  * @property {import('react').ComponentProps<typeof Image>['style']} [style] By default it fills its parent.
+ * @property {() => void} [onSettled] It has loaded, or never will.
  * @property {import('react').ReactNode} [children] Drawn over the image, from before it loads.
  */
 
@@ -42,6 +43,7 @@ export function OpenedImage({
   label = '',
   contentFit,
   style = StyleSheet.absoluteFill,
+  onSettled,
   children,
 }) {
   // Undefined while it opens, and null when there is nothing to show.
@@ -58,6 +60,12 @@ export function OpenedImage({
       opening.then((file) => file?.release());
     };
   }, [open, isDamaged]);
+
+  useEffect(() => {
+    if (uri === null) {
+      onSettled?.();
+    }
+  }, [uri, onSettled]);
 
   /** Has the file made again, once. */
   function fail() {
@@ -83,6 +91,7 @@ export function OpenedImage({
           cachePolicy="none"
           // Zoom needs every pixel.
           allowDownscaling={false}
+          onLoad={onSettled}
           onError={fail}
         />
       )}

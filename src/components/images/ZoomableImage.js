@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { boxStyle } from './boxStyle';
-import { MaskedImage } from './MaskedImage';
+import { PreviewedImage } from './PreviewedImage';
 import { useLiftedMasks } from './useLiftedMasks';
 import { useLoneTap } from './useLoneTap';
 import { useZoom } from './useZoom';
@@ -97,7 +97,12 @@ export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy =
           <GestureDetector gesture={gesture} touchAction={isZoomed ? 'none' : 'pan-y'}>
             <View collapsable={false} style={StyleSheet.absoluteFill}>
               <View style={viewportStyle(viewport)}>
-                <MaskedImage side={lifting.side} isRevealed={!isMasked} size={size} label={label} />
+                <PreviewedImage
+                  side={lifting.side}
+                  isRevealed={!isMasked}
+                  size={size}
+                  label={label}
+                />
               </View>
             </View>
           </GestureDetector>

@@ -12,12 +12,9 @@ export function StarRow({ stars, size = 16 }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('counts.stars', { count: stars })} style={styles.row}>
-      {STARS.map((star) =>
-        star <= stars ? (
-          <Icon key={star} name="star" size={size} tone="star" />
-        ) : (
-          <Icon key={star} name="star-outline" size={size} tone="outline" />
-        ),
+      <Icon name="star" size={size} tone="star" times={stars} />
+      {stars < STARS.length && (
+        <Icon name="star-outline" size={size} tone="outline" times={STARS.length - stars} />
       )}
     </View>
   );

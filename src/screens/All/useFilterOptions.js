@@ -25,20 +25,8 @@ export function useFilterOptions(subjectId) {
   const names = useRead('readNames');
   const firstDay = useRead('readFirstDay') ?? today;
 
-  return useMemo(() => {
-    const { subjects = [], learningContents = [], reasons = [], tags = [] } = names ?? {};
-    /** @param {{ name: string }} subject */
-    function contentsOf({ name }) {
-      const key = nameKey(name);
-      return learningContents
-        .filter(({ subjectKey }) => subjectKey === key)
-        .map((each) => ({ id: each.id, label: subjectId ? each.name : `${name} · ${each.name}` }));
-    }
-
-    return {
-      subject: subjects.map(optionFor),
-      learningContent: subjects.filter(({ id }) => id === (subjectId ?? id)).flatMap(contentsOf),
-      reason: reasons.map(optionFor),
+  const fixed = useMemo(
+    () => ({
       lastRating: [
         {
           id: STARS.slice(0, MISSED_UP_TO).join(),
@@ -47,7 +35,6 @@ export function useFilterOptions(subjectId) {
         ...STARS.map((count) => ({ id: `${count}`, label: t('counts.stars', { count }) })),
         { id: '0', label: t('all.notRated') },
       ],
-      tag: tags.map(optionFor),
       state: /** @type {const} */ (['active', 'completed']).map((state) => ({
         id: state,
         label: t(`states.${state}`),
@@ -62,6 +49,26 @@ export function useFilterOptions(subjectId) {
           label: formatDay(t, from, 'monthAndYear'),
         })),
       ],
+    }),
+    [t, firstDay, today],
+  );
+
+  return useMemo(() => {
+    const { subjects = [], learningContents = [], reasons = [], tags = [] } = names ?? {};
+    /** @param {{ name: string }} subject */
+    function contentsOf({ name }) {
+      const key = nameKey(name);
+      return learningContents
+        .filter(({ subjectKey }) => subjectKey === key)
+        .map((each) => ({ id: each.id, label: subjectId ? each.name : `${name} · ${each.name}` }));
+    }
+
+    return {
+      ...fixed,
+      subject: subjects.map(optionFor),
+      learningContent: subjects.filter(({ id }) => id === (subjectId ?? id)).flatMap(contentsOf),
+      reason: reasons.map(optionFor),
+      tag: tags.map(optionFor),
     };
-  }, [t, names, subjectId, firstDay, today]);
+  }, [fixed, names, subjectId]);
 }

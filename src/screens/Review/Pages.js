@@ -1,32 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ScratchPad } from './ScratchPad';
+import { useIsSettled } from '../../components/hooks/useIsSettled';
 import { ItemContent } from '../../components/items/ItemContent';
-import { inertWhen } from '../../components/layout/inertWhen';
+import { Pane, Panes } from '../../components/layout/Pane';
 import { ScrollingPage } from '../../components/layout/ScrollingPage';
 import { MODES } from '../../notebook/review/session';
 
 /** @import { Item } from '../../notebook/items/readItems' */
 
-// The current item has the device to itself for this long.
-const PREPARE_AFTER_MS = 120;
-
-/** @param {string | undefined} currentId */
-function useIsSettled(currentId) {
-  const [settledId, setSettledId] = useState(/** @type {string | undefined} */ (undefined));
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledId(currentId), PREPARE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [currentId]);
-  return settledId === currentId;
-}
-
 /**
- * The current item, over its scratch pad. Its neighbours wait out of sight, masked and with their
- * images decoded, so that a rating or Undo only has to swap two views.
+ * The current item, over its scratch pad. Its neighbours wait out of sight, masked, so that
+ * a rating or Undo only has to swap two views.
  *
  * @param {object} props
  * @param {import('../../notebook/review/session').Session} props.session
@@ -44,29 +30,19 @@ export function Pages({ session, items: { previous, current, next }, pad, childr
     const isCurrent = item === current;
     const isRevealed = isCurrent ? session.isRevealed : MODES[session.mode].showsAnswers;
     return (
-      <View
-        key={item.id}
-        style={[styles.page, !isCurrent && styles.aside]}
-        {...inertWhen(!isCurrent)}
-      >
+      <Pane key={item.id} isShown={isCurrent}>
         <ScrollingPage isSnug moreLabel={t('content.moreOfAnswer')}>
           <ItemContent item={item} isRevealed={isRevealed} canLift={isCurrent && isFocused} />
         </ScrollingPage>
         {isCurrent && pad && <ScratchPad pad={pad} isRevealed={isRevealed} />}
-      </View>
+      </Pane>
     );
   }
 
   return (
-    <View style={styles.pages}>
+    <Panes>
       {[previous, current, isSettled && next].flatMap((item) => (item ? renderPage(item) : []))}
       {children}
-    </View>
+    </Panes>
   );
 }
-
-const styles = StyleSheet.create({
-  pages: { flex: 1, overflow: 'hidden' },
-  page: StyleSheet.absoluteFill,
-  aside: { transform: [{ translateX: '-100%' }] },
-});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProgressBar } from '../../components/controls/ProgressBar';
 import { Text } from '../../components/controls/Text';
-import { Bar } from '../../components/layout/Bar';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /**
@@ -15,14 +15,9 @@ export function Progress({ session: { mode, itemIds, outcomes } }) {
   const [done, total] = [outcomes.length, itemIds.length];
   return (
     <View>
-      <Bar
-        accessible
-        role="progressbar"
-        aria-label={t('review.progress', { done, total })}
-        aria-valuemin={0}
-        aria-valuemax={total}
-        aria-valuenow={done}
-        share={done / total}
+      <ProgressBar
+        label={t('review.progress', { done, total })}
+        percent={(100 * done) / total}
         style={styles.bar}
       />
       {mode !== 'review' && (
@@ -35,6 +30,6 @@ export function Progress({ session: { mode, itemIds, outcomes } }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  bar: { height: 4, backgroundColor: colours.rule },
+  bar: { height: 4 },
   note: { paddingVertical: 4, paddingHorizontal: GUTTER, backgroundColor: colours.tint },
 }));

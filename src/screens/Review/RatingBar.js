@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,7 +38,7 @@ function describeOutcome(t, { state, intervalDays }) {
  * @param {Schedule | null} props.schedule Null where a rating changes nothing.
  * @param {(stars: Stars) => void} props.onRate
  */
-export function RatingBar({ schedule, onRate }) {
+function Ratings({ schedule, onRate }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -63,11 +64,7 @@ export function RatingBar({ schedule, onRate }) {
                 {/* The space is for tools that match a button's text to its name. */}
                 {`${word} `}
               </Text>
-              <View style={styles.stars}>
-                {STARS.slice(0, stars).map((star) => (
-                  <Icon key={star} name="star" size={10} tone="star" />
-                ))}
-              </View>
+              <Icon name="star" size={10} tone="star" times={stars} />
               {outcome && (
                 <Text tone="muted" maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={styles.outcome}>
                   {outcome.short}
@@ -80,6 +77,8 @@ export function RatingBar({ schedule, onRate }) {
     </>
   );
 }
+
+export const RatingBar = memo(Ratings);
 
 const useStyles = themedStyles((colours) => ({
   prompt: { textAlign: 'center' },
@@ -96,7 +95,6 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderColor: colours.outline,
   },
-  stars: { flexDirection: 'row' },
   word: { minWidth: 52, fontSize: 14, lineHeight: 18, fontWeight: '600', textAlign: 'center' },
   outcome: { paddingHorizontal: 1, fontSize: 12, lineHeight: 16, textAlign: 'center' },
 }));

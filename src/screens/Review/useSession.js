@@ -44,17 +44,22 @@ export function useSession(mode, itemIds) {
     setSession(without(session, deletedId));
   }
 
-  /** @param {Stars} [stars] */
-  const moveOn = (stars) =>
-    task.run(async () => {
-      const itemId = place.current;
-      if (itemId) {
-        const { isRecorded, takesCompleted } = MODES[session.mode];
-        const rating =
-          stars && isRecorded ? await notebook.rate(itemId, stars, { takesCompleted }) : undefined;
-        setSession(advanced(session, { itemId, stars, rating }));
-      }
-    });
+  const { run } = task;
+  const moveOn = useCallback(
+    (/** @type {Stars | undefined} */ stars) =>
+      run(async () => {
+        const itemId = placeOf(session).current;
+        if (itemId) {
+          const { isRecorded, takesCompleted } = MODES[session.mode];
+          const rating =
+            stars && isRecorded
+              ? await notebook.rate(itemId, stars, { takesCompleted })
+              : undefined;
+          setSession(advanced(session, { itemId, stars, rating }));
+        }
+      }),
+    [run, notebook, session],
+  );
 
   return {
     session,
@@ -68,7 +73,7 @@ export function useSession(mode, itemIds) {
 
     reveal: () => setSession({ ...session, isRevealed: true }),
     rate: moveOn,
-    skip: () => moveOn(),
+    skip: () => moveOn(undefined),
     undo: () =>
       task.run(async () => {
         const rating = session.outcomes.at(-1)?.rating;

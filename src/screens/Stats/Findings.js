@@ -31,15 +31,11 @@ export const Findings = memo(
     const showReason = (reason) =>
       show({ choices: { reason, subject: scope.subjectId, created: scope.days?.toString() } });
 
-    /** @param {Area} area */
-    function renderArea(area) {
+    /** @type {(area: Area, place: number) => import('react').ReactNode} */
+    function renderArea(area, place) {
       const choices = { subject: area.subjectId, learningContent: area.learningContentId };
       return (
-        <AreaRow
-          key={area.learningContentId ?? area.subjectId}
-          area={area}
-          onPress={() => show({ choices, order: 'weakest' })}
-        />
+        <AreaRow key={place} area={area} onPress={() => show({ choices, order: 'weakest' })} />
       );
     }
 
@@ -52,9 +48,9 @@ export const Findings = memo(
           absence={reasons.length === 0 && t('stats.noReasons')}
         >
           <ShowMore all={reasons}>
-            {({ id, name, count }) => (
+            {({ id, name, count }, place) => (
               <BarRow
-                key={id}
+                key={place}
                 label={name}
                 value={t('counts.items', { count })}
                 share={count / reasons[0].count}
@@ -97,7 +93,7 @@ export const Findings = memo(
               absence={mostMissed.length === 0 && t('stats.noneMissed')}
             >
               <ShowMore all={mostMissed}>
-                {(row) => <ItemRow key={row.id} row={row} onPress={showMissed} />}
+                {(row, place) => <ItemRow key={place} row={row} onPress={showMissed} />}
               </ShowMore>
               {mostMissed.length > 1 && (
                 <Button

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayStrip } from './DayStrip';
@@ -9,10 +10,10 @@ import { formatDay, nameDay } from '../../components/language/dates';
 import { GroupHeading } from '../../components/layout/GroupHeading';
 import { Message } from '../../components/layout/Message';
 
-/** @param {{ picked: string, onPick: (day: string) => void }} props */
-export function DaysAhead({ picked, onPick }) {
+export function DaysAhead() {
   const { t } = useTranslation();
   const today = useToday();
+  const [picked, setPicked] = useState(today);
   const days = useRead('readUpcomingCounts', today);
   // The picked day leaves the strip when the date moves on.
   const day = picked > today && days?.some((each) => each.day === picked) ? picked : today;
@@ -21,7 +22,7 @@ export function DaysAhead({ picked, onPick }) {
   return (
     days && (
       <>
-        <DayStrip days={days} selected={day} onSelect={onPick} />
+        <DayStrip days={days} selected={day} onSelect={setPicked} />
         <GroupHeading
           label={nameDay(t, day, today)}
           detail={t('upcoming.due', { due: days.find((each) => each.day === day)?.count ?? 0 })}

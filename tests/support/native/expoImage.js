@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { phone } from '../phone';
 import { canDecode } from '../pictures';
 
-export function Image({ source, onError, ...props }) {
+export function Image({ source, onLoad, onError, ...props }) {
   useEffect(() => {
-    if (!canDecode(phone.readUri(source.uri))) {
+    if (canDecode(phone.readUri(source.uri))) {
+      onLoad?.();
+    } else {
       onError({ error: 'Cannot decode' });
     }
-  }, [source.uri, onError]);
+  }, [source.uri, onLoad, onError]);
   return <View testID="image" role="img" source={source} {...props} />;
 }
 

@@ -1,32 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NIBS, WIDTH_NAMES } from './nibs';
+import { NIBS } from './nibs';
 import { Icon } from '../../../../components/controls/Icon';
 import { Tappable } from '../../../../components/controls/Tappable';
 import { Text } from '../../../../components/controls/Text';
-import { GUTTER, RADIUS, themedStyles, TOUCH } from '../../../../components/theme';
-
-/** @import { ReactNode } from 'react' */
-
-const DOTS = [4, 8, 14];
-
-/** @param {{ label: string, isOn: boolean, onPress: () => void, children: ReactNode }} props */
-function Choice({ label, isOn, onPress, children }) {
-  const styles = useStyles();
-  return (
-    <Tappable
-      isRepeatable
-      role="radio"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={onPress}
-      style={[styles.choice, isOn && styles.on]}
-    >
-      {children}
-    </Tappable>
-  );
-}
+import { GUTTER, themedStyles, TOUCH } from '../../../../components/theme';
+import { Choice } from '../Choice';
+import { WidthChoices } from '../WidthChoices';
 
 /** @param {import('../tool').OptionsProps} props */
 export function PenOptions({ side, pen, onEdit, zoomButton }) {
@@ -56,18 +37,10 @@ export function PenOptions({ side, pen, onEdit, zoomButton }) {
                 </Choice>
               ))}
             </View>
-            <View role="radiogroup" aria-label={t('editor.width')} style={styles.group}>
-              {WIDTH_NAMES.map((name, width) => (
-                <Choice
-                  key={name}
-                  label={t(`editor.widths.${name}`)}
-                  isOn={width === pen.width}
-                  onPress={choose({ width })}
-                >
-                  <View style={[styles.dot, { width: DOTS[width], height: DOTS[width] }]} />
-                </Choice>
-              ))}
-            </View>
+            <WidthChoices
+              chosen={pen.width}
+              onChoose={(width) => onEdit({ pen: { ...pen, width } })}
+            />
           </>
         )}
       </View>
@@ -131,10 +104,7 @@ const useStyles = themedStyles((colours) => ({
   },
   group: { flexDirection: 'row' },
   hint: { flex: 1, paddingHorizontal: 10 },
-  choice: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
-  on: { borderWidth: 1, borderColor: colours.accent, backgroundColor: colours.tint },
   swatch: { width: 24, height: 24, borderWidth: 1, borderRadius: 12, borderColor: colours.outline },
-  dot: { borderRadius: 7, backgroundColor: colours.text },
   hiding: {
     flex: 1,
     flexDirection: 'row',

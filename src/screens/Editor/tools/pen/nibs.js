@@ -22,7 +22,5 @@ export const NIBS = /** @type {const} */ ({
   },
 });
 
-export const WIDTH_NAMES = /** @type {const} */ (['fine', 'medium', 'thick']);
-
 /** @type {import('../tool').Pen} */
 export const FIRST_PEN = { nib: 'pen', colour: 0, width: 1, isHidden: false };

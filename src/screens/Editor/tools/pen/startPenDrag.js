@@ -1,19 +1,14 @@
 import { NIBS } from './nibs';
-import { framedSize, pageToPixels } from '../../../../notebook/images/geometry';
+import { pageToPixels } from '../../../../notebook/images/geometry';
 import { distance, mapped } from '../../../../notebook/images/perspective';
 import { passesNear, pointsOf } from '../../../../notebook/images/strokes';
 import { newId } from '../../../../notebook/storage/newId';
-import { pointOnPage } from '../shown';
+import { pixelsInPoint, startLine } from '../startLine';
 
-/** @import { Point } from '../../../../notebook/images/geometry' */
-/** @import { Drag, DragStart, Shown } from '../tool' */
+/** @import { Drag, DragStart } from '../tool' */
 
 // In points on the screen.
-const SHORTEST_STEP = 1;
 const ERASER_REACH = 10;
-
-/** @param {Shown} shown */
-const pixelsInPoint = ({ framing, size }) => framedSize(framing).width / size.width;
 
 /**
  * Takes away each stroke that the finger passes over.
@@ -54,39 +49,25 @@ function startErasing({ side, shown, scale, from }) {
  * @returns {Drag}
  */
 export function startPenDrag(start) {
-  const { side, pen, shown, scale, from } = start;
+  const { side, pen, shown, scale } = start;
   if (pen.nib === 'eraser') {
     return startErasing(start);
   }
   const { colours, widths } = NIBS[pen.nib];
-  let stroke = {
+  const look = {
     id: newId(),
-    points: /** @type {number[]} */ ([]),
     colour: colours[pen.colour].value,
     width: (widths[pen.width] * pixelsInPoint(shown)) / scale,
     isHighlighter: pen.nib === 'highlighter',
     isHidden: pen.isHidden,
   };
-  let [last, touchesImage] = [from, false];
-
-  /** @param {Point} point */
-  function extendTo(point) {
-    if (stroke.points.length === 0 || distance(last, point) * scale >= SHORTEST_STEP) {
-      // Finer than a pixel on the longest page, with a third of the digits to store.
-      const pair = Object.values(pointOnPage(point, shown)).map((n) => Number(n.toFixed(6)));
-      stroke = { ...stroke, points: [...stroke.points, ...pair] };
-      last = point;
-      touchesImage ||=
-        Math.min(point.x, point.y, shown.size.width - point.x, shown.size.height - point.y) >= 0;
-    }
-    return stroke;
-  }
-  extendTo(from);
+  const extendTo = startLine(start);
 
   return {
-    moveTo: (to) => ({ liveStroke: extendTo(to) }),
+    moveTo: (to) => ({ liveStroke: { ...look, points: extendTo(to).points } }),
     endAt(to) {
-      const strokes = [...side.strokes, extendTo(to)];
+      const { points, touchesImage } = extendTo(to);
+      const strokes = [...side.strokes, { ...look, points }];
       return touchesImage ? { side: { ...side, strokes } } : {};
     },
   };
