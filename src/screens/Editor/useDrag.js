@@ -1,1 +1,0 @@
-export { useDrag } from '../../components/images/useDrag';
