@@ -302,18 +302,30 @@ test('words that Helvetica lacks are drawn at 300 dpi, between those that can be
   expect(Math.max(...across) - Math.min(...across)).toBeGreaterThan(0.9 * pixels.width);
 });
 
-test('a page goes to the width at 200 dpi, and a small crop keeps the size it had', async () => {
+test('a page goes to the width, and a small crop keeps the size it had, at 200 dpi or better', async () => {
   const bytes = worksheet({ width: 1800, height: 2400 });
+  const masks = [{ x: 0.2, y: 0.2, w: 0.1, h: 0.02 }];
   const ids = [
-    await addPhoto({ bytes, crop: { x: 0, y: 0, w: 1, h: 0.25 } }),
+    await addPhoto({ bytes, masks, crop: { x: 0, y: 0, w: 1, h: 0.25 } }),
     await addPhoto({ bytes, crop: { x: 0.2, y: 0.2, w: 0.2, h: 0.1 } }),
+    await addPhoto({ bytes: worksheet({ width: 2400, height: 300 }) }),
     await addPhoto({ bytes: plain('green') }),
   ];
-  const { images } = (await FILES.pdf(ids)).pages[0];
-  expect(images.map(({ w }) => Math.round(w / MILLIMETRE))).toEqual([171, 42, 30]);
-  expect(images.map(({ w, pixels }) => Math.round((pixels.width / w) * 72))).toEqual([
-    200, 200, 100,
+  const { pages, jpegs } = await FILES.pdf(ids);
+  const printed = pages[0].images.map(({ w, pixels }) => [w / MILLIMETRE, (72 * pixels.width) / w]);
+  expect(printed.map((measures) => measures.map(Math.round))).toEqual([
+    [171, 200],
+    [42, 218],
+    [171, 200],
+    [30, 100],
   ]);
+  expect(jpegs[1]).toEqual(Buffer.from(phone.read(tables().sides[1].editedPath)));
+});
+
+test('an edited image that is damaged is printed from its original', async () => {
+  const id = await addPhoto();
+  phone.write(tables().sides[0].editedPath, Buffer.from('ffd8000000000000ffd9', 'hex'));
+  expect(count((await FILES.pdf([id])).jpegs, 'green')).toBeGreaterThan(5000);
 });
 
 test('a mask that lies across the cut of a split image hides both its halves', async () => {

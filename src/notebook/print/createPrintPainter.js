@@ -1,27 +1,27 @@
-import { baselineOf, FONTS, HAIRLINE, INK, lineHeightOf, PAGE } from './page';
+import { dequal } from 'dequal/lite';
+
+import { baselineOf, FONTS, INK, lineHeightOf, PAGE } from './page';
+import { drawingOf, isPrintReady, pathAround, shownSide } from './pictures';
 import { OVERHANG } from './text/createTypesetter';
 import { createPainter } from '../images/createPainter';
 import { cutOut } from '../images/cutOut';
-import { coversOf, toPage, toPixels, WHOLE } from '../images/geometry';
-import { asWritten, strokesBeforeReveal } from '../images/hidden';
+import { toPixels, WHOLE } from '../images/geometry';
 import { inTurn, inverse, ontoBox } from '../images/perspective';
-import { framed, sourceOf, strokeSteps, WHITE } from '../images/renditions';
+import { editedSize, sourceOf, WHITE } from '../images/renditions';
+import { openWholeJpeg, readAll } from '../storage/openWholeJpeg';
 
 /** @import { Mark, Page } from './layout/marks' */
 /** @import { Phrase } from './lettering' */
 /** @import { Picture, Words } from './printout' */
 /** @import { Box, Size } from '../images/geometry' */
 /** @import { Source } from '../images/renditions' */
-/** @import { Side } from '../items/sides' */
-/** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
+/** @import { SavedSide, Side } from '../items/sides' */
+/** @import { Bitmap, Drawing, Drawn, ImageStep } from '../ports' */
 /** @typedef {ReturnType<typeof createPrintPainter>} PrintPainter */
 
 /** Pixels to the point. */
 const SCALES = { picture: 200 / 72, text: 300 / 72, preview: 2 };
 const QUALITY = 0.8;
-
-/** @param {Box} box */
-const pathAround = ({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}z`;
 
 /** @type {(size: Size, scale: number) => Size} */
 const inPixels = ({ width, height }, scale) => ({
@@ -37,37 +37,12 @@ const placed = (image, box) => ({
 });
 
 /**
- * Blanks are painted into the pixels and hidden strokes are left out, so that nothing can be lifted
- * off the picture or found behind it.
- * @param {Source} source
- * @param {Side} whole The side, as it lies on that source.
- * @param {Picture} picture
- * @param {number} scale
- * @returns {Drawing}
- */
-function drawingOf(source, whole, { part, width, height, isRevealed }, scale) {
-  const side = { ...whole, crop: toPage(part, whole) };
-  const drawing = framed(source, side, Math.ceil(Math.max(width, height) * scale));
-  const { size } = drawing;
-  const hairline = Math.max(1, (HAIRLINE * size.width) / width);
-
-  const strokes = strokeSteps(isRevealed ? side.strokes : strokesBeforeReveal(side), side, size);
-  const blanks = coversOf(isRevealed ? [] : side.masks, side, size).map(pathAround);
-  /** @type {PathStep[]} Outlines first, so that masks that overlap make one blank. */
-  const covers = [
-    ...blanks.map((path) => ({ path, colour: INK.muted, width: 2 * hairline })),
-    ...blanks.map((path) => ({ path, colour: WHITE })),
-  ];
-  return { ...drawing, steps: [...drawing.steps, ...strokes, ...covers] };
-}
-
-/**
  * Makes the pixels of one printout: its pictures, its drawn text, and previews of its pages.
  * @param {Pick<import('../openNotebook').Parts, 'db' | 'device'>} parts
  * @param {Words} words
  */
 export function createPrintPainter(parts, words) {
-  const { codec, lettering } = parts.device;
+  const { codec, files, lettering } = parts.device;
   const painter = createPainter(parts);
   /** @type {Set<string>} */
   const lostSides = new Set();
@@ -82,7 +57,7 @@ export function createPrintPainter(parts, words) {
     );
   }
 
-  /** @type {(picture: Picture, scale: number) => import('../ports').Drawn} */
+  /** @type {(picture: Picture, scale: number) => Drawn} */
   function drawLost(picture, scale) {
     const size = inPixels(picture, scale);
     const phrase = { ...FONTS.caption, text: words.imageUnavailable, isRightToLeft: false };
@@ -102,8 +77,8 @@ export function createPrintPainter(parts, words) {
    * @param {number} scale
    */
   async function drawPicture(picture, scale) {
-    const side = picture.isRevealed ? asWritten(picture.side) : picture.side;
-    /** @type {(source: Source, on: Side) => Promise<import('../ports').Drawn>} */
+    const side = shownSide(picture);
+    /** @type {(source: Source, on: Side) => Promise<Drawn>} */
     const draw = async (source, on) => codec.draw(drawingOf(source, on, picture, scale));
     const drawn =
       (await painter.withOriginal(side.editedPath, (image) =>
@@ -113,6 +88,20 @@ export function createPrintPainter(parts, words) {
       lostSides.add(side.id);
     }
     return drawn ?? drawLost(picture, scale);
+  }
+
+  /**
+   * Null if it is lost, or if its header is not that of this side's image.
+   * @param {SavedSide} side
+   */
+  async function readEdited(side) {
+    const file = await openWholeJpeg(files, side.editedPath);
+    if (!file) {
+      return null;
+    }
+    const { width, height } = await codec.measure(file.uri);
+    const jpeg = await readAll(file);
+    return dequal({ width, height }, editedSize(side)) ? jpeg : null;
   }
 
   /** @type {(mark: Exclude<Mark, { type: 'rule' }>, scale: number) => Promise<Bitmap>} */
@@ -131,6 +120,10 @@ export function createPrintPainter(parts, words) {
 
     /** @param {Picture} picture */
     async pictureJpeg(picture) {
+      const copy = isPrintReady(picture) && (await readEdited(shownSide(picture)));
+      if (copy) {
+        return copy;
+      }
       const drawn = await drawPicture(picture, SCALES.picture);
       return drawn.encode(QUALITY).finally(drawn.dispose);
     },

@@ -1,0 +1,60 @@
+/** What a printed picture shows of its side. */
+
+import { HAIRLINE, INK } from './page';
+import { cutOut } from '../images/cutOut';
+import { coversOf, toPage } from '../images/geometry';
+import { asWritten, strokesBeforeReveal } from '../images/hidden';
+import { editedSize, framed, strokeSteps, WHITE } from '../images/renditions';
+
+/** @import { Picture } from './printout' */
+/** @import { Box } from '../images/geometry' */
+/** @import { Source } from '../images/renditions' */
+/** @import { SavedSide, Side } from '../items/sides' */
+/** @import { Drawing, PathStep } from '../ports' */
+
+// Past this, the pixels that no printer shows would more than double the file.
+const MOST_COPIED_DPI = 300;
+
+/** @param {Box} box */
+export const pathAround = ({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}z`;
+
+/**
+ * The side without what is not to be seen: its masks if it is revealed, else its hidden strokes.
+ * @type {(picture: Picture) => SavedSide}
+ */
+export const shownSide = ({ side, isRevealed }) =>
+  isRevealed ? { ...asWritten(side), masks: [] } : { ...side, strokes: strokesBeforeReveal(side) };
+
+/**
+ * Whether the edited image can go into the file as it is, which is several times quicker.
+ * @param {Picture} picture
+ */
+export function isPrintReady(picture) {
+  const side = shownSide(picture);
+  const { masks, strokes } = cutOut(side);
+  const dpi = (72 * editedSize(side).width) / picture.width;
+  return masks.length + strokes.length === 0 && picture.part.h === 1 && dpi <= MOST_COPIED_DPI;
+}
+
+/**
+ * Blanks are painted into the pixels, so that nothing can be lifted off the picture.
+ * @param {Source} source
+ * @param {Side} whole The shown side, as it lies on that source.
+ * @param {Picture} picture
+ * @param {number} scale Pixels to the point.
+ * @returns {Drawing}
+ */
+export function drawingOf(source, whole, { part, width, height }, scale) {
+  const side = { ...whole, crop: toPage(part, whole) };
+  const drawing = framed(source, side, Math.ceil(Math.max(width, height) * scale));
+  const { size, steps } = drawing;
+  const hairline = Math.max(1, (HAIRLINE * size.width) / width);
+
+  const blanks = coversOf(side.masks, side, size).map(pathAround);
+  /** @type {PathStep[]} Outlines first, so that masks that overlap make one blank. */
+  const covers = [
+    ...blanks.map((path) => ({ path, colour: INK.muted, width: 2 * hairline })),
+    ...blanks.map((path) => ({ path, colour: WHITE })),
+  ];
+  return { ...drawing, steps: [...steps, ...strokeSteps(side.strokes, side, size), ...covers] };
+}
