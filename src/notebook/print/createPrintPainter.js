@@ -1,21 +1,19 @@
-import { dequal } from 'dequal/lite';
-
 import { baselineOf, FONTS, INK, lineHeightOf, PAGE } from './page';
-import { drawingOf, isPrintReady, pathAround, shownSide } from './pictures';
+import { drawingOf, isPrintReady, isSoundCopy, pathAround, shownSide } from './pictures';
 import { OVERHANG } from './text/createTypesetter';
 import { createPainter } from '../images/createPainter';
 import { cutOut } from '../images/cutOut';
 import { toPixels, WHOLE } from '../images/geometry';
 import { inTurn, inverse, ontoBox } from '../images/perspective';
-import { editedSize, sourceOf, WHITE } from '../images/renditions';
-import { openWholeJpeg, readAll } from '../storage/openWholeJpeg';
+import { sourceOf, WHITE } from '../images/renditions';
+import { readAll } from '../storage/openWholeJpeg';
 
 /** @import { Mark, Page } from './layout/marks' */
 /** @import { Phrase } from './lettering' */
 /** @import { Picture, Words } from './printout' */
 /** @import { Box, Size } from '../images/geometry' */
 /** @import { Source } from '../images/renditions' */
-/** @import { SavedSide, Side } from '../items/sides' */
+/** @import { Side } from '../items/sides' */
 /** @import { Bitmap, Drawing, Drawn, ImageStep } from '../ports' */
 /** @typedef {ReturnType<typeof createPrintPainter>} PrintPainter */
 
@@ -90,18 +88,12 @@ export function createPrintPainter(parts, words) {
     return drawn ?? drawLost(picture, scale);
   }
 
-  /**
-   * Null if it is lost, or if its header is not that of this side's image.
-   * @param {SavedSide} side
-   */
-  async function readEdited(side) {
-    const file = await openWholeJpeg(files, side.editedPath);
-    if (!file) {
-      return null;
-    }
-    const { width, height } = await codec.measure(file.uri);
-    const jpeg = await readAll(file);
-    return dequal({ width, height }, editedSize(side)) ? jpeg : null;
+  /** @param {Picture} picture */
+  async function readPrintReady(picture) {
+    const side = shownSide(picture);
+    const file = isPrintReady(picture) && (await files.open(side.editedPath));
+    const jpeg = file && (await readAll(file));
+    return jpeg && isSoundCopy(jpeg, side) ? jpeg : null;
   }
 
   /** @type {(mark: Exclude<Mark, { type: 'rule' }>, scale: number) => Promise<Bitmap>} */
@@ -120,7 +112,7 @@ export function createPrintPainter(parts, words) {
 
     /** @param {Picture} picture */
     async pictureJpeg(picture) {
-      const copy = isPrintReady(picture) && (await readEdited(shownSide(picture)));
+      const copy = await readPrintReady(picture);
       if (copy) {
         return copy;
       }

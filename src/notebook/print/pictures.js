@@ -1,10 +1,13 @@
 /** What a printed picture shows of its side. */
 
+import { imageMeta } from 'image-meta';
+
 import { HAIRLINE, INK } from './page';
 import { cutOut } from '../images/cutOut';
 import { coversOf, toPage } from '../images/geometry';
 import { asWritten, strokesBeforeReveal } from '../images/hidden';
 import { editedSize, framed, strokeSteps, WHITE } from '../images/renditions';
+import { isWholeJpeg } from '../storage/openWholeJpeg';
 
 /** @import { Picture } from './printout' */
 /** @import { Box } from '../images/geometry' */
@@ -34,6 +37,24 @@ export function isPrintReady(picture) {
   const { masks, strokes } = cutOut(side);
   const dpi = (72 * editedSize(side).width) / picture.width;
   return masks.length + strokes.length === 0 && picture.part.h === 1 && dpi <= MOST_COPIED_DPI;
+}
+
+/**
+ * Whether a file looks like a side's edited image. One from an archive may be turned by its EXIF,
+ * which a PDF ignores.
+ * @param {Uint8Array} bytes
+ * @param {Side} side
+ */
+export function isSoundCopy(bytes, side) {
+  const size = editedSize(side);
+  try {
+    const { width, height, orientation = 1 } = imageMeta(bytes);
+    return (
+      isWholeJpeg(bytes) && orientation === 1 && width === size.width && height === size.height
+    );
+  } catch {
+    return false;
+  }
 }
 
 /**

@@ -1,19 +1,35 @@
-import { PDFCrossRefSection, PDFTrailer, PDFTrailerDict } from '@cantoo/pdf-lib';
+import { PDFCrossRefSection, PDFRawStream, PDFTrailer, PDFTrailerDict } from '@cantoo/pdf-lib';
 
 /** @import { PDFContext, PDFRef } from '@cantoo/pdf-lib' */
 /** @import { OutgoingFile } from '../../ports' */
 /** @typedef {Pick<PDFRef, 'sizeInBytes' | 'copyBytesInto'>} Piece */
 
-const CHUNK_BYTES = 2 ** 20;
+const CHUNK_BYTES = 4 * 2 ** 20;
 
-/** @type {(text: string) => Piece} */
-const ascii = (text) => ({
-  sizeInBytes: () => text.length,
+/** @type {(bytes: Uint8Array) => Piece} */
+const raw = (bytes) => ({
+  sizeInBytes: () => bytes.length,
   copyBytesInto(buffer, offset) {
-    buffer.set(new TextEncoder().encode(text), offset);
-    return text.length;
+    buffer.set(bytes, offset);
+    return bytes.length;
   },
 });
+
+/** @param {string} text */
+const ascii = (text) => raw(new TextEncoder().encode(text));
+
+/**
+ * pdf-lib would copy an image a byte at a time, which is slow without a JIT.
+ * @param {Piece} object
+ * @returns {Piece[]}
+ */
+function piecesOf(object) {
+  if (!(object instanceof PDFRawStream)) {
+    return [object];
+  }
+  object.updateDict();
+  return [object.dict, ascii('\nstream\n'), raw(object.getContents()), ascii('\nendstream')];
+}
 
 /**
  * Writes a document's objects to a file as they are finished. pdf-lib's own `save` needs them all
@@ -48,7 +64,7 @@ export function createPdfStream(context, file) {
   async function write(ref) {
     const object = /** @type {Piece} */ (context.lookup(ref));
     offsets.push([ref, length]);
-    add(ascii(`${ref.objectNumber} 0 obj\n`), object, ascii('\nendobj\n'));
+    add(ascii(`${ref.objectNumber} 0 obj\n`), ...piecesOf(object), ascii('\nendobj\n'));
     context.delete(ref);
     if (length - written >= CHUNK_BYTES) {
       await flush();
@@ -59,6 +75,7 @@ export function createPdfStream(context, file) {
 
   return {
     write,
+    flush,
 
     /** Writes the other objects, and the table that finds them all. */
     async close() {

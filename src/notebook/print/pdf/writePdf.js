@@ -2,13 +2,17 @@ import { PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 
 import { createPdfStream } from './createPdfStream';
 import { progressOf } from '../../progress';
+import { batchesOf } from '../../storage/statements';
 import { inPipeline } from '../inPipeline';
 import { paginate } from '../layout/paginate';
 import { baselineOf, PAGE } from '../page';
 import { onOneLine } from '../text/paragraphs';
 
-/** @import { PDFImage } from '@cantoo/pdf-lib' */
+/** @import { PDFImage, PDFRef } from '@cantoo/pdf-lib' */
 /** @import { Mark } from '../layout/marks' */
+
+// Waiting for a write is what lets the screen show progress and take a Cancel.
+const PAGES_PER_WRITE = 10;
 
 /** @param {string} hex */
 function colourOf(hex) {
@@ -41,7 +45,7 @@ export async function writePdf(printout, file, { painter, typesetter, now, watch
 
   const pictured = new Map(pages.flat().map((mark) => [imageKeyOf(mark), mark]));
   pictured.delete(null);
-  const advance = progressOf(watcher, pictured.size + pages.length);
+  const advance = progressOf(watcher, pictured.size + Math.ceil(pages.length / PAGES_PER_WRITE));
   /** @type {Map<unknown, PDFImage>} */
   const images = new Map();
 
@@ -60,7 +64,8 @@ export async function writePdf(printout, file, { painter, typesetter, now, watch
     },
   );
 
-  for (const marks of pages) {
+  /** @param {Mark[]} marks */
+  async function writePage(marks) {
     const page = document.addPage([PAGE.width, PAGE.height]);
     for (const mark of marks) {
       // A PDF's page runs upward.
@@ -77,6 +82,16 @@ export async function writePdf(printout, file, { painter, typesetter, now, watch
         page.drawText(text, { x: mark.x, y, size, font, color: colourOf(colour) });
       }
     }
+    for (const ref of page.node.normalizedEntries().Contents?.asArray() ?? []) {
+      await stream.write(/** @type {PDFRef} */ (ref));
+    }
+  }
+
+  for (const batch of batchesOf(pages, PAGES_PER_WRITE)) {
+    for (const marks of batch) {
+      await writePage(marks);
+    }
+    await stream.flush();
     advance(1);
   }
   await document.flush();
