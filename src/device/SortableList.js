@@ -17,11 +17,12 @@ const idOf = (row) => row.id;
  * @param {object} props
  * @param {Row[]} props.rows
  * @param {(info: { item: Row, index: number }) => ReactElement} props.renderRow
- * @param {(ids: string[]) => void} props.onReorder
+ * @param {(id: string) => void} props.onLift
+ * @param {(ids: string[]) => void} props.onDrop
  * @param {(share: number) => void} props.onScroll How far down the page its middle is, from 0 to 1.
  * @param {ReactNode} props.children Above the rows.
  */
-export function SortableList({ rows, renderRow, onReorder, onScroll, children }) {
+export function SortableList({ rows, renderRow, onLift, onDrop, onScroll, children }) {
   const scroller = /** @type {typeof useAnimatedRef<Animated.ScrollView>} */ (useAnimatedRef)();
   return (
     <Animated.ScrollView
@@ -39,7 +40,8 @@ export function SortableList({ rows, renderRow, onReorder, onScroll, children })
         data={rows}
         keyExtractor={idOf}
         renderItem={renderRow}
-        onDragEnd={({ data }) => onReorder(data.map(idOf))}
+        onDragStart={({ key }) => onLift(key)}
+        onDragEnd={({ data }) => onDrop(data.map(idOf))}
         scrollableRef={scroller}
         overDrag="vertical"
         // A handle has no other use, so a drag starts at once, however fast it sets off.

@@ -1,10 +1,16 @@
 import { FontWeight, Skia, TextAlign, TextDirection } from '@shopify/react-native-skia';
 
-/** @import { SkParagraph, SkSurface } from '@shopify/react-native-skia' */
+/** @import { SkParagraph, SkParagraphBuilder, SkSurface } from '@shopify/react-native-skia' */
 /** @import { Lettering, Phrase } from '../notebook/print/lettering' */
 
 // Wide enough that no phrase wraps.
 const ENDLESS = 1e5;
+
+/**
+ * One for each direction. A builder cannot be disposed of, and remembers the fonts that it has found.
+ * @type {Partial<Record<TextDirection, SkParagraphBuilder>>}
+ */
+const builders = {};
 
 /**
  * Only a paragraph falls back to the system's other fonts, and joins and orders letters.
@@ -13,10 +19,12 @@ const ENDLESS = 1e5;
  * @param {(paragraph: SkParagraph) => T} work
  */
 function withParagraph({ text, size, isBold, isRightToLeft, colour }, work) {
-  const builder = Skia.ParagraphBuilder.Make({
+  const textDirection = isRightToLeft ? TextDirection.RTL : TextDirection.LTR;
+  const builder = (builders[textDirection] ??= Skia.ParagraphBuilder.Make({
     textAlign: TextAlign.Left,
-    textDirection: isRightToLeft ? TextDirection.RTL : TextDirection.LTR,
-  });
+    textDirection,
+  }));
+  builder.reset();
   builder.pushStyle({
     color: Skia.Color(colour),
     // For iOS, and for Android.
@@ -31,7 +39,6 @@ function withParagraph({ text, size, isBold, isRightToLeft, colour }, work) {
     return work(paragraph);
   } finally {
     paragraph.dispose();
-    builder.dispose();
   }
 }
 

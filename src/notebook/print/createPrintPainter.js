@@ -19,7 +19,8 @@ import { readAll } from '../storage/openWholeJpeg';
 
 /** Pixels to the point. */
 const SCALES = { picture: 200 / 72, text: 300 / 72, preview: 2 };
-const QUALITY = 0.8;
+// At its finer grain, text can take a lower quality.
+const QUALITY = { picture: 0.8, text: 0.6 };
 
 /** @type {(size: Size, scale: number) => Size} */
 const inPixels = ({ width, height }, scale) => ({
@@ -117,7 +118,7 @@ export function createPrintPainter(parts, words) {
         return copy;
       }
       const drawn = await drawPicture(picture, SCALES.picture);
-      return drawn.encode(QUALITY).finally(drawn.dispose);
+      return drawn.encode(QUALITY.picture).finally(drawn.dispose);
     },
 
     /** @param {import('./text/createTypesetter').Run} run */
@@ -125,7 +126,9 @@ export function createPrintPainter(parts, words) {
       const strip = letter(run, run.width, SCALES.text);
       const steps = [placed(strip, toPixels(WHOLE, strip))];
       const size = { width: strip.width, height: strip.height };
-      return painter.jpegOf({ size, background: WHITE, steps }, QUALITY).finally(strip.dispose);
+      return painter
+        .jpegOf({ size, background: WHITE, steps }, QUALITY.text)
+        .finally(strip.dispose);
     },
 
     /** @param {Page} page */
@@ -143,7 +146,7 @@ export function createPrintPainter(parts, words) {
           );
         }
         const drawing = { size: inPixels(PAGE, scale), background: WHITE, steps };
-        return await painter.withDrawn(drawing, (drawn) => drawn.toUri(QUALITY));
+        return await painter.withDrawn(drawing, (drawn) => drawn.toUri(QUALITY.picture));
       } finally {
         steps.forEach((step) => 'image' in step && step.image.dispose());
       }

@@ -10,6 +10,8 @@ import { printedWords } from '../../components/language/printedWords';
 import { GUTTER, themedStyles } from '../../components/theme';
 import { faultInTitle, FORMATS, subjectsOf, WORKING_SPACES } from '../../notebook/print/design';
 
+const SEGMENT_WIDTH = 68;
+
 /**
  * @template {string} T
  * @param {object} props
@@ -35,7 +37,7 @@ function ChoiceRow({ detail, values, labelOf, ...segments }) {
           </Text>
         ) : null}
       </View>
-      <View style={styles.segments}>
+      <View style={[styles.segments, { minWidth: values.length * SEGMENT_WIDTH }]}>
         <Segments {...segments} options={options} />
       </View>
     </View>

@@ -43,17 +43,18 @@ export const QuestionRow = memo(
    * @param {Row} props.row
    * @param {number} props.index
    * @param {boolean} props.isLast
+   * @param {boolean} props.isLifted
    * @param {(id: string, to: number) => void} props.onMove
    * @param {(id: string, index: number) => void} props.onRemove
    */
-  function Question({ row, index, isLast, onMove, onRemove }) {
+  function Question({ row, index, isLast, isLifted, onMove, onRemove }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const number = index + 1;
     const text = row.questionText.replace(/\s+/g, ' ');
 
     return (
-      <View testID="question" style={styles.row}>
+      <View testID="question" style={[styles.row, isLifted && styles.lifted]}>
         <View style={styles.margin}>
           <DragHandle style={StyleSheet.absoluteFill}>
             <View aria-hidden testID="handle" style={styles.handle}>
@@ -109,6 +110,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.rule,
     backgroundColor: colours.page,
   },
+  lifted: { backgroundColor: colours.tint },
   margin: { width: TOUCH + 1, borderEndWidth: 1, borderColor: colours.margin },
   handle: { flex: 1, alignItems: 'center', gap: 8, paddingTop: 12 },
   writing: { flex: 1, paddingTop: 10, paddingStart: 12 },

@@ -23,6 +23,7 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
   const styles = useStyles();
   const count = rows.length;
   const [middle, setMiddle] = useState(0);
+  const [liftedId, setLiftedId] = useState(/** @type {string | null} */ (null));
   const [movedTo, setMovedTo] = useState(/** @type {number | null} */ (null));
   useAnnouncement(movedTo === null ? null : t('paper.moved', { number: movedTo + 1 }));
 
@@ -39,11 +40,12 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
         row={item}
         index={index}
         isLast={index === count - 1}
+        isLifted={item.id === liftedId}
         onMove={onMove}
         onRemove={remove}
       />
     ),
-    [count, onMove, remove],
+    [count, liftedId, onMove, remove],
   );
 
   return (
@@ -51,7 +53,11 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
       <SortableList
         rows={rows}
         renderRow={renderRow}
-        onReorder={arrange}
+        onLift={setLiftedId}
+        onDrop={(ids) => {
+ setLiftedId(null);
+ arrange(ids);
+ }}
         onScroll={(share) => setMiddle(Math.round((share * count) / ROWS_IN_STEP) * ROWS_IN_STEP)}
       >
         {children}

@@ -28,6 +28,8 @@ function loadSystemFonts() {
 }
 
 const makeBuilder = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
-Skia.ParagraphBuilder.Make = (style) => makeBuilder(style, (systemFonts ??= loadSystemFonts()));
+// The phones' builder has no `dispose`, though its type does.
+Skia.ParagraphBuilder.Make = (style) =>
+  Object.assign(makeBuilder(style, (systemFonts ??= loadSystemFonts())), { dispose: undefined });
 
 module.exports = { ...types, Skia };

@@ -1,7 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-// More than fill a line, even of the narrowest letter.
-const MOST_ON_A_LINE = 320;
+const FIRST_GUESS = 64;
 
 /** Chinese and Japanese, which have no spaces, and break between any two characters. */
 const UNSPACED = /^[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\u{20000}-\u{3FFFF}]/u;
@@ -18,22 +17,20 @@ const mayBreakBetween = (before, after) =>
     !NEVER_FIRST.test(after));
 
 /**
- * How many of the characters fit, and at least one. Whole stretches are measured, because joined
- * letters are not as wide as their sum.
- * @param {string[]} characters
- * @param {(text: string) => boolean} fits
+ * The largest count that fits, and at least one. Measuring is slow, so it searches out from a guess.
+ * @param {(count: number) => boolean} fits
+ * @param {number} most
+ * @param {number} guess
  */
-function countFitting(characters, fits) {
-  if (fits(characters.join(''))) {
-    return characters.length;
-  }
-  let [enough, tooMany] = [1, characters.length];
-  while (tooMany - enough > 1) {
-    const count = Math.floor((enough + tooMany) / 2);
-    if (fits(characters.slice(0, count).join(''))) {
+function countFitting(fits, most, guess) {
+  let [enough, tooMany] = [Math.min(1, most), most + 1];
+  for (let count = Math.min(guess, most), step = 1; tooMany - enough > 1; step *= 2) {
+    if (fits(count)) {
       enough = count;
+      count = Math.min(count + step, Math.floor((enough + tooMany) / 2));
     } else {
       tooMany = count;
+      count = Math.max(count - step, Math.floor((enough + tooMany) / 2));
     }
   }
   return enough;
@@ -49,9 +46,13 @@ function countFitting(characters, fits) {
 export function breakLines(text, fits) {
   const characters = [...splitGraphemes(text)];
   const lines = [];
-  let start = 0;
+  let [start, fitting] = [0, FIRST_GUESS];
+  // Whole stretches are measured, because joined letters are not as wide as their sum.
+  /** @param {number} count */
+  const fitsNext = (count) => fits(characters.slice(start, start + count).join(''));
   do {
-    const most = start + countFitting(characters.slice(start, start + MOST_ON_A_LINE), fits);
+    fitting = countFitting(fitsNext, characters.length - start, fitting);
+    const most = start + fitting;
     let end = most;
     while (end > start && end < characters.length) {
       if (mayBreakBetween(characters[end - 1], characters[end])) {
