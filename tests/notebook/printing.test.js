@@ -157,11 +157,14 @@ describe('Export PDF', () => {
     ];
     await notebook.rate(ids[0], 1);
     setNow('2027-01-06T10:00');
-    await notebook.rate(ids[0], 4);
+    for (const stars of [5, 5, 5]) {
+      await notebook.rate(ids[0], stars);
+    }
     const { name, bytes } = await exportPdf(notebook, 'history', ids);
     expect(name).toBe('Maths questions with history 2027-01-06.pdf');
     expect(readPdf(bytes).lines).toEqual([
-      ...['1. Old', 'History', '5 Jan 2027 · 1 star · +1 day', '6 Jan 2027 · 4 stars · +7 days'],
+      ...['1. Old', 'History', '5 Jan 2027 · 1 star · +1 day'],
+      ...['+14 days', '+28 days', 'Completed'].map((result) => `6 Jan 2027 · 5 stars · ${result}`),
       ...['2. New', 'History', 'Not reviewed yet.'],
     ]);
   });

@@ -19,12 +19,12 @@ export const printedWords = (t) => ({
   questionImage: (number) => t('content.image.question', { number }),
   answerImage: (number) => t('content.image.answer', { number }),
   day: (day) => formatDay(t, day, 'date'),
-  review: ({ day, stars, intervalAfter }) =>
-    t('printed.review', {
-      day: formatDay(t, day, 'date'),
-      stars: t('counts.stars', { count: stars }),
-      interval: t('counts.days', { count: intervalAfter }),
-    }),
+  review: ({ day, stars, intervalAfter }, leftCompleted) =>
+    [
+      formatDay(t, day, 'date'),
+      t('counts.stars', { count: stars }),
+      leftCompleted ? t('states.completed') : `+${t('counts.days', { count: intervalAfter })}`,
+    ].join('  ·  '),
   title: (kind, subjects) =>
     subjects.length === 1
       ? t(`printed.subjectTitles.${kind}`, { subject: subjects[0] })

@@ -2,9 +2,9 @@
 
 import { dequal } from 'dequal/lite';
 
-import { readRows } from '../lists/rows';
+import { readRowsOf } from '../lists/rows';
 import { newId } from '../storage/newId';
-import { groupedBy, insert, list, update } from '../storage/statements';
+import { groupedBy, insert, update } from '../storage/statements';
 
 /** @import { Design } from './design' */
 /** @import { Row } from '../lists/rows' */
@@ -45,13 +45,7 @@ export const readPaper = async (sql, id) => (id && (await readPapers(sql, id))[0
  * @returns {Promise<Row[]>}
  */
 export const readPaperRows = (sql, itemIds) =>
-  readRows(
-    sql,
-    `SELECT seq AS itemSeq FROM json_each(?) listed CROSS JOIN items ON items.id = listed.value
-     ORDER BY listed.key`,
-    [list(itemIds)],
-    { offset: 0, limit: itemIds.length },
-  );
+  readRowsOf(sql, itemIds, { offset: 0, limit: itemIds.length });
 
 /**
  * @param {Transaction} tx

@@ -23,7 +23,7 @@ export type Words = {
   questionImage: (number: number) => string;
   answerImage: (number: number) => string;
   day: (day: Day) => string;
-  review: (review: Review) => string;
+  review: (review: Review, leftCompleted: boolean) => string;
   /** The title of a list, or of a paper that was given none. */
   title: (kind: ListKind | 'paper', subjects: string[]) => string;
 };

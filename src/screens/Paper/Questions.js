@@ -55,9 +55,9 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
         renderRow={renderRow}
         onLift={setLiftedId}
         onDrop={(ids) => {
- setLiftedId(null);
- arrange(ids);
- }}
+          setLiftedId(null);
+          arrange(ids);
+        }}
         onScroll={(share) => setMiddle(Math.round((share * count) / ROWS_IN_STEP) * ROWS_IN_STEP)}
       >
         {children}

@@ -1,6 +1,7 @@
 /** What each kind of printout says of an item. Only `answerTo` holds what is hidden until Reveal. */
 
 import { hidesAnything } from '../../images/hidden';
+import { leftCompleted } from '../../review/schedule';
 
 /** @import { FontName } from '../page' */
 /** @import { Words } from '../printout' */
@@ -42,8 +43,7 @@ export function answerTo(item, words) {
 }
 
 /** @type {(reviews: Review[], words: Words) => Content[]} */
-export const historyOf = (reviews, words) =>
-  labelled(
-    words.history,
-    written(reviews.map(words.review).join('\n') || words.notReviewed, 'caption'),
-  );
+export function historyOf(reviews, words) {
+  const lines = reviews.map((review, n) => words.review(review, leftCompleted(reviews, n)));
+  return labelled(words.history, written(lines.join('\n') || words.notReviewed, 'caption'));
+}
