@@ -171,11 +171,11 @@ def graph(setter: Typesetter, box: Box) -> None:
             sheet.line([(box.x, y), (box.right, y)], Plate.FAINT)
     t = np.linspace(-1, 1, 80)
     for _ in range(chance.randint(1, 2)):
-        wave = np.sin(t * chance.uniform(2, 9) + chance.random())
-        forms = (2 * t * t - 1, wave * 0.6, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
+        wave = np.sin(t * chance.uniform(2, 7) + chance.random())
+        forms = (2 * t * t - 1, wave * 0.6, wave, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
         ys = box.centre[1] + chance.choice(forms) * box.height * chance.choice((-0.45, 0.45))
         curve = np.stack([box.centre[0] + t * box.width * chance.uniform(0.2, 0.45), ys], 1)
-        plate = Plate.COLOUR if chance.maybe(0.3) else setter.plate
+        plate = Plate.COLOUR if chance.maybe(0.45) else setter.plate
         sheet.line(curve[:: chance.choice((1, 1, 1, 13))], plate, chance.uniform(0.8, 1.8))
         x, y = curve[chance.randrange(80)]
         if chance.maybe(0.5):

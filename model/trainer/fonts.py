@@ -34,6 +34,7 @@ CHINESE = {
     "world/lxgw*": 0.7,
     "world/zcool*chinese*": 0.2,
 }
+TYPEWRITERS = {"serif/courier*": 1.0, "sans/cousine-latin*": 1, "sans/*mono-latin*": 1}
 PINYIN = {"world/g*00mp*": 2.0, "world/lxgw*": 1, "world/noto-sans-sc-chinese*": 2}
 ICONS = {"world/noto-emoji*": 4.0, "world/material*": 1}
 # For other scripts: a file pattern, and the first and last letter to draw from.

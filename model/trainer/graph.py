@@ -21,7 +21,8 @@ class Thresholds:
     sure: float = 0.9
     sure_pixels: int = 20
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
-    spread: int = 8  # Steps of 8 px by which support then follows a stroke.
+    spread: int = 4  # Steps by which support then follows the writing.
+    stride: int = 6  # The length of a step, in cells. It crosses the space between words.
     printed: float = 0.5
     border: int = 2  # Pixels erased round each stroke, to take its blur.
     halo: int = 3  # Cells of 2 px erased on bare paper, to take what sharpening and JPEG leave.
@@ -107,7 +108,7 @@ def find_hand(hand: tf.Tensor, is_print: tf.Tensor, limits: Thresholds) -> tf.Te
     supported = over(mean(sure, limits.reach), limits.sure_pixels / (4 * limits.reach) ** 2)
     strokes = over(largest(unprinted, 4), 0.5)
     for _ in range(limits.spread):
-        supported = tf.maximum(supported, grow(supported * strokes, 2))
+        supported = tf.maximum(supported, grow(supported * strokes, limits.stride))
     return over(hand, limits.likely) * enlarge(supported, 4, "nearest")
 
 

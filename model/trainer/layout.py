@@ -23,7 +23,8 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
         else:
             setter.knockout = style == "reversed"
             sheet.fill(shape, setter.plate if setter.knockout else Plate.TINT)
-    chance.among({setter.prose: 10.0, setter.options: 2, setter.sums: 3, setter.pinyin: 0.5})(end)
+    kinds = {setter.prose: 10.0, setter.options: 2, setter.sums: 3}
+    chance.among(kinds | {setter.pinyin: 0.5, setter.code: 0.7})(end)
     setter.knockout = False
     if setter.x < SIDE - 3 * setter.size:
         sheet.blanks.append(Box(setter.x, top, SIDE - setter.x, height))

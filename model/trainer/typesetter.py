@@ -253,6 +253,17 @@ class Typesetter:
             self.formula()
             self.skip(0.5, 3)
 
+    def code(self, right: float) -> None:
+        """Letters and punctuation with no spaces between them, as in programs and chemistry."""
+        chance = self.chance
+        font = fonts.choose(chance, fonts.TYPEWRITERS) if chance.maybe(0.6) else None
+        while self.x < right:
+            for _ in range(chance.randint(1, 4)):
+                text = "".join(chance.choices(string.ascii_letters, k=chance.randint(1, 4)))
+                text = chance.choice((text, text.lower(), words.word(chance)))
+                self.put(text + chance.choice(string.punctuation + "(())--;"), font)
+            self.skip(0.5, 1.5)
+
     def syllable(self, scale: float = 1) -> None:
         """Pinyin. Few fonts have every tone, so in a Latin font the mark is drawn."""
         chance = self.chance
