@@ -2,6 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openShared } from './sharedImages';
 import { Image } from '../../device/nativeViews';
 import { logUnexpected } from '../../notebook/NotebookError';
 import { Icon } from '../controls/Icon';
@@ -107,10 +108,10 @@ export function OpenedImage({
  * @param {Props & { path: string }} props
  */
 export function StoredImage({ path, ...props }) {
-  const { openImage } = useNotebook();
+  const notebook = useNotebook();
   const open = useCallback(
-    (/** @type {boolean} */ isDamaged) => openImage(path, { isDamaged }),
-    [openImage, path],
+    (/** @type {boolean} */ isDamaged) => openShared(notebook, path, isDamaged),
+    [notebook, path],
   );
   return <OpenedImage key={path} open={open} {...props} />;
 }

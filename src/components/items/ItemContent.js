@@ -12,6 +12,9 @@ import { Section } from '../layout/Section';
 /** @import { Item } from '../../notebook/items/readItems' */
 /** @import { SideKind } from '../../notebook/items/sides' */
 
+// Even of whole pages, this many reach into the first screenful.
+const OPENED_AT_ONCE = 2;
+
 /** @param {{ item: Item, kind: SideKind, isMasked: boolean, canLift?: boolean }} props */
 function Side({ item, kind, isMasked, canLift }) {
   const { t } = useTranslation();
@@ -25,7 +28,7 @@ function Side({ item, kind, isMasked, canLift }) {
           side={side}
           isMasked={isMasked}
           canLift={canLift}
-          isLazy={index > 0}
+          isLazy={index >= OPENED_AT_ONCE}
           label={t(`content.image.${kind}`, { number: index + 1 })}
         />
       ))}

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { isNear, offsetToShow, offsetToShowMore } from './scrolling';
+import { offsetToShow, offsetToShowMore, reachOf } from './scrolling';
 import { Chip } from '../controls/Chip';
 import { GUTTER } from '../theme';
 
@@ -78,17 +78,31 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
   const page = useMemo(() => {
     /** @type {Set<View>} */
     const kept = new Set();
-    /** @type {Map<View, { onNear: () => void, span?: Span }>} */
+    /** @type {Map<View, () => void>} */
     const awaited = new Map();
     /** @type {Span[]} */
     let spans = [];
     let visible = { top: 0, bottom: 0 };
 
+    /** From the top, so that of those far below only the first is measured. */
+    async function admitNear() {
+      for (const [view, onNear] of awaited) {
+        const span = content.current && (await spanOf(view, content.current));
+        const reach = reachOf(visible);
+        if (!span || span.top >= reach.bottom) {
+          return;
+        }
+        if (span.bottom > reach.top) {
+          onNear();
+        }
+      }
+    }
+
     /** @param {number} top */
     function noteOffset(top, height = visible.bottom - visible.top) {
       visible = { top, bottom: top + height };
       setHasMore(offsetToShowMore(spans, visible) !== null);
-      awaited.forEach(({ span, onNear }) => span && isNear(span, visible) && onNear());
+      admitNear();
     }
 
     /** @param {number | null} y */
@@ -101,13 +115,9 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
 
     async function measure() {
       const parent = content.current;
-      if (!parent) {
-        return;
-      }
-      const [measured] = await Promise.all([
-        Promise.all([...kept].map((view) => spanOf(view, parent))),
-        ...[...awaited].map(async ([view, entry]) => (entry.span = await spanOf(view, parent))),
-      ]);
+      const measured = parent
+        ? await Promise.all([...kept].map((view) => spanOf(view, parent)))
+        : [];
       spans = measured.sort((a, b) => a.top - b.top);
       noteOffset(visible.top);
     }
@@ -141,8 +151,8 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
       },
       /** @type {Page['awaitNear']} */
       awaitNear(view, onNear) {
-        // It is measured with the content, which it has made longer.
-        awaited.set(view, { onNear });
+        // It makes the content longer, which has the page look again.
+        awaited.set(view, onNear);
         return () => awaited.delete(view);
       },
     };

@@ -28,12 +28,11 @@ export function offsetToShowMore(spans, visible) {
 }
 
 /**
- * Whether a span is in sight, or close enough to be made ready. A page that has not been scrolled
- * makes ready only what shows.
- * @param {Span} span
+ * The part of a page that is made ready: what shows and, once it is scrolled, a screenful each way.
  * @param {Span} visible
+ * @returns {Span}
  */
-export function isNear(span, visible) {
-  const reach = visible.top > 0 ? visible.bottom - visible.top : 0;
-  return span.top < visible.bottom + reach && span.bottom > visible.top - reach;
+export function reachOf({ top, bottom }) {
+  const margin = top > 0 ? bottom - top : 0;
+  return { top: top - margin, bottom: bottom + margin };
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -62,6 +63,9 @@ export function DailyChart({ days, period }) {
   const styles = useStyles();
   const colours = useColours();
   const today = useToday();
+  // Wording a month of days takes longer than drawing them, so it follows.
+  const spokenDays = useDeferredValue(days);
+  const words = useMemo(() => describeDays(t, spokenDays, today), [t, spokenDays, today]);
   const { from, to } = spanOf(days, period, today);
   const length = daysBetween(from, to) + 1;
   const most = days.reduce((highest, { ratings }) => Math.max(highest, ratings), 0);
@@ -84,7 +88,7 @@ export function DailyChart({ days, period }) {
   );
 
   return (
-    <View accessible role="img" aria-label={describeDays(t, days, today)} style={styles.chart}>
+    <View accessible role="img" aria-label={words} style={styles.chart}>
       <View style={styles.figure}>
         <View style={styles.scale}>
           {caption(most)}
