@@ -26,6 +26,7 @@ const CODES = /** @type {const} */ ([
   'eraser-unavailable',
   'item-limit',
   'paper-limit',
+  'title-too-long',
   'nothing-to-print',
   'too-many-to-print',
   'name-required',

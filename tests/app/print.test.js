@@ -125,12 +125,14 @@ test('a title that is too long is refused, and Back asks before it is lost', asy
   await build(1);
   await app.fill({ Title: 'x'.repeat(81) });
   await app.tap('Export');
-  expect(screen.getAllByRole('alert')[0]).toHaveTextContent(/limit is 80/);
+  expect(screen.getAllByText('A title can have up to 80 characters.')).toHaveLength(2);
   expect(documents.shared).toEqual([]);
+  await app.fill({ Title: 'Short' });
+  expect(screen.queryByRole('alert')).toBeNull();
 
   await app.tap('Back');
   await app.tap('Keep editing');
-  expect(app.field('Title')).toHaveDisplayValue('x'.repeat(81));
+  expect(app.field('Title')).toHaveDisplayValue('Short');
   await app.tap('Back');
   await app.tap('Discard');
   expect(screen.queryByLabelText('Title')).toBeNull();

@@ -399,7 +399,7 @@ test('what is past a limit is refused before anything is read', async () => {
     [exportPdf(notebook, 'questions', ids(2001)), 'too-many-to-print'],
     [exportPaper(notebook, ids(201)), 'too-many-to-print'],
     [exportPaper(notebook, []), 'nothing-to-print'],
-    [exportPaper(notebook, ids(1), { title: 'x'.repeat(81) }), 'too-long'],
+    [exportPaper(notebook, ids(1), { title: 'x'.repeat(81) }), 'title-too-long'],
   ];
   await Promise.all(refusals.map(([work, code]) => expect(work).rejects.toMatchObject({ code })));
   expect(phone.calls).toBe(calls);

@@ -50,7 +50,7 @@ export const cleanTitle = (title) => cleanText(title.replace(/[\n\v\f\r\x85\u202
 /** @type {(title: string) => Fault | null} */
 export const faultInTitle = (title) =>
   isLongerThan(cleanTitle(title), LIMITS.paperTitle)
-    ? { code: 'too-long', details: { limit: LIMITS.paperTitle } }
+    ? { code: 'title-too-long', details: { limit: LIMITS.paperTitle } }
     : null;
 
 /** @type {(count: number, limit?: number) => Fault | null} */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAttempt } from './useAttempt';
 import { useNotebook } from '../../components/data/useNotebook';
-import { useLongTask } from '../../components/hooks/useLongTask';
 import { printedWords } from '../../components/language/printedWords';
 import { shareFile } from '../../device/documents';
 import { faultOf } from '../../notebook/NotebookError';
@@ -19,7 +19,7 @@ export function usePaperExport({ design, noteKept }, pastId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const task = useLongTask();
+  const task = useAttempt(design);
   const [paperId, setPaperId] = useState(pastId);
   const [result, setResult] = useState(/** @type {{ lostImages: number } | null} */ (null));
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAttempt } from './useAttempt';
 import { useNotebook } from '../../components/data/useNotebook';
-import { useLongTask } from '../../components/hooks/useLongTask';
 import { printedWords } from '../../components/language/printedWords';
 
 /** @import { Notebook } from '../../notebook/openNotebook' */
@@ -13,7 +13,7 @@ import { printedWords } from '../../components/language/printedWords';
 export function usePreview(design) {
   const { t } = useTranslation();
   const notebook = useNotebook();
-  const task = useLongTask();
+  const task = useAttempt(design);
   const [pages, setPages] = useState(/** @type {PreviewPages | null} */ (null));
 
   return {

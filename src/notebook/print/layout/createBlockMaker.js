@@ -10,8 +10,8 @@ import { BODY, FONTS, GAPS, lineHeightOf, RULING } from '../page';
 const YIELDED_SHARE = 0.25;
 const FEWEST_RULED_LINES = 3;
 
-// Office suites measure a little differently.
-const SLACK = 8;
+// With a little to spare, since office suites measure differently.
+const ROOM = BODY.h - 8;
 
 /** @type {Block} */
 const RULED_LINE = { type: 'ruledLine', gap: 0, height: RULING };
@@ -38,7 +38,7 @@ export function createBlockMaker(typesetter, words, width) {
 
   /** @type {(image: Extract<Content, { side: object }>, number: number, height: number) => Block[]} */
   const pictureBlocks = (image, number, height) =>
-    printedSizes(image.side, { width, height }).map((size) => ({
+    printedSizes(image.side, { width, height }, ROOM - GAPS.part).map((size) => ({
       type: 'picture',
       picture: { ...image, ...size, description: words[`${image.side.kind}Image`](number) },
       gap: GAPS.part,
@@ -56,7 +56,7 @@ export function createBlockMaker(typesetter, words, width) {
      * @returns {Block[]}
      */
     question(contents, { number, ruledLines, below }) {
-      const room = BODY.h - SLACK - (below.length > 0 ? heightOf(below) + GAPS.question : 0);
+      const room = ROOM - (below.length > 0 ? heightOf(below) + GAPS.question : 0);
       const measured = contents.map((content) =>
         'text' in content ? textBlock(content.text, content.font, width) : content,
       );

@@ -31,20 +31,19 @@ function naturalSize(framing, widest) {
  * How large to print an image: whole or, if it is far taller than the room, in parts.
  * @param {Framing} framing
  * @param {Size} room
+ * @param {number} pageHeight The room for each part after the first.
  * @returns {(Size & { part: UnitRect })[]}
  */
-export function printedSizes(framing, room) {
+export function printedSizes(framing, room, pageHeight) {
   const { width, height } = naturalSize(framing, room.width);
   if (height * SMALLEST_SHARE <= room.height) {
     return [{ ...fit({ width, height }, { width, height: room.height }), part: WHOLE }];
   }
-  const stride = room.height - OVERLAP;
-  return Array.from({ length: Math.ceil((height - OVERLAP) / stride) }, (_, n) => {
-    const span = Math.min(room.height, height - n * stride);
-    return {
-      width,
-      height: span,
-      part: { x: 0, y: (n * stride) / height, w: 1, h: span / height },
-    };
-  });
+  const parts = [];
+  for (let top = 0, most = room.height; top + OVERLAP < height; most = pageHeight) {
+    const span = Math.min(most, height - top);
+    parts.push({ width, height: span, part: { x: 0, y: top / height, w: 1, h: span / height } });
+    top += most - OVERLAP;
+  }
+  return parts;
 }
