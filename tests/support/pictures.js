@@ -2,6 +2,9 @@
 
 import { crc32 } from 'node:zlib';
 
+// Jest's sandbox is slow to look up a global, and these run for every pixel.
+const { abs, floor } = Math;
+
 const RGB = {
   white: [255, 255, 255],
   black: [0, 0, 0],
@@ -128,7 +131,7 @@ const STORED = ['0123', '1032', '3210', '2301', '0213', '1302', '3120', '2031'];
 export function orientedPhoto(orientation) {
   const patches = [...STORED[orientation - 1]].map((colour, corner) => [
     UPRIGHT[colour],
-    { x: (corner % 2) / 2, y: Math.floor(corner / 2) / 2, w: 0.5, h: 0.5 },
+    { x: (corner % 2) / 2, y: floor(corner / 2) / 2, w: 0.5, h: 0.5 },
   ]);
   const [width, height] = orientation <= 4 ? [300, 200] : [200, 300];
   const jpeg = picture({ width, height, patches });
@@ -203,15 +206,13 @@ export function pixelsOf(bytes) {
   });
 
   const isAt = (index, [r, g, b]) =>
-    Math.abs(data[index * 4] - r) < 45 &&
-    Math.abs(data[index * 4 + 1] - g) < 25 &&
-    Math.abs(data[index * 4 + 2] - b) < 25;
+    abs(data[index * 4] - r) < 45 &&
+    abs(data[index * 4 + 1] - g) < 25 &&
+    abs(data[index * 4 + 2] - b) < 25;
 
   /** The name of the colour at a point given in fractions. */
   const at = (x, y) =>
-    Object.keys(RGB).find((name) =>
-      isAt(Math.floor(y * height) * width + Math.floor(x * width), RGB[name]),
-    );
+    Object.keys(RGB).find((name) => isAt(floor(y * height) * width + floor(x * width), RGB[name]));
 
   /** The centre of each pixel of a colour, in fractions. */
   function where(colour) {
@@ -220,7 +221,7 @@ export function pixelsOf(bytes) {
       if (isAt(index, RGB[colour])) {
         points.push({
           x: ((index % width) + 0.5) / width,
-          y: (Math.floor(index / width) + 0.5) / height,
+          y: (floor(index / width) + 0.5) / height,
         });
       }
     }
@@ -231,7 +232,7 @@ export function pixelsOf(bytes) {
   function countNear(rgb) {
     let count = 0;
     for (let index = 0; index < data.length; index += 4) {
-      count += rgb.every((level, channel) => Math.abs(data[index + channel] - level) < 12);
+      count += rgb.every((level, channel) => abs(data[index + channel] - level) < 12);
     }
     return count;
   }

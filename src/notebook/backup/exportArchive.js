@@ -8,7 +8,7 @@ import { withoutRenditions } from '../items/sides';
 import { progressOf } from '../progress';
 import { readReviewsOf } from '../review/reviews';
 import { scheduleOf } from '../review/schedule';
-import { readAll } from '../storage/openWholeJpeg';
+import { readAll } from '../storage/jpegFiles';
 import { batchesOf, LIST, list } from '../storage/statements';
 
 /** @import { PackedItem, PackedSide } from './manifestSchema' */

@@ -4,8 +4,8 @@ import { NOT_ERASED } from '../erasing/erasure';
 import { cutOut } from '../images/cutOut';
 import { readItems } from '../items/readItems';
 import { progressOf } from '../progress';
+import { readAll } from '../storage/jpegFiles';
 import { newId, nextIdAfter } from '../storage/newId';
-import { readAll } from '../storage/openWholeJpeg';
 import { batchesOf } from '../storage/statements';
 import { cleanText } from '../text/cleaning';
 

@@ -3,8 +3,8 @@ import { unpackNames, unpackPapers, unpackSettings } from './packedNotebook';
 import { cleanFields, EMPTY_FORM } from '../items/fields';
 import { NotebookError } from '../NotebookError';
 import { progressOf, stretchOf } from '../progress';
+import { isWholeJpeg } from '../storage/jpegFiles';
 import { newId } from '../storage/newId';
-import { isWholeJpeg } from '../storage/openWholeJpeg';
 import { LIST, list } from '../storage/statements';
 
 /** @import { PackedItem } from './manifestSchema' */

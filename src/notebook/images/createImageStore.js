@@ -11,7 +11,7 @@ import { isErased } from '../erasing/erasure';
 import { readSideRenderedAs, uneditedSide } from '../items/sides';
 import { LIMITS } from '../limits';
 import { logUnexpected, NotebookError } from '../NotebookError';
-import { openWholeJpeg } from '../storage/openWholeJpeg';
+import { openWholeJpeg } from '../storage/jpegFiles';
 import { keepSpareCopy } from '../storage/spareCopies';
 
 /** @import { Framing } from './geometry' */

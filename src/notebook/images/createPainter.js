@@ -4,7 +4,7 @@ import { stripsOf } from './longImages';
 import { glareFor } from './paper/cleaning';
 import { framed, sourceOf } from './renditions';
 import { brushedOver } from '../erasing/brushedOver';
-import { openWholeJpeg } from '../storage/openWholeJpeg';
+import { openWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { Borrow } from './createLender' */
 /** @import { Page } from './createPreviews' */

@@ -3,7 +3,7 @@ import { pageSize, unframed, WHOLE } from './geometry';
 import { guessCorners } from './paper/guessCorners';
 import { framed, QUALITY } from './renditions';
 import { erasureKey, isErased } from '../erasing/erasure';
-import { openWholeJpeg } from '../storage/openWholeJpeg';
+import { openWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { Painter } from './createPainter' */
 /** @import { Size, UnitRect } from './geometry' */

@@ -6,7 +6,7 @@ import { cutOut } from '../images/cutOut';
 import { toPixels, WHOLE } from '../images/geometry';
 import { inTurn, inverse, ontoBox } from '../images/perspective';
 import { sourceOf, WHITE } from '../images/renditions';
-import { readAll } from '../storage/openWholeJpeg';
+import { readAll } from '../storage/jpegFiles';
 
 /** @import { Mark, Page } from './layout/marks' */
 /** @import { Phrase } from './lettering' */

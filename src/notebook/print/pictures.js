@@ -7,7 +7,7 @@ import { cutOut } from '../images/cutOut';
 import { coversOf, toPage } from '../images/geometry';
 import { asWritten, strokesBeforeReveal } from '../images/hidden';
 import { editedSize, framed, strokeSteps, WHITE } from '../images/renditions';
-import { isWholeJpeg } from '../storage/openWholeJpeg';
+import { isWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { Picture } from './printout' */
 /** @import { Box } from '../images/geometry' */

@@ -4,7 +4,7 @@
  * Edited images and thumbnails need no copy: they are made again from the original.
  */
 
-import { openWholeJpeg } from './openWholeJpeg';
+import { openWholeJpeg } from './jpegFiles';
 import { insert, LIST, list } from './statements';
 
 /** @import { Database } from './database' */
