@@ -166,6 +166,7 @@ test('no frame shows a masked answer: Undo, lifting another mask, zoom, Skip, Ed
     await learner.tap('Scratch pad');
 
     await learner.tap('Edit');
+    await learner.button('Save').waitFor();
     await learner.tap('Back');
     await expect(masks).toHaveCount(2);
     await learner.tap('Edit');

@@ -1,4 +1,4 @@
-import { offsetToShow, offsetToShowMore } from '../../src/components/layout/scrolling';
+import { offsetToShow, offsetToShowMore, reachOf } from '../../src/components/layout/scrolling';
 
 const span = (top, bottom) => ({ top, bottom });
 
@@ -15,4 +15,9 @@ test('more is offered, less than a page at a time, until the end is in sight', (
   const spans = [span(0, 50), span(900, 1000)];
   const offsets = [0, 400, 516].map((top) => offsetToShowMore(spans, span(top, top + 500)));
   expect(offsets).toEqual([400, 516, null]);
+});
+
+test('a page makes ready only what shows, until it is scrolled', () => {
+  expect(reachOf({ top: 0, bottom: 500 })).toEqual({ top: 0, bottom: 500 });
+  expect(reachOf({ top: 600, bottom: 1100 })).toEqual({ top: 100, bottom: 1600 });
 });

@@ -43,7 +43,7 @@ const useStyles = themedStyles((colours) => ({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 3,
     borderWidth: 1,
     borderColor: colours.rule,
   },

@@ -23,7 +23,7 @@ export function ScratchPad({ pad: { choice, setHasRoom }, isRevealed }) {
     setHasRoom(layout.height >= LEAST_HEIGHT);
   }
 
-  const isHeld = isRevealed ? hasInk : choice === 'open';
+  const isHeld = choice === 'open' || (isRevealed && hasInk);
   return (
     choice !== 'closed' && (
       <View testID="pad" style={[styles.pad, isHeld && styles.held]} onLayout={measure}>
