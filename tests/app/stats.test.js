@@ -66,6 +66,7 @@ test.each([
   await app.openTab('Stats');
   await app.tap(row);
   expect(questions()).toEqual(shown);
+  await app.wait(200);
   expect(screen.getByText(new RegExp(`^${shown.length} items?$`))).toBeOnTheScreen();
 
   await app.tap('Clear');

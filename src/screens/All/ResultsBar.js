@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { ChoiceChip } from '../../components/controls/ChoiceChip';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
+import { useIsSettled } from '../../components/hooks/useIsSettled';
 import { GUTTER } from '../../components/theme';
 
 const ORDERS = /** @type {const} */ (['newest', 'due', 'weakest']);
@@ -22,7 +24,13 @@ export function ResultsBar({ filtering: { filters, order, change }, isSelecting,
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const count = useRead('countItems', filters);
+  // A count reads every match, so it lets the rows go first and waits for a pause in typing.
+  const [counted, setCounted] = useState(filters);
+  const topic = JSON.stringify(filters);
+  if (useIsSettled(topic) && topic !== JSON.stringify(counted)) {
+    setCounted(filters);
+  }
+  const count = useRead('countItems', counted);
 
   async function practise() {
     const itemIds = await notebook.findItemIds(filters);
