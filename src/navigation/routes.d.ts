@@ -19,8 +19,12 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind } | undefined;
   Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
-  Metadata: undefined;
-  Review: { mode: Mode; itemIds: string[] };
+  Metadata: { hidesAnswer: boolean } | undefined;
+  Review: {
+    mode: Mode;
+    itemIds: string[];
+    paper?: { id: string; numberOf: Record<string, number> };
+  };
   Paper: { itemIds: string[] } | { paperId: string };
   Papers: undefined;
   Paywall: { limit: 'items' | 'paper' } | undefined;

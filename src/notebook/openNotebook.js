@@ -10,6 +10,7 @@ import { retag } from './items/retag';
 import { createNameEditor } from './names/createNameEditor';
 import { logUnexpected } from './NotebookError';
 import { createPrinting } from './print/createPrinting';
+import { clearMarks, markQuestion } from './print/papers';
 import { createReads } from './reads';
 import * as reviews from './review/reviews';
 import { clearAll } from './settings/clearAll';
@@ -102,6 +103,8 @@ export async function openNotebook(device) {
     measureStorage: () => keeper.clearLeftovers().then(files.measure),
     clearAll: () => clearAll(parts),
     rate: write(reviews.rate),
+    markQuestion: write(markQuestion),
+    clearMarks: write(clearMarks),
     resetSchedule: write(reviews.resetSchedule),
     markCompleted: write(reviews.markCompleted),
     undoRescheduling: write(reviews.undoRescheduling),

@@ -7,7 +7,7 @@ import { readRowsOf } from './lists/rows';
 import { countItems, findItemIds, findItems, readFirstDay } from './lists/search';
 import { readNameList } from './names/editNames';
 import { readNames } from './names/names';
-import { readPaper, readPaperRows, readPapers } from './print/papers';
+import { readPaper, readPapers } from './print/papers';
 import { readCatchUpIds, readDueIds } from './review/queues';
 import { readReviews } from './review/reviews';
 import { readTotals } from './settings/clearAll';
@@ -71,9 +71,8 @@ export function createReads(db) {
     readNames: read(readNames, ['names']),
     readNameList: read(readNameList, ['items', 'names']),
     readSharedNames: read(readSharedNames, ['items', 'names']),
-    readPapers: read(readPapers, ['papers', 'items']),
-    readPaper: read(readPaper, ['papers', 'items']),
-    readPaperRows: read(readPaperRows, WHOLE_ITEMS),
+    readPapers: read(readPapers, ['papers', 'items', 'schedule']),
+    readPaper: read(readPaper, ['papers', 'items', 'schedule']),
     readPlan: read(readPlan, ['items', 'settings']),
     readSettings: read(readSettings, ['settings']),
     readTotals: read(readTotals, ['items', 'schedule']),

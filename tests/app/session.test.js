@@ -233,3 +233,12 @@ test('after a week away, a short session takes each subject’s most overdue in 
   await app.tap('Back');
   expect(app.findsButton('Short session')).toBeNull();
 });
+
+test('Edit before Reveal keeps the answer and the note out of sight until they are asked for', async () => {
+  await launchWith({ questionText: 'Q1', answerText: 'Secret', note: 'Hint' });
+  await app.tap('Start review');
+  await app.tap('Edit');
+  expect(screen.queryAllByDisplayValue(/Secret|Hint/)).toEqual([]);
+  await app.tap('Show the answer and note');
+  expect(screen.getAllByDisplayValue(/Secret|Hint/)).toHaveLength(2);
+});

@@ -28,6 +28,8 @@ for (const colorScheme of ['light', 'dark']) {
       await check('Straighten', button('Apply'));
       await tap('Pen');
       await check('Pen', page.getByRole('switch'));
+      await tap('AI brush');
+      await check('AI brush', button('Erase all handwriting'));
       await tap('Next');
       await tap('Save');
       await check('form with an error', page.getByRole('alert'));
@@ -85,6 +87,9 @@ for (const colorScheme of ['light', 'dark']) {
       await tap('Done');
       await tap('Settings');
       await check('Settings', button('Back up'));
+      await tap('Subscribe');
+      await check('paywall', learner.text('Sandbox: nothing is charged'));
+      await tap('Not now');
       await tap('Clear all data');
       await check('clear', button('Back up first'));
       await tap('Cancel');

@@ -57,10 +57,11 @@ test('Erase all leaves no ghost, Compare shows the original, and the model goes 
   await page.mouse.up();
   await writing(learner, working1, working3, figure).toEqual([false, false, true]);
 
-  expect(page.workers()).toHaveLength(2);
+  const modelWorkers = () => page.workers().filter((worker) => /eraser/.test(worker.url()));
+  expect(modelWorkers()).toHaveLength(1);
   await learner.tap('Next');
   await learner.save({ Subject: 'Maths' });
-  await expect.poll(() => page.workers().length).toBe(1);
+  await expect.poll(() => modelWorkers().length).toBe(0);
 });
 
 test('the brush lands under the finger on a turned, straightened and zoomed page', async ({
@@ -131,4 +132,26 @@ test('without its model the brush is disabled with a message', async ({ learner,
   await expect(learner.button('AI brush')).toBeDisabled();
   await learner.tap('Rotate');
   await expect(learner.button('Undo')).toBeEnabled();
+});
+
+test('lifting a mask shows what was erased under it, and nothing else that was', async ({
+  learner,
+  page,
+}) => {
+  const answer = { x: 0.2, y: 0.5, w: 0.6, h: 0.04 };
+  await openInBrush(learner, worksheet({ answer }));
+  await learner.choose('Wipe');
+  await learner.choose('Thick');
+  await brushAlong(learner, answer);
+  await learner.tap('Mask');
+  await learner.dragAcross({ x: 0.15, y: 0.47, w: 0.25, h: 0.1 });
+  await learner.tap('Next');
+  await learner.save({ Subject: 'Maths' });
+  await learner.tap('Start review');
+
+  const mask = await page.getByTestId('mask').boundingBox();
+  await page.mouse.click(mask.x + mask.width / 2, mask.y + mask.height / 2);
+  await expect.poll(async () => (await screenPixels(page)).count('red')).toBeGreaterThan(300);
+  const rightmost = Math.max(...(await screenPixels(page)).where('red').map(({ x }) => x));
+  expect(rightmost * page.viewportSize().width).toBeLessThan(mask.x + mask.width + 1);
 });

@@ -19,8 +19,7 @@ const flatten = (tree, prefix = '') =>
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const KEYS = [...new Set(flatten(en).map(([key]) => key.replace(PLURAL, '')))];
-// A plural form may put its count in words.
-const slotsOf = (text) => (text.match(/{{(?!count)\w+/g) ?? []).sort();
+const slotsOf = (text) => (text.match(/{{\w+/g) ?? []).sort();
 
 test.each([
   ['en', en],

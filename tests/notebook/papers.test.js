@@ -17,7 +17,14 @@ test('an exported paper is stored, and outlasts a restart', async () => {
   const choices = { title: 'Mock', withAnswers: true, workingSpace: 'plenty', format: 'odt' };
   const { paperId } = await exportPaper(notebook, [c, a, b], choices);
   expect(await (await reopen()).readPapers()).toEqual([
-    { ...choices, id: paperId, itemIds: [c, a, b], createdAt: Date.parse('2027-01-05T10:00Z') },
+    {
+      ...choices,
+      id: paperId,
+      itemIds: [c, a, b],
+      createdAt: Date.parse('2027-01-05T10:00Z'),
+      numbers: [1, 2, 3],
+      reviewIds: [null, null, null],
+    },
   ]);
 });
 
@@ -38,9 +45,11 @@ test('a paper survives the editing and the deletion of its items', async () => {
   await notebook.deleteItems([c]);
   await add(notebook, { questionText: 'In the place of C' });
 
-  const { itemIds } = await notebook.readPaper(paperId);
+  const { itemIds, numbers } = await notebook.readPaper(paperId);
+  expect(numbers).toEqual([2, 3]);
   const { bytes } = await exportPaper(notebook, itemIds, { earlierId: paperId });
   expect(readPdf(bytes).lines.slice(2)).toEqual(['1. A', '2. B2']);
+  expect((await notebook.readPaper(paperId)).numbers).toEqual([1, 2]);
 
   await notebook.deleteItems([a, b]);
   expect(await notebook.readPapers()).toMatchObject([{ id: paperId, itemIds: [] }]);
@@ -79,7 +88,7 @@ describe('in a backup', () => {
     await importZip(notebook, zip);
 
     const [{ itemIds }, ...others] = await notebook.readPapers();
-    const rows = await notebook.readPaperRows(itemIds);
+    const rows = await notebook.readRowsOf(itemIds, { offset: 0, limit: 3 });
     expect(rows.map(({ questionText }) => questionText)).toEqual(['C', 'A', 'B']);
     expect([itemIds.map((id) => [a, b, c].includes(id)), others]).toEqual([
       [true, false, true],

@@ -98,7 +98,8 @@ async function fill(notebook, items) {
 
   const ids = await notebook.findItemIds({});
   const choices = { title: '"<&>  函数', withAnswers: true, workingSpace: 'plenty', format: 'odt' };
-  await exportPaper(notebook, ids, choices);
+  const { paperId } = await exportPaper(notebook, ids, choices);
+  await notebook.markQuestion(paperId, ids[0], 3);
   await exportPaper(notebook, [await add(notebook, { questionText: 'Gone' }), first]);
   await notebook.deleteItems(await notebook.findItemIds({ search: 'Gone' }));
 }

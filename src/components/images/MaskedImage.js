@@ -11,7 +11,7 @@ import { strokesBeforeReveal } from '../../notebook/images/hidden';
 import { TAPE, tapeOver } from '../../notebook/images/tape';
 
 /** @import { PixelRect, Size } from '../../notebook/images/geometry' */
-/** @import { SavedSide, Side } from '../../notebook/items/sides' */
+/** @import { Mask, SavedSide, Side } from '../../notebook/items/sides' */
 
 const Cover = memo((/** @type {PixelRect} */ rect) => (
   <View testID="mask" style={[styles.cover, boxStyle(rect)]} />
@@ -49,14 +49,28 @@ function Tapes({ covers, size }) {
 }
 
 /**
+ * The page as it was written, through one rectangle.
+ * @param {{ path: string, rect: PixelRect, size: Size }} props
+ */
+const Peephole = ({ path, rect, size }) => (
+  <View collapsable={false} style={[styles.frame, boxStyle(rect)]}>
+    <View style={boxStyle({ x: -rect.x, y: -rect.y, w: size.width, h: size.height })}>
+      <StoredImage path={path} contentFit="fill" />
+    </View>
+  </View>
+);
+
+/**
  * A side, saved or in a draft, under its strokes and masks. They are siblings in one view, laid out
  * from the same numbers in the same render, so no load, resize or zoom can show one without the other.
  * Erased handwriting is in a file of its own, which is not opened before Reveal.
  *
- * @param {{ side: Side | SavedSide, size: Size, isRevealed?: boolean, label?: string }} props
+ * @param {{ side: Side | SavedSide, size: Size, isRevealed?: boolean, liftedMasks?: Mask[], label?: string }} props
+ *   Where one of `liftedMasks` lay, erased handwriting shows too.
  */
-export function MaskedImage({ side, size, isRevealed = false, label }) {
+export function MaskedImage({ side, size, isRevealed = false, liftedMasks = [], label }) {
   const covers = isRevealed ? [] : coversOf(side.masks, side, size);
+  const writtenPath = 'writtenPath' in side && side.writtenPath;
   const marks = (
     <>
       <Strokes
@@ -72,9 +86,14 @@ export function MaskedImage({ side, size, isRevealed = false, label }) {
     <View collapsable={false} style={[styles.frame, size]}>
       {'editedPath' in side ? (
         <StoredImage path={side.editedPath} label={label} contentFit="fill">
-          {isRevealed && side.writtenPath && (
-            <StoredImage path={side.writtenPath} contentFit="fill" />
-          )}
+          {writtenPath &&
+            (isRevealed ? (
+              <StoredImage path={writtenPath} contentFit="fill" />
+            ) : (
+              coversOf(liftedMasks, side, size).map((rect, n) => (
+                <Peephole key={liftedMasks[n].id} path={writtenPath} rect={rect} size={size} />
+              ))
+            ))}
           {marks}
         </StoredImage>
       ) : (

@@ -99,6 +99,7 @@ export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy =
               <View style={viewportStyle(viewport)}>
                 <PreviewedImage
                   side={lifting.side}
+                  liftedMasks={lifting.liftedMasks}
                   isRevealed={!isMasked}
                   size={size}
                   label={label}

@@ -30,6 +30,7 @@ export function useLiftedMasks(side, size, canLift) {
       () => ({ ...side, masks: side.masks.filter((_, index) => !lifted.includes(index)) }),
       [side, lifted],
     ),
+    liftedMasks: lifted.flatMap((index) => side.masks[index] ?? []),
 
     /**
      * Lifts the nearest mask within reach, or puts it back. Of those that overlap, one that still

@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { MARGIN_WIDTH } from './RuledRow';
+import { List } from '../layout/List';
 import { themedStyles } from '../theme';
-
-// Anchoring would leave a new first row out of sight above the top. The offset is kept either way.
-const NO_ANCHOR = { disabled: true };
 
 // The phones' default. The browser's is twice this, which slows the first paint.
 const DRAW_DISTANCE = 250;
@@ -39,7 +36,7 @@ export function RuledList({ rows, loadMore, empty, header, topic, ...list }) {
   return (
     <View style={styles.page}>
       <View style={styles.marginLine} />
-      <FlashList
+      <List
         {...list}
         ref={ref}
         data={rows}
@@ -47,7 +44,6 @@ export function RuledList({ rows, loadMore, empty, header, topic, ...list }) {
         drawDistance={DRAW_DISTANCE}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
-        maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
         // Not keyboardDismissMode: in the browser that fires on the scroll to the top too, mid-word.
         onScrollBeginDrag={Keyboard.dismiss}

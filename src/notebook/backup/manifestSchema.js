@@ -146,6 +146,7 @@ const paper = v.object({
   id,
   title: text(LIMITS.paperTitle),
   itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
+  reviewIds: v.optional(v.array(v.nullable(id)), []),
   withAnswers: v.boolean(),
   workingSpace: v.picklist(WORKING_SPACES),
   format: v.picklist(FORMATS),

@@ -39,7 +39,7 @@ export async function packNotebook(sql) {
     ),
     reasons: await pack('SELECT * FROM reasons n'),
     tags: await pack('SELECT * FROM tags n'),
-    papers: (await readPapers(sql)).reverse(),
+    papers: (await readPapers(sql)).reverse().map(({ numbers, ...paper }) => paper),
     settings,
   };
 }
@@ -116,8 +116,14 @@ export async function unpackNames(tx, packed, arriving, now) {
 export async function unpackPapers(tx, { papers }, idsHere) {
   const present = new Set((await tx('SELECT id FROM papers')).map(({ id }) => id));
   for (const paper of papers.filter(({ id }) => !present.has(id))) {
-    const itemIds = [...new Set(paper.itemIds.flatMap((id) => idsHere.get(id) ?? []))];
-    await insertPaper(tx, { ...paper, title: cleanTitle(paper.title), itemIds });
+    const reviewIdOf = new Map(
+      paper.itemIds.flatMap((id, n) => {
+        const here = idsHere.get(id);
+        return here ? [[here, paper.reviewIds[n]]] : [];
+      }),
+    );
+    const questions = { itemIds: [...reviewIdOf.keys()], reviewIds: [...reviewIdOf.values()] };
+    await insertPaper(tx, { ...paper, title: cleanTitle(paper.title), ...questions });
   }
 }
 

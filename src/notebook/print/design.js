@@ -1,6 +1,7 @@
 /** What the learner chooses for an exam paper, and its rules. */
 
 import { LIMITS } from '../limits';
+import { shuffled } from '../shuffled';
 import { cleanText } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
 
@@ -75,8 +76,7 @@ export function moved(ids, id, index) {
  * @param {string[]} ids
  * @returns {string[]}
  */
-export function shuffled(ids) {
-  const left = [...ids];
-  const order = ids.map(() => left.splice(Math.floor(Math.random() * left.length), 1)[0]);
-  return ids.length > 1 && order.every((id, n) => id === ids[n]) ? shuffled(ids) : order;
+export function reordered(ids) {
+  const order = shuffled(ids, Math.random);
+  return ids.length > 1 && order.every((id, n) => id === ids[n]) ? reordered(ids) : order;
 }

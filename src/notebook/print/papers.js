@@ -2,15 +2,20 @@
 
 import { dequal } from 'dequal/lite';
 
-import { readRowsOf } from '../lists/rows';
+import { rate } from '../review/reviews';
 import { newId } from '../storage/newId';
-import { groupedBy, insert, update } from '../storage/statements';
+import { groupedBy, insert } from '../storage/statements';
 
 /** @import { Design } from './design' */
-/** @import { Row } from '../lists/rows' */
 /** @import { Sql } from '../ports' */
 /** @import { Transaction } from '../storage/database' */
-/** @typedef {Design & { id: string, createdAt: number }} Paper */
+/** @import { Stars } from '../review/schedule' */
+
+/**
+ * For each question, `numbers` has the one that it was printed with, and `reviewIds` the rating that
+ * marked it, if there is one.
+ * @typedef {Design & { id: string, createdAt: number, numbers: number[], reviewIds: (string | null)[] }} Paper
+ */
 
 /**
  * Newest first.
@@ -24,7 +29,10 @@ export async function readPapers(sql, id = null) {
     [id],
   );
   const questions = await sql(
-    'SELECT paperId, itemId FROM paperItems WHERE paperId = coalesce(?, paperId) ORDER BY position',
+    `SELECT paperId, itemId, position, (
+       SELECT r.id FROM items i JOIN reviews r ON r.itemSeq = i.seq WHERE i.id = q.itemId AND r.id = q.reviewId
+     ) AS reviewId
+     FROM paperItems q WHERE paperId = coalesce(?, paperId) ORDER BY position`,
     [id],
   );
   const questionsOf = groupedBy(questions, 'paperId');
@@ -32,6 +40,8 @@ export async function readPapers(sql, id = null) {
     ...paper,
     withAnswers: Boolean(paper.withAnswers),
     itemIds: questionsOf(paper.id).map(({ itemId }) => itemId),
+    numbers: questionsOf(paper.id).map(({ position }) => position + 1),
+    reviewIds: questionsOf(paper.id).map(({ reviewId }) => reviewId),
   }));
 }
 
@@ -39,21 +49,17 @@ export async function readPapers(sql, id = null) {
 export const readPaper = async (sql, id) => (id && (await readPapers(sql, id))[0]) || null;
 
 /**
- * The rows of those of the items that exist, in the order given.
- * @param {Sql} sql
- * @param {string[]} itemIds
- * @returns {Promise<Row[]>}
- */
-export const readPaperRows = (sql, itemIds) =>
-  readRowsOf(sql, itemIds, { offset: 0, limit: itemIds.length });
-
-/**
  * @param {Transaction} tx
- * @param {Paper} paper
+ * @param {Omit<Paper, 'numbers'>} paper
  */
-export async function insertPaper(tx, { itemIds, withAnswers, ...paper }) {
+export async function insertPaper(tx, { itemIds, reviewIds, withAnswers, ...paper }) {
   await insert(tx, 'papers', [{ ...paper, withAnswers: Number(withAnswers) }]);
-  const questions = itemIds.map((itemId, position) => ({ paperId: paper.id, position, itemId }));
+  const questions = itemIds.map((itemId, position) => ({
+    paperId: paper.id,
+    position,
+    itemId,
+    reviewId: reviewIds[position],
+  }));
   await insert(tx, 'paperItems', questions);
   tx.report('papers');
 }
@@ -67,16 +73,46 @@ export async function insertPaper(tx, { itemIds, withAnswers, ...paper }) {
  * @param {string | null} earlierId The paper that it was made from.
  */
 export async function keepPaper(tx, now, design, earlierId) {
-  const { itemIds, withAnswers, ...rest } = design;
   const earlier = await readPaper(tx, earlierId);
-  if (earlier && dequal(earlier.itemIds, itemIds)) {
-    await update(tx, 'papers', earlier.id, { ...rest, withAnswers: Number(withAnswers) });
-    tx.report('papers');
-    return earlier.id;
-  }
-  const id = newId();
-  await insertPaper(tx, { ...design, id, createdAt: now });
+  const isSame = earlier && dequal(earlier.itemIds, design.itemIds);
+  const { id, createdAt, reviewIds } = isSame
+    ? earlier
+    : { id: newId(), createdAt: now, reviewIds: [] };
+  // Written afresh, since it has been numbered afresh.
+  await deletePaper(tx, id);
+  await insertPaper(tx, { ...design, id, createdAt, reviewIds });
   return id;
+}
+
+/** @param {Paper} paper */
+export const unmarkedOf = ({ itemIds, reviewIds }) => itemIds.filter((_, n) => !reviewIds[n]);
+
+/**
+ * Rates a question of a paper. Undoing the rating leaves it unmarked again.
+ * @param {Transaction} tx
+ * @param {number} now
+ * @param {string} paperId
+ * @param {string} itemId
+ * @param {Stars} stars
+ */
+export async function markQuestion(tx, now, paperId, itemId, stars) {
+  const rating = await rate(tx, now, itemId, stars, { takesCompleted: true });
+  await tx('UPDATE paperItems SET reviewId = ? WHERE paperId = ? AND itemId = ?', [
+    rating.reviewId ?? null,
+    paperId,
+    itemId,
+  ]);
+  tx.report('papers');
+  return rating;
+}
+
+/**
+ * Its reviews stay.
+ * @type {(tx: Transaction, now: number, paperId: string) => Promise<void>}
+ */
+export async function clearMarks(tx, _now, paperId) {
+  await tx('UPDATE paperItems SET reviewId = NULL WHERE paperId = ?', [paperId]);
+  tx.report('papers');
 }
 
 /**

@@ -1,14 +1,15 @@
 /** One pass over a list of items. Review, practice and marking differ only by `MODES`. */
 
 import { MISSED_UP_TO } from './schedule';
+import { shuffled } from '../shuffled';
 
 /** @import { Rating } from './reviews' */
 /** @import { Stars } from './schedule' */
 
 export const MODES = {
-  review: { isRecorded: true, isShuffled: false, showsAnswers: false, takesCompleted: false },
-  practice: { isRecorded: false, isShuffled: true, showsAnswers: false, takesCompleted: true },
-  marking: { isRecorded: true, isShuffled: false, showsAnswers: true, takesCompleted: true },
+  review: { isRecorded: true, isShuffled: false, showsAnswers: false },
+  practice: { isRecorded: false, isShuffled: true, showsAnswers: false },
+  marking: { isRecorded: true, isShuffled: false, showsAnswers: true },
 };
 
 /** @typedef {keyof typeof MODES} Mode */
@@ -28,19 +29,6 @@ export const MODES = {
  * @property {boolean} isRevealed
  * @property {boolean} canUndo
  */
-
-/**
- * @param {string[]} ids
- * @param {() => number} random
- */
-function shuffled(ids, random) {
-  const all = [...ids];
-  for (let last = all.length - 1; last > 0; last--) {
-    const other = Math.floor(random() * (last + 1));
-    [all[last], all[other]] = [all[other], all[last]];
-  }
-  return all;
-}
 
 /**
  * Hides the answer again, in the modes that hide it.

@@ -71,6 +71,7 @@ export function AllScreen({ route }) {
   return (
     <Screen
       isTab
+      shape={selected ? 'figure' : 'column'}
       {...header}
       footer={
         selected ? (

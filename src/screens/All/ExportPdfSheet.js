@@ -31,9 +31,9 @@ export function ExportPdfSheet({ ids, onDone, onClose }) {
         shareFile,
         watcher,
       );
-      // A cancelled share keeps the selection, for another try.
+      // The selection stays, since the answers are often printed next.
       if (isShared) {
-        onDone(lostImages > 0 ? t('printing.lostImages', { count: lostImages }) : null);
+        lostImages > 0 ? onDone(t('printing.lostImages', { count: lostImages })) : onClose();
       }
     });
 

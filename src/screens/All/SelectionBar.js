@@ -43,7 +43,8 @@ export function SelectionBar({ selected, order, run, onDone }) {
     if (name === 'practise') {
       navigation.navigate('Review', { mode: 'practice', itemIds: ids });
     } else if (name === 'paper') {
-      navigation.navigate('Paper', { itemIds: ids });
+      // Newest first would print the questions of a page backwards.
+      navigation.navigate('Paper', { itemIds: order === 'newest' ? ids.reverse() : ids });
     } else {
       setOpen({ name, ids });
     }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrushMarks } from './tools/brush/BrushMarks';
 import { BrushStatus } from './tools/brush/BrushStatus';
 import { onCanvas } from './tools/shown';
+import { TOOLS } from './tools/tools';
 import { boxStyle } from '../../components/images/boxStyle';
 import { PageImage } from '../../components/images/PageImage';
 import { Strokes } from '../../components/images/Strokes';
@@ -112,7 +113,7 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
           )}
         </View>
       </GestureDetector>
-      <BrushStatus erasing={erasing} />
+      <BrushStatus erasing={erasing} mode={tool === TOOLS.brush ? state.brush.mode : null} />
     </View>
   );
 }

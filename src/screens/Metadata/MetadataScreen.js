@@ -5,6 +5,7 @@ import { ImageStrip } from './ImageStrip';
 import { NothingHidden } from './NothingHidden';
 import { SaveButtons } from './SaveButtons';
 import { useMetadataForm } from './useMetadataForm';
+import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
 import { hasFirstSide } from '../../components/drafts/captureRoutes';
 import { DiscardGuard } from '../../components/drafts/DiscardGuard';
@@ -16,11 +17,19 @@ import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
 import { splitTags } from '../../notebook/text/cleaning';
 
-export function MetadataScreen() {
+/** @param {import('../../notebook/drafts/drafts').Draft} draft */
+const hasAnswer = ({ values, sides }) =>
+  Boolean(values.answerText || values.note) || sides.some(({ kind }) => kind === 'answer');
+
+/** @param {ScreenProps<'Metadata'>} props */
+export function MetadataScreen({ route }) {
   const { t } = useTranslation();
   const { draft, isSaving, warning } = useDraft();
   // The order is fixed at the start, so that nothing moves when a photo is added or removed.
   const [isTyped] = useState(!draft.sides.some(({ kind }) => kind === 'question'));
+  const [hidesAnswer, setHidesAnswer] = useState(
+    Boolean(route.params?.hidesAnswer) && hasAnswer(draft),
+  );
 
   const { values, change, field, focus, submit } = useMetadataForm(draft);
   const offered = useOfferedNames();
@@ -60,8 +69,19 @@ export function MetadataScreen() {
         {...textField('questionText')}
       />
       {isTyped && <ImageStrip kind="question" sides={draft.sides} />}
-      <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
-      <ImageStrip kind="answer" sides={draft.sides} />
+      {hidesAnswer ? (
+        <Button
+          look="quiet"
+          icon="eye-outline"
+          label={t('form.showAnswer')}
+          onPress={() => setHidesAnswer(false)}
+        />
+      ) : (
+        <>
+          <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
+          <ImageStrip kind="answer" sides={draft.sides} />
+        </>
+      )}
     </>
   );
 
@@ -96,7 +116,9 @@ export function MetadataScreen() {
           {...namesField('tags', 'newTag')}
         />
         {!isTyped && texts}
-        <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
+        {!hidesAnswer && (
+          <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
+        )}
       </ScrollingPage>
       <DiscardGuard draft={draft} staysInDraft={hasFirstSide(draft)} />
     </Screen>

@@ -1,16 +1,15 @@
-import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
 import { useNotebook } from '../../components/data/useNotebook';
 import { leaveDraft, openPage } from '../../components/drafts/captureRoutes';
-import { useLatest } from '../../components/hooks/useLatest';
 import { useTask } from '../../components/hooks/useTask';
 import { Notice } from '../../components/layout/Notice';
+import { usePaywall } from '../../components/subscription/usePaywall';
 import { pageOf } from '../../notebook/drafts/nextOnPage';
-import { faultOf } from '../../notebook/NotebookError';
 
 /**
  * Save, and for a new question from a photo, Save and next.
@@ -38,26 +37,7 @@ export function SaveButtons({ draft, warning, submit }) {
     navigation.dispatch(next ? openPage(next) : leave);
   }
 
-  // Back from the paywall, the same save is tried once more. If the limit still holds, it says so.
-  const isBlocked = useRef(false);
-  const retry = useLatest(() => task.run(() => save(goesOn)));
-  useFocusEffect(
-    useCallback(() => {
-      if (isBlocked.current) {
-        isBlocked.current = false;
-        retry.current();
-      }
-    }, [retry]),
-  );
-
-  /** @param {unknown} error */
-  function offerSubscription(error) {
-    if (faultOf(error)?.code !== 'item-limit') {
-      throw error;
-    }
-    isBlocked.current = true;
-    navigation.navigate('Paywall', { limit: 'items' });
-  }
+  const offerSubscription = usePaywall(() => task.run(() => save(goesOn)));
 
   /** @param {boolean} wantsNext */
   const saves = (wantsNext) => ({

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,11 @@ import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
 import { useRead } from '../../components/data/useRead';
 import { Swatch } from '../../components/items/SubjectLabel';
+import { List } from '../../components/layout/List';
 import { Message } from '../../components/layout/Message';
 import { Screen } from '../../components/layout/Screen';
 
 /** @import { ListedName } from '../../notebook/names/editNames' */
-
-// A new first row would otherwise be left out of sight above the top.
-const NO_ANCHOR = { disabled: true };
 
 /**
  * The subjects, learning contents, reasons or tags, with how many items use each.
@@ -33,10 +30,9 @@ export function NamesScreen({ route }) {
       {names?.length === 0 ? (
         <Message icon="tag-outline" title={t('names.empty')} detail={t('names.emptyDetail')} />
       ) : (
-        <FlashList
+        <List
           data={names}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={NO_ANCHOR}
           renderItem={({ item: old }) => {
             const count = t('counts.items', { count: old.count });
             return (

@@ -4,42 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { BuilderFooter } from './BuilderFooter';
 import { Choices } from './Choices';
+import { MarkRow } from './MarkRow';
 import { Pages } from './Pages';
 import { Questions } from './Questions';
 import { useDesign } from './useDesign';
 import { usePaperExport } from './usePaperExport';
 import { usePreview } from './usePreview';
-import { Icon } from '../../components/controls/Icon';
 import { IconButton } from '../../components/controls/IconButton';
-import { ListRow } from '../../components/controls/ListRow';
 import { useNotebook } from '../../components/data/useNotebook';
-import { useRead } from '../../components/data/useRead';
 import { useBackGuard } from '../../components/hooks/useBackGuard';
 import { Screen } from '../../components/layout/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
-
-/**
- * Goes by the stored order, which is the printed one, whatever has been changed since.
- * @param {{ paperId: string }} props
- */
-function MarkRow({ paperId }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const itemIds = useRead('readPaper', paperId)?.itemIds ?? [];
-  return (
-    itemIds.length > 0 && (
-      <ListRow
-        icon="checkbox-marked-circle-outline"
-        label={t('paper.mark')}
-        detail={t('paper.markDetail')}
-        onPress={() => navigation.navigate('Review', { mode: 'marking', itemIds })}
-      >
-        <Icon name="chevron-right" tone="outline" />
-      </ListRow>
-    )
-  );
-}
 
 /** @param {{ first: import('../../notebook/print/design').Design, pastId: string | null }} props */
 export function Builder({ first, pastId }) {

@@ -31,7 +31,7 @@ export function BuilderFooter({ designing, preview, exporting }) {
           <Button look="quiet" label={t('common.undo')} icon="undo" onPress={undoRemoval} />
         </Status>
       )}
-      {design.itemIds.length > paperLimit && (
+      {design.itemIds.length > paperLimit && !exporting.task.error && (
         <Text variant="caption" tone="muted">
           {t('errors.paper-limit', { limit: paperLimit })}
         </Text>

@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useRead } from '../../components/data/useRead';
-import { moved, shuffled } from '../../notebook/print/design';
+import { moved, reordered } from '../../notebook/print/design';
 
 /** @import { Design } from '../../notebook/print/design' */
 /** @typedef {ReturnType<typeof useDesign>} Designing */
@@ -19,7 +19,7 @@ export function useDesign(first) {
     /** @type {{ id: string, index: number } | null} */ (null),
   );
 
-  const allRows = useRead('readPaperRows', allIds);
+  const allRows = useRead('readRowsOf', allIds, { offset: 0, limit: allIds.length });
   const rows = useMemo(() => {
     const rowOf = new Map(allRows?.map((row) => [row.id, row]));
     return chosen.itemIds.flatMap((id) => rowOf.get(id) ?? []);
@@ -51,7 +51,7 @@ export function useDesign(first) {
     change: (changes) => setChosen((design) => ({ ...design, ...changes })),
     /** @param {string[]} ids */
     arrange: (ids) => reorder(() => ids),
-    shuffle: () => reorder(shuffled),
+    shuffle: () => reorder(reordered),
     move,
     remove,
     undoRemoval: removed && (() => move(removed.id, removed.index)),

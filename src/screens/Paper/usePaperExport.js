@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAttempt } from './useAttempt';
 import { useNotebook } from '../../components/data/useNotebook';
 import { printedWords } from '../../components/language/printedWords';
+import { usePaywall } from '../../components/subscription/usePaywall';
 import { shareFile } from '../../device/documents';
-import { faultOf } from '../../notebook/NotebookError';
 
 /** @typedef {ReturnType<typeof usePaperExport>} PaperExport */
 
@@ -17,7 +16,6 @@ import { faultOf } from '../../notebook/NotebookError';
  */
 export function usePaperExport({ design, noteKept }, pastId) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const notebook = useNotebook();
   const task = useAttempt(design);
   const [paperId, setPaperId] = useState(pastId);
@@ -32,18 +30,13 @@ export function usePaperExport({ design, noteKept }, pastId) {
   /** @param {import('../../notebook/progress').Watcher} watcher */
   async function exportPaper(watcher) {
     setResult(null);
-    try {
-      const words = printedWords(t);
-      setResult(
-        await notebook.exportPaper(design, paperId, words, shareFile, { ...watcher, onKept }),
-      );
-    } catch (error) {
-      if (faultOf(error)?.code !== 'paper-limit') {
-        throw error;
-      }
-      navigation.navigate('Paywall', { limit: 'paper' });
-    }
+    const words = printedWords(t);
+    setResult(
+      await notebook.exportPaper(design, paperId, words, shareFile, { ...watcher, onKept }),
+    );
   }
+  const offerSubscription = usePaywall(() => task.run(exportPaper));
+  const start = () => task.run((watcher) => exportPaper(watcher).catch(offerSubscription));
 
-  return { task, paperId, result, start: () => task.run(exportPaper) };
+  return { task, paperId, result, start };
 }

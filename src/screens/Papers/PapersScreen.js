@@ -1,23 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/controls/Icon';
 import { ListRow } from '../../components/controls/ListRow';
 import { useRead } from '../../components/data/useRead';
 import { formatTime } from '../../components/language/dates';
+import { List } from '../../components/layout/List';
 import { Message } from '../../components/layout/Message';
 import { Screen } from '../../components/layout/Screen';
-
-// A new first row would otherwise be left out of sight above the top.
-const NO_ANCHOR = { disabled: true };
+import { unmarkedOf } from '../../notebook/print/papers';
 
 /** @param {{ paper: import('../../notebook/print/papers').Paper }} props */
-function PaperRow({ paper: { id, title, itemIds, format, createdAt } }) {
+function PaperRow({ paper }) {
+  const { id, title, itemIds, format, createdAt } = paper;
+  const marked = itemIds.length - unmarkedOf(paper).length;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = [
-    t('paper.count', { count: itemIds.length }),
+    marked > 0
+      ? t('paper.marked', { marked, all: itemIds.length })
+      : t('paper.count', { count: itemIds.length }),
     t(`paper.formats.${format}`),
     formatTime(t, createdAt),
   ];
@@ -50,10 +52,9 @@ export function PapersScreen() {
           action={{ label: t('paper.choose'), onPress: navigation.goBack }}
         />
       ) : (
-        <FlashList
+        <List
           data={papers}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={NO_ANCHOR}
           renderItem={({ item }) => <PaperRow paper={item} />}
         />
       )}

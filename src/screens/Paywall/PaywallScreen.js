@@ -60,7 +60,9 @@ export function PaywallScreen({ route }) {
       {offer && (
         <>
           <Text variant="heading" style={styles.centred}>
-            {t(`subscription.price.${offer.unit}`, { price: offer.price, count: offer.count })}
+            {offer.count === 1
+              ? t(`subscription.each.${offer.unit}`, { price: offer.price })
+              : t(`subscription.every.${offer.unit}`, { price: offer.price, length: offer.count })}
           </Text>
           <Text variant="caption" tone={isSandbox ? 'star' : 'muted'} style={styles.centred}>
             {t(isSandbox ? 'subscription.sandbox' : 'subscription.renews')}
@@ -88,7 +90,7 @@ export function PaywallScreen({ route }) {
   );
 
   return (
-    <Screen title={t('subscription.premium')} footer={footer}>
+    <Screen shape="figure" title={t('subscription.premium')} footer={footer}>
       <ScrollingPage>
         <Text>
           {status === 'unconfirmed'

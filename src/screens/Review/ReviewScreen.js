@@ -21,23 +21,39 @@ import { MODES, summaryOf } from '../../notebook/review/session';
 export function ReviewScreen({ route: { params } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session, task, items, isOver, ...actions } = useSession(params.mode, params.itemIds);
+  const { session, task, items, isOver, ...actions } = useSession(
+    params.mode,
+    params.itemIds,
+    params.paper?.id,
+  );
   const { mode, itemIds, outcomes, canUndo } = session;
   const padState = usePad();
   // With the answer in sight there is nothing to work out.
   const pad = MODES[mode].showsAnswers ? null : padState;
   const summary = isOver ? summaryOf(session) : null;
   const left = itemIds.length - outcomes.length;
+  const number = mode === 'marking' && items.current && params.paper?.numberOf[items.current.id];
+  const place = [
+    number && t('review.question', { number }),
+    itemIds.length > 1 && t('review.left', { left }),
+  ];
 
   return (
     <Screen
       shape="figure"
       title={t(`review.titles.${mode}`)}
-      subtitle={isOver || itemIds.length === 1 ? undefined : t('review.left', { left })}
+      subtitle={isOver ? undefined : place.filter(Boolean).join(' · ')}
       action={
         <>
           {canUndo && <IconButton label={t('common.undo')} icon="undo" onPress={actions.undo} />}
-          {items.current && <EditButton look="icon" itemId={items.current.id} run={task.run} />}
+          {items.current && (
+            <EditButton
+              look="icon"
+              itemId={items.current.id}
+              hidesAnswer={!session.isRevealed}
+              run={task.run}
+            />
+          )}
         </>
       }
       footer={

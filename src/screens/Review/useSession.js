@@ -23,8 +23,9 @@ import {
  *
  * @param {Mode} mode
  * @param {string[]} itemIds
+ * @param {string} [paperId] The paper that is being marked.
  */
-export function useSession(mode, itemIds) {
+export function useSession(mode, itemIds, paperId) {
   const notebook = useNotebook();
   const task = useTask();
   const [session, setSession] = useState(() => startSession(mode, itemIds, Math.random));
@@ -50,15 +51,14 @@ export function useSession(mode, itemIds) {
       run(async () => {
         const itemId = placeOf(session).current;
         if (itemId) {
-          const { isRecorded, takesCompleted } = MODES[session.mode];
-          const rating =
-            stars && isRecorded
-              ? await notebook.rate(itemId, stars, { takesCompleted })
-              : undefined;
+          /** @param {Stars} given */
+          const record = (given) =>
+            paperId ? notebook.markQuestion(paperId, itemId, given) : notebook.rate(itemId, given);
+          const rating = stars && MODES[session.mode].isRecorded ? await record(stars) : undefined;
           setSession(advanced(session, { itemId, stars, rating }));
         }
       }),
-    [run, notebook, session],
+    [run, notebook, session, paperId],
   );
 
   return {

@@ -15,6 +15,7 @@ export const FORMAT_6 = [
     paperId TEXT NOT NULL REFERENCES papers ON DELETE CASCADE,
     position INTEGER NOT NULL,
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
+    reviewId TEXT,
     PRIMARY KEY (paperId, position)
   ) STRICT`,
   'CREATE INDEX paperItemsByItem ON paperItems (itemId)',

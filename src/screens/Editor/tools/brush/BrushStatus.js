@@ -10,11 +10,9 @@ import { GUTTER, RADIUS, themedStyles } from '../../../../components/theme';
 
 const REMARK_SHOWN_MS = 4000;
 
-/** @param {{ mode: 'erase' | 'eraseAll' | 'restore' }} props */
-function NothingChanged({ mode }) {
-  const { t } = useTranslation();
+/** @param {{ remark: string }} props */
+function Remark({ remark }) {
   const styles = useStyles();
-  const remark = t(`editor.unchanged.${mode}`);
   const [isOver, setIsOver] = useState(false);
   useAnnouncement(remark);
   useEffect(() => {
@@ -34,13 +32,17 @@ function NothingChanged({ mode }) {
 }
 
 /**
- * A slip over the canvas, which must not move under a finger: the model's progress, or why a stroke
- * did nothing.
- * @param {{ erasing: import('./useErasing').Erasing }} props
+ * A slip over the canvas, which must not move under a finger: the model's progress, why a stroke did
+ * nothing, or what the chosen mode is for.
+ * @param {{ erasing: import('./useErasing').Erasing, mode: 'erase' | 'restore' | 'wipe' | null }} props
  */
-export function BrushStatus({ erasing: { waiting, percent, outcome, cancel } }) {
+export function BrushStatus({ erasing: { waiting, percent, outcome, cancel }, mode }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [chosen, setChosen] = useState({ mode, after: outcome });
+  if (chosen.mode !== mode) {
+    setChosen({ mode, after: outcome });
+  }
 
   if (waiting.length > 0 && percent !== null) {
     return (
@@ -51,13 +53,16 @@ export function BrushStatus({ erasing: { waiting, percent, outcome, cancel } }) 
       </View>
     );
   }
-  return (
-    outcome &&
-    !outcome.traces &&
-    outcome.stroke.mode !== 'wipe' && (
-      <NothingChanged key={outcome.stroke.id} mode={outcome.stroke.mode} />
-    )
-  );
+  if (outcome && outcome !== chosen.after) {
+    const { stroke, traces } = outcome;
+    return (
+      !traces &&
+      stroke.mode !== 'wipe' && (
+        <Remark key={stroke.id} remark={t(`editor.unchanged.${stroke.mode}`)} />
+      )
+    );
+  }
+  return mode && <Remark key={mode} remark={t(`editor.brushHints.${mode}`)} />;
 }
 
 const useStyles = themedStyles((colours) => ({
