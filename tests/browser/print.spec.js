@@ -76,19 +76,19 @@ test('check 10: an ODT has 5 numbered questions in the order that they were drag
   await learner.choose('ODT');
 
   const rowOf = (text) => page.getByTestId('question').filter({ hasText: text });
-  await rowOf('Q5').getByTestId('handle').hover();
-  const [from, to] = [await rowOf('Q5').boundingBox(), await rowOf('Q3').boundingBox()];
+  await rowOf('Q1').getByTestId('handle').hover();
+  const [from, to] = [await rowOf('Q1').boundingBox(), await rowOf('Q3').boundingBox()];
   await page.mouse.down();
   await page.mouse.move(from.x + 22, to.y + to.height / 2, { steps: 30 });
   await expect.poll(async () => (await rowOf('Q3').boundingBox()).y).toBeLessThan(to.y - 20);
   await page.mouse.up();
-  await expect(page.getByRole('group', { name: '3. Q5' })).toBeVisible();
+  await expect(page.getByRole('group', { name: '3. Q1' })).toBeVisible();
   await learner.tap('Move question 5 up');
 
   const { name, bytes } = await exportFile(learner);
   const { headings, lists, jpegs } = readOdt(bytes);
   expect([name, headings[0]]).toEqual(['Mock exam 2027-01-05.odt', 'Mock <exam>']);
-  expect(lists).toEqual([[['Q4'], ['Q3'], ['Q5'], ['Q1', '[picture]'], ['Q2']]]);
+  expect(lists).toEqual([[['Q2'], ['Q3'], ['Q1', '[picture]'], ['Q5'], ['Q4']]]);
   expect(pixelsOf(jpegs[0]).count('red')).toBe(0);
 });
 
