@@ -4,6 +4,7 @@ import { imageMeta } from 'image-meta';
 
 import { blobAt } from './blobHandle.web';
 import { drawInPerspective } from './drawInPerspective.web';
+import { encodeJpeg } from './encodeJpeg.web';
 
 /** @import { Codec, Drawing, Drawn, ImageStep, PathStep } from '../notebook/ports' */
 /** @typedef {OffscreenCanvasRenderingContext2D} Context */
@@ -51,7 +52,7 @@ function bitmapOf(context) {
     width,
     height,
     native: canvas,
-    encode: async (quality) => bytesOf(await jpeg(quality)),
+    encode: async (quality) => bytesOf(await encodeJpeg(canvas, quality)),
     toPng: async () => bytesOf(await canvas.convertToBlob({ type: 'image/png' })),
     toUri: async (quality) => dataUriOf(await jpeg(quality)),
     read: () => ({ width, height, rgba: context.getImageData(0, 0, width, height).data }),

@@ -72,14 +72,22 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
     const naming = keeper.newPaths(1 + areas.length);
 
     return painter.withDrawn(drawingOf(WHOLE), async (original) => {
-      const [paths, jpeg] = await Promise.all([naming, original.encode(QUALITY)]);
-      const [originalPath, ...stripPaths] = paths;
-      const jpegs = [jpeg];
-      for (const area of areas) {
-        jpegs.push(await painter.jpegOf(drawingOf(area), QUALITY));
+      async function encode() {
+        const jpegs = [await original.encode(QUALITY)];
+        for (const area of areas) {
+          jpegs.push(await painter.jpegOf(drawingOf(area), QUALITY));
+        }
+        return jpegs;
       }
-
+      async function write() {
+        const [paths, jpegs] = await Promise.all([naming, encode()]);
+        for (const [n, path] of paths.entries()) {
+          await files.write(path, jpegs[n]);
+        }
+        return { paths, jpegs };
+      }
       async function describe() {
+        const [originalPath, ...stripPaths] = await naming;
         const sample = await painter.sample(original);
         const side = {
           ...uneditedSide(originalPath, areas.length > 0 ? whole : original, kind),
@@ -92,16 +100,10 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
           : prepare(side, source));
         return side;
       }
-      async function write() {
-        for (const [n, path] of paths.entries()) {
-          await files.write(path, jpegs[n]);
-        }
-      }
       const writing = write();
       const describing = describe();
       await Promise.allSettled([writing, describing]);
-      await writing;
-      return { side: await describing, paths, jpegs };
+      return { ...(await writing), side: await describing };
     });
   }
 
