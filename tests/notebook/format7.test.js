@@ -1,0 +1,103 @@
+/**
+ * tests/fixtures/format-7 was made through the app's interface, in Chromium, by release 0.2.0: a
+ * notebook, its backup and a shared ZIP, both of version 1. Every later release must open them whole.
+ * Never regenerate them: a new format gets a new fixture.
+ */
+
+import { readFileSync } from 'node:fs';
+
+import expected from '../fixtures/format-7/expected.json';
+import { importZip } from '../support/archives';
+import { runtime } from '../support/native/tflite';
+import { draftIn, plantFixture, reopen, setNow } from '../support/notebook';
+import { phone } from '../support/phone';
+import { pixelsOf } from '../support/pictures';
+import { inkIn } from '../support/samplePage';
+
+let notebook;
+
+const fileOf = async (path) => phone.readUri((await notebook.openImage(path)).uri);
+const importFixture = (name) =>
+  importZip(notebook, readFileSync(`tests/fixtures/format-7/${name}`));
+
+async function readItems() {
+  const ids = (await notebook.findItemIds({})).reverse();
+  return Promise.all(ids.map((id) => notebook.readItem(id)));
+}
+
+/** Everything that a backup holds. A path means something on one device only. */
+async function contents() {
+  const items = await readItems();
+  const all = {
+    items,
+    reviews: await Promise.all(items.map(({ id }) => notebook.readReviews(id))),
+    papers: await notebook.readPapers(),
+    tags: await notebook.readNameList('tags'),
+  };
+  return JSON.parse(
+    JSON.stringify(all, (key, value) => (key.endsWith('Path') ? undefined : value)),
+  );
+}
+
+/** The first item's red answer was erased, and the second has a blue answer image. */
+async function expectImages() {
+  const [erased, masked] = await readItems();
+  const { editedPath, thumbnailPath, writtenPath, originalPath } = erased.sides[0];
+  const inks = [];
+  for (const path of [
+    editedPath,
+    thumbnailPath,
+    writtenPath,
+    originalPath,
+    masked.sides[1].editedPath,
+  ]) {
+    const { count } = pixelsOf(await fileOf(path));
+    inks.push(['green', 'red', 'blue'].filter((colour) => count(colour) > 0).join());
+  }
+  expect(inks).toEqual(['green', 'green', 'green,red', 'green,red', 'blue']);
+}
+
+beforeEach(() => setNow('2027-01-05T12:00Z'));
+
+test('the notebook opens with every item, review, paper, name, setting and image', async () => {
+  const images = plantFixture('format-7');
+  notebook = await reopen();
+  expect(await contents()).toMatchObject(expected);
+  expect(await notebook.readSettings()).toMatchObject({ entitlementActive: true });
+  await expectImages();
+  expect(phone.imageFiles).toEqual(images.sort());
+});
+
+test('its unfinished item saves with its handwriting erased, without the model', async () => {
+  plantFixture('format-7');
+  notebook = await reopen();
+  const { itemId } = draftIn(notebook);
+  await notebook.save();
+  const { note, sides } = await notebook.readItem(itemId);
+  const working = { x: 0.3, y: 0.55, w: 0.65, h: 0.35 };
+  const [edited, written] = [await fileOf(sides[0].editedPath), await fileOf(sides[0].writtenPath)];
+  expect([note, runtime.loads]).toEqual(['Unfinished', 0]);
+  expect(inkIn(edited, working)).toBeLessThan(inkIn(written, working) / 20);
+});
+
+test('its backup restores all of it but the subscription', async () => {
+  notebook = await reopen();
+  await importFixture('backup.zip');
+  expect(await contents()).toMatchObject(expected);
+  expect(await notebook.readSettings()).toMatchObject({ entitlementActive: false });
+  await expectImages();
+});
+
+test('its shared ZIP arrives as new items', async () => {
+  notebook = await reopen();
+  await importFixture('shared.zip');
+  expect(await readItems()).toMatchObject(
+    expected.items.map(({ questionText, subject, tags }) => ({
+      questionText,
+      subject,
+      tags,
+      stars: null,
+    })),
+  );
+  await expectImages();
+});
