@@ -20,6 +20,12 @@ const OPERATIONS = {
     await fillDraft(notebook, { images, subject: 'Physics', tags: ['new'], reasons: ['Slip'] });
     return (opened) => opened.save();
   },
+  async 'save and next, erased'(notebook) {
+    await notebook.startNew();
+    const brushStrokes = [{ id: 'wipe', mode: 'wipe', points: [0.3, 0.55, 0.7, 0.55], width: 12 }];
+    await fillDraft(notebook, { images: [{ ...photo(), brushStrokes }], subject: 'Physics' });
+    return (opened) => opened.saveAndNext();
+  },
   async edit(notebook, id) {
     await notebook.startEdit(id);
     const [question, answer] = draftIn(notebook).sides;
