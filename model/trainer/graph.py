@@ -17,9 +17,9 @@ from trainer.network import Conv, Eraser, Residual
 class Thresholds:
     """Ink is erased if it is `likely` handwriting and joins enough that is `sure` to be."""
 
-    likely: float = 0.3
-    sure: float = 0.9
-    sure_pixels: int = 20
+    likely: float = 0.4
+    sure: float = 0.95
+    sure_pixels: int = 10
     reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
     spread: int = 4  # Steps by which support then follows the writing.
     stride: int = 6  # The length of a step, in cells. It crosses the space between words.
