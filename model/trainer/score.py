@@ -11,22 +11,32 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
+from trainer.arrays import Array
 from trainer.erase import Model
 from trainer.metric import ink, inside, surviving
+
+
+def read(path: Path) -> Array:
+    return np.asarray(Image.open(path).convert("RGB"))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("folder", type=Path)
     parser.add_argument("--pictures", type=Path, help="a folder for before-and-after pictures")
+    parser.add_argument("--from-app", type=Path, help="score what the app made of the pictures")
     arguments = parser.parse_args()
     listing = arguments.folder / "labels.json"
     labels = json.loads(listing.read_text()) if listing.exists() else {}
 
     model, written, clean = Model(), [], []
     for path in sorted([*arguments.folder.glob("*.png"), *arguments.folder.glob("*.jpg")]):
-        photo = np.asarray(Image.open(path).convert("RGB"))
-        erased = model.erase(photo)
+        if arguments.from_app:
+            photo = read(arguments.from_app / "written" / f"{path.stem}.jpg")
+            erased = read(arguments.from_app / "erased" / f"{path.stem}.jpg")
+        else:
+            photo = read(path)
+            erased = model.erase(photo)
         before, after = ink(photo), ink(erased)
         if boxes := labels.get(path.name):
             removed = 1 - surviving(before, after, inside(boxes["hand"], before.shape))

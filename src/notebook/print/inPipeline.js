@@ -1,5 +1,5 @@
 // Enough to keep the codecs' threads busy while one result is written.
-const AHEAD = 4;
+const AHEAD = 6;
 
 /**
  * Makes something of each input, a few at a time, and hands the results on in order. Only a few are
