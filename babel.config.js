@@ -1,9 +1,13 @@
+const path = require('node:path');
+
+const SOURCE = path.join(__dirname, 'src');
+
 /** Hermes refuses a bundle that holds `import()`. zip.js has one, for codecs that the app never adds. */
 const withoutDynamicImport = ({ template }) => ({
   visitor: {
-    CallExpression(path) {
-      if (path.get('callee').isImport()) {
-        path.replaceWith(template.expression.ast`Promise.reject(new Error('No such codec'))`);
+    CallExpression(call) {
+      if (call.get('callee').isImport()) {
+        call.replaceWith(template.expression.ast`Promise.reject(new Error('No such codec'))`);
       }
     },
   },
@@ -12,6 +16,8 @@ const withoutDynamicImport = ({ template }) => ({
 module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [
+    // Memoises the interface, so that a tap renders only what it changes. Tests run the same output.
+    { test: (file) => Boolean(file?.startsWith(SOURCE)), plugins: ['react-compiler'] },
     { test: (file) => Boolean(file?.includes('@zip.js')), plugins: [withoutDynamicImport] },
   ],
   // Bundles only the Paper components that are imported.

@@ -26,6 +26,14 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a press on a control starts no selection. */
+      button,
+      [role='tab'],
+      [role='radio'],
+      [role='checkbox'],
+      [role='switch'] {
+        user-select: none;
+      }
     </style>
   </head>
   <body>

@@ -1,40 +1,49 @@
-/** Both libraries are slow to start, so `require` whatever imports this when it is first shown. */
+/** Reanimated is slow to start, so `require` whatever imports this when it is first shown. */
 
+import { createContext, Fragment, use } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 /** @import { ReactElement, ReactNode } from 'react' */
 
-/** The part of a row by which it is dragged. */
-export const DragHandle = Sortable.Handle;
+/** @type {() => typeof import('react-native-sortables').default} */
+const loadSortable = () => require('react-native-sortables').default;
+
+// More than fill a tall screen.
+const FIRST_ROWS = 8;
+
+const IsSortableContext = createContext(false);
+
+/**
+ * The part of a row by which it is dragged.
+ * @param {{ style: import('react-native').ViewStyle, children: ReactNode }} props
+ */
+export function DragHandle(props) {
+  const Handle = use(IsSortableContext) ? loadSortable().Handle : View;
+  return <Handle {...props} />;
+}
 
 /** @param {{ id: string }} row */
 const idOf = (row) => row.id;
 
 /**
- * A scrolling page that ends in rows, which can be dragged into another order. All are mounted.
  * @template {{ id: string }} Row
- * @param {object} props
- * @param {Row[]} props.rows
- * @param {(info: { item: Row, index: number }) => ReactElement} props.renderRow
- * @param {(id: string) => void} props.onLift
- * @param {(ids: string[]) => void} props.onDrop
- * @param {(share: number) => void} props.onScroll How far down the page its middle is, from 0 to 1.
- * @param {ReactNode} props.children Above the rows.
+ * @typedef {object} Rows
+ * @property {Row[]} rows
+ * @property {(info: { item: Row, index: number }) => ReactElement} renderRow
+ * @property {(id: string) => void} onLift
+ * @property {(ids: string[]) => void} onDrop
  */
-export function SortableList({ rows, renderRow, onLift, onDrop, onScroll, children }) {
-  const scroller = /** @type {typeof useAnimatedRef<Animated.ScrollView>} */ (useAnimatedRef)();
+
+/**
+ * @template {{ id: string }} Row
+ * @param {Rows<Row> & { scroller: import('react-native-reanimated').AnimatedRef<any> }} props
+ */
+function SortableRows({ rows, renderRow, onLift, onDrop, scroller }) {
+  const { Grid } = loadSortable();
   return (
-    <Animated.ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
-        onScroll((contentOffset.y + layoutMeasurement.height / 2) / contentSize.height)
-      }
-    >
-      {children}
-      <Sortable.Grid
+    <IsSortableContext value>
+      <Grid
         customHandle
         columns={1}
         data={rows}
@@ -55,6 +64,38 @@ export function SortableList({ rows, renderRow, onLift, onDrop, onScroll, childr
         itemEntering={null}
         itemExiting={null}
       />
+    </IsSortableContext>
+  );
+}
+
+/**
+ * A scrolling page that ends in rows, which can be dragged into another order.
+ * @template {{ id: string }} Row
+ * @param {Rows<Row> & { isSortable: boolean, onScroll: (share: number) => void, children: ReactNode }} props
+ *   Until `isSortable`, it draws only its first rows, and in a third of the time. `onScroll` tells
+ *   how far down the page its middle is, from 0 to 1. Children go above the rows.
+ */
+export function SortableList({ isSortable, onScroll, children, ...list }) {
+  const scroller = useAnimatedRef();
+  return (
+    <Animated.ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+        onScroll((contentOffset.y + layoutMeasurement.height / 2) / contentSize.height)
+      }
+    >
+      {children}
+      {isSortable ? (
+        <SortableRows {...list} scroller={scroller} />
+      ) : (
+        list.rows
+          .slice(0, FIRST_ROWS)
+          .map((item, index) => (
+            <Fragment key={item.id}>{list.renderRow({ item, index })}</Fragment>
+          ))
+      )}
     </Animated.ScrollView>
   );
 }

@@ -2,7 +2,6 @@
 
 export { default as Glyph } from '@react-native-vector-icons/material-design-icons/static';
 export { default as GLYPH_CODES } from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-export { Image } from 'expo-image';
 export { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 export {
   initialWindowMetrics,

@@ -47,6 +47,9 @@ const SHEET = { presentation: 'transparentModal', animation: 'none', cardOverlay
 // On iOS a swipe from the left edge goes back, which would take the left handles from the Editor.
 const NO_SWIPE = { gestureEnabled: false };
 
+// Otherwise each screen's parameters are written out as an address, for a header that is not shown.
+const NO_LINKS = { enabled: false, prefixes: [] };
+
 export function Navigation() {
   const { page } = useColours();
   const theme = useMemo(
@@ -77,7 +80,12 @@ export function Navigation() {
   );
 
   return (
-    <NavigationContainer ref={root} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={root}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      linking={NO_LINKS}
+    >
       <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guardedScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Add" component={AddScreen} options={SHEET} />

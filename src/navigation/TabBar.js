@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../components/controls/Icon';
+import { CaptionedIcon } from '../components/controls/CaptionedIcon';
 import { Tappable } from '../components/controls/Tappable';
-import { Text } from '../components/controls/Text';
 import { inertWhen } from '../components/layout/inertWhen';
 import { usePageLayout } from '../components/layout/usePageLayout';
-import { MAX_WIDTH, themedStyles, TIGHT_FONT_SCALE } from '../components/theme';
+import { MAX_WIDTH, themedStyles } from '../components/theme';
 
 /** Add is no route of the tab navigator, so going to it opens the stack's sheet. */
 const TABS = /** @type {const} */ ([
@@ -44,10 +43,7 @@ export function TabBar({ state, navigation, insets }) {
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isLow && styles.lowTab, isCurrent && styles.current]}
           >
-            <Icon name={icon} tone={tone} />
-            <Text variant="caption" tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-              {t(`tabs.${name}`)}
-            </Text>
+            <CaptionedIcon icon={icon} label={t(`tabs.${name}`)} tone={tone} />
           </Tappable>
         );
       })}

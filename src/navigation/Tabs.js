@@ -3,6 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import { AllScreen } from '../screens/All/AllScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
@@ -13,6 +14,9 @@ const Tab = createBottomTabNavigator();
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 const renderTabBar = (props) => <TabBar {...props} />;
+
+/** @type {typeof guardedScreen} */
+const renderScene = (props) => <TabScene>{guardedScreen(props)}</TabScene>;
 
 const WARM_UP_MS = 250;
 
@@ -27,7 +31,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      screenLayout={guardedScreen}
+      screenLayout={renderScene}
       screenOptions={{ headerShown: false, lazy: isLazy }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -5,7 +5,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { OpenedAs } from '../notebook/drafts/drafts';
 import type { SideKind } from '../notebook/items/sides';
 import type { NameKind } from '../notebook/names/kinds';
-import type { Mode } from '../notebook/review/session';
+import type { Session } from '../notebook/review/session';
 import type { View } from '../screens/All/useFilters';
 
 export type TabRoutes = {
@@ -20,11 +20,7 @@ export type StackRoutes = {
   Add: { kind: SideKind } | undefined;
   Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
   Metadata: { hidesAnswer: boolean } | undefined;
-  Review: {
-    mode: Mode;
-    itemIds: string[];
-    paper?: { id: string; numberOf: Record<string, number> };
-  };
+  Review: { session: Session; paper?: MarkedPaper };
   Paper: { itemIds: string[] } | { paperId: string };
   Papers: undefined;
   Paywall: { limit: 'items' | 'paper' } | undefined;
@@ -35,6 +31,7 @@ export type StackRoutes = {
 
 declare global {
   type ScreenProps<Name extends keyof StackRoutes> = { route: RouteProp<StackRoutes, Name> };
+  type MarkedPaper = { id: string; numberOf: Record<string, number> };
   type TabParams<Name extends keyof TabRoutes> = TabRoutes[Name];
 
   namespace ReactNavigation {

@@ -99,6 +99,8 @@ export async function openNotebook(device) {
     retag: write(retag),
     /** @param {Partial<import('./settings/settings').Settings>} changes */
     changeSettings: (changes) => db.write((tx) => writeSettings(tx, changes)),
+    /** Has those who show or schedule the reminder look again at whether it is allowed. */
+    recheckReminder: () => db.write(async (tx) => tx.report('settings')),
     /** Waits for files that are on their way out. */
     measureStorage: () => keeper.clearLeftovers().then(files.measure),
     clearAll: () => clearAll(parts),

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from './Icon';
+import { CaptionedIcon } from './CaptionedIcon';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
-import { RADIUS, TIGHT_FONT_SCALE } from '../theme';
+import { RADIUS } from '../theme';
 
 /**
  * One of a row of actions: an icon over its label. The row is shared out by the labels' lengths.
@@ -17,10 +16,7 @@ export function BarButton({ label, icon, tone = 'accent', style, ...props }) {
   const shown = props.disabled ? 'outline' : tone;
   return (
     <Tappable aria-label={label} {...props} style={[styles.button, style]}>
-      <Icon name={icon} tone={shown} />
-      <Text variant="caption" tone={shown} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
-        {label}
-      </Text>
+      <CaptionedIcon icon={icon} label={label} tone={shown} />
     </Tappable>
   );
 }

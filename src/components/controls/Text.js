@@ -1,6 +1,6 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
-import { TYPE, useColours } from '../theme';
+import { themedStyles, TYPE } from '../theme';
 
 /**
  * @param {import('react-native').TextProps & {
@@ -9,14 +9,13 @@ import { TYPE, useColours } from '../theme';
  * }} props
  */
 export function Text({ variant = 'body', tone = 'text', style, ...props }) {
-  const colours = useColours();
-  return (
-    <NativeText
-      {...props}
-      style={[TYPE[variant], styles.breakable, { color: colours[tone] }, style]}
-    />
-  );
+  const tones = useTones();
+  return <NativeText {...props} style={[TYPE[variant], tones[tone], style]} />;
 }
 
-// In a row, the browser would otherwise let one long word push past the edge.
-const styles = StyleSheet.create({ breakable: { minWidth: 0 } });
+const useTones = themedStyles((colours) =>
+  Object.fromEntries(
+    // In a row, the browser would let one long word push past the edge without a least width.
+    Object.entries(colours).map(([tone, color]) => [tone, { color, minWidth: 0 }]),
+  ),
+);

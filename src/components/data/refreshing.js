@@ -34,10 +34,14 @@ export function refreshAfter(client, { topics, outdatedIds }) {
     /** @type {{ dependsOn: Topic[] }} */ (query.meta).dependsOn.some((topic) => topics.has(topic));
   /** @type {(query: Query) => boolean} */
   const isUnsafe = (query) => isAffected(query) && showsAnyOf(query, outdatedIds);
-  // A read that is under way would end up passing for fresh.
+  // A read that is under way would end up passing for fresh, so it starts again.
+  const underWay = client
+    .getQueryCache()
+    .findAll({ predicate: isAffected, fetchStatus: 'fetching' });
   /** @type {(query: Query) => boolean} */
-  const isWanted = (query) => isInFront(query) || query.state.fetchStatus === 'fetching';
+  const isWanted = (query) => isInFront(query) || underWay.includes(query);
 
+  client.cancelQueries({ predicate: (query) => underWay.includes(query) });
   client.invalidateQueries({ predicate: isAffected, refetchType: 'none' });
   client.refetchQueries({
     predicate: (query) => isAffected(query) && isWanted(query) && !isUnsafe(query),

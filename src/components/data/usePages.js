@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 
 import { useRefreshOnReturn } from './refreshing';
 import { useNotebook } from './useNotebook';
+import { openAhead } from '../images/sharedImages';
 
-/** @import { Page } from '../../notebook/lists/rows' */
+/** @import { Page, Row } from '../../notebook/lists/rows' */
 /** @import { Read, Reads } from '../../notebook/reads' */
 
 const PAGE_SIZE = 40;
+const ROWS_IN_SIGHT = 6;
 
 /**
  * `useRead` for a list, a page at a time. Each set of arguments has its own result, so a slow
@@ -19,13 +21,22 @@ const PAGE_SIZE = 40;
  * @returns {{ rows: Awaited<ReturnType<Reads[Name]>> | undefined, loadMore: () => void }}
  */
 export function usePages(name, ...args) {
-  const read = /** @type {Read<any[], any>} */ (useNotebook()[name]);
+  const notebook = useNotebook();
+  const read = /** @type {Read<any[], Row[]>} */ (notebook[name]);
   const client = useQueryClient();
   const queryKey = [name, ...args];
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useRefreshOnReturn(read.dependsOn),
     queryKey,
-    queryFn: ({ pageParam: offset, signal }) => read(...args, { offset, limit: PAGE_SIZE, signal }),
+    async queryFn({ pageParam: offset, signal }) {
+      const rows = await read(...args, { offset, limit: PAGE_SIZE, signal });
+      const inSight = offset === 0 ? rows.slice(0, ROWS_IN_SIGHT) : [];
+      await openAhead(
+        notebook,
+        inSight.flatMap(({ thumbnail }) => thumbnail?.path ?? []),
+      );
+      return rows;
+    },
     initialPageParam: 0,
     getNextPageParam: (last, _all, offset) =>
       last.length === PAGE_SIZE ? offset + PAGE_SIZE : null,

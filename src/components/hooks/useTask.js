@@ -29,10 +29,9 @@ export function useTask() {
     } catch (error) {
       logUnexpected(error);
       setFailure(error);
-    } finally {
-      isRunning.current = false;
-      setIsBusy(false);
     }
+    isRunning.current = false;
+    setIsBusy(false);
   }, []);
 
   return { run, isBusy, error: describeError(t, failure) };

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openShared } from './sharedImages';
-import { Image } from '../../device/nativeViews';
+import { openShared, sharedUri } from './sharedImages';
+import { Picture } from '../../device/Picture';
 import { logUnexpected } from '../../notebook/NotebookError';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
@@ -14,7 +14,7 @@ import { themedStyles } from '../theme';
  * @typedef {object} Props
  * @property {string} [label] Leave out where the control around the image names it.
  * @property {'fill' | 'contain'} contentFit
- * @property {import('react').ComponentProps<typeof Image>['style']} [style] By default it fills its parent.
+ * @property {import('react').ComponentProps<typeof Picture>['style']} [style] By default it fills its parent.
  * @property {() => void} [onSettled] It has loaded, or never will.
  * @property {import('react').ReactNode} [children] Drawn over the image, from before it loads.
  */
@@ -37,10 +37,12 @@ function Placeholder({ isExplained }) {
 
 /**
  * Shows what `open` gives. When `open` changes, the old picture stays until the new one is there.
- * @param {Props & { open: (isDamaged: boolean) => Promise<import('../../notebook/ports').ImageHandle | null> }} props
+ * @param {Props & { open: (isDamaged: boolean) => Promise<import('../../notebook/ports').ImageHandle | null>, openUri?: string }} props
+ *   `openUri` is what `open` will give, where that is known already.
  */
 export function OpenedImage({
   open,
+  openUri,
   label = '',
   contentFit,
   style = StyleSheet.absoluteFill,
@@ -48,7 +50,7 @@ export function OpenedImage({
   children,
 }) {
   // Undefined while it opens, and null when there is nothing to show.
-  const [uri, setUri] = useState(/** @type {string | null | undefined} */ (undefined));
+  const [uri, setUri] = useState(/** @type {string | null | undefined} */ (openUri));
   const [isDamaged, setIsDamaged] = useState(false);
 
   // Before the paint, so that the file is read while the frame is drawn.
@@ -80,18 +82,11 @@ export function OpenedImage({
   return (
     <>
       {uri && (
-        <Image
-          source={{ uri }}
-          accessible={label !== ''}
-          accessibilityLabel={label}
+        <Picture
+          uri={uri}
+          label={label}
           contentFit={contentFit}
           style={style}
-          loading="eager"
-          draggable={false}
-          // The file is local already, and a cached copy would outlive Delete.
-          cachePolicy="none"
-          // Zoom needs every pixel.
-          allowDownscaling={false}
           onLoad={onSettled}
           onError={fail}
         />
@@ -113,7 +108,7 @@ export function StoredImage({ path, ...props }) {
     (/** @type {boolean} */ isDamaged) => openShared(notebook, path, isDamaged),
     [notebook, path],
   );
-  return <OpenedImage key={path} open={open} {...props} />;
+  return <OpenedImage key={path} open={open} openUri={sharedUri(notebook, path)} {...props} />;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -1,6 +1,12 @@
+import { preloadPicture } from '../../device/Picture';
+import { logUnexpected } from '../../notebook/NotebookError';
+
 /** @import { Notebook } from '../../notebook/openNotebook' */
 /** @import { ImageHandle } from '../../notebook/ports' */
-/** @typedef {{ opening: Promise<ImageHandle | null>, users: number }} Entry */
+/** @typedef {{ opening: Promise<ImageHandle | null>, uri?: string, users: number }} Entry */
+
+// A file that takes longer is being made again, and its screen does not wait for that.
+const AHEAD_MS = { awaited: 20, held: 250 };
 
 /** @type {WeakMap<Notebook, Map<string, Entry>>} */
 const openFiles = new WeakMap();
@@ -33,6 +39,7 @@ export async function openShared(notebook, path, isDamaged) {
     forget();
     return null;
   }
+  entry.uri = file.uri;
   return {
     uri: file.uri,
     release() {
@@ -42,4 +49,37 @@ export async function openShared(notebook, path, isDamaged) {
       }
     },
   };
+}
+
+/**
+ * The address of a file that is open already.
+ * @type {(notebook: Notebook, path: string) => string | undefined}
+ */
+export const sharedUri = (notebook, path) => openFiles.get(notebook)?.get(path)?.uri;
+
+/**
+ * @param {Notebook} notebook
+ * @param {string} path
+ */
+async function holdBriefly(notebook, path) {
+  const file = await openShared(notebook, path, false);
+  if (file) {
+    const held = { file, picture: await preloadPicture(file.uri) };
+    setTimeout(() => held.file.release(), AHEAD_MS.held);
+  }
+}
+
+/**
+ * Opens files for views that are about to mount, so that their first frame has its pictures.
+ * @param {Notebook} notebook
+ * @param {string[]} paths
+ */
+export async function openAhead(notebook, paths) {
+  const closed = paths.filter((path) => !sharedUri(notebook, path));
+  if (closed.length > 0) {
+    await Promise.race([
+      Promise.all(closed.map((path) => holdBriefly(notebook, path).catch(logUnexpected))),
+      new Promise((resolve) => setTimeout(resolve, AHEAD_MS.awaited)),
+    ]);
+  }
 }

@@ -9,15 +9,21 @@ const TALLEST = 1.9;
 
 /**
  * A question's masked crop, as wide as its row but never enlarged.
- * @param {{ path: string, size: import('../../notebook/images/geometry').Size }} props
+ * @param {object} props
+ * @param {string} props.path
+ * @param {import('../../notebook/images/geometry').Size} props.size
+ * @param {import('react-native').ViewStyle} [props.frame] Another width and shape to show it in.
+ * @param {boolean} [props.isFar] From the screen, so that only its frame is drawn.
  */
-export function RowImage({ path, size: { width, height } }) {
+export function RowImage({ path, size: { width, height }, frame, isFar }) {
   const styles = useStyles();
   const shape = width / height;
-  const frame = { maxWidth: Math.min(width, MAX_WIDTH), aspectRatio: Math.max(shape, TALLEST) };
+  const usual = { maxWidth: Math.min(width, MAX_WIDTH), aspectRatio: Math.max(shape, TALLEST) };
   return (
-    <View testID="thumbnail" style={[styles.frame, frame]}>
-      <StoredImage path={path} contentFit="fill" style={[styles.image, { aspectRatio: shape }]} />
+    <View testID="thumbnail" style={[styles.frame, frame ?? usual]}>
+      {!isFar && (
+        <StoredImage path={path} contentFit="fill" style={[styles.image, { aspectRatio: shape }]} />
+      )}
     </View>
   );
 }

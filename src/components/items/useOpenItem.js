@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+
+import { useReadAhead } from '../data/useReadAhead';
 
 /** What a tap on a row does, unless its list has another use for it. */
 export function useOpenItem() {
   const navigation = useNavigation();
-  return useCallback(
-    (/** @type {string} */ itemId) => navigation.navigate('Item', { itemId }),
-    [navigation],
-  );
+  const readAhead = useReadAhead();
+  return async (/** @type {string} */ itemId) => {
+    await Promise.all([readAhead('readItem', itemId), readAhead('readReviews', itemId)]);
+    navigation.navigate('Item', { itemId });
+  };
 }

@@ -98,9 +98,9 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
       }
     }
 
-    /** @param {number} top */
-    function noteOffset(top, height = visible.bottom - visible.top) {
-      visible = { top, bottom: top + height };
+    /** @type {(top: number, height?: number) => void} */
+    function noteOffset(top, height) {
+      visible = { top, bottom: top + (height ?? visible.bottom - visible.top) };
       setHasMore(offsetToShowMore(spans, visible) !== null);
       admitNear();
     }

@@ -1,10 +1,25 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { nameKey } from '../../notebook/text/cleaning';
 import { searchFormOf, searchWords } from '../../notebook/text/folding';
 import { Chip } from '../controls/Chip';
+import { useLatest } from '../hooks/useLatest';
 
 const MOST_OFFERED = 12;
+
+const NameChip = memo(
+  /** @param {{ name: string, isOn: boolean, onToggle: (name: string, isOn: boolean) => void }} props */
+  ({ name, isOn, onToggle }) => (
+    <Chip
+      role="checkbox"
+      aria-checked={isOn}
+      isOn={isOn}
+      label={name}
+      onPress={() => onToggle(name, !isOn)}
+    />
+  ),
+);
 
 /**
  * Names to pick with a tap: those chosen, and those on offer that match what is typed.
@@ -16,6 +31,10 @@ const MOST_OFFERED = 12;
  * @param {(name: string, isOn: boolean) => void} props.onToggle
  */
 export function NameChips({ offered, chosen, typed, onToggle }) {
+  // A form has dozens of chips, which need not render again with each key typed elsewhere.
+  const latest = useLatest(onToggle);
+  /** @type {typeof onToggle} */
+  const toggle = (name, isOn) => latest.current(name, isOn);
   const chosenKeys = new Set(chosen.map(nameKey));
   const wanted = searchWords(typed);
   const matching = offered.filter((name) =>
@@ -30,14 +49,7 @@ export function NameChips({ offered, chosen, typed, onToggle }) {
     shown.size > 0 && (
       <View style={styles.chips}>
         {[...shown].map(([key, name]) => (
-          <Chip
-            key={key}
-            role="checkbox"
-            aria-checked={chosenKeys.has(key)}
-            isOn={chosenKeys.has(key)}
-            label={name}
-            onPress={() => onToggle(name, !chosenKeys.has(key))}
-          />
+          <NameChip key={key} name={name} isOn={chosenKeys.has(key)} onToggle={toggle} />
         ))}
       </View>
     )

@@ -4,6 +4,9 @@ import { NameChips } from './NameChips';
 import { distinctNames, nameKey } from '../../notebook/text/cleaning';
 import { Field } from '../controls/Field';
 
+/** @param {string} typed */
+const asOneName = (typed) => [typed];
+
 /** @typedef {import('react').ComponentProps<typeof Field> & { value: string, offered: string[] }} Props */
 
 /**
@@ -48,13 +51,7 @@ export function OneNameField({ offered, value, onChangeText, ...field }) {
  *   onChoose: (chosen: string[], typed: string) => void,
  * }} props `split` lets several be typed at once.
  */
-export function ManyNamesField({
-  offered,
-  chosen,
-  split = (typed) => [typed],
-  onChoose,
-  ...field
-}) {
+export function ManyNamesField({ offered, chosen, split = asOneName, onChoose, ...field }) {
   const typed = split(field.value);
   // After a separator, the next letter would begin another name.
   const isLastFinished = split(`${field.value}a`).length > typed.length;

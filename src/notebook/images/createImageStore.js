@@ -11,7 +11,7 @@ import { isErased } from '../erasing/erasure';
 import { readSideRenderedAs, uneditedSide } from '../items/sides';
 import { LIMITS } from '../limits';
 import { logUnexpected, NotebookError } from '../NotebookError';
-import { openWholeJpeg } from '../storage/jpegFiles';
+import { isCutShort, openWholeJpeg } from '../storage/jpegFiles';
 import { keepSpareCopy } from '../storage/spareCopies';
 
 /** @import { Framing } from './geometry' */
@@ -216,15 +216,16 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
      * @param {{ isDamaged?: boolean }} [known] It looked whole, and did not decode.
      */
     async open(path, { isDamaged } = {}) {
-      const file = !isDamaged && (await openWholeJpeg(files, path));
+      const file = !isDamaged && (await files.open(path));
       if (!file) {
         return keeper.run(() => remake(path));
       }
-      if (await mayBeSmallThumbnail(file)) {
-        file.release();
-        return keeper.run(() => enlarge(path));
+      const [isCut, mayBeSmall] = await Promise.all([isCutShort(file), mayBeSmallThumbnail(file)]);
+      if (!isCut && !mayBeSmall) {
+        return file;
       }
-      return file;
+      file.release();
+      return keeper.run(() => (isCut ? remake(path) : enlarge(path)));
     },
 
     /**

@@ -74,7 +74,7 @@ export const withFraming = ({ corners, cropX: x, cropY: y, cropW: w, cropH: h, .
 });
 
 /** @param {Record<(typeof FILE_COLUMNS)[number], string | null>} side */
-export const filesOf = (side) => FILE_COLUMNS.flatMap((column) => side[column] ?? []);
+const filesOf = (side) => FILE_COLUMNS.flatMap((column) => side[column] ?? []);
 
 /**
  * @param {SavedSide} side

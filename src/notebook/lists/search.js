@@ -29,9 +29,12 @@ import { searchWords } from '../text/folding';
  */
 export const WEAKEST_FIRST = '1.0 * t.stars / t.ratings NULLS LAST, t.ratings DESC';
 
-/** @typedef {keyof typeof ORDERS} Order */
+/** @typedef {Exclude<keyof typeof ORDERS, 'any'>} Order */
+/** @typedef {Filters & { order?: keyof typeof ORDERS }} Query */
 
 const ORDERS = {
+  // For ids that are shuffled or made a set. An index alone can then give them.
+  any: { join: '', by: 'NULL' },
   newest: { join: '', by: 'i.createdAt DESC, i.seq DESC' },
   // Completed items are not due, and come last.
   due: { join: '', by: 'i.state, i.dueDay, i.seq' },
@@ -91,7 +94,7 @@ export function passing(filters, join = '') {
 
 /**
  * @param {string} column
- * @param {Filters & { order?: Order }} query
+ * @param {Query} query
  */
 function selecting(column, { order = 'newest', ...filters }) {
   const { clauses, params } = passing(filters, ORDERS[order].join);
@@ -101,7 +104,7 @@ function selecting(column, { order = 'newest', ...filters }) {
 /**
  * The items that pass the filters, by default the newest first.
  * @param {Sql} sql
- * @param {Filters & { order?: Order }} query
+ * @param {Query} query
  * @param {Page} page
  * @returns {Promise<Row[]>}
  */
@@ -113,7 +116,7 @@ export function findItems(sql, query, page) {
 /**
  * Every item that passes the filters, loaded or not, in the same order.
  * @param {Sql} sql
- * @param {Filters & { order?: Order }} query
+ * @param {Query} query
  * @returns {Promise<string[]>}
  */
 export async function findItemIds(sql, query) {

@@ -33,11 +33,11 @@ const COMPOSING = 0.1;
 
 /**
  * Turns an order into a file, or into pictures of its pages.
- * @param {Pick<Parts, 'db' | 'device'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'painter'>} parts
  */
-export function createPress({ db, device }) {
+export function createPress({ db, device, painter: images }) {
   const typesetter = createTypesetter(device.lettering);
-  const parts = { db, device, typesetter };
+  const parts = { db, device, typesetter, painter: images };
 
   return {
     /**

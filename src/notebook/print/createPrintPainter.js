@@ -1,7 +1,6 @@
 import { baselineOf, FONTS, INK, lineHeightOf, PAGE } from './page';
 import { drawingOf, isPrintReady, isSoundCopy, pathAround, shownSide } from './pictures';
 import { OVERHANG } from './text/createTypesetter';
-import { createPainter } from '../images/createPainter';
 import { cutOut } from '../images/cutOut';
 import { toPixels, WHOLE } from '../images/geometry';
 import { inTurn, inverse, ontoBox } from '../images/perspective';
@@ -29,7 +28,7 @@ const inPixels = ({ width, height }, scale) => ({
 });
 
 /** @type {(image: Bitmap, box: Box) => ImageStep} */
-const placed = (image, box) => ({
+const drawnIn = (image, box) => ({
   image,
   matrix: inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(box)),
   isMuchSmaller: false,
@@ -37,12 +36,10 @@ const placed = (image, box) => ({
 
 /**
  * Makes the pixels of one printout: its pictures, its drawn text, and previews of its pages.
- * @param {Pick<import('../openNotebook').Parts, 'db' | 'device'>} parts
+ * @param {Pick<import('../openNotebook').Parts, 'device' | 'painter'>} parts
  * @param {Words} words
  */
-export function createPrintPainter(parts, words) {
-  const { codec, files, lettering } = parts.device;
-  const painter = createPainter(parts);
+export function createPrintPainter({ device: { codec, files, lettering }, painter }, words) {
   /** @type {Set<string>} */
   const lostSides = new Set();
 
@@ -64,7 +61,7 @@ export function createPrintPainter(parts, words) {
     const frame = { path: pathAround(toPixels(WHOLE, size)), colour: INK.rule, width: scale };
     const inset = { ...toPixels(WHOLE, label), x: 6 * scale, y: 3 * scale };
     try {
-      return codec.draw({ size, background: WHITE, steps: [frame, placed(label, inset)] });
+      return codec.draw({ size, background: WHITE, steps: [frame, drawnIn(label, inset)] });
     } finally {
       label.dispose();
     }
@@ -124,7 +121,7 @@ export function createPrintPainter(parts, words) {
     /** @param {import('./text/createTypesetter').Run} run */
     async textJpeg(run) {
       const strip = letter(run, run.width, SCALES.text);
-      const steps = [placed(strip, toPixels(WHOLE, strip))];
+      const steps = [drawnIn(strip, toPixels(WHOLE, strip))];
       const size = { width: strip.width, height: strip.height };
       return painter
         .jpegOf({ size, background: WHITE, steps }, QUALITY.text)
@@ -142,7 +139,7 @@ export function createPrintPainter(parts, words) {
           steps.push(
             mark.type === 'rule'
               ? { path: pathAround(box), colour: mark.colour }
-              : placed(await previewOf(mark, scale), box),
+              : drawnIn(await previewOf(mark, scale), box),
           );
         }
         const drawing = { size: inPixels(PAGE, scale), background: WHITE, steps };

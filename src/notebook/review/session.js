@@ -59,6 +59,9 @@ export const placeOf = ({ itemIds, outcomes: { length }, canUndo }) => ({
   next: itemIds[length + 1],
 });
 
+/** @param {Session} session */
+export const nearbyIds = (session) => Object.values(placeOf(session)).flatMap((id) => id ?? []);
+
 /** @type {(session: Session, outcome: Outcome) => Session} */
 export const advanced = (session, outcome) =>
   covered({ ...session, outcomes: [...session.outcomes, outcome], canUndo: true });

@@ -47,8 +47,13 @@ const ofSubject = ({ subjectId }) =>
     : ['TRUE', []];
 
 /**
- * The FROM and WHERE of the scope's reviews. They have no last day, since a rating given before a
- * flight west can be dated tomorrow.
+ * A period has no last day, since a rating given before a flight west can be dated tomorrow.
+ * @type {(scope: Scope, today: Day) => Day}
+ */
+const firstDayOf = ({ days }, today) => (days ? lastDays(days, today).from : '');
+
+/**
+ * The FROM and WHERE of the scope's reviews.
  * @param {Scope} scope
  * @param {Day} today
  */
@@ -56,7 +61,7 @@ function reviewsIn(scope, today) {
   const [condition, params] = ofSubject(scope);
   return {
     clauses: `FROM reviews INDEXED BY reviewsByDay WHERE day >= ? AND ${condition}`,
-    params: [scope.days ? lastDays(scope.days, today).from : '', ...params],
+    params: [firstDayOf(scope, today), ...params],
   };
 }
 
@@ -145,7 +150,10 @@ function readMostMissed(sql, scope, today) {
  * The days that have ratings, earliest first.
  * @type {(sql: Sql, scope: Scope, today: Day) => Promise<DayCount[]>}
  */
-async function readDays(sql, scope, today) {
+function readDays(sql, scope, today) {
+  if (!scope.subjectId) {
+    return sql('SELECT * FROM dayTotals WHERE day >= ? ORDER BY day', [firstDayOf(scope, today)]);
+  }
   const { clauses, params } = reviewsIn(scope, today);
   return sql(
     `SELECT day, count(*) AS ratings, sum(stars <= ${MISSED_UP_TO}) AS misses ${clauses}

@@ -7,6 +7,7 @@ import { FORMAT_4 } from './migrations/format4';
 import { FORMAT_5 } from './migrations/format5';
 import { FORMAT_6 } from './migrations/format6';
 import { FORMAT_7 } from './migrations/format7';
+import { FORMAT_8 } from './migrations/format8';
 
 /** @import { Device, Sql } from '../ports' */
 
@@ -15,7 +16,7 @@ import { FORMAT_7 } from './migrations/format7';
  * released entry never changes: add another, and describe it in docs/storage.md.
  * @type {(string | ((sql: Sql) => Promise<void>))[][]}
  */
-const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, FORMAT_6, FORMAT_7];
+const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, FORMAT_6, FORMAT_7, FORMAT_8];
 
 /** These belong to the connection, and write nothing to the file. */
 const PRAGMAS = [

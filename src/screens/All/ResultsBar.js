@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useIsSettled } from '../../components/hooks/useIsSettled';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { GUTTER } from '../../components/theme';
 
 const ORDERS = /** @type {const} */ (['newest', 'due', 'weakest']);
@@ -22,7 +22,7 @@ const ORDERS = /** @type {const} */ (['newest', 'due', 'weakest']);
  */
 export function ResultsBar({ filtering: { filters, order, change }, isSelecting, run }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSession = useOpenSession();
   const notebook = useNotebook();
   // A count reads every match, so it lets the rows go first and waits for a pause in typing.
   const [counted, setCounted] = useState(filters);
@@ -32,10 +32,8 @@ export function ResultsBar({ filtering: { filters, order, change }, isSelecting,
   }
   const count = useRead('countItems', counted);
 
-  async function practise() {
-    const itemIds = await notebook.findItemIds(filters);
-    navigation.navigate('Review', { mode: 'practice', itemIds });
-  }
+  const practise = async () =>
+    openSession('practice', await notebook.findItemIds({ ...filters, order: 'any' }));
 
   return (
     <View style={styles.bar}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,8 @@ import { ExportZipSheet } from './ExportZipSheet';
 import { RetagSheet } from './RetagSheet';
 import { BarButton } from '../../components/controls/BarButton';
 import { useNotebook } from '../../components/data/useNotebook';
+import { useOpenPaper } from '../../components/items/useOpenPaper';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 /** @typedef {'pdf' | 'zip' | 'retag' | 'delete'} SheetName */
@@ -31,7 +32,8 @@ const ACTIONS = /** @type {const} */ ([
  */
 export function SelectionBar({ selected, order, run, onDone }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPaper = useOpenPaper();
+  const openSession = useOpenSession();
   const notebook = useNotebook();
   const [open, setOpen] = useState(/** @type {{ name: SheetName, ids: string[] } | null} */ (null));
   const count = selected.size;
@@ -41,10 +43,10 @@ export function SelectionBar({ selected, order, run, onDone }) {
   async function start(name) {
     const ids = await notebook.findItemIds({ ids: [...selected], order });
     if (name === 'practise') {
-      navigation.navigate('Review', { mode: 'practice', itemIds: ids });
+      await openSession('practice', ids);
     } else if (name === 'paper') {
       // Newest first would print the questions of a page backwards.
-      navigation.navigate('Paper', { itemIds: order === 'newest' ? ids.reverse() : ids });
+      await openPaper(order === 'newest' ? ids.reverse() : ids);
     } else {
       setOpen({ name, ids });
     }

@@ -1,8 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useNotebook } from '../../components/data/useNotebook';
 import { useBackButton } from '../../components/hooks/useBackButton';
+import { useIsSettled } from '../../components/hooks/useIsSettled';
 
 /** @import { Filters } from '../../notebook/lists/search' */
 
@@ -14,10 +15,15 @@ export function useSelection() {
   const notebook = useNotebook();
   const [ids, setIds] = useState(/** @type {Set<string> | null} */ (null));
   const stop = useCallback(() => setIds(null), []);
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const isFocused = useIsFocused();
+  // A moment after leaving, so that the next screen is drawn first, or on a quicker return.
+  useFocusEffect(stop);
+  if (useIsSettled(isFocused) && !isFocused && ids) {
+    stop();
+  }
   useBackButton(() => {
     stop();
-    return ids !== null;
+    return isFocused && ids !== null;
   });
 
   const toggle = useCallback(
@@ -35,6 +41,7 @@ export function useSelection() {
     stop,
     start: () => setIds(new Set()),
     /** @param {Filters} filters */
-    selectAll: async (filters) => setIds(new Set(await notebook.findItemIds(filters))),
+    selectAll: async (filters) =>
+      setIds(new Set(await notebook.findItemIds({ ...filters, order: 'any' }))),
   };
 }

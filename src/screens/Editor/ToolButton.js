@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
+import { CaptionedIcon } from '../../components/controls/CaptionedIcon';
 import { Icon } from '../../components/controls/Icon';
 import { Tappable } from '../../components/controls/Tappable';
-import { Text } from '../../components/controls/Text';
-import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
+import { RADIUS, themedStyles } from '../../components/theme';
 
 /**
  * @param {object} props
@@ -18,6 +18,11 @@ import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
 export function ToolButton({ label, icon, onPress, isOn, isSwitch, disabled, name = label }) {
   const styles = useStyles();
   const tone = disabled ? 'outline' : isOn ? 'accent' : 'text';
+  const tick = isSwitch && isOn && (
+    <View style={styles.tick}>
+      <Icon name="check-circle" size={14} tone="accent" />
+    </View>
+  );
   return (
     <Tappable
       aria-label={name}
@@ -29,22 +34,7 @@ export function ToolButton({ label, icon, onPress, isOn, isSwitch, disabled, nam
       onPress={onPress}
       style={[styles.tool, isOn && !isSwitch && styles.on]}
     >
-      <View>
-        <Icon name={icon} tone={tone} />
-        {isSwitch && isOn && (
-          <View style={styles.tick}>
-            <Icon name="check-circle" size={14} tone="accent" />
-          </View>
-        )}
-      </View>
-      <Text
-        variant="caption"
-        tone={tone}
-        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <CaptionedIcon isTight icon={icon} label={label} tone={tone} badge={tick} />
     </Tappable>
   );
 }
@@ -58,7 +48,6 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: RADIUS,
     borderColor: colours.raised,
   },
-  label: { fontSize: 11, lineHeight: 16, letterSpacing: -0.3 },
   tick: {
     position: 'absolute',
     top: -2,

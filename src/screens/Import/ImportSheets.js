@@ -51,10 +51,9 @@ export function ImportSheets({ receive, onClose }) {
   const start = (opened) =>
     run(async (watcher) => {
       setResult(await notebook.importArchive(opened, watcher));
-      // A new phone has yet to allow the reminder that came with the backup. The empty change has
-      // those who show or schedule it look again.
+      // A new phone has yet to allow the reminder that came with the backup.
       if (opened.contents.isBackup && (await notebook.readSettings()).reminderOn) {
-        await reminders.ask().then(() => notebook.changeSettings({}), logUnexpected);
+        await reminders.ask().then(notebook.recheckReminder, logUnexpected);
       }
     });
 

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Facts } from './Facts';
@@ -16,6 +16,7 @@ import { EditButton } from '../../components/drafts/EditButton';
 import { useLastPresent } from '../../components/hooks/useLastPresent';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemContent } from '../../components/items/ItemContent';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { describeDue } from '../../components/language/dates';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -28,15 +29,13 @@ export function ItemScreen({ route }) {
   const { itemId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openSession = useOpenSession();
   const notebook = useNotebook();
   const today = useToday();
   const { run, error } = useTask();
   const { last, reset, complete, undo } = useRescheduling(itemId, run);
   const item = useLastPresent(useRead('readItem', itemId));
   const reviews = useRead('readReviews', itemId);
-
-  // What lies below the question renders a moment later, while its image decodes.
-  const showsRest = useDeferredValue(Boolean(item));
 
   const [isRevealed, setIsRevealed] = useState(false);
   // Leaving covers the answer again.
@@ -71,7 +70,7 @@ export function ItemScreen({ route }) {
             <Button
               look="main"
               label={t('item.reviewNow')}
-              onPress={() => navigation.navigate('Review', { mode: 'review', itemIds: [itemId] })}
+              onPress={() => openSession('review', [itemId])}
             />
           )}
           <ItemContent item={item} isRevealed={isRevealed} />
@@ -80,7 +79,7 @@ export function ItemScreen({ route }) {
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             onPress={() => setIsRevealed(!isRevealed)}
           />
-          {showsRest && reviews && (
+          {reviews && (
             <>
               {pageOf(item) && (
                 <DraftButton

@@ -1,9 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNotebook } from '../../components/data/useNotebook';
+import { useLatest } from '../../components/hooks/useLatest';
 import { describeError } from '../../components/language/describeError';
 import { faultsIn } from '../../notebook/items/fields';
 
@@ -31,30 +33,31 @@ export function useMetadataForm(draft) {
   const notebook = useNotebook();
   const inputs = useRef(/** @type {Partial<Record<keyof Fields, TextInput | null>>} */ ({}));
 
-  /** @param {FormValues} values */
-  const validate = (values) => faultsIn(values, draft.sides);
-
-  // Formik submits a moment after the tap, which would leave the form live in between.
-  const formik = useFormik({ initialValues: draft.values, validate, onSubmit() {} });
-  const { values, errors, submitCount, setValues, validateForm } = formik;
+  // Formik submits and validates a moment late, which would leave the form live after Save, and
+  // render it again after each key.
+  const { values, submitCount, setValues, submitForm } = useFormik({
+    initialValues: draft.values,
+    validateOnChange: false,
+    onSubmit() {},
+  });
+  const latest = useLatest(values);
+  const faults = faultsIn(values, draft.sides);
 
   useEffect(() => {
     notebook.setValues(values);
   }, [notebook, values]);
-
-  useEffect(() => {
-    validateForm();
-  }, [validateForm, draft.sides]);
 
   // Back in front: the Editor has closed, and the Add sheet may have pasted text.
   useFocusEffect(
     useCallback(() => {
       const current = notebook.getDraftState().draft;
       if (current) {
-        setValues(current.values);
+        if (!dequal(current.values, latest.current)) {
+          setValues(current.values);
+        }
         notebook.openSide(null);
       }
-    }, [notebook, setValues]),
+    }, [notebook, latest, setValues]),
   );
 
   return {
@@ -72,11 +75,10 @@ export function useMetadataForm(draft) {
 
     /** @param {() => Promise<void>} onValid */
     submit(onValid) {
-      const faults = validate(values);
       const first = TOP_TO_BOTTOM.find((name) => name in faults);
       if (first) {
         inputs.current[first]?.focus();
-        return formik.submitForm();
+        return submitForm();
       }
       notebook.setValues(values);
       return onValid();
@@ -91,7 +93,7 @@ export function useMetadataForm(draft) {
       ref(/** @type {TextInput | null} */ input) {
         inputs.current[name] = input;
       },
-      error: submitCount > 0 || values[name] !== '' ? describeError(t, errors[name]) : null,
+      error: submitCount > 0 || values[name] !== '' ? describeError(t, faults[name]) : null,
     }),
   };
 }

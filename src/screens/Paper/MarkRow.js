@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Icon } from '../../components/controls/Icon';
 import { ListRow } from '../../components/controls/ListRow';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { unmarkedOf } from '../../notebook/print/papers';
 
@@ -16,7 +16,7 @@ import { unmarkedOf } from '../../notebook/print/papers';
  */
 export function MarkRow({ paperId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSession = useOpenSession();
   const { clearMarks } = useNotebook();
   const paper = useRead('readPaper', paperId);
   const [isAsking, setIsAsking] = useState(false);
@@ -28,13 +28,12 @@ export function MarkRow({ paperId }) {
   const unmarked = unmarkedOf(paper);
   const numberOf = Object.fromEntries(all.map((id, n) => [id, paper.numbers[n]]));
   /** @param {string[]} itemIds */
-  const mark = (itemIds) =>
-    navigation.navigate('Review', { mode: 'marking', itemIds, paper: { id: paperId, numberOf } });
+  const mark = (itemIds) => openSession('marking', itemIds, { id: paperId, numberOf });
 
   async function markAgain() {
     await clearMarks(paperId);
     setIsAsking(false);
-    mark(all);
+    await mark(all);
   }
 
   return (

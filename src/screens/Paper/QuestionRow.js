@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/controls/Icon';
 import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/controls/Text';
-import { StoredImage } from '../../components/images/StoredImage';
+import { RowImage } from '../../components/items/RowImage';
 import { SubjectLabel } from '../../components/items/SubjectLabel';
 import { GUTTER, themedStyles, TOUCH } from '../../components/theme';
 import { DragHandle } from '../../device/SortableList';
@@ -23,17 +23,10 @@ const IMAGE = { height: 60, leastWidth: 160 };
  * @param {NonNullable<Row['thumbnail']> & { index: number }} props
  */
 function Thumbnail({ path, size, index }) {
-  const styles = useStyles();
-  const isNear = Math.abs(index - use(ImagesNearContext)) <= ROWS_NEAR;
-  const shape = size.width / size.height;
-  const maxWidth = Math.max(IMAGE.height * shape, IMAGE.leastWidth);
-  return (
-    <View style={[styles.frame, { maxWidth, aspectRatio: maxWidth / IMAGE.height }]}>
-      {isNear && (
-        <StoredImage path={path} contentFit="fill" style={[styles.image, { aspectRatio: shape }]} />
-      )}
-    </View>
-  );
+  const isFar = Math.abs(index - use(ImagesNearContext)) > ROWS_NEAR;
+  const maxWidth = Math.max((IMAGE.height * size.width) / size.height, IMAGE.leastWidth);
+  const frame = { maxWidth, aspectRatio: maxWidth / IMAGE.height };
+  return <RowImage path={path} size={size} frame={frame} isFar={isFar} />;
 }
 
 /** A question of the paper. Its margin is the handle, and its buttons do the same without a drag. */
@@ -117,13 +110,4 @@ const useStyles = themedStyles((colours) => ({
   question: { gap: 4, paddingEnd: GUTTER },
   controls: { flexDirection: 'row', alignItems: 'center', paddingEnd: 6 },
   subject: { flex: 1 },
-  frame: {
-    width: '100%',
-    overflow: 'hidden',
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    outlineColor: colours.rule,
-    backgroundColor: colours.tint,
-  },
-  image: { position: 'absolute', top: 0, width: '100%' },
 }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ImagesNearContext, QuestionRow } from './QuestionRow';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
+import { useIsSettled } from '../../components/hooks/useIsSettled';
 import { useAnnouncement } from '../../components/layout/useAnnouncement';
 import { GUTTER, themedStyles } from '../../components/theme';
 import { SortableList } from '../../device/SortableList';
@@ -21,6 +22,7 @@ const ROWS_IN_STEP = 4;
 export function Questions({ designing: { rows, arrange, shuffle, move, remove }, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSettled = useIsSettled(null);
   const count = rows.length;
   const [middle, setMiddle] = useState(0);
   const [liftedId, setLiftedId] = useState(/** @type {string | null} */ (null));
@@ -51,6 +53,7 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
   return (
     <ImagesNearContext value={middle}>
       <SortableList
+        isSortable={isSettled}
         rows={rows}
         renderRow={renderRow}
         onLift={setLiftedId}

@@ -21,11 +21,7 @@ import { MODES, summaryOf } from '../../notebook/review/session';
 export function ReviewScreen({ route: { params } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { session, task, items, isOver, ...actions } = useSession(
-    params.mode,
-    params.itemIds,
-    params.paper?.id,
-  );
+  const { session, task, items, isOver, ...actions } = useSession(params.session, params.paper?.id);
   const { mode, itemIds, outcomes, canUndo } = session;
   const padState = usePad();
   // With the answer in sight there is nothing to work out.

@@ -8,6 +8,7 @@ import {
   advanced,
   covered,
   MODES,
+  nearbyIds,
   placeOf,
   startSession,
   undone,
@@ -15,28 +16,24 @@ import {
 } from '../../notebook/review/session';
 
 /** @import { Stars } from '../../notebook/review/schedule' */
-/** @import { Mode } from '../../notebook/review/session' */
+/** @import { Session } from '../../notebook/review/session' */
 
 /**
  * Runs a session on the notebook. The current item is read together with its neighbours, so that
  * neither a rating nor Undo waits for a read.
  *
- * @param {Mode} mode
- * @param {string[]} itemIds
+ * @param {Session} first
  * @param {string} [paperId] The paper that is being marked.
  */
-export function useSession(mode, itemIds, paperId) {
+export function useSession(first, paperId) {
   const notebook = useNotebook();
   const task = useTask();
-  const [session, setSession] = useState(() => startSession(mode, itemIds, Math.random));
+  const [session, setSession] = useState(first);
   // Leaving, as for Edit, covers the answer again.
   useFocusEffect(useCallback(() => () => setSession(covered), []));
 
   const place = placeOf(session);
-  const nearby = useRead(
-    'readEachItem',
-    Object.values(place).flatMap((id) => id ?? []),
-  );
+  const nearby = useRead('readEachItem', nearbyIds(session));
   /** @param {string | undefined} id */
   const itemWith = (id) => nearby?.find((each) => each.id === id)?.item;
 

@@ -53,7 +53,7 @@ export const Findings = memo(
                 key={place}
                 label={name}
                 value={t('counts.items', { count })}
-                share={count / reasons[0].count}
+                share={count / (reasons[0]?.count ?? count)}
                 onPress={() => showReason(id)}
               />
             )}

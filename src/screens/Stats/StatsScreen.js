@@ -10,6 +10,7 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
+import { useOpenPaper } from '../../components/items/useOpenPaper';
 import { Message } from '../../components/layout/Message';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -21,15 +22,14 @@ export function StatsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
+  const openPaper = useOpenPaper();
   const today = useToday();
   const task = useTask();
   const [scope, setScope] = useState(/** @type {Scope} */ ({ days: 30 }));
   const isEmpty = useRead('readFirstDay') === null;
   const stats = useRead('readStats', scope, today);
 
-  async function buildPaper() {
-    navigation.navigate('Paper', { itemIds: await notebook.readWeakestIds(scope, today) });
-  }
+  const buildPaper = async () => openPaper(await notebook.readWeakestIds(scope, today));
 
   return (
     <Screen

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,13 +5,14 @@ import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /** Offers a short way back in to a learner who has been away. */
 export function CatchUp() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openSession = useOpenSession();
   const itemIds = useRead('readCatchUpIds', useToday());
 
   return itemIds?.length ? (
@@ -20,10 +20,7 @@ export function CatchUp() {
       <Text variant="caption" tone="muted" style={styles.words}>
         {t('today.catchUpDetail', { count: itemIds.length })}
       </Text>
-      <Button
-        label={t('today.catchUp')}
-        onPress={() => navigation.navigate('Review', { mode: 'review', itemIds })}
-      />
+      <Button label={t('today.catchUp')} onPress={() => openSession('review', itemIds)} />
     </View>
   ) : null;
 }

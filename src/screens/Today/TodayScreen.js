@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +16,7 @@ import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemRow } from '../../components/items/ItemRow';
 import { RuledList } from '../../components/items/RuledList';
+import { useOpenSession } from '../../components/items/useOpenSession';
 import { formatDay } from '../../components/language/dates';
 import { Message } from '../../components/layout/Message';
 import { Notice } from '../../components/layout/Notice';
@@ -47,6 +47,7 @@ function withHeadings(rows, subjects, due) {
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openSession = useOpenSession();
   const { readDueIds } = useNotebook();
   const { run, error } = useTask();
   const today = useToday();
@@ -56,18 +57,10 @@ export function TodayScreen() {
   const isEmpty = useRead('readFirstDay') === null;
   const due = subjects?.reduce((sum, subject) => sum + subject.due, 0) ?? 0;
   const done = subjects?.reduce((sum, subject) => sum + subject.done, 0) ?? 0;
-  const entries = useMemo(
-    () => rows && subjects && withHeadings(rows, subjects, due),
-    [rows, subjects, due],
-  );
-  const review = useCallback(
-    (/** @type {string | undefined} */ firstId) =>
-      run(async () => {
-        const itemIds = await readDueIds(today, firstId);
-        navigation.navigate('Review', { mode: 'review', itemIds });
-      }),
-    [run, readDueIds, today, navigation],
-  );
+  const entries = rows && subjects && withHeadings(rows, subjects, due);
+  /** @param {string | undefined} firstId */
+  const review = (firstId) =>
+    run(async () => openSession('review', await readDueIds(today, firstId)));
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../../../components/controls/Icon';
+import { CaptionedIcon } from '../../../../components/controls/CaptionedIcon';
 import { Tappable } from '../../../../components/controls/Tappable';
 import { Text } from '../../../../components/controls/Text';
 import {
@@ -16,30 +16,18 @@ import { newId } from '../../../../notebook/storage/newId';
 import { Choice } from '../Choice';
 import { WidthChoices } from '../WidthChoices';
 
-/** @import { IconName } from '../../../../components/controls/Icon' */
-
 const MODES = /** @type {const} */ ([
   { mode: 'erase', icon: 'auto-fix' },
   { mode: 'restore', icon: 'restore' },
   { mode: 'wipe', icon: 'eraser' },
 ]);
 
-/** @param {{ icon: IconName, label: string, tone: 'accent' | 'text' | 'muted' }} props */
-function Labelled({ icon, label, tone }) {
-  return (
-    <View style={layout.labelled}>
-      <Icon name={icon} size={20} tone={tone} />
-      <Text
-        variant="caption"
-        tone={tone}
-        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
-        style={layout.label}
-      >
-        {label}
-      </Text>
-    </View>
-  );
-}
+/** @param {import('react').ComponentProps<typeof CaptionedIcon>} props */
+const Labelled = (props) => (
+  <View style={layout.labelled}>
+    <CaptionedIcon isTight size={20} {...props} />
+  </View>
+);
 
 /** @param {import('../tool').OptionsProps} props */
 export function BrushOptions({ side, brush, isComparing, onEdit, zoomButton }) {
@@ -118,7 +106,6 @@ const layout = StyleSheet.create({
   },
   group: { flexDirection: 'row' },
   labelled: { alignItems: 'center', minWidth: TOUCH + 6, paddingHorizontal: 4 },
-  label: { fontSize: 11, lineHeight: 16 },
   centred: { textAlign: 'center' },
 });
 

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { LIMITS } from '../../notebook/limits';
+import { useReadAhead } from '../data/useReadAhead';
+
+/** Starts an exam paper of some items. The screen refuses too many, which are then not read. */
+export function useOpenPaper() {
+  const navigation = useNavigation();
+  const readAhead = useReadAhead();
+  return async (/** @type {string[]} */ itemIds) => {
+    if (itemIds.length <= LIMITS.paperItems) {
+      const all = { offset: 0, limit: itemIds.length };
+      await Promise.all([readAhead('readRowsOf', itemIds, all), readAhead('readPlan')]);
+    }
+    navigation.navigate('Paper', { itemIds });
+  };
+}
