@@ -74,6 +74,19 @@ module.exports = {
       },
     },
     {
+      files: ['src/screens/**', 'src/components/**', 'src/navigation/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':function :function MemberExpression[optional=false][object.property.raw=/^[0-9]+$/]',
+            message: 'React Compiler may read this while rendering, from an empty list. Use `?.`.',
+          },
+        ],
+      },
+    },
+    {
       files: ['src/notebook/**'],
       rules: {
         'no-restricted-imports': [

@@ -81,6 +81,8 @@ export function learnerOn(page) {
     },
 
     async rate(stars) {
+      // Item detail has a Reveal too, until the session has covered it.
+      await button('Skip').waitFor();
       await tap('Reveal');
       const rating = button(new RegExp(`^${stars} star`));
       await rating.click();

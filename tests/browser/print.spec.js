@@ -76,11 +76,17 @@ test('check 10: an ODT has 5 numbered questions in the order that they were drag
   await learner.choose('ODT');
 
   const rowOf = (text) => page.getByTestId('question').filter({ hasText: text });
-  await rowOf('Q1').getByTestId('handle').hover();
-  const [from, to] = [await rowOf('Q1').boundingBox(), await rowOf('Q3').boundingBox()];
-  await page.mouse.down();
-  await page.mouse.move(from.x + 22, to.y + to.height / 2, { steps: 30 });
-  await expect.poll(async () => (await rowOf('Q3').boundingBox()).y).toBeLessThan(to.y - 20);
+  // The rows can be dragged from a moment after they show, which is sooner than a hand gets there.
+  await expect(async () => {
+    await page.mouse.up();
+    await rowOf('Q1').getByTestId('handle').hover();
+    const [from, to] = [await rowOf('Q1').boundingBox(), await rowOf('Q3').boundingBox()];
+    await page.mouse.down();
+    await page.mouse.move(from.x + 22, to.y + to.height / 2, { steps: 30 });
+    await expect
+      .poll(async () => (await rowOf('Q3').boundingBox()).y, { timeout: 3000 })
+      .toBeLessThan(to.y - 20);
+  }).toPass();
   await page.mouse.up();
   await expect(page.getByRole('group', { name: '3. Q1' })).toBeVisible();
   await learner.tap('Move question 5 up');

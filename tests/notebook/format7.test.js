@@ -68,6 +68,22 @@ test('the notebook opens with every item, review, paper, name, setting and image
   expect(phone.imageFiles).toEqual(images.sort());
 });
 
+test('Stats counts the reviews that were there before the totals of each day', async () => {
+  plantFixture('format-7');
+  notebook = await reopen();
+  const { days } = await notebook.readStats({}, '2027-01-05');
+  const reviews = expected.reviews.flat();
+  const on = (day) => reviews.filter((review) => review.day === day);
+  expect(days).toEqual(
+    [...new Set(reviews.map(({ day }) => day))].sort().map((day) => ({
+      day,
+      ratings: on(day).length,
+      misses: on(day).filter(({ stars }) => stars <= 2).length,
+    })),
+  );
+  expect(days).not.toEqual([]);
+});
+
 test('its unfinished item saves with its handwriting erased, without the model', async () => {
   plantFixture('format-7');
   notebook = await reopen();

@@ -1,8 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { MaskedImage } from './MaskedImage';
+import { openAhead } from './sharedImages';
 import { StoredImage } from './StoredImage';
+import { useNotebook } from '../data/useNotebook';
 
 /**
  * A saved side, which a masked view first shows by its thumbnail: that decodes in a seventh of the
@@ -17,7 +19,11 @@ export function PreviewedImage(props) {
   const [startsMasked] = useState(!isRevealed);
   const [wasPreviewed, setWasPreviewed] = useState(false);
   // A frame later, since a frame that held both would wait for the large one.
-  const goOn = useCallback(() => requestAnimationFrame(() => setWasPreviewed(true)), []);
+  const goOn = () => requestAnimationFrame(() => setWasPreviewed(true));
+  const notebook = useNotebook();
+  useEffect(() => {
+    openAhead(notebook, [side.editedPath]);
+  }, [notebook, side.editedPath]);
 
   return (
     <View testID="previewed" style={size}>
