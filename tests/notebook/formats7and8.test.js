@@ -1,6 +1,7 @@
 /**
  * tests/fixtures/format-7 was made through the app's interface, in Chromium, by release 0.2.0: a
- * notebook, its backup and a shared ZIP, both of version 1. Every later release must open them whole.
+ * notebook, its backup and a shared ZIP, both of version 1. format-8 is that notebook's database once
+ * the app had opened it in format 8. Every later release must open them whole.
  * Never regenerate them: a new format gets a new fixture.
  */
 
@@ -59,14 +60,18 @@ async function expectImages() {
 
 beforeEach(() => setNow('2027-01-05T12:00Z'));
 
-test('the notebook opens with every item, review, paper, name, setting and image', async () => {
-  const images = plantFixture('format-7');
-  notebook = await reopen();
-  expect(await contents()).toMatchObject(expected);
-  expect(await notebook.readSettings()).toMatchObject({ entitlementActive: true });
-  await expectImages();
-  expect(phone.imageFiles).toEqual(images.sort());
-});
+test.each([7, 8])(
+  'format %i opens with every item, review, paper, name, setting and image',
+  async (format) => {
+    const images = plantFixture('format-7');
+    phone.write('notebook.db', readFileSync(`tests/fixtures/format-${format}/notebook.db`));
+    notebook = await reopen();
+    expect(await contents()).toMatchObject(expected);
+    expect(await notebook.readSettings()).toMatchObject({ entitlementActive: true });
+    await expectImages();
+    expect(phone.imageFiles).toEqual(images.sort());
+  },
+);
 
 test('Stats counts the reviews that were there before the totals of each day', async () => {
   plantFixture('format-7');
