@@ -11,7 +11,6 @@ from trainer.erase import Model, cut
 from trainer.paths import MODEL
 
 PAPER = (214, 205, 188)
-MISSED = pytest.mark.xfail(reason="An even, black tick can pass for print, as README.md says.")
 
 
 @pytest.fixture(scope="module")
@@ -67,7 +66,7 @@ def test_zoom_brings_type_near_its_ideal_size(model: Model, em: int) -> None:
     [
         pytest.param((40, 50, 150), id="blue"),
         pytest.param((200, 50, 50), id="red"),
-        pytest.param((30, 30, 30), id="black", marks=MISSED),
+        pytest.param((30, 30, 30), id="black"),
         pytest.param((110, 110, 110), id="pencil"),
     ],
 )

@@ -41,3 +41,10 @@ def resized(image: Array, width: float, height: float) -> Array:
     size = (max(1, round(width)), max(1, round(height)))
     method = cv2.INTER_AREA if width < image.shape[1] else cv2.INTER_CUBIC
     return cv2.resize(image, size, interpolation=method)
+
+
+def resized_as_in_app(image: Array, width: float, height: float) -> Array:
+    """Bilinear, and averaged only below half size."""
+    size = (max(1, round(width)), max(1, round(height)))
+    method = cv2.INTER_AREA if width < image.shape[1] / 2 else cv2.INTER_LINEAR
+    return cv2.resize(image, size, interpolation=method)

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from trainer.arrays import Array, blur, resized
+from trainer.arrays import Array, blur, resized, resized_as_in_app
 from trainer.chance import Chance
 from trainer.sheet import PAGE, SIDE
 
@@ -59,7 +59,7 @@ def develop(image: Array, chance: Chance) -> Array:
     """What a phone or a scanning app does to the sensor's picture. Returns 8-bit RGB."""
     if chance.maybe(0.4):
         image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
-    if chance.maybe(0.3):  # A scanning app's boost.
+    if chance.maybe(0.38):  # A scanning app's boost.
         black, white = chance.uniform(0, 0.4), chance.uniform(0.85, 1)
         paper = np.percentile(image[::4, ::4], 75, (0, 1)).astype(np.float32)
         image = (image / paper - black) / (white - black)
@@ -77,11 +77,11 @@ def photograph(reflectance: Array, chance: Chance, em: float) -> Array:
     """
     fewest = min(1, SMALLEST_EM / em)
     resolution = chance.among(
-        {1.0: 6.0, chance.uniform(fewest, 1): 2.5, min(1, fewest * chance.uniform(1, 1.5)): 1.5}
+        {1.0: 6.0, chance.uniform(fewest, 1): 2.5, min(1, fewest * chance.uniform(1, 1.4)): 2}
     )
     if chance.maybe(0.08):  # A screenshot or a clean scan.
         image = resized(reflectance, PAGE * resolution, PAGE * resolution)
-        return resized(np.asarray(np.clip(image * 255, 0, 255), np.uint8), PAGE, PAGE)
+        return resized_as_in_app(np.asarray(np.clip(image * 255, 0, 255), np.uint8), PAGE, PAGE)
     image = light(reflectance, chance)
     image = blur(image, chance.uniform(0.2, min(1.3, 0.2 + em / chance.choice((25, 42, 70)))))
     if chance.maybe(0.1):
@@ -91,4 +91,5 @@ def photograph(reflectance: Array, chance: Chance, em: float) -> Array:
     image = resized(image, PAGE * resolution, PAGE * resolution)
     side = len(image)
     image += chance.normal(side, side, chance.choice((1, 1, 3))) * chance.log_uniform(0.001, 0.015)
-    return resized(develop(image, chance), PAGE, PAGE)
+    enlarge = resized_as_in_app if chance.maybe(0.7) else resized
+    return enlarge(develop(image, chance), PAGE, PAGE)

@@ -54,7 +54,7 @@ def examples(first_seed: int) -> Generator[Example]:
 class Pool:
     """The latest pages, in overlapping cells. Cells that the network got wrong are drawn more."""
 
-    PAGES = 2500
+    PAGES = 2000
     STRIDE = CROP // 2
     CELLS = (PAGE - CROP) // STRIDE + 1
 

@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 import tensorflow as tf
 
-from trainer.arrays import Array, resized
+from trainer.arrays import Array, resized_as_in_app
 from trainer.contract import MARGIN, TILE
 from trainer.paths import MODEL
 
@@ -14,7 +14,7 @@ STEP = TILE - 2 * MARGIN
 PROBE_EDGE = 1024
 ENOUGH_PRINT = 1500  # Pixels in the probe. With fewer, its zoom is not trusted.
 USUAL_ZOOM = 1.5
-LARGEST_SCALE = 2
+LARGEST_SCALE = 3
 LONGEST_EDGE = 2688
 
 
@@ -36,7 +36,7 @@ def cut(image: Array, left: int, top: int) -> Array:
 
 
 def scaled(image: Array, scale: float) -> Array:
-    return resized(image, image.shape[1] * scale, image.shape[0] * scale)
+    return resized_as_in_app(image, image.shape[1] * scale, image.shape[0] * scale)
 
 
 class Model:

@@ -263,7 +263,7 @@ def writing_grid(setter: Typesetter, box: Box) -> None:
     chance, sheet, size = setter.chance, setter.sheet, setter.size
     side, dash = size * chance.uniform(1.4, 2.6), size * chance.uniform(0.06, 0.2)
     guide = chance.choice((Plate.FAINT, setter.plate, setter.plate))
-    guides, printed = chance.among({0: 1.0, 1: 5, 2: 1.5}), chance.choice((0.05, 0.15, 0.5))
+    guides, printed = chance.among({0: 1.0, 1: 5, 2: 1.5}), chance.choice((0, 0.05, 0.15, 0.5))
     for y in np.arange(box.y + size * 1.3, box.bottom - side * 0.6, side + size * 1.8):
         for x in np.arange(box.x, box.right - side, side):
             if chance.maybe(0.2):

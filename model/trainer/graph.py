@@ -15,15 +15,21 @@ from trainer.network import Conv, Eraser, Residual
 
 @dataclass(frozen=True)
 class Thresholds:
-    """Ink is erased if it is `likely` handwriting and joins enough that is `sure` to be."""
+    """Nothing is erased from a tile until a patch of it is `sure` to be handwriting.
 
-    likely: float = 0.4
-    sure: float = 0.95
-    sure_pixels: int = 10
-    reach: int = 7  # The side of the square that they are counted in, in cells of 4 px.
+    In such a tile, ink goes if it is `likely` handwriting and joins a patch that is `fairly` so.
+    """
+
+    sure: float = 0.97
+    sure_pixels: int = 20
+    fairly: float = 0.6
+    fair_pixels: int = 5
+    likely: float = 0.3
+    reach: int = 7  # The side of a patch, in cells of 4 px.
     spread: int = 4  # Steps by which support then follows the writing.
     stride: int = 6  # The length of a step, in cells. It crosses the space between words.
     printed: float = 0.5
+    crossed: float = 0.65  # Under handwriting, print must be this likely to stay.
     border: int = 2  # Pixels erased round each stroke, to take its blur.
     halo: int = 3  # Cells of 2 px erased on bare paper, to take what sharpening and JPEG leave.
 
@@ -101,11 +107,16 @@ def nearby(photo: tf.Tensor, weight: tf.Tensor, cell: int, sides: tuple[int, ...
     return total / count
 
 
-def find_hand(hand: tf.Tensor, is_print: tf.Tensor, limits: Thresholds) -> tf.Tensor:
+def find_hand(hand: tf.Tensor, is_crossed: tf.Tensor, limits: Thresholds) -> tf.Tensor:
     """A mask of handwriting, without the doubtful specks that print gives rise to."""
-    unprinted = hand * (1 - is_print)
-    sure = shrink(over(unprinted, limits.sure), 4)
-    supported = over(mean(sure, limits.reach), limits.sure_pixels / (4 * limits.reach) ** 2)
+    unprinted = hand * (1 - is_crossed)
+
+    def patches(threshold: float, pixels: int) -> tf.Tensor:
+        share = mean(shrink(over(unprinted, threshold), 4), limits.reach)
+        return over(share, pixels / (4 * limits.reach) ** 2)
+
+    is_written = over(tf.reduce_sum(patches(limits.sure, limits.sure_pixels)), 0)
+    supported = patches(limits.fairly, limits.fair_pixels) * is_written
     strokes = over(largest(unprinted, 4), 0.5)
     for _ in range(limits.spread):
         supported = tf.maximum(supported, grow(supported * strokes, limits.stride))
@@ -118,8 +129,9 @@ def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str
     photo = pixels[..., :3] * on_page
     dark = darkness(photo) * on_page
     hand, printed, size = label(dark, network)
-    is_print = over(printed * on_page, limits.printed)
-    is_hand = find_hand(hand * on_page, is_print, limits)
+    is_crossed = over(printed * on_page, limits.crossed)
+    is_hand = find_hand(hand * on_page, is_crossed, limits)
+    is_print = tf.maximum(is_crossed, over(printed * on_page, limits.printed) * (1 - is_hand))
 
     grey = tf.nn.conv2d(dark, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
     inked = tf.maximum(over(hand + printed, 0.4), over(grey, 0.3))

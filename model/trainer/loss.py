@@ -6,9 +6,10 @@ from torch.nn import functional
 
 from trainer.dataset import BY_HAND, BY_PRINT, HAND, PRINT
 
-INK_COST = 6  # Of an error on ink, against one on paper.
+PLAIN = 0.25  # The darkness from which ink has its full cost.
+INK_COST = 8  # Of an error on ink, against one on paper.
 PRINT_COST = 1.5  # Of taking print for handwriting, against the reverse.
-EDGE_COST = 0.3  # Of drawing a stroke a pixel too wide, which does no harm.
+EDGE_COST = 0.2  # Of drawing a stroke a pixel too wide, which does no harm.
 SIZE_COST = 0.1
 RARE_SIZE_COST = 1  # For each doubling from the ideal, or the usual size would be a safe guess.
 
@@ -20,13 +21,18 @@ def loneliness(ink: Tensor) -> Tensor:
     return result
 
 
-def losses(logits: Tensor, size: Tensor, labels: Tensor, true_size: Tensor) -> Tensor:
+def plainness(dark: Tensor) -> Tensor:
+    """1 for ink that is plain to see, and less for a stroke's faint rim, whose label is a guess."""
+    return (dark.amax(1, keepdim=True) / PLAIN).square().clamp(0.15, 1)
+
+
+def losses(dark: Tensor, logits: Tensor, size: Tensor, labels: Tensor, true_size: Tensor) -> Tensor:
     """One loss for each crop."""
     hand, printed, by_hand, by_print = (
         (labels & bit).bool().float() for bit in (HAND, PRINT, BY_HAND, BY_PRINT)
     )
     ink, only_print = torch.maximum(hand, printed), printed * (1 - hand)
-    cost = INK_COST * loneliness(ink)
+    cost = INK_COST * loneliness(ink) * plainness(dark)
     # Beside handwriting, the edge of print decides what is painted over, so it keeps its cost.
     hand_edge, print_edge = by_hand * (1 - ink), (by_print - printed) * (1 - by_hand)
     hand_weight = 1 + (hand + only_print * PRINT_COST) * cost - hand_edge * (1 - EDGE_COST)

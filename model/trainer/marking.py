@@ -33,13 +33,16 @@ def answer(writer: Writer, box: Box) -> None:
     kind = chance.among({"number": 4.0, "choice": 3.5, "sign": 3.5, "hanzi": 2.5, "fraction": 0.4})
     text = {
         "choice": chance.choice("AABBCCCDDEFTabcd"),
-        "sign": chance.choice("√√√√××<>=+-○○○△△□☆"),
+        "sign": chance.choice("√√√√××<>=+-○○○○△△△□☆"),
         "hanzi": words.hanzi(chance, chance.randint(1, count)),
     }.get(kind, words.number(chance)[: count + 1])
     x = box.centre[0] - len(text) * height * (0.52 if kind == "hanzi" else 0.38)
     x += chance.gauss(0, 0.15) * em
     if kind == "fraction":
         writer.fraction(x, y, height)
+    elif kind == "sign":  # Shapes are drawn larger than letters.
+        grown = height * chance.uniform(0, 0.35)
+        writer.write(text, x - grown / 2, y + grown / 2, math.inf, height + grown)
     else:
         writer.write(text, x, y, math.inf, height)
 
@@ -73,8 +76,8 @@ def stroke(writer: Writer, start: Array, end: Array) -> None:
 def tick(writer: Writer, word: Box) -> None:
     """From a pupil's small, sharp tick to a teacher's long one with a round bottom."""
     chance = writer.chance
-    length, rise = writer.em * chance.log_uniform(0.9, 9), chance.uniform(25, 62)
-    down = heading(chance.uniform(98, 145)) * length * chance.uniform(0.22, 0.7)
+    length, rise = writer.em * chance.log_uniform(0.9, 12), chance.uniform(25, 62)
+    down = heading(chance.uniform(95, 145)) * length * chance.uniform(0.22, 0.7)
     bend = chance.uniform(4, 18) * chance.choice((-1, -1, 1))
     up, tail = heading(rise) * length * 0.55, heading(rise + bend) * length * 0.45
     belly = np.array((length * chance.choice((0, 1, 1)) * chance.uniform(0.02, 0.12), 0))
@@ -102,7 +105,7 @@ def ring(writer: Writer, word: Box) -> None:
     path = arc(0, 0, rx, ry, start, start + math.tau * chance.uniform(0.9, 1.25))
     path *= np.linspace(1, 1 + chance.gauss(0, 0.13), len(path))[:, None]
     lobes = np.linspace(0, chance.uniform(12, 22), len(path))[:, None] + chance.uniform(0, 6)
-    path *= 1 + np.sin(lobes) * chance.uniform(0.02, 0.07)
+    path *= 1 + np.sin(lobes) * chance.log_uniform(0.006, 0.07)
     path = path @ (np.eye(2) + chance.normal(2, 2) * 0.1) + chance.normal(2) * em * 0.12
     writer.pen.sweep(path + word.centre, em)
 
@@ -176,7 +179,7 @@ MARKS: dict[Callable[[Writer, Box], None], float] = {
     ring: 2.5,
     underline: 2,
     strike: 1.3,
-    divide: 1.8,
+    divide: 2.4,
     scribble: 0.6,
     link: 1.2,
     sign: 1.5,
@@ -206,5 +209,9 @@ def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
             habit = tick if writer is teacher else chance.among(MARKS)
             count = chance.randint(1, round(SIDE / sheet.em / 3) + 1)
             for word in chance.sample(targets, min(count, len(targets))):
-                (habit if chance.maybe(0.35) else chance.among(MARKS))(writer, word)
+                (
+                    habit
+                    if chance.maybe(0.5 if writer is teacher else 0.35)
+                    else chance.among(MARKS)
+                )(writer, word)
     return [pupil.pen, teacher.pen]

@@ -19,9 +19,11 @@ class Pen:
         self.width = max(1.3, em * chance.log_uniform(0.033, 0.115))
         self.taper = chance.uniform(0, 0.75)
         self.unevenness = chance.uniform(0, 0.22) * chance.choice((0.3, 1))
-        self.tremor = chance.uniform(0.1, 1.2)
+        self.tremor = chance.log_uniform(0.1, 1.2)
         self.ball = self.width < WIDEST_BALL and chance.maybe(0.6)
         self.fading = chance.uniform(0, 0.9 if kind == "pencil" else 0.6)
+        if chance.maybe(0.08):  # A gel pen or a fineliner, whose line hardly varies.
+            self.taper, self.unevenness, self.fading = self.taper * 0.3, self.unevenness * 0.2, 0
         self.segments: list[Array] = []
         self.forces: list[Array] = []
 

@@ -17,7 +17,8 @@ from trainer.paths import CHECKPOINT
 STEPS = 60_000
 NORMED_SHARE = 0.04  # Of the steps: the first ones, which have batch norms.
 SAVE_EVERY = 500
-FIRST_PAGES = 200  # In the pool at the start. Each step adds one, and seeds count up from 0.
+FIRST_PAGES = 200  # In the pool at the start. Seeds count up from 0.
+STEPS_A_PAGE = 2
 # Muon's and Adam's rates, with batch norms and afterwards.
 NORMED_RATES = (0.012, 0.003)
 RATES = (0.004, 0.001)
@@ -48,7 +49,7 @@ class Learner:
         pixels = crops.permute(0, 3, 1, 2)
         dark = (pixels[:, :3] * (gains / 255)).clamp_(max=1)
         logits, size = self.network(dark.contiguous(memory_format=torch.channels_last))
-        loss = losses(logits, size, pixels[:, 3:].contiguous(), sizes)
+        loss = losses(dark, logits, size, pixels[:, 3:].contiguous(), sizes)
         return loss.detach(), *torch.autograd.grad(loss.mean() / SHARDS, self.weights)
 
     def step(self, pool: Pool, rate: float) -> None:
@@ -91,7 +92,8 @@ def main() -> None:
         pool.add(next(pages))
 
     def advance(learner: Learner, step: int) -> None:
-        pool.add(next(pages))
+        if step % STEPS_A_PAGE == 0:
+            pool.add(next(pages))
         learner.step(pool, schedule(step, arguments.steps))
 
     if not done:

@@ -27,7 +27,7 @@ class Typesetter:
         self.sheet = sheet
         self.chance = chance
         self.language = chance.among({"chinese": 5.0, "english": 4, "other": 2})
-        self.blanks = chance.choice((1, 2.2, 5))  # Against 10 for words.
+        self.blanks = chance.choice((1.5, 3, 6))  # Against 10 for words.
         self.chinese_pinyin = chance.maybe(0.4)
         self.script = chance.choice(fonts.SCRIPTS)
         self.x = self.y = 0.0

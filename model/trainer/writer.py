@@ -15,7 +15,7 @@ class Writer:
         self.em = em
         self.height = em * chance.log_uniform(0.6, 1.5)
         pen.width = min(pen.width, max(1.3, self.height * 0.115))  # Small writing takes a fine nib.
-        self.mess = chance.uniform(0.15, 1.45)
+        self.mess = chance.uniform(0.15, 1.45) * chance.choice((0.45, 1, 1))
         self.slant = chance.gauss(0.08, 0.14)
         self.climb = chance.gauss(0.05, 0.07)
         self.stretch = chance.uniform(0.75, 1.2)

@@ -20,7 +20,7 @@ export const PATCH = 448;
 const PROBE_EDGE = 1024;
 const ENOUGH_PRINT = 1500;
 const USUAL_ZOOM = 1.5;
-const LARGEST_SCALE = 2;
+const LARGEST_SCALE = 3;
 const LONGEST_EDGE = 2688;
 
 /** @param {Size} photo A long screenshot is treated as so many pages. */
