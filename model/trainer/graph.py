@@ -22,8 +22,8 @@ class Thresholds:
 
     sure: float = 0.97
     sure_pixels: int = 20
-    fairly: float = 0.6
-    fair_pixels: int = 5
+    fairly: float = 0.85
+    fair_pixels: int = 10
     likely: float = 0.3
     reach: int = 7  # The side of a patch, in cells of 4 px.
     spread: int = 4  # Steps by which support then follows the writing.

@@ -72,7 +72,7 @@ function SortableRows({ rows, renderRow, onLift, onDrop, scroller }) {
  * A scrolling page that ends in rows, which can be dragged into another order.
  * @template {{ id: string }} Row
  * @param {Rows<Row> & { isSortable: boolean, onScroll: (share: number) => void, children: ReactNode }} props
- *   Until `isSortable`, it draws only its first rows, and in a third of the time. `onScroll` tells
+ *   Until `isSortable`, it draws only its first rows, as plain views. `onScroll` tells
  *   how far down the page its middle is, from 0 to 1. Children go above the rows.
  */
 export function SortableList({ isSortable, onScroll, children, ...list }) {

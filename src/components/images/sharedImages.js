@@ -64,6 +64,7 @@ export const sharedUri = (notebook, path) => openFiles.get(notebook)?.get(path)?
 async function holdBriefly(notebook, path) {
   const file = await openShared(notebook, path, false);
   if (file) {
+    // The timer holds on to the picture too.
     const held = { file, picture: await preloadPicture(file.uri) };
     setTimeout(() => held.file.release(), AHEAD_MS.held);
   }
