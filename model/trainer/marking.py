@@ -206,12 +206,8 @@ def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
     targets += [Box(*space.centre, sheet.em, sheet.em) for space in sheet.spaces] * 3
     for writer in (pupil, teacher):
         if targets and chance.maybe(0.7):
-            habit = tick if writer is teacher else chance.among(MARKS)
+            habit, habitual = (tick, 0.5) if writer is teacher else (chance.among(MARKS), 0.35)
             count = chance.randint(1, round(SIDE / sheet.em / 3) + 1)
             for word in chance.sample(targets, min(count, len(targets))):
-                (
-                    habit
-                    if chance.maybe(0.5 if writer is teacher else 0.35)
-                    else chance.among(MARKS)
-                )(writer, word)
+                (habit if chance.maybe(habitual) else chance.among(MARKS))(writer, word)
     return [pupil.pen, teacher.pen]
