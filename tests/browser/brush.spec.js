@@ -1,5 +1,6 @@
-import { expect, fileOf, screenPixels, test } from './fixtures';
+import { expect, screenPixels, test } from './fixtures';
 import { framesDuring } from './frames';
+import { fileOf, loaded } from './images';
 import { worksheet } from '../support/pictures';
 import { inkIn, SAMPLE, samplePage } from '../support/samplePage';
 
@@ -101,7 +102,6 @@ test('no frame shows what was erased before Reveal', async ({ learner, page }) =
   await learner.tap('Next');
   await learner.save({ Subject: 'Maths', 'Question text': 'Erased' });
 
-  const loaded = (image) => image.evaluate((element) => element.decode());
   const frames = await framesDuring(page, async () => {
     await page.reload();
     await learner.tap('Start review');

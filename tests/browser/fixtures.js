@@ -40,14 +40,6 @@ export const test = base.extend({
 
 export const screenPixels = async (page) => pixelsOf(await page.screenshot());
 
-/** The file behind an image on the page. */
-export async function fileOf(image) {
-  const bytes = await image.evaluate(async ({ src }) => [
-    ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
-  ]);
-  return Buffer.from(bytes);
-}
-
 /** Moves the clock while the app is in the background. */
 export async function returnToAppAt(page, time) {
   await page.clock.setSystemTime(time);

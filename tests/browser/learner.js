@@ -1,3 +1,5 @@
+import { loaded } from './images';
+
 /** Uses the app in a page as a learner does: by accessible names and real pointer events. */
 export function learnerOn(page) {
   const named = (role) => (name) => page.getByRole(role, { name, exact: typeof name === 'string' });
@@ -27,13 +29,8 @@ export function learnerOn(page) {
       return chooser;
     },
 
-    /** The box of the Editor's photo, once it has loaded. */
-    async photoBox() {
-      // While one picture of the page replaces another, both are there.
-      const photo = learner.image('Photo').last();
-      await photo.evaluate((image) => image.decode());
-      return photo.boundingBox();
-    },
+    /** The box of the Editor's photo, once it has loaded. While one replaces another, both are there. */
+    photoBox: () => loaded(learner.image('Photo').last()),
 
     /** Drags between two points, each given as fractions of a box. */
     async drag([fromX, fromY], [toX, toY], box) {

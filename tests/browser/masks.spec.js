@@ -1,5 +1,6 @@
 import { expect, returnToAppAt, screenPixels, test } from './fixtures';
 import { framesDuring } from './frames';
+import { loaded } from './images';
 import { AROUND_BOTH, OVER_ANSWER, picture, worksheet } from '../support/pictures';
 
 async function pinch(page, { x, y }, from, to) {
@@ -51,13 +52,13 @@ test('no frame shows a masked answer or a hidden stroke: lists, the next item, z
   await learner.tap('Next');
   await learner.save({ 'Question text': 'Second' });
 
-  const loaded = () => learner.image('Question image 1').evaluate((image) => image.decode());
+  const question = learner.image('Question image 1');
   const frames = await framesDuring(page, async () => {
     await page.reload();
     await learner.tap('Start review');
-    await loaded();
+    await loaded(question);
     await learner.rate(3);
-    await loaded();
+    await loaded(question);
     await pinch(page, centreOf(await learner.image('Question image 1').boundingBox()), 20, 120);
     await learner.drag([0.5, 0.4], [0.8, 0.2], { x: 0, y: 0, width: 390, height: 800 });
     for (const [width, height] of [
@@ -75,12 +76,9 @@ test('no frame shows a masked answer or a hidden stroke: lists, the next item, z
     await learner.openTab('Upcoming');
     await learner.openTab('All');
     await learner.row('Second').click();
-    await loaded();
+    await loaded(question);
     await learner.tap('Edit');
-    await learner
-      .button('Open question image 1')
-      .locator('img')
-      .evaluate((image) => image.decode());
+    await loaded(learner.button('Open question image 1').locator('img'));
     await page.screenshot();
   });
 

@@ -1,4 +1,5 @@
-import { expect, fileOf, test } from './fixtures';
+import { expect, test } from './fixtures';
+import { fileOf } from './images';
 import { ontoQuad } from '../../src/notebook/images/perspective';
 import { ON_PAGE, photoOfPage, picture, pixelsOf, QUESTION } from '../support/pictures';
 

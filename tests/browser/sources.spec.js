@@ -1,6 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
 
-import { expect, fileOf, test } from './fixtures';
+import { expect, test } from './fixtures';
+import { fileOf } from './images';
 import * as pictures from '../support/pictures';
 
 const stored = async (learner) => pictures.pixelsOf(await fileOf(learner.image('Photo')));
