@@ -1,12 +1,13 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { queryOf } from './queryOf';
 import { useRefreshOnReturn } from './refreshing';
 import { useNotebook } from './useNotebook';
 import { openAhead } from '../images/sharedImages';
 
 /** @import { Page, Row } from '../../notebook/lists/rows' */
-/** @import { Read, Reads } from '../../notebook/reads' */
+/** @import { Reads } from '../../notebook/reads' */
 
 const PAGE_SIZE = 40;
 const ROWS_IN_SIGHT = 6;
@@ -22,14 +23,14 @@ const ROWS_IN_SIGHT = 6;
  */
 export function usePages(name, ...args) {
   const notebook = useNotebook();
-  const read = /** @type {Read<any[], Row[]>} */ (notebook[name]);
   const client = useQueryClient();
-  const queryKey = [name, ...args];
+  const { queryKey, dependsOn, run } = queryOf(notebook, name, args);
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...useRefreshOnReturn(read.dependsOn),
+    ...useRefreshOnReturn(dependsOn),
     queryKey,
     async queryFn({ pageParam: offset, signal }) {
-      const rows = await read(...args, { offset, limit: PAGE_SIZE, signal });
+      /** @type {Row[]} */
+      const rows = await run({ offset, limit: PAGE_SIZE, signal });
       const inSight = offset === 0 ? rows.slice(0, ROWS_IN_SIGHT) : [];
       await openAhead(
         notebook,

@@ -1,9 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { queryOf } from './queryOf';
 import { useRefreshOnReturn } from './refreshing';
 import { useNotebook } from './useNotebook';
 
-/** @import { Read, Reads } from '../../notebook/reads' */
+/** @import { Reads } from '../../notebook/reads' */
 
 /**
  * Reads from the notebook, and again after each write that the read depends on. Undefined until
@@ -15,11 +16,11 @@ import { useNotebook } from './useNotebook';
  * @returns {Awaited<ReturnType<Reads[Name]>> | undefined}
  */
 export function useRead(name, ...args) {
-  const read = /** @type {Read<any[], any>} */ (useNotebook()[name]);
+  const { queryKey, dependsOn, run } = queryOf(useNotebook(), name, args);
   return useQuery({
-    ...useRefreshOnReturn(read.dependsOn),
-    queryKey: [name, ...args],
-    queryFn: () => read(...args),
+    ...useRefreshOnReturn(dependsOn),
+    queryKey,
+    queryFn: () => run(),
     placeholderData: keepPreviousData,
   }).data;
 }

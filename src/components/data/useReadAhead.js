@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import { queryOf } from './queryOf';
 import { useNotebook } from './useNotebook';
 
-/** @import { Read, Reads } from '../../notebook/reads' */
+/** @import { Reads } from '../../notebook/reads' */
 
 // Long enough for the screen to mount. Until then, a write treats the result like any other.
 const KEPT_MS = 250;
@@ -23,14 +24,9 @@ export function useReadAhead() {
    *   which the screen meets again in its own read.
    */
   return function readAhead(name, ...args) {
-    const read = /** @type {Read<any[], any>} */ (notebook[name]);
+    const { queryKey, dependsOn, run } = queryOf(notebook, name, args);
     return client
-      .fetchQuery({
-        queryKey: [name, ...args],
-        queryFn: () => read(...args),
-        meta: { dependsOn: read.dependsOn },
-        gcTime: KEPT_MS,
-      })
+      .fetchQuery({ queryKey, queryFn: () => run(), meta: { dependsOn }, gcTime: KEPT_MS })
       .catch(() => undefined);
   };
 }

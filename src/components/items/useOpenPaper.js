@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { LIMITS } from '../../notebook/limits';
+import { pageOfAll } from '../../notebook/lists/rows';
 import { useReadAhead } from '../data/useReadAhead';
 
 /** Starts an exam paper of some items. The screen refuses too many, which are then not read. */
@@ -9,8 +10,10 @@ export function useOpenPaper() {
   const readAhead = useReadAhead();
   return async (/** @type {string[]} */ itemIds) => {
     if (itemIds.length <= LIMITS.paperItems) {
-      const all = { offset: 0, limit: itemIds.length };
-      await Promise.all([readAhead('readRowsOf', itemIds, all), readAhead('readPlan')]);
+      await Promise.all([
+        readAhead('readRowsOf', itemIds, pageOfAll(itemIds)),
+        readAhead('readPlan'),
+      ]);
     }
     navigation.navigate('Paper', { itemIds });
   };

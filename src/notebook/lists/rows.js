@@ -64,6 +64,9 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
     }));
 }
 
+/** @type {(ids: string[]) => Page} */
+export const pageOfAll = (ids) => ({ offset: 0, limit: ids.length });
+
 /**
  * Those of the items that exist, in the order given.
  * @param {Sql} sql

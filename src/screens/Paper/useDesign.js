@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useRead } from '../../components/data/useRead';
+import { pageOfAll } from '../../notebook/lists/rows';
 import { moved, reordered } from '../../notebook/print/design';
 
 /** @import { Design } from '../../notebook/print/design' */
@@ -19,7 +20,7 @@ export function useDesign(first) {
     /** @type {{ id: string, index: number } | null} */ (null),
   );
 
-  const allRows = useRead('readRowsOf', allIds, { offset: 0, limit: allIds.length });
+  const allRows = useRead('readRowsOf', allIds, pageOfAll(allIds));
   const rows = useMemo(() => {
     const rowOf = new Map(allRows?.map((row) => [row.id, row]));
     return chosen.itemIds.flatMap((id) => rowOf.get(id) ?? []);
