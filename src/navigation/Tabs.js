@@ -3,7 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
+import { TabScene, TabScenes } from './TabScene';
 import { AllScreen } from '../screens/All/AllScreen';
 import { StatsScreen } from '../screens/Stats/StatsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
@@ -14,6 +14,9 @@ const Tab = createBottomTabNavigator();
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 const renderTabBar = (props) => <TabBar {...props} />;
+
+/** @param {import('react').ComponentProps<typeof TabScenes>} props */
+const renderScenes = (props) => <TabScenes {...props} />;
 
 /** @type {typeof guardedScreen} */
 const renderScene = (props) => <TabScene>{guardedScreen(props)}</TabScene>;
@@ -31,6 +34,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      layout={renderScenes}
       screenLayout={renderScene}
       screenOptions={{ headerShown: false, lazy: isLazy }}
     >

@@ -71,6 +71,15 @@ async function faultsInNotebook(page) {
   ];
 }
 
+const isTabBlank = (page) =>
+  page.evaluate(() => {
+    const isShown = (selector) =>
+      [...document.querySelectorAll(selector)].some(
+        (element) => !element.closest('[inert], [aria-hidden=true]') && element.checkVisibility(),
+      );
+    return isShown('[role=tablist]') && !isShown('[role=heading]');
+  });
+
 test('a run of random taps meets no error, and leaves the notebook intact', async ({
   learner,
   page,
@@ -108,6 +117,7 @@ test('a run of random taps meets no error, and leaves the notebook intact', asyn
     await page.waitForTimeout(120);
     const shown = await learner.text(TROUBLE).allTextContents();
     expect([...errors, ...shown], trail.slice(-15).join(' → ')).toEqual([]);
+    await expect.poll(() => isTabBlank(page), trail.slice(-15).join(' → ')).toBe(false);
   }
 
   expect(Object.keys(uses).length).toBeGreaterThan(40);

@@ -62,6 +62,26 @@ test('the chosen day is in view when Upcoming returns to it, and as the date mov
   await expect(day('Monday 1 February')).toBeInViewport({ ratio: 1 });
 });
 
+test('a Save that began on another tab ends with Today in sight', async ({ learner }) => {
+  for (const tab of ['Upcoming', 'Stats', 'All']) {
+    await learner.openTab(tab);
+    await learner.type(`From ${tab}`);
+    await expect(learner.heading('Today')).toBeVisible();
+    await expect(learner.row(`From ${tab}`)).toBeVisible();
+  }
+});
+
+test('on a small phone, a whole page leaves room for the hint under it', async ({
+  learner,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await learner.photograph(worksheet(), { masks: [OVER_ANSWER] });
+  await learner.save({ Subject: 'Maths' });
+  await learner.tap('Start review');
+  await expect(learner.button('Zoom in')).toBeInViewport({ ratio: 1 });
+});
+
 test('on a small phone, Clear, the selection’s actions and the ratings all fit', async ({
   learner,
   page,
