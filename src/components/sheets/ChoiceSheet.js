@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from './Sheet';
 import { Icon } from '../controls/Icon';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../controls/Text';
+import { List } from '../layout/List';
 import { themedStyles } from '../theme';
 
 const ROW_HEIGHT = 48;
@@ -25,7 +25,7 @@ export function ChoiceSheet({ options, chosenId, onChoose, ...sheet }) {
   return (
     <Sheet {...sheet}>
       <View role="radiogroup" aria-label={sheet.title} style={{ height }}>
-        <FlashList
+        <List
           nestedScrollEnabled
           data={options}
           renderItem={({ item: { id, label } }) => (

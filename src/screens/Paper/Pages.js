@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
 import { OpenedImage } from '../../components/images/StoredImage';
+import { List } from '../../components/layout/List';
 import { GUTTER, themedStyles } from '../../components/theme';
 import { WHITE } from '../../notebook/images/renditions';
 import { PAGE } from '../../notebook/print/page';
@@ -19,7 +19,7 @@ export function Pages({ pages, format }) {
   const styles = useStyles();
   return (
     <View style={styles.desk}>
-      <FlashList
+      <List
         tabIndex={0}
         data={pages}
         contentContainerStyle={styles.pages}
