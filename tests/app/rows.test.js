@@ -39,3 +39,12 @@ test('overdue is said in the caption’s own colour', async () => {
   const { color } = app.styleOf(row().getByText('Sets'));
   expect(screen.getByText('Overdue since 6 Jan')).toHaveStyle({ color });
 });
+
+test('on a day with nothing due, Today does not greet the learner as new', async () => {
+  await app.tap('Start review');
+  await app.rate(4);
+  await app.tap('Done');
+  await app.returnToAppAt('2027-01-07T10:00');
+  expect(screen.getByText(/Upcoming shows what comes next/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Photograph a question/)).toBeNull();
+});

@@ -19,6 +19,8 @@ import { usePageLayout } from '../layout/usePageLayout';
 import { GUTTER, themedStyles, TOUCH } from '../theme';
 
 const SHARE_OF_WINDOW_HEIGHT = 0.62;
+// Review's header, subject, hint and buttons.
+const HEIGHT_AROUND = 240;
 // A mask over one word is much smaller than a fingertip.
 const MASK_REACH = 12;
 
@@ -27,7 +29,9 @@ function useRoom() {
   const { isLow, bodyWidth, height } = usePageLayout();
   return {
     width: bodyWidth - 2 * GUTTER,
-    height: isLow ? height - 2 * GUTTER : height * SHARE_OF_WINDOW_HEIGHT,
+    height: isLow
+      ? height - 2 * GUTTER
+      : Math.min(height * SHARE_OF_WINDOW_HEIGHT, height - HEIGHT_AROUND),
   };
 }
 

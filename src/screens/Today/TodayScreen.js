@@ -54,7 +54,8 @@ export function TodayScreen() {
   const subjects = useRead('readTodayCounts', today);
   const { rows, loadMore } = usePages('readToday', today);
 
-  const isEmpty = useRead('readFirstDay') === null;
+  const firstDay = useRead('readFirstDay');
+  const isEmpty = firstDay === null;
   const due = subjects?.reduce((sum, subject) => sum + subject.due, 0) ?? 0;
   const done = subjects?.reduce((sum, subject) => sum + subject.done, 0) ?? 0;
   const entries = rows && subjects && withHeadings(rows, subjects, due);
@@ -81,7 +82,7 @@ export function TodayScreen() {
       <Notice isInset message={error} />
       <CatchUp />
       <RuledList
-        rows={entries}
+        rows={firstDay === undefined ? undefined : entries}
         loadMore={loadMore}
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => ('due' in entry ? 'heading' : 'row')}
@@ -94,9 +95,9 @@ export function TodayScreen() {
         }
         empty={
           <Message
-            icon={done > 0 ? 'check-circle-outline' : 'notebook-outline'}
+            icon={isEmpty ? 'notebook-outline' : 'check-circle-outline'}
             title={t('today.empty')}
-            detail={t(done > 0 ? 'today.emptyWhenDone' : 'today.emptyAtFirst')}
+            detail={t(isEmpty ? 'today.emptyAtFirst' : 'today.emptyWhenDone')}
             action={{ label: t('common.addMistake'), onPress: () => navigation.navigate('Add') }}
           >
             {isEmpty && <ImportButton />}
@@ -112,6 +113,7 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 8,

@@ -10,9 +10,22 @@ import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
 
 /** @import { Day } from '../../notebook/days' */
 
+const LEAST_WIDTH = 46;
+const GAP = 2;
+
+/**
+ * The width at which the strip's edge cuts a day in half, which shows that it scrolls.
+ * @param {number} stripWidth
+ */
+function dayWidthIn(stripWidth) {
+  const room = stripWidth - GUTTER;
+  const wholeDays = Math.floor(room / (LEAST_WIDTH + GAP) - 0.5);
+  return room / (wholeDays + 0.5) - GAP;
+}
+
 const DayCell = memo(
-  /** @param {{ day: Day, count: number, isSelected: boolean, onSelect: (day: Day) => void }} props */
-  function Cell({ day, count, isSelected, onSelect }) {
+  /** @param {{ day: Day, count: number, minWidth: number, isSelected: boolean, onSelect: (day: Day) => void }} props */
+  function Cell({ day, count, minWidth, isSelected, onSelect }) {
     const { t } = useTranslation();
     const styles = useStyles();
     return (
@@ -21,7 +34,7 @@ const DayCell = memo(
         aria-checked={isSelected}
         aria-label={t('upcoming.dueOnDay', { day: formatDay(t, day, 'weekdayInFull'), due: count })}
         onPress={() => onSelect(day)}
-        style={[styles.day, isSelected && styles.selected]}
+        style={[styles.day, { minWidth }, isSelected && styles.selected]}
       >
         <Text variant="caption" tone="muted">
           {formatDay(t, day, day.endsWith('-01') ? 'month' : 'weekday')}
@@ -71,6 +84,7 @@ export function DayStrip({ days, selected, onSelect }) {
           <DayCell
             key={each.day}
             {...each}
+            minWidth={dayWidthIn(bodyWidth)}
             isSelected={each.day === selected}
             onSelect={onSelect}
           />
@@ -82,11 +96,10 @@ export function DayStrip({ days, selected, onSelect }) {
 
 const useStyles = themedStyles((colours) => ({
   strip: { borderBottomWidth: 1, borderColor: colours.rule },
-  days: { gap: 2, paddingHorizontal: GUTTER, paddingBottom: 10 },
+  days: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 10 },
   day: {
     alignItems: 'center',
     gap: 2,
-    minWidth: 48,
     padding: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
