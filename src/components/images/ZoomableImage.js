@@ -42,11 +42,12 @@ function useRoom() {
  * @param {object} props
  * @param {import('../../notebook/items/sides').SavedSide} props.side
  * @param {string} props.label
+ * @param {string} [props.place] Which of several it is, since the next may be out of sight.
  * @param {boolean} props.isMasked
  * @param {boolean} [props.canLift] A tap on a mask lifts that one.
  * @param {boolean} [props.isLazy] It is not opened until the page has been scrolled near it.
  */
-export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy = false }) {
+export function ZoomableImage({ side, label, place, isMasked, canLift = false, isLazy = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const room = useRoom();
@@ -76,6 +77,9 @@ export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy =
     (point) => lifting.toggleNear(toContent(point, viewport), MASK_REACH / viewport.scale),
     zoom.countPinches,
   );
+
+  const isHinted = lifts && !isLazy && side.masks.length > 1;
+  const remarks = [place, isHinted && t('content.liftHint')].filter(Boolean);
 
   const gesture = useMemo(() => {
     // A finger on the image scrolls the page until it is zoomed, and again from its edge.
@@ -114,9 +118,9 @@ export function ZoomableImage({ side, label, isMasked, canLift = false, isLazy =
         )}
       </View>
       <View style={styles.below}>
-        {lifts && !isLazy && side.masks.length > 1 && (
+        {remarks.length > 0 && (
           <Text variant="caption" tone="muted" style={styles.hint}>
-            {t('content.liftHint')}
+            {remarks.join(' · ')}
           </Text>
         )}
         {isNear && <ZoomButton isZoomed={isZoomed} onPress={() => toggleAt({ x: 0, y: 0 })} />}

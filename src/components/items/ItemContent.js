@@ -30,6 +30,11 @@ function Side({ item, kind, isMasked, canLift }) {
           canLift={canLift}
           isLazy={index >= OPENED_AT_ONCE}
           label={t(`content.image.${kind}`, { number: index + 1 })}
+          place={
+            images.length > 1
+              ? t('content.place', { number: index + 1, total: images.length })
+              : undefined
+          }
         />
       ))}
       {text ? (
