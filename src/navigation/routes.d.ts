@@ -19,7 +19,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind } | undefined;
   Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
-  Metadata: { hidesAnswer: boolean } | undefined;
+  Metadata: undefined;
   Review: { session: Session; paper?: MarkedPaper };
   Paper: { itemIds: string[] } | { paperId: string };
   Papers: undefined;

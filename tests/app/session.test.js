@@ -247,3 +247,21 @@ test('Edit before Reveal keeps the answer and the note out of sight until they a
   await app.tap('Show the answer and note');
   expect(screen.getAllByDisplayValue(/Secret|Hint/)).toHaveLength(2);
 });
+
+test('an edit begun before Reveal still hides them when it is resumed', async () => {
+  await launchWith({ questionText: 'Q1', answerText: 'Secret', note: 'Hint' });
+  await app.tap('Start review');
+  await app.tap('Edit');
+  await app.fill({ 'Question text': 'Q1, mended' });
+  await app.launch();
+  await app.tap('Resume');
+  expect(screen.getByDisplayValue('Q1, mended')).toBeOnTheScreen();
+  expect(screen.queryAllByDisplayValue(/Secret|Hint/)).toEqual([]);
+});
+
+test('each of several images says which it is', async () => {
+  await launchWith({ images: [{ bytes: worksheet() }, { bytes: worksheet() }] });
+  await app.tap('Start review');
+  expectText('1 of 2');
+  expectText('2 of 2');
+});

@@ -6,14 +6,14 @@ import { useNotebook } from '../data/useNotebook';
 
 /**
  * Opens an item's form. Save and Back both return to the calling screen.
- * @param {Pick<import('react').ComponentProps<typeof DraftButton>, 'look' | 'run'> & { itemId: string, hidesAnswer?: boolean }} props
- *   With `hidesAnswer` the form shows the answer and the note only when asked.
+ * @param {Pick<import('react').ComponentProps<typeof DraftButton>, 'look' | 'run'> & { itemId: string, isUnrevealed?: boolean }} props
+ *   With `isUnrevealed` the form shows the answer and the note only when asked.
  */
-export function EditButton({ itemId, hidesAnswer = false, ...button }) {
+export function EditButton({ itemId, isUnrevealed = false, ...button }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
   const edit = () =>
-    notebook.startEdit(itemId).then(() => navigation.navigate('Metadata', { hidesAnswer }));
+    notebook.startEdit(itemId, { isUnrevealed }).then(() => navigation.navigate('Metadata'));
   return <DraftButton {...button} label={t('item.edit')} icon="pencil-outline" begin={edit} />;
 }

@@ -1,4 +1,4 @@
-import { draftOf, movedEarlier, newDraft, writeDraft } from './drafts';
+import { draftOf, hasAnswer, movedEarlier, newDraft, writeDraft } from './drafts';
 import { nextOnPage, pageOf } from './nextOnPage';
 import { validFields } from '../items/fields';
 import { readItem } from '../items/readItems';
@@ -89,8 +89,16 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
     startNew,
     addImage,
 
-    /** @param {string} itemId */
-    startEdit: async (itemId) => begin(draftOf(await existingItem(itemId))),
+    /**
+     * @param {string} itemId
+     * @param {{ isUnrevealed?: boolean }} [options]
+     */
+    async startEdit(itemId, { isUnrevealed = false } = {}) {
+      const draft = draftOf(await existingItem(itemId));
+      begin({ ...draft, hidesAnswer: isUnrevealed && hasAnswer(draft) });
+    },
+
+    showAnswer: () => drafts.update(() => ({ hidesAnswer: false })),
 
     /**
      * Begins another question on the photo that an item was cut from.

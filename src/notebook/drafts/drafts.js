@@ -32,6 +32,7 @@ import { newId } from '../storage/newId';
  * @property {boolean} [isSalvaged] It holds the photos of a draft that could not be read.
  * @property {EarlierCrop[]} [earlierCrops] The questions already cut from its first photo.
  * @property {boolean} [isUntouched] Save and next left it, and it has not been worked on.
+ * @property {boolean} [hidesAnswer] An edit begun before Reveal: the answer and the note show only when asked for.
  * @property {string} [fromItemId] The item on whose page it was begun.
  */
 
@@ -56,6 +57,10 @@ export function draftOf(item) {
   const sides = item.sides.map(withoutRenditions);
   return { itemId: item.id, isEdit: true, values, sides, ...AT_THE_FORM };
 }
+
+/** @param {Draft} draft */
+export const hasAnswer = ({ values, sides }) =>
+  Boolean(values.answerText || values.note) || sides.some(({ kind }) => kind === 'answer');
 
 /**
  * Swaps a side with the one of its kind before it.

@@ -7,6 +7,7 @@ import { SaveButtons } from './SaveButtons';
 import { useMetadataForm } from './useMetadataForm';
 import { Button } from '../../components/controls/Button';
 import { Field } from '../../components/controls/Field';
+import { useNotebook } from '../../components/data/useNotebook';
 import { hasFirstSide } from '../../components/drafts/captureRoutes';
 import { DiscardGuard } from '../../components/drafts/DiscardGuard';
 import { useDraft } from '../../components/drafts/useDraft';
@@ -17,19 +18,13 @@ import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
 import { splitTags } from '../../notebook/text/cleaning';
 
-/** @param {import('../../notebook/drafts/drafts').Draft} draft */
-const hasAnswer = ({ values, sides }) =>
-  Boolean(values.answerText || values.note) || sides.some(({ kind }) => kind === 'answer');
-
-/** @param {ScreenProps<'Metadata'>} props */
-export function MetadataScreen({ route }) {
+export function MetadataScreen() {
   const { t } = useTranslation();
+  const { showAnswer } = useNotebook();
   const { draft, isSaving, warning } = useDraft();
   // The order is fixed at the start, so that nothing moves when a photo is added or removed.
   const [isTyped] = useState(!draft.sides.some(({ kind }) => kind === 'question'));
-  const [hidesAnswer, setHidesAnswer] = useState(
-    Boolean(route.params?.hidesAnswer) && hasAnswer(draft),
-  );
+  const { hidesAnswer } = draft;
 
   const { values, change, field, focus, submit } = useMetadataForm(draft);
   const offered = useOfferedNames();
@@ -70,12 +65,7 @@ export function MetadataScreen({ route }) {
       />
       {isTyped && <ImageStrip kind="question" sides={draft.sides} />}
       {hidesAnswer ? (
-        <Button
-          look="quiet"
-          icon="eye-outline"
-          label={t('form.showAnswer')}
-          onPress={() => setHidesAnswer(false)}
-        />
+        <Button look="quiet" icon="eye-outline" label={t('form.showAnswer')} onPress={showAnswer} />
       ) : (
         <>
           <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />

@@ -46,7 +46,7 @@ export function ReviewScreen({ route: { params } }) {
             <EditButton
               look="icon"
               itemId={items.current.id}
-              hidesAnswer={!session.isRevealed}
+              isUnrevealed={!session.isRevealed}
               run={task.run}
             />
           )}
