@@ -72,8 +72,10 @@ export function Navigation() {
   useFreshSubscription();
   useReminders(
     // An unfinished item is safe, and waits on Today. A Save under way ends there anyway.
+    // A paper that is being arranged is stored nowhere, so it stays.
     useCallback(() => {
-      if (!getDraftState().isSaving) {
+      const hasPaper = root.getRootState()?.routes.some(({ name }) => name === 'Paper');
+      if (!getDraftState().isSaving && !hasPaper) {
         root.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
       }
     }, [root, getDraftState]),

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import * as app from '../support/app';
 import { outgoingFiles } from '../support/archives';
@@ -8,9 +7,6 @@ import { add, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { OVER_ANSWER, pixelsOf, worksheet } from '../support/pictures';
 import { MILLIMETRE, readOdt, readPdf } from '../support/printed';
-
-// Reanimated follows a scroll view by its native tag, which React Native's double leaves out.
-beforeEach(() => ScrollView.prototype.getScrollableNode.mockReturnValue(1));
 
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const photo = () => ({ images: [{ bytes: worksheet(), masks: [OVER_ANSWER] }] });

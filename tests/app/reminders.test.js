@@ -97,13 +97,28 @@ describe('once it is on', () => {
     expect(coming(1)).toEqual(['5 19:00: 1']);
   });
 
-  test('a tap on it opens Today', async () => {
+  async function tapReminder() {
     await app.returnToAppAt('2027-01-05T18:59');
     await app.wait(90_000);
     notifications.deliverDue();
     await act(async () => notifications.tap());
     await app.settle();
+  }
+
+  test('a tap on it opens Today', async () => {
+    await tapReminder();
     expect(app.button('Start review')).toBeOnTheScreen();
+  });
+
+  test('a tap on it leaves a paper that is being arranged', async () => {
+    await app.tap('Back');
+    await app.openTab('All');
+    await app.tap('Select');
+    await app.tap('Select all');
+    await app.tap('Build exam paper');
+    await app.fill({ Title: 'Half done' });
+    await tapReminder();
+    expect(app.field('Title')).toHaveDisplayValue('Half done');
   });
 
   test('a permission that is revoked later turns the switch off', async () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import * as app from '../support/app';
 import { add, reopen, setNow, tables, TODAY } from '../support/notebook';
@@ -86,8 +85,6 @@ test('a row opens a name that All has not seen yet', async () => {
 });
 
 test('a paper from weak areas holds the rated items of the filter, the weakest first', async () => {
-  // Reanimated follows the builder's scroll view by a tag that React Native's double leaves out.
-  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   await app.tap('A paper from my weak areas');
   expect(
     screen.getAllByText(/^(Old|Hard|Easy|New)\b/).map((text) => text.children[0].trim()),
@@ -138,7 +135,6 @@ test('History has a heading for each day, and Upcoming names the day that it lis
 });
 
 test('marking a paper brings back a completed item that went wrong, and Undo completes it again', async () => {
-  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   const stateOfHard = () => tables().items.find((item) => item.questionText === 'Hard').state;
   await app.tap(/^Hard, /);
   await app.tap(/^Hard, /);

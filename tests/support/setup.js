@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
-import { NativeModules } from 'react-native';
+import { NativeModules, ScrollView } from 'react-native';
 
 import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
@@ -39,6 +39,8 @@ jest.mock(
 global.__OPSQLiteProxy = proxy;
 NativeModules.OPSQLite = { getConstants: () => ({}) };
 Object.assign(NativeModules, { NotifeeApiModule, RNDocumentPicker, RNShare });
+// Reanimated follows a scroll view by its native tag, which React Native's double leaves out.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 beforeEach(async () => {
   // Reminders that the last test was still writing must not land in this one.
