@@ -49,6 +49,17 @@ describe('from a long press', () => {
     expect(tables().itemTags).toHaveLength(5);
   });
 
+  test('Retag asks before it drops what was typed', async () => {
+    await app.tap('Retag');
+    await app.fill({ 'Add tags': 'exam' });
+    await app.tap('Cancel');
+    await app.tap('Keep editing');
+    expect(app.field('Add tags')).toHaveDisplayValue('exam');
+    await app.tap('Cancel');
+    await app.tap('Discard');
+    expect(app.findsButton('Retag')).toBeOnTheScreen();
+  });
+
   test.each([false, true])(
     'Export ZIP shares the chosen items, with history %s',
     async (withHistory) => {

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import { Notice } from '../../components/layout/Notice';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
 import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { faultsInRetagging } from '../../notebook/items/retag';
 import { splitTags } from '../../notebook/text/cleaning';
@@ -28,6 +30,7 @@ export function RetagSheet({ ids, onDone, onClose }) {
   const [changes, setChanges] = useState(
     /** @type {typeof NO_CHANGE & { subject?: string }} */ (NO_CHANGE),
   );
+  const [isAsking, setIsAsking] = useState(false);
 
   const values = { subject: shared?.subject ?? '', ...changes };
   const withSubject = useSubjectChange(values, offered.contentsOf);
@@ -37,11 +40,22 @@ export function RetagSheet({ ids, onDone, onClose }) {
   const removedTags = [...values.removedTags, ...splitTags(values.typedRemoval)];
   const save = () => task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone));
 
+  if (isAsking) {
+    return (
+      <ConfirmSheet
+        title={t('draft.discardEdit')}
+        confirmLabel={t('common.discard')}
+        closeLabel={t('common.keepEditing')}
+        onConfirm={async () => onClose()}
+        onClose={() => setIsAsking(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={t('select.retagTitle', { count: ids.length })}
       action={{ label: t('common.save'), isBusy: task.isBusy, onPress: save }}
-      onClose={onClose}
+      onClose={() => (dequal(changes, NO_CHANGE) ? onClose() : setIsAsking(true))}
     >
       <Notice message={task.error} />
       <ManyNamesField
