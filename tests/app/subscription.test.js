@@ -255,3 +255,26 @@ test('no backup holds the subscription, and Clear all leaves it', async () => {
     isCustomer: true,
   });
 });
+
+test('at the limit a draft can wait on Today while room is made', async () => {
+  await reachPaywall();
+  await tap('Not now');
+  await tap('Back');
+  await tap('Keep it on Today for later');
+  await openTab('All');
+  await tap('Select');
+  await tap('Select all');
+  await tap('Delete');
+  await tap('Delete');
+  await openTab('Today');
+  await tap('Resume');
+  await tap('Save');
+  expect(tables().items.map(({ questionText }) => questionText)).toContain('One more');
+});
+
+test('Save and next says so at once when it has filled the notebook', async () => {
+  await withItems(99);
+  await photograph(worksheet());
+  await tap('Save and next');
+  expect(alert()).toHaveTextContent(/100 items/);
+});

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { leaveDraft } from './captureRoutes';
 import { DiscardSheet } from './DiscardSheet';
+import { Button } from '../controls/Button';
 import { useNotebook } from '../data/useNotebook';
 import { useBackGuard } from '../hooks/useBackGuard';
+import { useIsFull } from '../subscription/useIsFull';
 
 /**
  * Makes Back wait for Save, and ask before it throws the draft away.
@@ -17,6 +19,7 @@ export function DiscardGuard({ draft, staysInDraft = false }) {
   const { t } = useTranslation();
   const notebook = useNotebook();
   const navigation = useNavigation();
+  const isFull = useIsFull();
   const [isAsking, setIsAsking] = useState(false);
 
   function leave() {
@@ -46,7 +49,10 @@ export function DiscardGuard({ draft, staysInDraft = false }) {
         onDiscarded={leave}
         closeLabel={t('common.keepEditing')}
         onClose={() => setIsAsking(false)}
-      />
+      >
+        {/* Making room means leaving, and the draft then waits on Today. */}
+        {isFull && !draft.isEdit && <Button label={t('draft.finishLater')} onPress={leave} />}
+      </DiscardSheet>
     )
   );
 }

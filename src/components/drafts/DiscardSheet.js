@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
  * @param {() => unknown} props.onDiscarded
  * @param {() => void} props.onClose
  * @param {string} [props.closeLabel]
+ * @param {import('react').ReactNode} [props.children]
  */
 export function DiscardSheet({ isEdit, onDiscarded, ...sheet }) {
   const { t } = useTranslation();
