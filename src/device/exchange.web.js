@@ -1,6 +1,6 @@
 import { blobAt, blobHandle } from './blobHandle.web';
 import { openBlob } from './bytes.web';
-import { nullIfMissing, privateFolder, rethrowWriteError } from './privateFolders.web';
+import { nullIfMissing, privateFolder, removeFile, rethrowWriteError } from './privateFolders.web';
 
 const FOLDER = 'outgoing';
 
@@ -27,7 +27,7 @@ export const exchange = {
     const folder = await privateFolder(FOLDER, { create: true }).catch(rethrowWriteError);
     const handle = await folder.getFileHandle(name, { create: true }).catch(rethrowWriteError);
     const stream = await handle.createWritable().catch(rethrowWriteError);
-    const remove = () => folder.removeEntry(name).catch(nullIfMissing);
+    const remove = () => removeFile(folder, name);
     let isFinished = false;
 
     return {
@@ -56,8 +56,8 @@ export const exchange = {
     const folder = await privateFolder(FOLDER).catch(nullIfMissing);
     // @ts-expect-error The typings leave out a folder's iterators.
     for (const name of await Array.fromAsync(folder?.keys() ?? [])) {
-      if (!ownFiles.has(name)) {
-        await folder?.removeEntry(name).catch(nullIfMissing);
+      if (folder && !ownFiles.has(name)) {
+        await removeFile(folder, name);
       }
     }
   },

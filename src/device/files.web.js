@@ -1,6 +1,6 @@
 import { openBlob } from './bytes.web';
 import { inThisNotebook } from './folder.web';
-import { nullIfMissing, privateFolder, rethrowWriteError } from './privateFolders.web';
+import { nullIfMissing, privateFolder, removeFile, rethrowWriteError } from './privateFolders.web';
 
 /**
  * @param {string} path
@@ -39,7 +39,7 @@ export const files = {
 
   async remove(path) {
     await locate(path)
-      .then(({ folder, name }) => folder.removeEntry(name))
+      .then(({ folder, name }) => removeFile(folder, name))
       .catch(nullIfMissing);
   },
 

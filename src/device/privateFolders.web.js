@@ -38,3 +38,20 @@ export function nullIfMissing(error) {
 export function rethrowWriteError(error) {
   throw isNamed(error, 'QuotaExceededError') ? storageFull(error) : error;
 }
+
+const UNLOCKING = { tries: 40, pauseMs: 50 };
+
+/**
+ * Removes a file if it is there. Chromium keeps one locked for a moment after its stream has ended.
+ * @param {FileSystemDirectoryHandle} folder
+ * @param {string} name
+ * @returns {Promise<unknown>}
+ */
+export const removeFile = (folder, name, triesLeft = UNLOCKING.tries) =>
+  folder.removeEntry(name).catch(async (error) => {
+    if (!isNamed(error, 'NoModificationAllowedError') || triesLeft === 0) {
+      return nullIfMissing(error);
+    }
+    await new Promise((resolve) => setTimeout(resolve, UNLOCKING.pauseMs));
+    return removeFile(folder, name, triesLeft - 1);
+  });
