@@ -77,10 +77,14 @@ export function learnerOn(page) {
       await learner.save({ 'Question text': question, Subject: 'Maths', ...fields });
     },
 
-    async rate(stars) {
+    async reveal() {
       // Item detail has a Reveal too, until the session has covered it.
       await button('Skip').waitFor();
       await tap('Reveal');
+    },
+
+    async rate(stars) {
+      await learner.reveal();
       const rating = button(new RegExp(`^${stars} star`));
       await rating.click();
       await rating.waitFor({ state: 'detached' });

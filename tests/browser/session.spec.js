@@ -114,7 +114,7 @@ test('on a small phone, Clear, the selection’s actions and the ratings all fit
     await learner.tap('Done');
   }
   await learner.tap('Review now');
-  await learner.tap('Reveal');
+  await learner.reveal();
   await expectInView(/^1 star/);
   await expectInView('5 stars, Easy, Completed');
 });
