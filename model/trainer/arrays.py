@@ -37,14 +37,16 @@ def blur(image: Array, sigma: float) -> Array:
     return cv2.GaussianBlur(image, (0, 0), sigma)
 
 
+def filtered(image: Array, width: float, height: float, method: int) -> Array:
+    return cv2.resize(image, (max(1, round(width)), max(1, round(height))), interpolation=method)
+
+
 def resized(image: Array, width: float, height: float) -> Array:
-    size = (max(1, round(width)), max(1, round(height)))
-    method = cv2.INTER_AREA if width < image.shape[1] else cv2.INTER_CUBIC
-    return cv2.resize(image, size, interpolation=method)
+    is_smaller = width < image.shape[1]
+    return filtered(image, width, height, cv2.INTER_AREA if is_smaller else cv2.INTER_CUBIC)
 
 
 def resized_as_in_app(image: Array, width: float, height: float) -> Array:
     """Bilinear, and averaged only below half size."""
-    size = (max(1, round(width)), max(1, round(height)))
-    method = cv2.INTER_AREA if width < image.shape[1] / 2 else cv2.INTER_LINEAR
-    return cv2.resize(image, size, interpolation=method)
+    is_small = width < image.shape[1] / 2
+    return filtered(image, width, height, cv2.INTER_AREA if is_small else cv2.INTER_LINEAR)

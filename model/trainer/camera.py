@@ -60,12 +60,12 @@ def develop(image: Array, chance: Chance) -> Array:
     if chance.maybe(0.4):
         image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
     if chance.maybe(0.38):  # A scanning app's boost.
-        black, white = chance.uniform(0, 0.4), chance.uniform(0.85, 1)
+        black, white = chance.uniform(0, 0.5), chance.uniform(0.82, 1)
         paper = np.percentile(image[::4, ::4], 75, (0, 1)).astype(np.float32)
         image = (image / paper - black) / (white - black)
     pixels: Array = (np.clip(image, 0, 1) ** chance.uniform(0.8, 1.4) * 255).astype(np.uint8)
     grey = cv2.cvtColor(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
-    saturation = chance.among({1.0: 5.0, 0: 1.2, chance.uniform(0.4, 1.3): 3})
+    saturation = chance.among({1.0: 5.0, 0: 1.2, chance.log_uniform(0.4, 2): 4})
     pixels = cv2.addWeighted(pixels, saturation, grey, 1 - saturation, 0)
     return compress(pixels, chance.randint(40, 95)) if chance.maybe(0.7) else pixels
 

@@ -11,6 +11,7 @@ import cv2
 import numpy as np
 
 from trainer.arrays import Array
+from trainer.chance import Chance
 from trainer.contract import IDEAL_EM
 from trainer.pages import make_page
 from trainer.paper import darkness
@@ -26,12 +27,22 @@ LOOK_AHEAD = 200
 type Example = tuple[Array, float]
 
 
+def framing(chance: Chance) -> Array:
+    """The part of a page that is in the photo, whose edge may cut through a line."""
+    in_photo = np.ones((PAGE, PAGE, 1), bool)
+    for side in range(4):
+        if chance.maybe(0.16):
+            np.rot90(in_photo, side)[: chance.randint(16, 70)] = False
+    return in_photo
+
+
 def example(seed: int) -> Example:
     """A page as bytes (three of darkness and one of label a pixel), and log2 of its type size."""
     cv2.setNumThreads(1)
     page, square = make_page(seed), np.ones((3, 3), np.uint8)
-    dark = cv2.split(cv2.convertScaleAbs(darkness(page.photo), alpha=255))
-    visible = cv2.dilate(np.maximum.reduce(dark), square) > VISIBLE * 255
+    in_photo = framing(Chance(seed + 2**32))
+    dark = cv2.split(cv2.convertScaleAbs(darkness(page.photo * in_photo) * in_photo, alpha=255))
+    visible = (cv2.dilate(np.maximum.reduce(dark), square) > VISIBLE * 255) & in_photo[..., 0]
     hand, printed = ((mask & visible).astype(np.uint8) for mask in (page.hand, page.printed))
     touching = cv2.dilate(hand, square) * BY_HAND + cv2.dilate(printed, square) * BY_PRINT
     label = np.asarray(hand * HAND + printed * PRINT + touching, np.uint8)

@@ -15,7 +15,11 @@ def convert(network: Eraser) -> bytes:
 
     tile = tf.TensorSpec((1, TILE, TILE, 4), tf.uint8, "tile")
     function = tf.function(erase, autograph=False).get_concrete_function(tile)
-    return bytes(tf.lite.TFLiteConverter.from_concrete_functions([function]).convert())
+    converter = tf.lite.TFLiteConverter.from_concrete_functions([function])
+    # Only the file holds float16. A runtime widens the weights as it loads them.
+    converter.optimizations = [tf.lite.Optimize.DEFAULT]
+    converter.target_spec.supported_types = [tf.float16]
+    return bytes(converter.convert())
 
 
 def main() -> None:

@@ -73,7 +73,7 @@ def drawing(setter: Typesetter, box: Box) -> None:
     for _ in range(chance.randint(3, 7)):
         a, b, c = (anchors[i] for i in chance.sample(range(5), 3))
         plate = Plate.COLOUR if chance.maybe(0.25) else setter.plate
-        weight = chance.choice((0.6, 1, 1, 1, 1.5, 2.5))
+        weight = chance.choice((0.6, 1, 1, 1, 1.5, 2.5, 3.5))
         dash = size * chance.uniform(0.08, 0.4) * chance.maybe(0.2)
         match chance.among({"line": 4.0, "arcs": 3, "curve": 1, "outline": 1.5}):
             case "line":
@@ -170,13 +170,13 @@ def graph(setter: Typesetter, box: Box) -> None:
             sheet.line([(x, box.y), (x, box.bottom)], Plate.FAINT)
             sheet.line([(box.x, y), (box.right, y)], Plate.FAINT)
     t = np.linspace(-1, 1, 80)
-    for _ in range(chance.randint(1, 2)):
+    for _ in range(chance.randint(1, 3)):
         wave = np.sin(t * chance.uniform(2, 7) + chance.random())
         forms = (2 * t * t - 1, wave * 0.6, wave, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
         ys = box.centre[1] + chance.choice(forms) * box.height * chance.choice((-0.45, 0.45))
         curve = np.stack([box.centre[0] + t * box.width * chance.uniform(0.2, 0.45), ys], 1)
-        plate = Plate.COLOUR if chance.maybe(0.45) else setter.plate
-        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], plate, chance.uniform(0.8, 1.8))
+        plate = Plate.COLOUR if chance.maybe(0.55) else setter.plate
+        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], plate, chance.log_uniform(0.7, 2.4))
         x, y = curve[chance.randrange(80)]
         if chance.maybe(0.5):
             sheet.fill(arc(x, y, size * 0.12, size * 0.12), plate)
@@ -247,7 +247,7 @@ def diagram(setter: Typesetter, box: Box) -> None:
 def table(setter: Typesetter, box: Box) -> None:
     chance, sheet = setter.chance, setter.sheet
     width, height = setter.size * chance.uniform(1.6, 5), setter.size * chance.uniform(1.4, 2.4)
-    printed = chance.uniform(0.2, 1)
+    printed = chance.uniform(0.3, 1)
     for row in range(max(1, int(box.height / height))):
         tinted = chance.maybe(0.15)
         for column in range(max(1, int(box.width / width))):
@@ -263,7 +263,7 @@ def writing_grid(setter: Typesetter, box: Box) -> None:
     chance, sheet, size = setter.chance, setter.sheet, setter.size
     side, dash = size * chance.uniform(1.4, 2.6), size * chance.uniform(0.06, 0.2)
     guide = chance.choice((Plate.FAINT, setter.plate, setter.plate))
-    guides, printed = chance.among({0: 1.0, 1: 5, 2: 1.5}), chance.choice((0, 0.05, 0.15, 0.5))
+    guides, printed = chance.among({0: 1.0, 1: 5, 2: 1.5}), chance.choice((0, 0, 0.1, 0.4))
     for y in np.arange(box.y + size * 1.3, box.bottom - side * 0.6, side + size * 1.8):
         for x in np.arange(box.x, box.right - side, side):
             if chance.maybe(0.2):
@@ -278,7 +278,7 @@ def writing_grid(setter: Typesetter, box: Box) -> None:
                 sheet.line(ends[[0, 2]], guide, 0.6, dash)
                 sheet.line(ends[[1, 3]], guide, 0.6, dash)
             if chance.maybe(printed):
-                scale = side / size * chance.uniform(0.55, 0.8)
+                scale = side / size * chance.uniform(0.6, 0.82)
                 setter.x, setter.y = cell.centre + np.array((-0.5, 0.36)) * size * scale
                 setter.put(words.hanzi(chance, 1), setter.chinese, scale)
             else:
@@ -399,11 +399,11 @@ def picture(setter: Typesetter, box: Box) -> None:
 FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     geometry: 4,
     solid: 1,
-    graph: 3.5,
+    graph: 4.5,
     chart: 1.5,
     rays: 2,
     diagram: 2,
-    table: 3,
+    table: 4.5,
     writing_grid: 1,
     shapes: 2,
     swatch: 0.7,

@@ -23,7 +23,7 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
         else:
             setter.knockout = style == "reversed"
             sheet.fill(shape, setter.plate if setter.knockout else Plate.TINT)
-    kinds = {setter.prose: 10.0, setter.options: 2, setter.sums: 3}
+    kinds = {setter.prose: 10.0, setter.options: 4, setter.sums: 3, setter.lone: 1.5}
     chance.among(kinds | {setter.pinyin: 0.5, setter.code: 0.7})(end)
     setter.knockout = False
     if setter.x < SIDE - 3 * setter.size:
@@ -33,7 +33,7 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
 
 def figure_row(setter: Typesetter, top: float, left: float) -> float:
     chance = setter.chance
-    height = min(SIDE * 0.85, setter.size * chance.uniform(3.5, 11))
+    height = min(SIDE, setter.size * chance.uniform(3.5, 11 if chance.maybe(0.75) else 18))
     while left < SIDE * 0.8:
         box = Box(left, top + setter.size * 0.4, height * chance.uniform(0.9, 2), height)
         if chance.maybe(0.85):

@@ -6,17 +6,19 @@ from collections.abc import Callable
 import numpy as np
 
 from trainer import words
-from trainer.arrays import Array, arc, rounded
+from trainer.arrays import Array, rounded
 from trainer.chance import Chance
 from trainer.pen import Pen
 from trainer.sheet import SIDE, Box, Sheet
 from trainer.writer import Writer
 
+ANSWERS = {"number": 4, "choice": 3.5, "sign": 3, "ring": 1.3, "hanzi": 2.5, "fraction": 0.4}
+
 
 def character(writer: Writer, box: Box) -> None:
     """One Chinese character in the middle of a writing square."""
     chance = writer.chance
-    height = box.height * np.clip(0.5 * writer.height / writer.em, 0.38, 0.72)
+    height = box.height * np.clip(0.5 * writer.height / writer.em, 0.34, 0.72)
     x, y = np.array(box.centre) + chance.normal(2) * box.height * 0.04
     writer.write(words.hanzi(chance, 1), x - height * 0.48, y + height * 0.45, math.inf, height)
 
@@ -30,12 +32,16 @@ def answer(writer: Writer, box: Box) -> None:
         writer.line(x, y, x + (box.right - x) * chance.uniform(0.4, 1.05), height)
         return
     count = max(1, min(3, int(box.width / height / 0.8)))
-    kind = chance.among({"number": 4.0, "choice": 3.5, "sign": 3.5, "hanzi": 2.5, "fraction": 0.4})
+    kind = chance.among(ANSWERS)
     text = {
         "choice": chance.choice("AABBCCCDDEFTabcd"),
-        "sign": chance.choice("√√√√××<>=+-○○○○△△△□☆"),
+        "sign": chance.choice("√√√√××<>=+-○○△△△□☆"),
         "hanzi": words.hanzi(chance, chance.randint(1, count)),
     }.get(kind, words.number(chance)[: count + 1])
+    if kind == "ring":
+        radius = height * chance.uniform(0.45, 0.75)
+        loop(writer, np.array(box.centre), radius * chance.uniform(0.8, 1.2), radius)
+        return
     x = box.centre[0] - len(text) * height * (0.52 if kind == "hanzi" else 0.38)
     x += chance.gauss(0, 0.15) * em
     if kind == "fraction":
@@ -98,16 +104,26 @@ def cross(writer: Writer, word: Box) -> None:
         stroke(writer, centre + reach, centre - reach)
 
 
+def loop(writer: Writer, centre: Array, rx: float, ry: float) -> None:
+    """A ring. A careful one meets its own start, and only its uneven shape shows the hand."""
+    chance, careful = writer.chance, writer.chance.maybe(0.5)
+    turns = chance.uniform(0.98, 1.08) if careful else chance.uniform(0.85, 1.3)
+    angles = np.linspace(0, math.tau * turns, 72) + chance.uniform(0, math.tau)
+    radii = np.linspace(1, 1 + chance.gauss(0, 0.025 if careful else 0.13), len(angles))
+    unevenness = chance.uniform(0.04, 0.11) if careful else chance.uniform(0.04, 0.2)
+    for lobes in range(2, 7):
+        depth = unevenness * chance.uniform(0.3, 1.5) / lobes**1.2
+        radii += np.sin(angles * lobes + chance.uniform(0, math.tau)) * depth
+    path = np.stack([np.cos(angles) * rx, np.sin(angles) * ry], 1) * radii[:, None]
+    path = path @ (np.eye(2) + chance.normal(2, 2) * (0.04 if careful else 0.1))
+    writer.pen.sweep(path + centre + chance.normal(2) * writer.em * 0.12, writer.em, quick=careful)
+
+
 def ring(writer: Writer, word: Box) -> None:
     chance, em = writer.chance, writer.em
-    start = chance.uniform(0, math.tau)
-    rx, ry = word.width / 2 + em * chance.uniform(0.1, 0.5), em * chance.uniform(0.55, 1)
-    path = arc(0, 0, rx, ry, start, start + math.tau * chance.uniform(0.9, 1.25))
-    path *= np.linspace(1, 1 + chance.gauss(0, 0.13), len(path))[:, None]
-    lobes = np.linspace(0, chance.uniform(12, 22), len(path))[:, None] + chance.uniform(0, 6)
-    path *= 1 + np.sin(lobes) * chance.log_uniform(0.006, 0.07)
-    path = path @ (np.eye(2) + chance.normal(2, 2) * 0.1) + chance.normal(2) * em * 0.12
-    writer.pen.sweep(path + word.centre, em)
+    room = chance.log_uniform(0.1, 0.9)
+    ry = em * (0.5 + room * chance.uniform(0.5, 1.1))
+    loop(writer, np.array(word.centre), max(ry * 0.8, word.width / 2 + em * room), ry)
 
 
 def underline(writer: Writer, word: Box) -> None:
@@ -132,12 +148,13 @@ def strike(writer: Writer, word: Box) -> None:
 def divide(writer: Writer, word: Box) -> None:
     """An upright stroke, whole or in dashes, that parts syllables, phrases or digits."""
     chance = writer.chance
-    reach = heading(chance.gauss(85, 13)) * writer.em * chance.uniform(0.55, 1.2)
+    reach = heading(chance.gauss(90, 12)) * writer.em * chance.uniform(0.55, 1.25)
     centre = np.array((word.x + word.width * chance.random(), word.centre[1]))
-    dashes = chance.choice((1, 1, 2, 3, 4))
+    dashes = chance.choice((1, 1, 2, 3, 4, 5))
     for start in np.linspace(1, -1, dashes, endpoint=False):
-        top = centre + reach * start + chance.normal(2) * writer.em * 0.03
-        stroke(writer, top, top - reach * (2 if dashes == 1 else chance.uniform(1, 1.6) / dashes))
+        top = centre + reach * start + chance.normal(2) * writer.em * 0.04
+        dash = reach * (2 if dashes == 1 else chance.uniform(0.6, 1.6) / dashes)
+        stroke(writer, top, top - dash + chance.normal(2) * writer.em * 0.04)
 
 
 def scribble(writer: Writer, word: Box) -> None:
@@ -176,7 +193,7 @@ def note(writer: Writer, word: Box) -> None:
 MARKS: dict[Callable[[Writer, Box], None], float] = {
     tick: 4,
     cross: 1.2,
-    ring: 2.5,
+    ring: 3.5,
     underline: 2,
     strike: 1.3,
     divide: 2.4,
@@ -202,6 +219,11 @@ def mark_up(sheet: Sheet, chance: Chance) -> list[Pen]:
     for space in sheet.spaces:
         if chance.maybe(diligence):
             working(pupil if chance.maybe(0.85) else teacher, space)
+    choose = chance.among({ring: 8.0, tick: 2, strike: 0.7, cross: 0.5, underline: 0.7})
+    for mark, places, odds in ((choose, sheet.options, 0.5), (divide, sheet.numbers * 2, 0.35)):
+        for place in places:
+            if chance.maybe(diligence * odds):
+                mark(pupil if chance.maybe(0.75) else teacher, place)
     targets = sheet.words + [blank for blank in sheet.blanks if blank.width < 5 * sheet.em] * 3
     targets += [Box(*space.centre, sheet.em, sheet.em) for space in sheet.spaces] * 3
     for writer in (pupil, teacher):

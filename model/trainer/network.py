@@ -7,7 +7,9 @@ from torch.nn import functional
 from torch.nn.utils import fuse_conv_bn_eval
 
 WIDTHS = (16, 32, 64, 96)
-DEPTHS = (0, 1, 1, 3)
+DEPTHS = (0, 1, 2, 3)  # Residual blocks at each level, on the way down.
+UP_DEPTHS = (0, 1, 1)
+CONTEXT_REACH = 6  # Cells of 16 px.
 
 
 class Conv(nn.Module):
@@ -37,6 +39,26 @@ class Residual(nn.Module):
         return result
 
 
+class Context(nn.Module):
+    """Tells each cell what is in the lines round it, since a lone mark is judged against them."""
+
+    def __init__(self, width: int) -> None:
+        super().__init__()
+        self.first = Conv(width, width, 1)
+        self.second = Conv(width, width, 1, gain=0.3)
+
+    def forward(self, x: Tensor) -> Tensor:
+        found, side = self.first(x).relu_(), 2 * CONTEXT_REACH + 1
+        found = functional.max_pool2d(found, (1, side), 1, (0, CONTEXT_REACH))
+        found = functional.max_pool2d(found, (side, 1), 1, (CONTEXT_REACH, 0))
+        result: Tensor = (x + self.second(found)).relu_()
+        return result
+
+
+def residuals(width: int, depth: int) -> nn.Sequential:
+    return nn.Sequential(*(Residual(width) for _ in range(depth)))
+
+
 class Eraser(nn.Module):
     """Takes darkness (0 is paper, 1 is black) and labels each pixel.
 
@@ -50,12 +72,11 @@ class Eraser(nn.Module):
         self.down = nn.ModuleList(
             [Conv(3, WIDTHS[0], 4, 2), *(Conv(fine, coarse, 2, 2) for fine, coarse in steps)]
         )
-        self.blocks = nn.ModuleList(
-            nn.Sequential(*(Residual(width) for _ in range(depth)))
-            for width, depth in zip(WIDTHS, DEPTHS, strict=True)
-        )
+        self.blocks = nn.ModuleList(map(residuals, WIDTHS, DEPTHS))
+        self.bottom = nn.Sequential(Context(WIDTHS[-1]), *residuals(WIDTHS[-1], 2))
         self.narrow = nn.ModuleList(Conv(coarse, fine, 1) for fine, coarse in steps)
         self.up = nn.ModuleList(Conv(fine, fine) for fine, _ in steps)
+        self.up_blocks = nn.ModuleList(map(residuals, WIDTHS, UP_DEPTHS))
         self.ink = nn.Conv2d(WIDTHS[0], 8, 3, padding=1)
         self.size = nn.Conv2d(WIDTHS[-1], 1, 1)
 
@@ -75,8 +96,10 @@ class Eraser(nn.Module):
         for down, blocks in zip(self.down, self.blocks, strict=True):
             x = blocks(down(x).relu_())
             skips.append(x)
+        x = self.bottom(x)
         size = self.size(x)
         for level in reversed(range(len(self.up))):
             coarse = functional.interpolate(self.narrow[level](x), scale_factor=2)
             x = self.up[level]((skips[level] + coarse).relu_()).relu_()
+            x = self.up_blocks[level](x)
         return functional.pixel_shuffle(self.ink(x), 2), size

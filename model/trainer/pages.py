@@ -44,6 +44,14 @@ def lay(reflectance: Array, cover: Array, colour: Array) -> None:
     reflectance *= cv2.merge([1 - cover * (1 - channel) for channel in colour])
 
 
+def lay_dye(reflectance: Array, cover: Array, colour: Array, chance: Chance) -> None:
+    """A pen's dye shows a hue where it is thin, even if it is black where it is thick."""
+    powers = np.exp(chance.normal(3) * 0.12 + np.array((0.25, -0.1, 0)) * chance.uniform(-0.5, 1.2))
+    reflectance *= cv2.merge(
+        [1 - cover ** float(power) * (1 - tone) for tone, power in zip(colour, powers, strict=True)]
+    )
+
+
 def blemish(reflectance: Array, hand: Array, printed: Array, chance: Chance) -> None:
     """Adds show-through, dust, a crease or the desk. The desk must stay, so it counts as print."""
     if chance.maybe(0.3):
@@ -83,7 +91,7 @@ def make_page(seed: int) -> Page:
     black = ink(chance, "black")
     colours = {
         Plate.BLACK: black if chance.maybe(0.85) else ink(chance, "pencil") * 0.8,
-        Plate.COLOUR: ink(chance, chance.among({"colour": 5.0, "red": 1, "blue": 1.5, "black": 2})),
+        Plate.COLOUR: ink(chance, chance.among({"colour": 4.0, "red": 2, "blue": 2, "black": 2})),
         Plate.FAINT: ink(chance, "faint"),
         Plate.TINT: ink(chance, "tint"),
     }
@@ -108,10 +116,14 @@ def make_page(seed: int) -> Page:
             image = camera.reweigh(image, chance)
         cover = camera.coverage(image, where)
         hand |= cover > COVERED * 0.8
-        grain = chance.uniform(0, 0.3 if pen.kind == "pencil" else 0.12)
+        grain = chance.uniform(0, 0.4 if pen.kind == "pencil" or chance.maybe(0.2) else 0.12)
         cover *= np.clip(1 - np.abs(chance.field(PAGE, chance.uniform(1, 4))) * grain, 0.3, 1)
         as_print = pen.kind == "black" and chance.maybe(0.4)
-        lay(reflectance, cover, black if as_print else ink(chance, pen.kind))
+        colour = black if as_print else ink(chance, pen.kind)
+        if chance.maybe(0.3):
+            lay_dye(reflectance, cover, colour, chance)
+        else:
+            lay(reflectance, cover, colour)
 
     blemish(reflectance, hand, printed, chance)
     return Page(camera.photograph(reflectance, chance, em), hand, printed, em)

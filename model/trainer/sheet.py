@@ -59,6 +59,8 @@ class Sheet:
         self.squares: list[Box] = []  # Room for one Chinese character.
         self.spaces: list[Box] = []  # Room for working.
         self.words: list[Box] = []  # Print that might be ringed or underlined.
+        self.options: list[Box] = []  # One of several answers, or only its letter.
+        self.numbers: list[Box] = []  # Long enough to be parted into groups of digits.
 
     def stamp(self, image: Array, x: float, y: float, plate: Plate, knockout: bool = False) -> None:
         left, top = round(x), round(y)

@@ -1,6 +1,8 @@
 """Sets lines of print: prose, options, formulas and the blanks between them."""
 
 import string
+from dataclasses import replace
+from itertools import cycle
 from pathlib import Path
 
 import numpy as np
@@ -30,6 +32,9 @@ class Typesetter:
         self.blanks = chance.choice((1.5, 3, 6))  # Against 10 for words.
         self.chinese_pinyin = chance.maybe(0.4)
         self.script = chance.choice(fonts.SCRIPTS)
+        # The share of words in that script.
+        shares = (0.6, 1) if self.language == "other" else (0.02, 0.02, 0.02, 0.25)
+        self.foreign = chance.choice(shares)
         self.x = self.y = 0.0
         self.size = sheet.em
         self.plate = Plate.BLACK
@@ -55,6 +60,10 @@ class Typesetter:
             self.x += run.advance + self.tracking * size
         self.sheet.words.append(Box(start, y - 0.8 * size, self.x - start, 0.9 * size))
 
+    def since(self, left: float) -> Box:
+        """What has been set on this line from `left` to the cursor."""
+        return Box(left, self.y - 0.8 * self.size, self.x - left, 0.9 * self.size)
+
     def skip(self, low: float, high: float) -> None:
         self.x += self.size * self.chance.uniform(low, high)
 
@@ -64,14 +73,15 @@ class Typesetter:
 
     def word(self) -> None:
         chance = self.chance
-        if self.language == "chinese" and chance.maybe(0.9):
+        is_foreign = chance.maybe(self.foreign)
+        if self.language == "chinese" and not is_foreign and chance.maybe(0.93):
             self.put(words.hanzi(chance, chance.randint(1, 4)), self.chinese)
             if chance.maybe(0.03):
                 self.syllable()
             if chance.maybe(0.25):
                 self.put(chance.choice("，，，。。、？：；！“”《》…—"), self.chinese)
             return
-        if self.language == "other" or chance.maybe(0.03):
+        if is_foreign:
             letters = fonts.letters(self.other, *self.script[1:])
             if "ア" in letters:  # The long vowel is by far the commonest sign in katakana.
                 letters = letters + ["ー"] * 10
@@ -85,10 +95,13 @@ class Typesetter:
 
     def term(self) -> None:
         chance = self.chance
-        kind = chance.among({"number": 6.0, "variable": 4, "fraction": 1.3, "root": 0.5})
+        kind = chance.among({"number": 6, "long": 1, "variable": 4, "fraction": 1.3, "root": 0.5})
         start = self.x
         if kind == "number":
             self.put(chance.among({"": 12.0, "−": 1, "-": 1}) + words.number(chance))
+        elif kind == "long":
+            self.put(words.long_number(chance))
+            self.sheet.numbers.append(self.since(start))
         elif kind == "variable":
             self.put(words.variable(chance), self.italic)
             if chance.maybe(0.1):
@@ -183,6 +196,19 @@ class Typesetter:
         self.put(chance.choice([*forms, f"[{digit % 9}]", chance.choice(BULLETS)]))
         self.skip(0.1, 0.8)
 
+    def entry(self) -> None:
+        """What a cell or a box may hold that is as short as an answer."""
+        chance = self.chance
+        number = chance.choice(("", "", "", "−", "-")) + words.number(chance)[:2]
+        kind = chance.among({"number": 5, "sign": 2.5, "unknown": 3, "greek": 0.7})
+        if kind == "greek":
+            font = fonts.choose(chance, {"maths/KaTeX_Math-Italic*": 1, "s*/*-greek-400-*": 1})
+            self.put(chance.choice("αβγθλμπφω"), font)
+        elif kind == "unknown":
+            self.put(chance.choice("????xxxyabn"), chance.choice((None, None, self.italic)))
+        else:
+            self.put(chance.choice("ABCDTF<>=+×√/○△") if kind == "sign" else number)
+
     def answer(self, box: Box, printed: float = 0.2) -> None:
         """Leaves a place for handwriting, or prints in it, so that the place proves nothing."""
         if not self.chance.maybe(printed):
@@ -194,14 +220,12 @@ class Typesetter:
         if box.width > 2.5 * self.size:
             self.x = box.x + 0.3 * self.size
             size, self.size = self.size, self.size * self.chance.choice((1, 1, 0.8, 0.6))
-            self.chance.choice((self.word, self.word, self.term))()
+            self.chance.choice((self.word, self.term, self.entry))()
             self.size = size
         elif self.language == "chinese" and self.chance.maybe(0.4):
             self.put(words.hanzi(self.chance, 1), self.chinese)
         else:
-            self.put(
-                self.chance.choice([*"ABCDTF<>=+×√?/○△", *[words.number(self.chance)[:2]] * 14])
-            )
+            self.entry()
         self.x, self.y = cursor
 
     def blank(self) -> None:
@@ -243,10 +267,30 @@ class Typesetter:
                 self.emphasis(start)
 
     def options(self, right: float) -> None:
-        while self.x < right:
-            self.label()
-            self.chance.choice((self.word, self.term, self.formula))()
+        chance = self.chance
+        part = chance.choice((self.word, self.word, self.term, self.term, self.formula))
+        form = chance.choice(("{}.", "{}.", "{}", "({})", "{})", "□", "○", "", None))
+        for letter in cycle(chance.choice(("ABCD", "ABCD", "abcd", "1234"))):
+            start = self.x
+            if start >= right:
+                break
+            if form is None:
+                self.label()
+            elif form:
+                self.put(form.format(letter))
+                self.skip(0.2, 0.5)
+            label = self.since(start)
+            part()
+            self.sheet.options.append(label if form and chance.maybe(0.55) else self.since(start))
             self.skip(1, 4)
+
+    def lone(self, right: float) -> None:
+        """A page number, a mark in the margin or a stray term, with nothing to vouch for it."""
+        start = self.x
+        self.x = self.chance.uniform(start, max(start, right - 2 * self.size))
+        if self.x > start + 3 * self.size:
+            self.sheet.blanks.append(replace(self.since(start), width=self.x - start - self.size))
+        self.chance.choice((self.label, self.term, self.entry, self.word, self.symbols))()
 
     def sums(self, right: float) -> None:
         while self.x < right:

@@ -36,6 +36,11 @@ def number(chance: Chance) -> str:
     return f"{whole}.{chance.randrange(100)}" if chance.maybe(0.12) else whole
 
 
+def long_number(chance: Chance) -> str:
+    digits = chance.choices("0000123456789", k=chance.randint(4, 8))
+    return chance.choice("123456789") + "".join(digits)
+
+
 def word(chance: Chance) -> str:
     text = chance.choice(ENGLISH)
     if chance.maybe(0.25):

@@ -13,7 +13,7 @@ class Writer:
         self.chance = chance
         self.pen = pen
         self.em = em
-        self.height = em * chance.log_uniform(0.6, 1.5)
+        self.height = em * chance.log_uniform(0.6, 1.7)
         pen.width = min(pen.width, max(1.3, self.height * 0.115))  # Small writing takes a fine nib.
         self.mess = chance.uniform(0.15, 1.45) * chance.choice((0.45, 1, 1))
         self.slant = chance.gauss(0.08, 0.14)

@@ -70,6 +70,7 @@ test.each([false, true])(
     const saved = await save();
     const erased = { ...ERASED, working3: 'gone', figure: 'there', title: 'there' };
     expectInk(await fileOf(saved.editedPath), erased);
+    expectInk(await fileOf(saved.editedPath), { topOfRing: 'gone', ringedOption: 'there' });
     expectInk(await fileOf(saved.thumbnailPath), erased);
     expectInk(await fileOf(saved.writtenPath), AS_WRITTEN);
     expect(hidesAnything(saved)).toBe(true);

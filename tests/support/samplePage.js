@@ -12,6 +12,8 @@ export const SAMPLE = {
   working1: { x: 0.13, y: 0.178, w: 0.57, h: 0.132 },
   firstLine: { x: 0.14, y: 0.18, w: 0.34, h: 0.04 },
   lastLine: { x: 0.14, y: 0.266, w: 0.26, h: 0.04 },
+  topOfRing: { x: 0.26, y: 0.372, w: 0.08, h: 0.016 },
+  ringedOption: { x: 0.257, y: 0.393, w: 0.057, h: 0.016 },
   question3: { x: 0.07, y: 0.47, w: 0.76, h: 0.25 },
   figure: { x: 0.1, y: 0.52, w: 0.37, h: 0.19 },
   working3: { x: 0.53, y: 0.54, w: 0.27, h: 0.15 },
