@@ -55,14 +55,25 @@ def compress(image: Array, quality: int) -> Array:
     return np.asarray(cv2.imdecode(data, cv2.IMREAD_COLOR_RGB))
 
 
+def boost(image: Array, chance: Chance) -> Array:
+    """A scanning app's filter. Most even out the light first."""
+    black, white = chance.uniform(0, 0.5), chance.uniform(0.82, 1)
+    if chance.maybe(0.75):
+        cells = resized(image, 32, 32)
+        closed = cv2.morphologyEx(cells, cv2.MORPH_CLOSE, np.ones((5, 5), np.uint8))
+        paper = resized(blur(np.maximum(closed, 0.3), 1), len(image), len(image))
+    else:
+        paper, black = np.percentile(image[::4, ::4], 75, (0, 1)).astype(np.float32), black / 2
+    boosted: Array = (image / paper - black) / (white - black)
+    return boosted
+
+
 def develop(image: Array, chance: Chance) -> Array:
     """What a phone or a scanning app does to the sensor's picture. Returns 8-bit RGB."""
     if chance.maybe(0.4):
         image += (image - blur(image, chance.uniform(0.8, 2.5))) * chance.uniform(0.3, 1.4)
-    if chance.maybe(0.38):  # A scanning app's boost.
-        black, white = chance.uniform(0, 0.5), chance.uniform(0.82, 1)
-        paper = np.percentile(image[::4, ::4], 75, (0, 1)).astype(np.float32)
-        image = (image / paper - black) / (white - black)
+    if chance.maybe(0.38):
+        image = boost(image, chance)
     pixels: Array = (np.clip(image, 0, 1) ** chance.uniform(0.8, 1.4) * 255).astype(np.uint8)
     grey = cv2.cvtColor(cv2.cvtColor(pixels, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
     saturation = chance.among({1.0: 5.0, 0: 1.2, chance.log_uniform(0.4, 2): 4})

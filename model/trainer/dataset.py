@@ -18,8 +18,8 @@ from trainer.paper import darkness
 from trainer.sheet import PAGE
 
 # With smaller crops every pixel feels the padding, and the network misreads the inside of a tile.
-CROP = 192
-BATCH = 12
+CROP = 256
+BATCH = 8
 HAND, PRINT, BY_HAND, BY_PRINT = 1, 2, 4, 8  # Bits of a pixel's label. BY_ is on or touching.
 VISIBLE = 0.06  # Ink that the camera left fainter than this is labelled as paper.
 LOOK_AHEAD = 200

@@ -2,61 +2,15 @@
 
 import math
 from collections.abc import Callable
-from itertools import pairwise
 
 import cv2
 import numpy as np
 
 from trainer import fonts, words
 from trainer.arrays import Array, arc, resample, rounded
+from trainer.drafting import any_plate, arrow, arrowhead, bezier, caption, scatter, shade
 from trainer.sheet import Box, Plate
 from trainer.typesetter import Typesetter
-
-
-def scatter(setter: Typesetter, box: Box, count: int) -> Array:
-    return setter.chance.arrays.uniform((box.x, box.y), (box.right, box.bottom), (count, 2))
-
-
-def caption(setter: Typesetter, x: float, y: float, text: str | None = None) -> None:
-    chance = setter.chance
-    setter.x, setter.y = x - 0.3 * setter.size, y + 0.35 * setter.size
-    scale = chance.uniform(0.5, 1)
-    if text is None and chance.maybe(0.12):
-        setter.put(chance.choice(("{}", "{}(x)", "({})")).format(words.word(chance)), None, scale)
-    elif text is None and chance.maybe(0.65):
-        setter.put(chance.choice("ABCDEFGOPMNxyablαθ"), chance.choice((setter.italic, None)), 0.9)
-    else:
-        unit = chance.choice(("", "", "°", " cm", "m"))
-        setter.put(text or words.number(chance) + unit, None, max(scale, 0.7))
-
-
-def arrowhead(setter: Typesetter, start: Array, end: Array, plate: Plate) -> None:
-    chance = setter.chance
-    along = (end - start) / (np.hypot(*(end - start)) + 1e-6) * setter.size
-    along *= chance.uniform(0.3, 0.8)
-    across = along[::-1] * (1, -1) * chance.uniform(0.2, 0.45)
-    head = [end - along + across, end, end - along - across]
-    (setter.sheet.fill if chance.maybe(0.75) else setter.sheet.line)(head, plate)
-
-
-def arrow(setter: Typesetter, start: Array, end: Array) -> None:
-    setter.sheet.line([start, end], setter.plate)
-    arrowhead(setter, start, end, setter.plate)
-
-
-def shade(setter: Typesetter, path: Array) -> None:
-    chance, sheet = setter.chance, setter.sheet
-    if chance.maybe(0.4):
-        sheet.fill(path, chance.among({Plate.TINT: 4.0, Plate.COLOUR: 1, Plate.FAINT: 1}))
-        return
-    inside = np.zeros_like(sheet.plates[0])
-    cv2.fillPoly(inside, [path.astype(np.int32)], 255)
-    hatching, side = np.zeros_like(inside), len(inside)
-    pitch, width = max(5, round(setter.size * chance.log_uniform(0.12, 1.2))), chance.randint(1, 2)
-    for lean in chance.sample((-side, 0, side), chance.choice((1, 2)), counts=(2, 1, 2)):
-        for x in range(-side, 2 * side, pitch):
-            cv2.line(hatching, (x, 0), (x + lean, side), 255, width, cv2.LINE_AA)
-    sheet.stamp(hatching & inside, 0, 0, setter.plate)
 
 
 def swatch(setter: Typesetter, box: Box) -> None:
@@ -72,7 +26,7 @@ def drawing(setter: Typesetter, box: Box) -> None:
     anchors = scatter(setter, box, 5)
     for _ in range(chance.randint(3, 7)):
         a, b, c = (anchors[i] for i in chance.sample(range(5), 3))
-        plate = Plate.COLOUR if chance.maybe(0.25) else setter.plate
+        plate = any_plate(setter, 0.25)
         weight = chance.choice((0.6, 1, 1, 1, 1.5, 2.5, 3.5))
         dash = size * chance.uniform(0.08, 0.4) * chance.maybe(0.2)
         match chance.among({"line": 4.0, "arcs": 3, "curve": 1, "outline": 1.5}):
@@ -84,8 +38,7 @@ def drawing(setter: Typesetter, box: Box) -> None:
                 radii = radius + np.arange(chance.choice((1, 1, 1, 2, 3))) * size * 0.2
                 paths = [arc(a[0], a[1], r, r, start, end) for r in radii]
             case "curve":
-                t = np.linspace(0, 1, 60)[:, None]
-                paths = [(1 - t) ** 2 * a + 2 * t * (1 - t) * c + t * t * b]
+                paths = [bezier(a, c, c, b)]
             case _:
                 frame = Box(a[0], a[1], *size * chance.arrays.uniform(1, 4, 2))
                 paths = [rounded(resample(frame.outline, size / 2), chance.choice((0, 3)))]
@@ -155,57 +108,6 @@ def solid(setter: Typesetter, box: Box) -> None:
     caption(setter, face.right + setter.size, face.centre[1])
 
 
-def graph(setter: Typesetter, box: Box) -> None:
-    chance, sheet, size = setter.chance, setter.sheet, setter.size
-    x0, y0 = box.x + box.width * chance.uniform(0, 0.5), box.y + box.height * chance.uniform(0.5, 1)
-    arrow(setter, np.array((box.x, y0)), np.array((box.right, y0)))
-    arrow(setter, np.array((x0, box.bottom)), np.array((x0, box.y)))
-    caption(setter, x0 - size * 0.6, box.y)
-    step, gridded = size * chance.uniform(1, 2.2), chance.maybe(0.3)
-    for index, x in enumerate(np.arange(box.x, box.right - step, step)):
-        sheet.line([(x, y0), (x, y0 - size * 0.25)], setter.plate)
-        caption(setter, float(x), y0 + size * 0.7, str(index - 2))
-        if gridded:
-            y = min(box.bottom, box.y + index * step)
-            sheet.line([(x, box.y), (x, box.bottom)], Plate.FAINT)
-            sheet.line([(box.x, y), (box.right, y)], Plate.FAINT)
-    t = np.linspace(-1, 1, 80)
-    for _ in range(chance.randint(1, 3)):
-        wave = np.sin(t * chance.uniform(2, 7) + chance.random())
-        forms = (2 * t * t - 1, wave * 0.6, wave, t, t**3, 0.25 / (t + 1.13) - 1, np.abs(t) - 0.5)
-        ys = box.centre[1] + chance.choice(forms) * box.height * chance.choice((-0.45, 0.45))
-        curve = np.stack([box.centre[0] + t * box.width * chance.uniform(0.2, 0.45), ys], 1)
-        plate = Plate.COLOUR if chance.maybe(0.55) else setter.plate
-        sheet.line(curve[:: chance.choice((1, 1, 1, 13))], plate, chance.log_uniform(0.7, 2.4))
-        x, y = curve[chance.randrange(80)]
-        if chance.maybe(0.5):
-            sheet.fill(arc(x, y, size * 0.12, size * 0.12), plate)
-
-
-def chart(setter: Typesetter, box: Box) -> None:
-    """Bars or marked points in a frame, with a small title."""
-    chance, sheet, size = setter.chance, setter.sheet, setter.size
-    count = chance.randint(3, 8)
-    xs = np.linspace(box.x + size, box.right - size, count)
-    points = np.stack([xs, scatter(setter, box, count)[:, 1]], 1)
-    sheet.line(box.outline[chance.choice((0, 2)) :], setter.plate)
-    plate, bars = chance.choice((setter.plate, Plate.COLOUR)), chance.maybe(0.4)
-    if not bars or chance.maybe(0.3):
-        sheet.line(rounded(points, chance.choice((0, 0, 4))), setter.plate)
-    for x, y in points:
-        if bars:
-            bar = Box(x - size * 0.6, y, size * 1.2, box.bottom - y).outline
-            sheet.line(bar, setter.plate)
-            if chance.maybe(0.5):
-                shade(setter, bar)
-        else:
-            marker = arc(x, y, size * 0.2, size * 0.2)
-            chance.choice((sheet.fill, sheet.line))(marker, plate)
-    setter.x, setter.y, setter.size = box.centre[0], box.bottom + size * 0.8, size * 0.6
-    setter.word()
-    setter.size = size
-
-
 def rays(setter: Typesetter, box: Box) -> None:
     """Long slanting lines and curves, which are easily taken for a teacher's tick, and springs."""
     chance, size = setter.chance, setter.size
@@ -222,26 +124,6 @@ def rays(setter: Typesetter, box: Box) -> None:
         setter.sheet.line(path, setter.plate)
         if chance.maybe(0.5):
             caption(setter, *(path[-1] + along * size * 0.6))
-
-
-def diagram(setter: Typesetter, box: Box) -> None:
-    """Labelled nodes and arrows, as in flow charts, circuits and number bonds."""
-    chance, size = setter.chance, setter.size
-    nodes = scatter(setter, box, chance.randint(2, 5))
-    for start, end in pairwise(nodes):
-        gap = (end - start) / np.hypot(*(end - start)) * size
-        if chance.maybe(0.4):
-            arrow(setter, start + gap, end - gap)
-        elif chance.maybe(0.7):
-            setter.sheet.line([start + gap, end - gap], setter.plate)
-        else:
-            elbow = [start + (size, 0), (end[0], start[1]), end - (0, size)]
-            setter.sheet.line(rounded(elbow, chance.choice((0, 4))), setter.plate)
-    for x, y in nodes:
-        node = Box(x - size * 0.8, y - size * 0.8, size * 1.6, size * 1.6)
-        ring = arc(x, y, size * chance.choice((0.8, 0.8, 1.5)), size * 0.8)
-        setter.sheet.line(chance.choice((node.outline, ring)), setter.plate)
-        setter.answer(node, 0.6)
 
 
 def table(setter: Typesetter, box: Box) -> None:
@@ -399,10 +281,7 @@ def picture(setter: Typesetter, box: Box) -> None:
 FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     geometry: 4,
     solid: 1,
-    graph: 4.5,
-    chart: 1.5,
     rays: 2,
-    diagram: 2,
     table: 4.5,
     writing_grid: 1,
     shapes: 2,

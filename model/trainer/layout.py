@@ -1,12 +1,28 @@
 """Lays out a worksheet, from the top down."""
 
+from collections.abc import Callable
+
 import numpy as np
 
 from trainer.arrays import resample, rounded
 from trainer.chance import Chance
+from trainer.diagrams import DIAGRAMS
 from trainer.figures import FIGURES, writing_grid
+from trainer.lookalikes import LOOKALIKES, quiz, ringed
+from trainer.plots import PLOTS
 from trainer.sheet import SIDE, Box, Plate, Sheet
 from trainer.typesetter import Typesetter
+
+LINES: dict[Callable[[Typesetter, float], None], float] = {
+    Typesetter.prose: 10,
+    Typesetter.options: 4,
+    Typesetter.sums: 3,
+    Typesetter.lone: 1.5,
+    Typesetter.pinyin: 0.5,
+    Typesetter.code: 0.7,
+    quiz: 4.5,
+    ringed: 1.8,
+}
 
 
 def text_row(setter: Typesetter, top: float, left: float, right: float, leading: float) -> float:
@@ -23,12 +39,22 @@ def text_row(setter: Typesetter, top: float, left: float, right: float, leading:
         else:
             setter.knockout = style == "reversed"
             sheet.fill(shape, setter.plate if setter.knockout else Plate.TINT)
-    kinds = {setter.prose: 10.0, setter.options: 4, setter.sums: 3, setter.lone: 1.5}
-    chance.among(kinds | {setter.pinyin: 0.5, setter.code: 0.7})(end)
+    chance.among(LINES)(setter, end)
     setter.knockout = False
     if setter.x < SIDE - 3 * setter.size:
         sheet.blanks.append(Box(setter.x, top, SIDE - setter.x, height))
     return height
+
+
+def figure(setter: Typesetter, box: Box) -> None:
+    """Figures are often drawn apart and scaled to fit, so their type and lines may be finer."""
+    chance, sheet = setter.chance, setter.sheet
+    usual = setter.size, sheet.line_width
+    if chance.maybe(0.3):
+        setter.size *= chance.uniform(0.5, 0.9)
+        sheet.line_width *= chance.uniform(0.4, 1)
+    chance.among(FIGURES | PLOTS | DIAGRAMS | LOOKALIKES)(setter, box)
+    setter.size, sheet.line_width = usual
 
 
 def figure_row(setter: Typesetter, top: float, left: float) -> float:
@@ -36,9 +62,9 @@ def figure_row(setter: Typesetter, top: float, left: float) -> float:
     height = min(SIDE, setter.size * chance.uniform(3.5, 11 if chance.maybe(0.75) else 18))
     while left < SIDE * 0.8:
         box = Box(left, top + setter.size * 0.4, height * chance.uniform(0.9, 2), height)
-        if chance.maybe(0.85):
-            chance.among(FIGURES)(setter, box)
-        if chance.maybe(0.15):
+        if chance.maybe(0.93):
+            figure(setter, box)
+        if chance.maybe(0.2):
             setter.sheet.spaces.append(box)
         left = box.right + setter.size * chance.uniform(1, 3)
     return height + setter.size
@@ -71,7 +97,7 @@ def worksheet(chance: Chance, em: float) -> Sheet:
     margin = chance.uniform(-2 * em, SIDE * 0.15)
     kinds = {
         "text": 7.0,
-        "figure": chance.choice((0.3, 1.5, 5)),
+        "figure": chance.choice((0.3, 2, 7)),
         "working": chance.choice((1, 2, 4)),
     }
     kinds["squares"] = chance.choice((0, 3)) if setter.language == "chinese" else 0

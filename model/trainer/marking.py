@@ -12,7 +12,7 @@ from trainer.pen import Pen
 from trainer.sheet import SIDE, Box, Sheet
 from trainer.writer import Writer
 
-ANSWERS = {"number": 4, "choice": 3.5, "sign": 3, "ring": 1.3, "hanzi": 2.5, "fraction": 0.4}
+ANSWERS = {"number": 4, "choice": 3.5, "sign": 3, "ring": 2, "hanzi": 2.5, "fraction": 0.4}
 
 
 def character(writer: Writer, box: Box) -> None:

@@ -92,6 +92,7 @@ def make_page(seed: int) -> Page:
     colours = {
         Plate.BLACK: black if chance.maybe(0.85) else ink(chance, "pencil") * 0.8,
         Plate.COLOUR: ink(chance, chance.among({"colour": 4.0, "red": 2, "blue": 2, "black": 2})),
+        Plate.SECOND_COLOUR: ink(chance, chance.choice(("colour", "red", "blue"))),
         Plate.FAINT: ink(chance, "faint"),
         Plate.TINT: ink(chance, "tint"),
     }
@@ -99,7 +100,7 @@ def make_page(seed: int) -> Page:
         image = sheet.plates[plate]
         if not image.any():
             continue
-        if plate == Plate.BLACK and em > 14 and chance.maybe(0.5):
+        if plate < Plate.FAINT and em > 14 and chance.maybe(0.45):
             image = camera.reweigh(image, chance)
         cover = camera.coverage(image, where)
         if plate != Plate.TINT:

@@ -17,8 +17,9 @@ SUBPIXEL_BITS = 4
 class Plate(IntEnum):
     BLACK = 0
     COLOUR = 1
-    FAINT = 2  # Guide lines.
-    TINT = 3  # Shaded panels, which count as paper.
+    SECOND_COLOUR = 2
+    FAINT = 3  # Guide lines.
+    TINT = 4  # Shaded panels, which count as paper.
 
 
 @dataclass(frozen=True)
@@ -27,6 +28,11 @@ class Box:
     y: float
     width: float
     height: float
+
+    @staticmethod
+    def about(centre: ArrayLike, rx: float, ry: float) -> "Box":
+        x, y = np.asarray(centre)
+        return Box(x - rx, y - ry, 2 * rx, 2 * ry)
 
     @property
     def right(self) -> float:

@@ -110,7 +110,10 @@ class Typesetter:
             scale, ends = chance.uniform(0.7, 1), []
             for rise in (0.5, 0.15 - 0.75 * scale):
                 self.x = start + 0.15 * self.size
-                self.put(words.number(chance)[:2], None, scale, rise)
+                if chance.maybe(0.3):
+                    self.put(words.variable(chance), self.italic, scale, rise)
+                else:
+                    self.put(words.number(chance)[:2], None, scale, rise)
                 ends.append(self.x)
             self.x = max(ends) + 0.15 * self.size
             self.rule(start, self.x, 0.3)
@@ -228,10 +231,10 @@ class Typesetter:
             self.entry()
         self.x, self.y = cursor
 
-    def blank(self) -> None:
+    def blank(self, kind: str | None = None, widest: float = 14) -> None:
         chance, size = self.chance, self.size
-        kind = chance.among({"rule": 4.0, "brackets": 4, "box": 1, "ring": 0.8, "bare": 1})
-        widest = {"rule": 14, "brackets": 4, "bare": 5}.get(kind, 1.7)
+        kind = kind or chance.among({"rule": 4.0, "brackets": 4, "box": 1, "ring": 0.8, "bare": 1})
+        widest = min(widest, {"rule": 14, "brackets": 4, "bare": 5}.get(kind, 1.7))
         width = size * chance.log_uniform(2 if kind == "rule" else 1.2, widest)
         wide = self.language == "chinese" and chance.maybe(0.6)
         if kind == "brackets":
@@ -246,7 +249,8 @@ class Typesetter:
         elif kind == "box":
             self.sheet.line(box.outline, self.plate)
         elif kind == "ring":
-            self.sheet.line(arc(*box.centre, width / 2, min(width / 2, 0.7 * size)), self.plate)
+            ring = arc(*box.centre, width / 2, min(width / 2, 0.7 * size))
+            self.sheet.line(ring, self.plate, chance.log_uniform(0.8, 1.8))
         self.answer(box)
         if chance.maybe(0.3):
             self.put(chance.choice(".,"))

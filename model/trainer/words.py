@@ -27,6 +27,7 @@ ENGLISH = """
     answer question choose complete calculate value equal area angle length figure total solve
     explain graph speed energy quickly jump zero school friend yesterday happy cm kg ml
 """.split()
+GROUPS = ("O", "OH", "H", "N", "Cl", "Br", "CH₃")
 TONED = {"a": "āáǎà", "e": "ēéěè", "i": "īíǐì", "o": "ōóǒò", "u": "ūúǔù"}
 ONSETS = "b p m f d t n l g k h j q x zh ch sh r z c s y w ji xi qi gu hu li".split()
 
