@@ -33,6 +33,7 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
+      backBehavior="history"
       tabBar={renderTabBar}
       layout={renderScenes}
       screenLayout={renderScene}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import * as app from '../support/app';
 import { add, reopen, setNow, tables, TODAY } from '../support/notebook';
@@ -83,6 +84,15 @@ test('a row opens a name that All has not seen yet', async () => {
   expect(questions()).toEqual(['Newest']);
   expect(app.button('Reason filter: Rushed')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('the system’s Back leads from the items of a row to Stats', async () => {
+    await app.tap('Slip, 2 items');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await app.settle();
+    expect(screen.getByRole('tab', { name: 'Stats' })).toBeSelected();
+  });
+}
 
 test('a paper from weak areas holds the rated items of the filter, the weakest first', async () => {
   await app.tap('A paper from my weak areas');
