@@ -134,6 +134,21 @@ test('a long run shows its progress, and Cancel leaves the page as it was', asyn
   ]);
 });
 
+test('Back takes back a Next that waits for the model, and the erasing goes on', async () => {
+  await openSample();
+  await tap('AI brush');
+  let resume;
+  runtime.onRun = () => runtime.runs === 3 && new Promise((resolve) => (resume = resolve));
+  await tap('Erase all handwriting');
+  await tap('Next');
+  await tap('Back');
+
+  act(() => resume());
+  await settle();
+  await tap('Keep editing');
+  expect([findsButton('Save'), isWritten(SAMPLE.firstLine)]).toEqual([null, false]);
+});
+
 test('if the model cannot load, the brush is disabled with a message and the rest works', async () => {
   runtime.canLoad = false;
   await openSample();

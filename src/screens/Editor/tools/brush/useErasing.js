@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useNotebook } from '../../../../components/data/useNotebook';
+import { useBackGuard } from '../../../../components/hooks/useBackGuard';
 import { useLatest } from '../../../../components/hooks/useLatest';
 import { faultOf, logUnexpected } from '../../../../notebook/NotebookError';
 
@@ -98,6 +99,11 @@ export function useErasing(side, onEdit) {
     }
   }, [afterwards, stroke]);
 
+  useBackGuard(() => {
+    setAfterwards(null);
+    return true;
+  });
+
   return {
     waiting,
     isAwaited: afterwards !== null,
@@ -115,7 +121,7 @@ export function useErasing(side, onEdit) {
       setWaiting((strokes) => [...strokes, next]);
     },
 
-    /** @param {() => void} action Never runs if a stroke fails or is cancelled first. */
+    /** @param {() => void} action Never runs if a stroke fails, or Cancel or Back comes first. */
     whenDone: (action) => (stroke ? setAfterwards({ action }) : action()),
   };
 }
