@@ -86,7 +86,7 @@ test('check 10: an ODT has 5 numbered questions in the chosen order', async () =
 
   const [{ name, bytes }] = documents.shared;
   const { headings, lists } = readOdt(bytes);
-  expect([name, headings[0]]).toEqual(['Mock exam 2027-01-05.odt', 'Mock exam']);
+  expect([name, headings[0]]).toEqual(['Mock exam with answers 2027-01-05.odt', 'Mock exam']);
   expect(lists[0]).toEqual([['Q2'], ['Q1', '[picture]'], ['Q4'], ['Q6'], ['Q5']]);
   expect(lists[1].map((paragraphs) => paragraphs.at(-1))).toEqual(['A2', 'A1', 'A4', 'A6', 'A5']);
 });

@@ -284,6 +284,16 @@ describe('typed text stays text', () => {
   });
 });
 
+test('the name of a paper says that it has the answers, even after the longest title', async () => {
+  const ids = [await add(notebook, { questionText: 'Why?' })];
+  const nameFor = async (title) =>
+    (await exportPaper(notebook, ids, { title, withAnswers: true })).name;
+  expect(await nameFor('Mock')).toBe('Mock with answers 2027-01-05.pdf');
+  const name = await nameFor('题'.repeat(80));
+  expect(name).toMatch(/^题+ with answers 2027-01-05.pdf$/u);
+  expect(Buffer.byteLength(name)).toBeLessThan(255);
+});
+
 test('words that Helvetica lacks are drawn at 300 dpi, between those that can be selected', async () => {
   const id = await add(notebook, { questionText: 'Show that √λ ≥ Ж for all x' });
   const { pages, lines, jpegs } = readPdf((await exportPdf(notebook, 'questions', [id])).bytes);

@@ -10,6 +10,7 @@ export const printedWords = (t) => ({
   name: t('printed.name'),
   date: t('printed.date'),
   answerKey: t('printed.answerKey'),
+  withAnswers: t('printed.withAnswers'),
   answer: t('sides.answer'),
   note: t('fields.note'),
   noAnswer: t('content.noAnswer'),

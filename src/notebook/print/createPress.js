@@ -1,5 +1,6 @@
 import { createPrintPainter } from './createPrintPainter';
 import { MIME_TYPES } from './design';
+import { dayOf } from '../days';
 import { writeOutgoing } from '../outgoing';
 import { progressOf, stretchOf } from '../progress';
 import { compose } from './layout/compose';
@@ -49,7 +50,10 @@ export function createPress({ db, device, painter: images }) {
       const now = device.now();
       const format = order.kind === 'paper' ? order.format : 'pdf';
       const printout = await compose(parts, order, words, stretchOf(watcher, 0, COMPOSING));
-      const kind = { name: fileNameOf(printout.title, now, format), mimeType: MIME_TYPES[format] };
+      // A paper and its twin with the key must not be taken for each other.
+      const key = order.kind === 'paper' && order.withAnswers ? `${words.withAnswers} ` : '';
+      const name = fileNameOf(printout.title, `${key}${dayOf(now)}.${format}`);
+      const kind = { name, mimeType: MIME_TYPES[format] };
 
       return writeOutgoing(device.exchange, kind, async (file) => {
         const painter = createPrintPainter(parts, words);

@@ -14,6 +14,8 @@ export type Words = {
   name: string;
   date: string;
   answerKey: string;
+  /** In the name of a paper's file. */
+  withAnswers: string;
   answer: string;
   note: string;
   noAnswer: string;

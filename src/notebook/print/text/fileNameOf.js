@@ -1,19 +1,17 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { onOneLine } from './paragraphs';
-import { dayOf } from '../../days';
 import { cleanName } from '../../text/cleaning';
 
-// File systems allow 255 bytes, and a UTF-16 unit takes up to three.
+// File systems allow 255 bytes, a UTF-16 unit takes up to three, and the ending up to 30.
 const MOST_UNITS = 75;
 
 /**
  * A name that every system takes, from any title.
  * @param {string} title
- * @param {number} now
- * @param {string} extension
+ * @param {string} ending Follows the title, and is never cut.
  */
-export function fileNameOf(title, now, extension) {
+export function fileNameOf(title, ending) {
   const safe = cleanName(onOneLine(title).replace(/[/\\:*?"<>|]/g, ' ')).replace(/^[. ]+/, '');
   let start = '';
   for (const character of splitGraphemes(safe)) {
@@ -22,5 +20,5 @@ export function fileNameOf(title, now, extension) {
     }
     start += character;
   }
-  return `${start.trim()} ${dayOf(now)}.${extension}`.trim();
+  return `${start.trim()} ${ending}`.trim();
 }
