@@ -111,24 +111,25 @@ def solid(setter: Typesetter, box: Box) -> None:
 def rays(setter: Typesetter, box: Box) -> None:
     """Long slanting lines and curves, which are easily taken for a teacher's tick, and springs."""
     chance, size = setter.chance, setter.size
-    for _ in range(chance.randint(2, 4)):
-        angle, length = chance.uniform(-1.4, 0.7), box.height * chance.uniform(0.4, 0.7)
+    plate, weight = any_plate(setter, 0.3), chance.log_uniform(0.7, 2.2)
+    for _ in range(chance.randint(1, 4)):
+        angle, length = chance.uniform(-1.4, 1.1), box.height * chance.uniform(0.15, 0.7)
         along = np.array((math.cos(angle), math.sin(angle)))
         t: Array = np.linspace(-length, length, max(12, round(length / size * 10)))
-        offset: Array = t * t / length * chance.choice((0, 0, 0, chance.uniform(-0.4, 0.4)))
+        offset: Array = t * t / length * chance.choice((0, 0, chance.uniform(-0.6, 0.6)))
         if chance.maybe(0.2):
             along = np.array(chance.choice(((1, 0), (0, 1))))
             offset = (np.arange(len(t)) % 2 - 0.5) * size * 0.8 * (np.abs(t) < size)
-        centre = box.centre + chance.normal(2) * size
+        centre = box.centre + chance.normal(2) * size * chance.choice((1, 2.5))
         path = centre + np.outer(t, along) + np.outer(offset, along[::-1] * (1, -1))
-        setter.sheet.line(path, setter.plate)
+        setter.sheet.line(path, plate, weight)
         if chance.maybe(0.5):
             caption(setter, *(path[-1] + along * size * 0.6))
 
 
 def table(setter: Typesetter, box: Box) -> None:
     chance, sheet = setter.chance, setter.sheet
-    width, height = setter.size * chance.uniform(1.6, 5), setter.size * chance.uniform(1.4, 2.4)
+    width, height = setter.size * chance.uniform(1.6, 6.5), setter.size * chance.uniform(1.3, 2.4)
     printed = chance.uniform(0.3, 1)
     for row in range(max(1, int(box.height / height))):
         tinted = chance.maybe(0.15)
@@ -281,7 +282,7 @@ def picture(setter: Typesetter, box: Box) -> None:
 FIGURES: dict[Callable[[Typesetter, Box], None], float] = {
     geometry: 4,
     solid: 1,
-    rays: 2,
+    rays: 3.5,
     table: 4.5,
     writing_grid: 1,
     shapes: 2,

@@ -100,7 +100,7 @@ def worksheet(chance: Chance, em: float) -> Sheet:
         "figure": chance.choice((0.3, 2, 7)),
         "working": chance.choice((1, 2, 4)),
     }
-    kinds["squares"] = chance.choice((0, 3)) if setter.language == "chinese" else 0
+    kinds["squares"] = chance.choice((0, 4.5)) if setter.language == "chinese" else 0
     if chance.maybe(0.12):
         x = margin - em * 0.7
         sheet.line([(x, 0), (x, SIDE)], chance.choice(list(Plate)), chance.uniform(1, 3))

@@ -74,8 +74,9 @@ def heading(degrees: float) -> Array:
 
 
 def stroke(writer: Writer, start: Array, end: Array) -> None:
-    """A line as straight as a free hand makes it."""
-    bow = writer.chance.normal(2) * np.hypot(*(end - start)) * 0.06
+    """A line as straight as a free hand makes it, which is never quite."""
+    bend = writer.chance.log_uniform(0.025, 0.14) * writer.chance.choice((-1, 1))
+    bow = (end - start)[::-1] * (bend, -bend) + (end - start) * writer.chance.gauss(0, 0.1)
     writer.pen.sweep(rounded([start, (start + end) / 2 + bow, end], 3), writer.em)
 
 

@@ -51,7 +51,7 @@ class Pen:
         for rate, depth in ((0.7, 0.09), (2.5, 0.025)):
             phase = along * rate * self.chance.uniform(0.6, 1.6) + self.chance.normal(2) * 3
             points += np.sin(phase) * em * depth * tremor
-        lift = self.chance.uniform(0, 0.7 if quick else 0.35)
+        lift = self.chance.uniform(0.1, 0.7) if quick else self.chance.uniform(0, 0.35)
         self.draw(points, np.zeros(len(points), int), lift)
 
     def plate(self) -> Array:

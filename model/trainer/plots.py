@@ -115,7 +115,8 @@ def series(setter: Typesetter, box: Box) -> None:
                 sheet.line([(x, y), (x, box.bottom)], plate, weight)
         elif join != "none":
             sheet.line(points, plate, weight, size * 0.25 * chance.maybe(0.15))
-        if join == "none" or (join != "curve" and chance.maybe(0.65)):
+        if join == "none" or chance.maybe(0.25 if join == "curve" else 0.65):
+            points = points[:: chance.randint(3, 12) if join == "curve" else 1]
             marker, radius = chance.choice(MARKERS), size * chance.uniform(0.12, 0.3)
             for point in points:
                 tall = chance.uniform(0.5, 3) if marker is ERROR_BAR else 1

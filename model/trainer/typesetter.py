@@ -28,7 +28,7 @@ class Typesetter:
     def __init__(self, sheet: Sheet, chance: Chance) -> None:
         self.sheet = sheet
         self.chance = chance
-        self.language = chance.among({"chinese": 5.0, "english": 4, "other": 2})
+        self.language = chance.among({"chinese": 5.0, "english": 3.5, "other": 2.5})
         self.blanks = chance.choice((1.5, 3, 6))  # Against 10 for words.
         self.chinese_pinyin = chance.maybe(0.4)
         self.script = chance.choice(fonts.SCRIPTS)
@@ -223,7 +223,7 @@ class Typesetter:
         if box.width > 2.5 * self.size:
             self.x = box.x + 0.3 * self.size
             size, self.size = self.size, self.size * self.chance.choice((1, 1, 0.8, 0.6))
-            self.chance.choice((self.word, self.term, self.entry))()
+            self.chance.choice((self.word, self.word, self.term, self.entry))()
             self.size = size
         elif self.language == "chinese" and self.chance.maybe(0.4):
             self.put(words.hanzi(self.chance, 1), self.chinese)
