@@ -1,5 +1,8 @@
 """eraser.tflite keeps the contract in README.md."""
 
+import math
+from collections.abc import Callable
+
 import cv2
 import numpy as np
 import pytest
@@ -76,3 +79,30 @@ def test_a_tick_goes_without_a_ghost(model: Model, ink: tuple[int, int, int]) ->
     cv2.polylines(photo, [np.rint(tick * 16).astype(np.int32)], False, ink, 2, cv2.LINE_AA, 4)
     photo[220:] = blur(photo[220:], 0.6)
     assert np.abs(model.erase(photo).astype(int) - worksheet()).max() <= 3
+
+
+def plotted_crosses(pen: ImageDraw.ImageDraw) -> None:
+    pen.line([(160, 420), (160, 900), (900, 900)], "#232323", 3)
+    for step in range(1, 15):
+        x, y = 160 + step * 50, 880 - 400 * math.exp(-(((step - 8) / 3.5) ** 2))
+        pen.line([(x, 900), (x, 885)], "#232323", 3)
+        for lean in (-10, 10):
+            pen.line([(x - 10, y - lean), (x + 10, y + lean)], "#c82828", 3)
+
+
+def ringed_words(pen: ImageDraw.ImageDraw) -> None:
+    for x, y, word in ((500, 520, "plants"), (280, 800, "rabbit"), (720, 800, "mouse")):
+        pen.text((x, y), word, "#232323", ImageFont.load_default(40), "mm")
+        pen.ellipse((x - 110, y - 45, x + 110, y + 45), None, "#232323", 3)
+    for side in (-1, 1):
+        pen.line([(500 + side * 34, 563), (500 + side * 186, 757)], "#232323", 3)
+
+
+@pytest.mark.parametrize("figure", [plotted_crosses, ringed_words])
+def test_a_figure_shaped_like_marking_is_untouched(
+    model: Model, figure: Callable[[ImageDraw.ImageDraw], None]
+) -> None:
+    twice = Image.fromarray(worksheet()).resize((1024, 1024))
+    figure(ImageDraw.Draw(twice))
+    photo = blur(np.array(twice.reduce(2)), 0.5)
+    np.testing.assert_array_equal(model.erase(photo), photo)

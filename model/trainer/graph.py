@@ -20,9 +20,9 @@ class Thresholds:
     In such a tile, ink goes if it is `likely` handwriting and joins a patch that is `fairly` so.
     """
 
-    sure: float = 0.98
+    sure: float = 0.96
     sure_pixels: int = 30
-    fairly: float = 0.85
+    fairly: float = 0.75
     fair_pixels: int = 10
     likely: float = 0.3
     reach: int = 7  # The side of a patch, in cells of 4 px.
