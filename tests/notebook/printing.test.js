@@ -205,7 +205,7 @@ describe('an exam paper', () => {
     const values = (file, tag, attribute) =>
       find(file, tag).map((node) => node.getAttribute(attribute));
 
-    expect(name).toBe('Maths practice paper 2027-01-05.odt');
+    expect(name).toBe('Maths practice paper with answers 2027-01-05.odt');
     expect(bytes.toString('latin1', 30, 77)).toBe(
       'mimetypeapplication/vnd.oasis.opendocument.text',
     );
