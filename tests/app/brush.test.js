@@ -30,6 +30,19 @@ async function openSample() {
   await pick('Camera', { bytes: samplePage() });
 }
 
+/** Holds the model at its third run, and returns what lets it go on. */
+async function eraseAllAndStall() {
+  await openSample();
+  await tap('AI brush');
+  let release;
+  runtime.onRun = () => runtime.runs === 3 && new Promise((resolve) => (release = resolve));
+  await tap('Erase all handwriting');
+  return async () => {
+    act(() => release());
+    await settle();
+  };
+}
+
 test('12. the brush removes the painted handwriting, and Revert restores the original', async () => {
   await openSample();
   expect(runtime.loads).toBe(0);
@@ -115,18 +128,13 @@ test('one Erase all serves each question of the page, and Reveal brings the writ
 });
 
 test('a long run shows its progress, and Cancel leaves the page as it was', async () => {
-  await openSample();
-  await tap('AI brush');
-  let resume;
-  runtime.onRun = () => runtime.runs === 3 && new Promise((resolve) => (resume = resolve));
-  await tap('Erase all handwriting');
+  const resume = await eraseAllAndStall();
   expect(
     screen.getByRole('progressbar', { name: 'Erasing' }).props['aria-valuenow'],
   ).toBeGreaterThan(0);
 
   await tap('Cancel');
-  act(() => resume());
-  await settle();
+  await resume();
   expect([runtime.runs, findsButton('Cancel'), isWritten(SAMPLE.firstLine)]).toEqual([
     3,
     null,
@@ -135,16 +143,11 @@ test('a long run shows its progress, and Cancel leaves the page as it was', asyn
 });
 
 test('Back takes back a Next that waits for the model, and the erasing goes on', async () => {
-  await openSample();
-  await tap('AI brush');
-  let resume;
-  runtime.onRun = () => runtime.runs === 3 && new Promise((resolve) => (resume = resolve));
-  await tap('Erase all handwriting');
+  const resume = await eraseAllAndStall();
   await tap('Next');
   await tap('Back');
 
-  act(() => resume());
-  await settle();
+  await resume();
   await tap('Keep editing');
   expect([findsButton('Save'), isWritten(SAMPLE.firstLine)]).toEqual([null, false]);
 });
