@@ -61,10 +61,16 @@ class Model:
         zoom = probe.zoom if probe.print_pixels >= ENOUGH_PRINT else USUAL_ZOOM
         return float(min(scale * zoom, LARGEST_SCALE, LONGEST_EDGE / edge))
 
+    def patch_at(self, image: Array, x: int, y: int) -> Array:
+        """A tile that hangs over the far edge is drawn back, as a sliver cannot be judged alone."""
+        height, width, _ = image.shape
+        left, top = min(x, max(0, width - STEP)), min(y, max(0, height - STEP))
+        return self.run(cut(image, left - MARGIN, top - MARGIN)).patch[y - top :, x - left :]
+
     def patch(self, image: Array) -> Array:
         height, width, _ = image.shape
         rows = [
-            [self.run(cut(image, x - MARGIN, y - MARGIN)).patch for x in range(0, width, STEP)]
+            [self.patch_at(image, x, y) for x in range(0, width, STEP)]
             for y in range(0, height, STEP)
         ]
         return np.vstack([np.hstack(row) for row in rows])[:height, :width]

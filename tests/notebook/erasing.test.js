@@ -6,7 +6,7 @@ import { backUp, importZip, share, unzip } from '../support/archives';
 import { runtime } from '../support/native/tflite';
 import { draftIn, EVERYTHING, fillDraft, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
-import { picture, pixelsOf, stacked } from '../support/pictures';
+import { cutTo, picture, pixelsOf, stacked } from '../support/pictures';
 import { ERASE_ALL, inkIn, SAMPLE, samplePage, strokeAlong, within } from '../support/samplePage';
 
 const WRITTEN = Object.fromEntries(
@@ -103,6 +103,23 @@ test('a stroke changes nothing outside its paint, and runs each tile under it on
     id: 'again',
   });
   expect(runtime.runs).toBe(runs);
+});
+
+test("writing that the photo's edge cuts goes too, and the model never sees a sliver alone", async () => {
+  const size = { width: 820, height: 1050 };
+  const crop = { x: 0, y: 0, w: size.width / 1240, h: size.height / 1650 };
+  const isOpaqueAt = (rgba, x, y) => rgba[4 * (512 * y + x) + 3] === 255;
+  const reachesCorner = [];
+  runtime.onRun = (rgba) => reachesCorner.push(isOpaqueAt(rgba, 474, 474));
+  await begin({ bytes: cutTo(samplePage(), size) });
+  await paint(ERASE_ALL);
+  expect(new Set(reachesCorner)).toEqual(new Set([true]));
+
+  const erased = await fileOf((await save()).editedPath);
+  const { x, y } = within(crop, SAMPLE.working3);
+  const corner = { x, y, w: 1 - x, h: 1 - y };
+  expect(inkIn(erased, corner)).toBeLessThan(0.01 * inkIn(cutTo(samplePage(), size), corner));
+  expectInk(erased, { print1: 'there', title: 'there', firstLine: 'gone' }, crop);
 });
 
 test('Bring back returns what is under it, and Wipe takes even print', async () => {

@@ -194,6 +194,12 @@ export const stacked = (bytes, times) =>
     }),
   );
 
+/** The top left of an image, as a JPEG. */
+export const cutTo = (bytes, { width, height }) =>
+  withImage(bytes, (image) =>
+    render(width, height, 'JPEG', (canvas) => canvas.drawImage(image, 0, 0)),
+  );
+
 export function pixelsOf(bytes) {
   const { width, height, data } = withImage(bytes, (image) => {
     const size = { width: image.width(), height: image.height() };

@@ -1,5 +1,5 @@
 import { readTilesDone, writePatch } from './patches';
-import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, touches } from './tiles';
+import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, touches, viewOf } from './tiles';
 import { fromPixels, grown, overlap, unframed, WHOLE } from '../images/geometry';
 import { asWritten } from '../images/hidden';
 import { surveyOf } from '../images/paper/survey';
@@ -50,12 +50,16 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
 
   /** @type {(source: Source, photo: Size, tile: Tile) => Promise<Uint8Array | null>} */
   async function pngFor(source, photo, tile) {
-    const rgba = !(await isBlank(source, photo, tile)) && (await run(source, photo, tile)).patch;
+    const view = viewOf(tile, photo);
+    const rgba = !(await isBlank(source, photo, tile)) && (await run(source, photo, view)).patch;
     if (!rgba) {
       return null;
     }
-    const patch = codec.fromPixels({ width: PATCH, height: PATCH, rgba });
-    return patch.toPng().finally(patch.dispose);
+    const image = codec.fromPixels({ width: PATCH, height: PATCH, rgba });
+    const [area, own] = [view, tile].map((square) => fromPixels(boxOf(square), photo));
+    return painter
+      .withDrawn(placed([{ image, area }], own, image), (patch) => patch.toPng())
+      .finally(image.dispose);
   }
 
   /**

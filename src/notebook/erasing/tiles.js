@@ -22,6 +22,8 @@ const ENOUGH_PRINT = 1500;
 const USUAL_ZOOM = 1.5;
 const LARGEST_SCALE = 3;
 const LONGEST_EDGE = 2688;
+// A patch fades out over its last pixel, which must lie off the photo.
+const OVERHANG = 2;
 
 /** @param {Size} photo A long screenshot is treated as so many pages. */
 const pageEdge = ({ width, height }) => Math.min(Math.max(width, height), LIMITS.imageEdge);
@@ -61,6 +63,23 @@ export function tilesOf({ width, height }, edge) {
   /** @param {number} length */
   const starts = (length) => Array.from({ length: Math.ceil(length / edge) }, (_, n) => n * edge);
   return starts(height).flatMap((y) => starts(width).map((x) => ({ x, y, edge })));
+}
+
+/**
+ * What the model is shown for a tile. One that hangs over the photo's far edge is drawn back, since
+ * a sliver cannot be judged alone. It moves by the model's whole pixels, so its patch stays sharp.
+ * @param {Tile} tile
+ * @param {Size} photo
+ * @returns {Tile}
+ */
+export function viewOf({ x, y, edge }, { width, height }) {
+  const pixel = edge / PATCH;
+  /** @type {(start: number, length: number) => number} */
+  const drawnBack = (start, length) => {
+    const spare = Math.min(start, start + edge - length - OVERHANG * pixel);
+    return start - Math.max(0, Math.floor(spare / pixel)) * pixel;
+  };
+  return { x: drawnBack(x, width), y: drawnBack(y, height), edge };
 }
 
 /**

@@ -34,7 +34,7 @@ export async function loadTensorflowModel({ url }, delegates) {
     async run([input]) {
       runtime.runs++;
       const outputs = await phone.during(compiled.run(input));
-      await runtime.onRun();
+      await runtime.onRun(new Uint8Array(input));
       outputs.forEach((bytes, n) => (buffers[n] ??= new Uint8Array(bytes.length)).set(bytes));
       return buffers.map(({ buffer }) => buffer);
     },
