@@ -6,7 +6,7 @@ import { backUp, importZip, share, unzip } from '../support/archives';
 import { runtime } from '../support/native/tflite';
 import { draftIn, EVERYTHING, fillDraft, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';
-import { cutTo, picture, pixelsOf, stacked } from '../support/pictures';
+import { cutTo, picture, pixelsOf, stacked, turnedBack } from '../support/pictures';
 import { ERASE_ALL, inkIn, SAMPLE, samplePage, strokeAlong, within } from '../support/samplePage';
 
 const WRITTEN = Object.fromEntries(
@@ -120,6 +120,25 @@ test("writing that the photo's edge cuts goes too, and the model never sees a sl
   const corner = { x, y, w: 1 - x, h: 1 - y };
   expect(inkIn(erased, corner)).toBeLessThan(0.01 * inkIn(cutTo(samplePage(), size), corner));
   expectInk(erased, { print1: 'there', title: 'there', firstLine: 'gone' }, crop);
+});
+
+test.each([1, 2])('after %i quarter turns, the model sees the photo upright', async (turns) => {
+  async function firstSeen(image) {
+    const seen = [];
+    runtime.onRun = (rgba) => seen.push(rgba);
+    await begin(image);
+    await paint(ERASE_ALL);
+    return seen[0];
+  }
+  const turned = await firstSeen({ bytes: turnedBack(samplePage(), turns), turns });
+  expectInk(await fileOf((await save()).editedPath), {
+    firstLine: 'gone',
+    print1: 'there',
+    figure: 'there',
+  });
+
+  const upright = await firstSeen();
+  expect(turned.filter((level, at) => Math.abs(level - upright[at]) > 40)).toHaveLength(0);
 });
 
 test('Bring back returns what is under it, and Wipe takes even print', async () => {

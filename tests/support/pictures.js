@@ -200,6 +200,18 @@ export const cutTo = (bytes, { width, height }) =>
     render(width, height, 'JPEG', (canvas) => canvas.drawImage(image, 0, 0)),
   );
 
+/** The JPEG that so many clockwise quarter turns would make into this image. */
+export const turnedBack = (bytes, turns) =>
+  withImage(bytes, (image) => {
+    const size = [image.width(), image.height()];
+    const [width, height] = turns % 2 === 0 ? size : size.reverse();
+    return render(width, height, 'JPEG', (canvas) => {
+      canvas.translate(width / 2, height / 2);
+      canvas.rotate(-90 * turns, 0, 0);
+      canvas.drawImage(image, -image.width() / 2, -image.height() / 2);
+    });
+  });
+
 export function pixelsOf(bytes) {
   const { width, height, data } = withImage(bytes, (image) => {
     const size = { width: image.width(), height: image.height() };

@@ -9,7 +9,7 @@ import { progressOf } from '../progress';
 
 /** @import { BrushStroke } from './erasure' */
 /** @import { Tile } from './tiles' */
-/** @import { Size } from '../images/geometry' */
+/** @import { Framing, Size } from '../images/geometry' */
 /** @import { Source } from '../images/renditions' */
 /** @import { Side } from '../items/sides' */
 /** @import { Parts } from '../openNotebook' */
@@ -19,6 +19,7 @@ import { progressOf } from '../progress';
 // At a quarter of the model's size the paper's grain is gone, and a faint pencil line is not.
 const GLANCE_EDGE = PATCH / 4;
 const BARE_PAPER = 0.955;
+const INPUT_SIZE = { width: INPUT, height: INPUT };
 
 /**
  * Runs the model over a photo, each tile once.
@@ -35,20 +36,21 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
   }
 
   /**
+   * Shows the model a tile as the learner has turned the photo, since it reads upright print best.
    * @param {Source} source
-   * @param {Size} photo
+   * @param {Framing} photo
    * @param {Tile} tile
    */
   async function run({ parts }, photo, tile) {
     const margin = (tile.edge * (INPUT - PATCH)) / PATCH / 2;
     const seen = fromPixels(grown(boxOf(tile), margin, margin), photo);
-    const { rgba } = await painter.pixelsOf(placed(parts, seen, { width: INPUT, height: INPUT }));
+    const { rgba } = await painter.pixelsOf(placed(parts, seen, INPUT_SIZE, photo.turns));
     const [facts, patch] = await (await loading).run(rgba);
     const [zoom, printPixels, patchPixels] = new Float32Array(facts);
     return { zoom, printPixels, patch: patchPixels > 0 ? new Uint8Array(patch) : null };
   }
 
-  /** @type {(source: Source, photo: Size, tile: Tile) => Promise<Uint8Array | null>} */
+  /** @type {(source: Source, photo: Framing, tile: Tile) => Promise<Uint8Array | null>} */
   async function pngFor(source, photo, tile) {
     const view = viewOf(tile, photo);
     const rgba = !(await isBlank(source, photo, tile)) && (await run(source, photo, view)).patch;
@@ -58,7 +60,9 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
     const image = codec.fromPixels({ width: PATCH, height: PATCH, rgba });
     const [area, own] = [view, tile].map((square) => fromPixels(boxOf(square), photo));
     return painter
-      .withDrawn(placed([{ image, area }], own, image), (patch) => patch.toPng())
+      .withDrawn(placed([{ image, area, turns: photo.turns }], own, image), (patch) =>
+        patch.toPng(),
+      )
       .finally(image.dispose);
   }
 

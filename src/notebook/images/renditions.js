@@ -1,6 +1,6 @@
 /** Every picture that is made of a side, described once for both codecs. */
 
-import { coversOf, framedSize, pageSize, pageToPixels, toPixels, WHOLE } from './geometry';
+import { coversOf, framedSize, pageSize, pageToPixels, unframed, WHOLE } from './geometry';
 import { asWritten, strokesBeforeReveal } from './hidden';
 import { inTurn, inverse, ontoBox } from './perspective';
 import { pageToOriginal } from './straightening';
@@ -15,8 +15,8 @@ import { LIMITS } from '../limits';
 /** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
 
 /**
- * An image, and where on the original it lies.
- * @typedef {{ image: Bitmap, area: UnitRect }} Part
+ * An image, where on the original it lies, and the quarter turns with which it shows that area.
+ * @typedef {{ image: Bitmap, area: UnitRect, turns?: number }} Part
  */
 
 /**
@@ -53,27 +53,31 @@ export const editedSize = (framing) => sizeWithin(framing, LIMITS.imageEdge);
 /** @param {Bitmap} image */
 export const sourceOf = (image) => ({ parts: [{ image, area: WHOLE }] });
 
-/** @param {Part} part The map from its pixels to the original. */
-const fromPart = ({ image, area }) =>
-  inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(area));
+/**
+ * The map from the original to a picture of one area of it.
+ * @type {(area: UnitRect, size: Size, turns?: number) => Matrix}
+ */
+export const windowOnto = (area, size, turns = 0) =>
+  inTurn(inverse(ontoBox(area)), pageToPixels({ ...unframed(size), turns }, size));
 
-/** @type {(area: UnitRect, size: Size) => Matrix} From the original to a picture of one area of it. */
-export const windowOnto = (area, size) =>
-  inTurn(inverse(ontoBox(area)), ontoBox(toPixels(WHOLE, size)));
+/** @param {Part} part The map from its pixels to the original. */
+const fromPart = ({ image, area, turns }) => inverse(windowOnto(area, image, turns));
 
 /**
  * An area of the original at any size, clear where there is no part.
  * @param {Part[]} parts
  * @param {UnitRect} area
  * @param {Size} size
+ * @param {number} [turns]
  * @returns {Drawing & { steps: ImageStep[] }}
  */
-export function placed(parts, area, { width, height }) {
+export function placed(parts, area, { width, height }, turns) {
   const size = { width, height };
+  const toDrawing = windowOnto(area, size, turns);
   const steps = parts.map((part) => {
     // Without rounding errors, a codec can see that it need only copy.
-    const matrix = inTurn(fromPart(part), windowOnto(area, size)).map((n) => Number(n.toFixed(9)));
-    return { image: part.image, matrix, isMuchSmaller: matrix[0] < 0.5 };
+    const matrix = inTurn(fromPart(part), toDrawing).map((n) => Number(n.toFixed(9)));
+    return { image: part.image, matrix, isMuchSmaller: Math.hypot(matrix[0], matrix[1]) < 0.5 };
   });
   return { size, background: 'transparent', steps };
 }
