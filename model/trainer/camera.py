@@ -14,13 +14,13 @@ SMALLEST_EM = 9.5  # Pixels. Type is hardly readable below it.
 
 def warp(chance: Chance) -> Warp:
     """Where on the sheet each pixel is taken from: a tilted, slightly curled page."""
-    turn = chance.gauss(0, 0.025) if chance.maybe(0.85) else chance.gauss(0, 0.15)
-    turn += np.pi / 2 * chance.among({0: 100.0, 1: 1, 2: 0.4, 3: 1})
+    tilt = chance.among({0.025: 80.0, 0.15: 14, 0.45: 6})
+    turn = chance.gauss(0, tilt) + np.pi / 2 * chance.among({0: 100.0, 1: 3.5, 2: 2, 3: 3.5})
     matrix = np.array([[np.cos(turn), np.sin(turn)], [-np.sin(turn), np.cos(turn)]])
     axis = np.arange(SIDE, dtype=np.float32) - SIDE / 2
     xs, ys = axis[None], axis[:, None]
     curl = chance.uniform(0, 2) ** 2
-    rows = (matrix + chance.normal(2, 2) * 0.02).astype(np.float32)
+    rows = (matrix + chance.normal(2, 2) * (0.015 + tilt / 4)).astype(np.float32)
     x, y = (a * xs + b * ys + SIDE / 2 + chance.field(SIDE, 250) * curl for a, b in rows)
     return cv2.convertMaps(x, y, cv2.CV_16SC2)
 
@@ -48,6 +48,18 @@ def light(image: Array, chance: Chance) -> Array:
         level *= 1 - shadow * chance.uniform(0.1, 0.45)
     lit: Array = image * level[..., None] * tint.astype(np.float32)
     return lit
+
+
+def fringe(image: Array, chance: Chance) -> Array:
+    """A lens parts red from blue and focuses them unequally, which tints the edges of black ink."""
+    red, green, blue = cv2.split(image)
+    shift = chance.normal(2) * 0.22
+    middle = np.full(2, (PAGE - 1) / 2)
+    red, blue = (
+        blur(cv2.getRectSubPix(channel, (PAGE, PAGE), tuple(centre)), chance.uniform(0.2, 0.6))
+        for channel, centre in ((red, middle + shift), (blue, middle - shift))
+    )
+    return cv2.merge([red, green, blue])
 
 
 def compress(image: Array, quality: int) -> Array:
@@ -94,6 +106,8 @@ def photograph(reflectance: Array, chance: Chance, em: float) -> Array:
         image = resized(reflectance, PAGE * resolution, PAGE * resolution)
         return resized_as_in_app(np.asarray(np.clip(image * 255, 0, 255), np.uint8), PAGE, PAGE)
     image = light(reflectance, chance)
+    if chance.maybe(0.3):
+        image = fringe(image, chance)
     image = blur(image, chance.uniform(0.2, min(1.3, 0.2 + em / chance.choice((25, 42, 70)))))
     if chance.maybe(0.1):
         shake = np.zeros((3, 3), np.float32)

@@ -13,7 +13,7 @@ import numpy as np
 from trainer.arrays import Array
 from trainer.chance import Chance
 from trainer.contract import IDEAL_EM
-from trainer.pages import make_page
+from trainer.pages import Page, make_page
 from trainer.paper import darkness
 from trainer.sheet import PAGE
 
@@ -22,17 +22,20 @@ CROP = 256
 BATCH = 8
 HAND, PRINT, BY_HAND, BY_PRINT = 1, 2, 4, 8  # Bits of a pixel's label. BY_ is on or touching.
 VISIBLE = 0.06  # Ink that the camera left fainter than this is labelled as paper.
+CUTS = np.arange(16, 90)  # How far into a page the photo's edge may lie.
 LOOK_AHEAD = 200
 
 type Example = tuple[Array, float]
 
 
-def framing(chance: Chance) -> Array:
-    """The part of a page that is in the photo, whose edge may cut through a line."""
+def framing(page: Page, chance: Chance) -> Array:
+    """The part of a page that is in the photo. Its edge mostly cuts through ink, of either kind."""
     in_photo = np.ones((PAGE, PAGE, 1), bool)
     for side in range(4):
-        if chance.maybe(0.16):
-            np.rot90(in_photo, side)[: chance.randint(16, 70)] = False
+        if chance.maybe(0.27):
+            hand, printed = (np.rot90(ink, side)[CUTS].sum(1) for ink in (page.hand, page.printed))
+            odds = 2 * hand + printed + 5
+            np.rot90(in_photo, side)[: chance.arrays.choice(CUTS, p=odds / odds.sum())] = False
     return in_photo
 
 
@@ -40,7 +43,7 @@ def example(seed: int) -> Example:
     """A page as bytes (three of darkness and one of label a pixel), and log2 of its type size."""
     cv2.setNumThreads(1)
     page, square = make_page(seed), np.ones((3, 3), np.uint8)
-    in_photo = framing(Chance(seed + 2**32))
+    in_photo = framing(page, Chance(seed + 2**32))
     dark = cv2.split(cv2.convertScaleAbs(darkness(page.photo * in_photo) * in_photo, alpha=255))
     visible = (cv2.dilate(np.maximum.reduce(dark), square) > VISIBLE * 255) & in_photo[..., 0]
     hand, printed = ((mask & visible).astype(np.uint8) for mask in (page.hand, page.printed))

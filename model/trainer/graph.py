@@ -10,7 +10,17 @@ import tensorflow as tf
 from torch import nn
 
 from trainer.contract import MARGIN, PAPER_CELL, PAPER_CLOSING, PAPER_FLOOR, TILE
-from trainer.network import CONTEXT_REACH, Context, Conv, Eraser, Residual
+from trainer.network import (
+    CONTEXT_REACH,
+    FAINTEST,
+    HUE_GAIN,
+    INKS,
+    Context,
+    Conv,
+    Eraser,
+    Likeness,
+    Residual,
+)
 
 
 @dataclass(frozen=True)
@@ -20,8 +30,8 @@ class Thresholds:
     In such a tile, ink goes if it is `likely` handwriting and joins a patch that is `fairly` so.
     """
 
-    sure: float = 0.96
-    sure_pixels: int = 30
+    sure: float = 0.85
+    sure_pixels: int = 50
     fairly: float = 0.75
     fair_pixels: int = 10
     likely: float = 0.3
@@ -63,6 +73,10 @@ def trim(x: tf.Tensor) -> tf.Tensor:
     return x[:, MARGIN : TILE - MARGIN, MARGIN : TILE - MARGIN]
 
 
+def greyed(x: tf.Tensor) -> tf.Tensor:
+    return tf.nn.conv2d(x, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
+
+
 def brightest_paper(photo: tf.Tensor) -> tf.Tensor:
     cells = largest(shrink(photo, 2), 2)
     closed = -grow(-grow(cells, PAPER_CLOSING // 2), PAPER_CLOSING // 2)
@@ -90,6 +104,25 @@ def refine(x: tf.Tensor, blocks: nn.Module) -> tf.Tensor:
     return x
 
 
+def colours(dark: tf.Tensor, cell: int) -> tf.Tensor:
+    grey = greyed(dark)
+    tints = shrink((dark[..., 1:] - dark[..., :2]) * grey, cell)
+    hues = tints * HUE_GAIN / (shrink(grey * grey, cell) + FAINTEST)
+    return tf.concat([tf.tanh(hues), largest(grey, cell)], 3) * 3
+
+
+def compare(x: tf.Tensor, dark: tf.Tensor, block: nn.Module) -> tf.Tensor:
+    assert isinstance(block, Likeness)
+    colour = colours(dark, dark.shape[1] // x.shape[1])
+    traits, seen = tf.concat([convolve(x, block.traits), colour], 3), [x, colour]
+    for ink in tf.split(tf.sigmoid(convolve(x, block.inks)), INKS, axis=3):
+        cells, total = (tf.reduce_sum(y, (1, 2), keepdims=True) for y in (ink, traits * ink))
+        gap = (traits * cells - total) / (cells + 1)
+        seen += [tf.nn.relu(gap), tf.nn.relu(-gap)]
+    found = tf.nn.relu(convolve(tf.concat(seen, 3), block.first))
+    return tf.nn.relu(x + convolve(found, block.second))
+
+
 def label(dark: tf.Tensor, network: Eraser) -> tuple[tf.Tensor, tf.Tensor, tf.Tensor]:
     """A folded `Eraser`: the probabilities of handwriting and print, and the size of type."""
     x, skips = dark, []
@@ -99,6 +132,8 @@ def label(dark: tf.Tensor, network: Eraser) -> tuple[tf.Tensor, tf.Tensor, tf.Te
     x = refine(x, network.bottom)
     size = convolve(x, network.size)
     for level in reversed(range(len(network.up))):
+        if level:
+            x = compare(x, dark, network.likeness[level - 1])
         coarse = enlarge(convolve(x, network.narrow[level]), 2, "nearest")
         x = tf.nn.relu(convolve(tf.nn.relu(skips[level] + coarse), network.up[level]))
         x = refine(x, network.up_blocks[level])
@@ -143,7 +178,7 @@ def erase_tile(rgba: tf.Tensor, network: Eraser, limits: Thresholds) -> dict[str
     is_hand = find_hand(hand * on_page, is_crossed, limits)
     is_print = tf.maximum(is_crossed, over(printed * on_page, limits.printed) * (1 - is_hand))
 
-    grey = tf.nn.conv2d(dark, tf.fill((1, 1, 3, 1), 1 / 3), 1, "SAME")
+    grey = greyed(dark)
     inked = tf.maximum(over(hand + printed, 0.4), over(grey, 0.3))
     only_print, border = is_print * (1 - is_hand), grow(is_hand, limits.border)
     other_ink = tf.maximum(only_print, inked * (1 - border))

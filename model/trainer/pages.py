@@ -121,7 +121,7 @@ def make_page(seed: int) -> Page:
         cover *= np.clip(1 - np.abs(chance.field(PAGE, chance.uniform(1, 4))) * grain, 0.3, 1)
         as_print = pen.kind == "black" and chance.maybe(0.4)
         colour = black if as_print else ink(chance, pen.kind)
-        if chance.maybe(0.3):
+        if chance.maybe(0.4):
             lay_dye(reflectance, cover, colour, chance)
         else:
             lay(reflectance, cover, colour)
