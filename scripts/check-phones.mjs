@@ -37,6 +37,7 @@ const EXPO_MODULES = [
   'expo-file-system',
   'expo-image',
   'expo-image-manipulator',
+  'expo-keep-awake',
   'expo-localization',
 ];
 

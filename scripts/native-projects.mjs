@@ -88,11 +88,18 @@ async function checkAndroidDocuments(application) {
   assert.deepEqual(namesOf(paths['cache-path'], 'path'), ['outgoing/']);
 }
 
-function checkReminders(manifest) {
+function checkRemovedPermissions(manifest) {
   const removed = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove');
-  for (const permission of ['SCHEDULE_EXACT_ALARM', 'ACCESS_NOTIFICATION_POLICY']) {
+  for (const permission of [
+    'SCHEDULE_EXACT_ALARM',
+    'ACCESS_NOTIFICATION_POLICY',
+    'READ_PHONE_STATE',
+  ]) {
     assert.ok(namesOf(removed).includes(`android.permission.${permission}`), `no ${permission}`);
   }
+}
+
+function checkReminders() {
   const [, icon] = read('src/device/reminders.js').match(/smallIcon: '(\w+)'/);
   assert.ok(existsSync(`${ANDROID}/res/drawable/${icon}.xml`), `${icon} is a drawable`);
 }
@@ -120,7 +127,8 @@ export const checkProject = {
     await checkBackup(application);
     await checkAndroidLanguages(application);
     await checkAndroidDocuments(application);
-    checkReminders(manifest);
+    checkRemovedPermissions(manifest);
+    checkReminders();
     checkBilling(manifest);
   },
 };

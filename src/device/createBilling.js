@@ -19,7 +19,15 @@ const REPLIES = {
   'network-error': 'unreachable',
   'service-disconnected': 'unreachable',
   'not-prepared': 'unreachable',
+  'init-connection': 'unreachable',
+  'connection-closed': 'unreachable',
+  'service-error': 'unreachable',
+  'service-timeout': 'unreachable',
+  'billing-unavailable': 'unreachable',
 };
+
+// An event, such as that of a cancel, can arrive a moment after its call has resolved.
+const EVENT_WAIT_MS = 1000;
 
 /** @type {Record<string, Offer['unit']>} */
 const UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
@@ -113,7 +121,8 @@ export function createBilling(store, load) {
     readPurchases: async () =>
       (await (await connect()).getAvailablePurchases()).map((each) => plain(each)),
 
-    // The outcome comes as an event, as a rejection, or as both.
+    // The outcome comes as an event, as a rejection, or as both. iOS gives neither for a
+    // transaction that it has delivered before, but there the call lasts until the sheet has closed.
     buy: (sku, { token }) =>
       new Promise((resolve) => {
         answer = resolve;
@@ -121,6 +130,10 @@ export function createBilling(store, load) {
         const request = { apple: { sku }, google: { skus: [sku], subscriptionOffers } };
         connect()
           .then((iap) => iap.requestPurchase({ type: 'subs', request }))
+          .then(
+            () =>
+              store === 'apple' && setTimeout(() => resolve({ type: 'answered' }), EVENT_WAIT_MS),
+          )
           .catch((error) => resolve(replyTo(error)));
       }),
 

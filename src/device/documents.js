@@ -1,6 +1,6 @@
 /** Files that come from other apps or go to them. */
 
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { asStorageFull } from './asStorageFull';
 import { receiveFile } from './incoming';
@@ -97,9 +97,10 @@ export async function saveFile({ uri, name, mimeType }) {
 /**
  * Opens the share sheet. The chosen app may read the file after this has resolved.
  * @param {OutgoingFile} file
- * @returns {Promise<boolean>} True once an app is chosen, false when cancelled.
+ * @returns {Promise<boolean>} False only when it was surely cancelled.
  */
 export async function shareFile({ uri, mimeType }) {
   const { success } = await loadShare().open({ url: uri, type: mimeType, failOnCancel: false });
-  return success;
+  // Android reports a cancel whenever the chosen app returns no result, as most do.
+  return success || Platform.OS === 'android';
 }

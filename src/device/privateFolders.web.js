@@ -42,16 +42,24 @@ export function rethrowWriteError(error) {
 const UNLOCKING = { tries: 40, pauseMs: 50 };
 
 /**
- * Removes a file if it is there. Chromium keeps one locked for a moment after its stream has ended.
+ * Chromium keeps a file locked for a moment after its stream has ended.
  * @param {FileSystemDirectoryHandle} folder
  * @param {string} name
  * @returns {Promise<unknown>}
  */
-export const removeFile = (folder, name, triesLeft = UNLOCKING.tries) =>
+const removeEntry = (folder, name, triesLeft = UNLOCKING.tries) =>
   folder.removeEntry(name).catch(async (error) => {
     if (!isNamed(error, 'NoModificationAllowedError') || triesLeft === 0) {
       return nullIfMissing(error);
     }
     await new Promise((resolve) => setTimeout(resolve, UNLOCKING.pauseMs));
-    return removeFile(folder, name, triesLeft - 1);
+    return removeEntry(folder, name, triesLeft - 1);
   });
+
+/**
+ * Removes a file if it is there. Chromium writes one by way of a `.crswap` file, which a kill leaves.
+ * @param {FileSystemDirectoryHandle} folder
+ * @param {string} name
+ */
+export const removeFile = (folder, name) =>
+  Promise.all([removeEntry(folder, name), removeEntry(folder, `${name}.crswap`)]);

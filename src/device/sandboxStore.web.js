@@ -70,6 +70,10 @@ export function createSandboxStore({ platform, read, write }) {
   function sell(productId) {
     const { purchase: owned, next } = read();
     change({ next: undefined });
+    if (owned?.purchaseState === 'purchased' && platform === 'ios') {
+      // StoreKit returns the old transaction, and the library emits none twice.
+      return;
+    }
     if (owned?.purchaseState === 'purchased') {
       return emitTo(listeners.error, { code: 'already-owned', message: 'Already owned.' });
     }

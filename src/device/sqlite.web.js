@@ -1,11 +1,10 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 
-import { files } from './files.web';
 import { inThisNotebook } from './folder.web';
+import { storageFull } from './storageFull';
 import { toSql } from './toSql';
 
 const LOCK = 'mistake-notebook';
-const TRIAL = { path: 'reserve/trial', bytes: 4e6 };
 
 /** @type {Promise<void> | undefined} */
 let locked;
@@ -31,20 +30,15 @@ function lockNotebook(onWaiting) {
 }
 
 /**
- * SQLite reports a used-up quota as any other I/O error, and the browser hides how much is left.
- * A trial write tells: on a full disk it rejects in the error's place.
+ * sqlite-wasm reports a used-up quota as a plain I/O error. In the private file system nothing else
+ * fails a write, and the browser hides how much room is left.
  * @param {unknown} error
- * @returns {Promise<never>}
+ * @param {string} statement
  */
-async function explain(error) {
-  if (String(error).includes('SQLITE_IOERR')) {
-    await files
-      .write(TRIAL.path, new Uint8Array(TRIAL.bytes))
-      // A write that failed keeps its empty file locked for a moment. The next trial takes it over.
-      .finally(() => files.remove(TRIAL.path).catch(() => {}));
-  }
-  throw error;
-}
+const withCause = (error, statement) =>
+  String(error).includes('SQLITE_IOERR') && !/^\s*SELECT/.test(statement)
+    ? storageFull(error)
+    : error;
 
 /** @type {typeof import('./sqlite').openSql} */
 export async function openSql(onWaiting) {
@@ -53,6 +47,7 @@ export async function openSql(onWaiting) {
   navigator.storage.persist();
   const connection = await toSql(openAsync({ name: inThisNotebook('notebook.db') }));
   /** @type {import('../notebook/ports').Sql} */
-  const sql = (statement, params) => connection(statement, params).catch(explain);
+  const sql = (statement, params) =>
+    connection(statement, params).catch((error) => Promise.reject(withCause(error, statement)));
   return Object.assign(sql, { close: connection.close });
 }

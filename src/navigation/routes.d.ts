@@ -17,8 +17,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Add: { kind: SideKind } | undefined;
-  Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' };
+  Add: { kind: SideKind; isRightAnswer?: boolean } | undefined;
+  Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' | 'pen' };
   Metadata: undefined;
   Review: { session: Session; paper?: MarkedPaper };
   Paper: { itemIds: string[] } | { paperId: string };

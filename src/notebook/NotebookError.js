@@ -78,6 +78,9 @@ export class NotebookError extends Error {
 export const faultOf = (error) => (CODES.includes(error?.code) ? error : null);
 
 /** @param {unknown} error */
+export const isStorageFull = (error) => faultOf(error)?.code === 'storage-full';
+
+/** @param {unknown} error */
 export function logUnexpected(error) {
   if (!faultOf(error)) {
     console.error(error);

@@ -5,6 +5,7 @@ import { readDraft } from './drafts/drafts';
 import { openBrush } from './erasing/openBrush';
 import { createImageStore } from './images/createImageStore';
 import { createPainter } from './images/createPainter';
+import { createItemDeleter } from './items/createItemDeleter';
 import { createItemWriter } from './items/createItemWriter';
 import { retag } from './items/retag';
 import { createNameEditor } from './names/createNameEditor';
@@ -36,6 +37,7 @@ import { createSubscription } from './subscription/createSubscription';
  * @property {import('./images/createPainter').Painter} painter
  * @property {import('./images/createImageStore').ImageStore} images
  * @property {import('./items/createItemWriter').ItemWriter} writer
+ * @property {ReturnType<typeof createItemDeleter>} deleteItems
  */
 
 /**
@@ -53,9 +55,10 @@ export async function openNotebook(device) {
   const keeper = createFileKeeper({ db, device, reserve, readHeldFiles: drafts.readHeldFiles });
   const painter = createPainter({ db, device });
   const images = createImageStore({ db, device, keeper, painter });
-  const writer = createItemWriter({ db, device, drafts, images, keeper, reserve });
+  const writer = createItemWriter({ db, device, images, keeper });
+  const deleteItems = createItemDeleter({ db, device, drafts, keeper, reserve });
   /** @type {Parts} */
-  const parts = { device, db, reserve, drafts, keeper, painter, images, writer };
+  const parts = { device, db, reserve, drafts, keeper, painter, images, writer, deleteItems };
   const { salvageDraft, ...capture } = createCapture(parts);
 
   device.exchange.sweep().catch(logUnexpected);
@@ -95,7 +98,7 @@ export async function openNotebook(device) {
     ...createArchives(parts),
     ...createPrinting(parts),
     ...createSubscription(parts),
-    deleteItems: writer.deleteItems,
+    deleteItems,
     retag: write(retag),
     /** @param {Partial<import('./settings/settings').Settings>} changes */
     changeSettings: (changes) => db.write((tx) => writeSettings(tx, changes)),

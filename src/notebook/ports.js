@@ -108,11 +108,23 @@
  * @property {(drawing: Drawing) => Drawn} draw
  */
 
+/** @typedef {'eraser'} ModelName A `.tflite` in `model/`. */
+
+/** @typedef {Uint8Array | Int32Array | Float32Array} Tensor Its shape is the model's own. */
+
 /**
- * A loaded `.tflite` with one input. Runs must not overlap, and the next may overwrite the outputs.
+ * A loaded model. Its runs must not overlap.
  * @typedef {object} Model
- * @property {(input: Pixels['rgba']) => Promise<ArrayBuffer[]>} run
- * @property {() => void} close
+ * @property {(inputs: Tensor[]) => Promise<Tensor[]>} run Rejects an input of another type or
+ *   length than the model's. The outputs are the caller's to keep.
+ * @property {() => void} close Also during a run, which then may never answer.
+ */
+
+/**
+ * @typedef {object} Models
+ * @property {(name: ModelName) => Promise<Model>} load Each call gives a copy of its own, which runs
+ *   on one thread.
+ * @property {number} threads How many copies are worth running at once.
  */
 
 /**
@@ -123,8 +135,18 @@
  * @property {Codec} codec
  * @property {import('./print/lettering').Lettering} lettering
  * @property {import('./subscription/billing').Billing} billing
- * @property {() => Promise<Model>} loadEraser
+ * @property {Models} models
  * @property {() => number} now Milliseconds since the epoch.
+ */
+
+/**
+ * What opens a device's notebook, and deals with what an earlier run left.
+ * @typedef {object} Host
+ * @property {(onWaiting: () => void) => Promise<Device & { close: () => Promise<void> }>} openDevice
+ *   Calls back if another tab holds the notebook.
+ * @property {() => Promise<void>} setNotebookAside
+ * @property {(edge: number) => Promise<IncomingImage | null>} recoverPhoto
+ * @property {() => Promise<void>} sweepIncoming
  */
 
 export {};

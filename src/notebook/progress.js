@@ -30,3 +30,19 @@ export const stretchOf = ({ signal, onProgress }, from, to) => ({
   signal,
   onProgress: (fraction) => onProgress?.(from + fraction * (to - from)),
 });
+
+/**
+ * @template T
+ * @param {Promise<T>} work
+ * @param {AbortSignal} [signal]
+ * @returns {Promise<T>} Rejects as soon as the learner cancels, whatever becomes of the work.
+ */
+export const unlessCancelled = (work, signal) =>
+  new Promise((resolve, reject) => {
+    const cancel = () => reject(new NotebookError('cancelled'));
+    signal?.addEventListener('abort', cancel);
+    work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
+    if (signal?.aborted) {
+      cancel();
+    }
+  });

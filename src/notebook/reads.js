@@ -1,5 +1,5 @@
 import { readNeedsBackup } from './backup/createArchives';
-import { readEachItem, readItem } from './items/readItems';
+import { readDeletedIds, readEachItem, readItem } from './items/readItems';
 import { readSharedNames } from './items/retag';
 import * as due from './lists/due';
 import { readHistory } from './lists/history';
@@ -66,6 +66,7 @@ export function createReads(db) {
     readFirstDay: read(readFirstDay, ['items']),
     readItem: read(readItem, WHOLE_ITEMS),
     readEachItem: read(readEachItem, WHOLE_ITEMS),
+    readDeletedIds: read(readDeletedIds, ['items']),
     readReviews: read(readReviews, ['items', 'schedule']),
     findItemIds: read(findItemIds, WHOLE_ITEMS),
     readNames: read(readNames, ['names']),

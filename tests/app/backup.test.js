@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as app from '../support/app';
 import { backUp, everything, manifestOf, outgoingFiles } from '../support/archives';
 import { documents } from '../support/native/documents';
+import { screenLock } from '../support/native/keepAwake';
 import { add, reopen, setNow, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { AROUND_BOTH, OVER_ANSWER, worksheet } from '../support/pictures';
@@ -117,4 +118,23 @@ test('Today mentions backing up when there is work to lose, and not again for tw
   setNow('2027-06-01T10:00');
   await app.launch();
   expect(isShown()).toBe(false);
+});
+
+test('the screen stays on while a backup runs, and no longer', async () => {
+  await app.launch();
+  await app.tap('Settings');
+  const held = [];
+  phone.onStatement = () => held.push(screenLock.tags.size);
+  await app.tap('Back up');
+  expect([held.includes(1), screenLock.tags.size]).toEqual([true, 0]);
+});
+
+test('“Everything has been cleared” goes after a while', async () => {
+  await app.launch();
+  await app.tap('Settings');
+  await app.tap('Clear all data');
+  await app.tap('Clear all data');
+  expect(screen.getByText('Everything has been cleared.')).toBeOnTheScreen();
+  await app.wait(9000);
+  expect(screen.queryByText('Everything has been cleared.')).toBeNull();
 });

@@ -30,12 +30,13 @@ async function openSample() {
   await pick('Camera', { bytes: samplePage() });
 }
 
-/** Holds the model at its third run, and returns what lets it go on. */
+/** Holds the model from its third run on, and returns what lets it go on. */
 async function eraseAllAndStall() {
   await openSample();
   await tap('AI brush');
   let release;
-  runtime.onRun = () => runtime.runs === 3 && new Promise((resolve) => (release = resolve));
+  const stall = new Promise((resolve) => (release = resolve));
+  runtime.onRun = () => tables().patches.length > 0 && runtime.runs >= 3 && stall;
   await tap('Erase all handwriting');
   return async () => {
     act(() => release());
@@ -133,10 +134,11 @@ test('a long run shows its progress, and Cancel leaves the page as it was', asyn
     screen.getByRole('progressbar', { name: 'Erasing' }).props['aria-valuenow'],
   ).toBeGreaterThan(0);
 
+  const { runs } = runtime;
   await tap('Cancel');
   await resume();
   expect([runtime.runs, findsButton('Cancel'), isWritten(SAMPLE.firstLine)]).toEqual([
-    3,
+    runs,
     null,
     true,
   ]);

@@ -46,7 +46,8 @@ describe('Export PDF', () => {
     expect(name).toBe('Maths answers 2027-01-05.pdf');
     expect(pages[0].width / MILLIMETRE).toBeCloseTo(210);
     expect(pages[0].height / MILLIMETRE).toBeCloseTo(297);
-    expect(lines).toEqual([1, 2, 3].flatMap((n) => [`${n}. Q${n}`, 'Answer', `A${n}`]));
+    const entry = (n) => [`${n}. Q${n}`, 'Answer', `A${n}`];
+    expect(lines).toEqual([...entry(1), 'As written on the page', ...entry(2), ...entry(3)]);
     expect(pixelsOf(jpegs[0]).count('red')).toBeGreaterThan(5000);
     expectText('3 selected');
   });
@@ -88,7 +89,8 @@ test('check 10: an ODT has 5 numbered questions in the chosen order', async () =
   const { headings, lists } = readOdt(bytes);
   expect([name, headings[0]]).toEqual(['Mock exam with answers 2027-01-05.odt', 'Mock exam']);
   expect(lists[0]).toEqual([['Q2'], ['Q1', '[picture]'], ['Q4'], ['Q6'], ['Q5']]);
-  expect(lists[1].map((paragraphs) => paragraphs.at(-1))).toEqual(['A2', 'A1', 'A4', 'A6', 'A5']);
+  expect(lists[1].map((paragraphs) => paragraphs[1])).toEqual(['A2', 'A1', 'A4', 'A6', 'A5']);
+  expect(lists[1][1]).toEqual(['Answer', 'A1', 'As written on the page', '[picture]']);
 });
 
 test('Shuffle always changes the order, and a removal can be undone', async () => {
@@ -200,4 +202,25 @@ describe('a past paper', () => {
     await app.tap('Mark again');
     expectText('Question 1 · 2 left');
   });
+});
+
+test('a shared file stays for its receiver, whatever Android says of the share', async () => {
+  await select(1);
+  await app.tap('Export PDF');
+  await app.tap('Export');
+  expect([documents.shared.length, outgoingFiles().length]).toEqual([1, 1]);
+  await app.launch();
+  expect(outgoingFiles()).toEqual([]);
+});
+
+test('a past paper shows its printed numbers after an item is deleted', async () => {
+  await build(3);
+  await app.tap('Export');
+  const notebook = await reopen();
+  await notebook.deleteItems([tables().items[1].id]);
+  await app.launch();
+  await app.openTab('All');
+  await app.tap('Exam papers');
+  await app.tap(/^Maths practice paper/);
+  expect(questions()).toEqual(['1. Q1', '3. Q3']);
 });

@@ -88,3 +88,48 @@ describe('from a long press', () => {
     expect(app.button('Select')).toBeOnTheScreen();
   });
 });
+
+test('Select all adds up over searches, and the selection outlasts the screens that it opens', async () => {
+  await launchWith(12);
+  await app.tap('Select');
+  for (const search of ['rare', 'common 3']) {
+    await app.fill({ Search: search });
+    await app.tap('Select all');
+  }
+  expectSelected(3);
+
+  await app.tap('Build exam paper');
+  await app.wait(500);
+  await app.tap('Back');
+  await app.tap('Practise');
+  await app.rate(1);
+  await app.rate(4);
+  await app.rate(4);
+  await app.tap(/, 1 star$/);
+  await app.tap('Delete');
+  await app.tap('Delete');
+  await app.tap('Done');
+  expectSelected(2);
+});
+
+describe('Retag', () => {
+  beforeEach(async () => {
+    await launchWith(2);
+    await app.tap('Select');
+    await app.tap('Select all');
+    await app.tap('Retag');
+  });
+
+  test('says when nothing changed, until the next search', async () => {
+    await app.tap('Save');
+    expect(screen.getByText('Nothing needed changing.')).toBeOnTheScreen();
+    await app.fill({ Search: 'rare' });
+    expect(screen.queryByText('Nothing needed changing.')).toBeNull();
+  });
+
+  test('shows an error once', async () => {
+    await app.fill({ 'Add tags': 'x'.repeat(31) });
+    await app.tap('Save');
+    expect(screen.getAllByRole('alert')).toHaveLength(1);
+  });
+});

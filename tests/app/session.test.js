@@ -3,7 +3,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as app from '../support/app';
-import { add, reopen, setNow, tables } from '../support/notebook';
+import { add, fillDraft, reopen, setNow, tables } from '../support/notebook';
 import { OVER_ANSWER, picture, worksheet } from '../support/pictures';
 
 /** Each item may have `ratings`, which it is given at once. */
@@ -264,4 +264,87 @@ test('each of several images says which it is', async () => {
   await app.tap('Start review');
   expectText('1 of 2');
   expectText('2 of 2');
+});
+
+test('clearing the scratch pad can be undone, and Undo brings an item’s working back', async () => {
+  const layOut = () =>
+    fireEvent(screen.getByTestId('pad'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 400 } },
+    });
+  const strokes = () => screen.queryAllByTestId('stroke').length;
+  await launchWith(...numbered(2));
+  await app.tap('Start review');
+  layOut();
+  await app.settle();
+  await app.gesture('pad drag', { x: 50, y: 50 }, { x: 200, y: 80 });
+  await app.gesture('pad tap', { x: 380, y: 10 }, { x: 380, y: 10 });
+  const counts = [strokes()];
+  for (const name of ['Clear working', 'Undo working', 'Undo working', 'Skip', 'Undo']) {
+    await app.tap(name);
+    counts.push(strokes());
+  }
+  expect(counts).toEqual([2, 0, 2, 1, 0, 1]);
+});
+
+test.each(['an edit', 'a new item'])(
+  'finishing %s that waited returns to the session',
+  async (kind) => {
+    await launchWith(...numbered(2));
+    const notebook = await reopen();
+    await (kind === 'an edit' ? notebook.startEdit(tables().items[1].id) : notebook.startNew());
+    await fillDraft(notebook, { questionText: 'Q7' });
+    await app.launch();
+    await app.tap('Start review');
+    await app.rate(3);
+    await app.tap('Edit');
+    await app.tap('Resume');
+    await app.tap('Save');
+    await app.rate(3);
+    expectText('2 items reviewed');
+  },
+);
+
+describe('the summary', () => {
+  test('of a practice shows the stars that were just given', async () => {
+    await launchWith({ questionText: 'Q0', ratings: [5] });
+    await app.openTab('All');
+    await app.tap('Practise');
+    await app.rate(1);
+    expect(app.rows()).toEqual([expect.stringMatching(/, 1 star$/)]);
+  });
+
+  test('forgets an item that is deleted from it', async () => {
+    await launchWith(...numbered(3));
+    await app.tap('Start review');
+    await goThrough([1, 4, 4]);
+    await app.tap(/^Q0, /);
+    await app.tap('Delete');
+    await app.tap('Delete');
+    expectText('2 items reviewed');
+    expect(app.findsButton(/^Retry/)).toBeNull();
+  });
+
+  test('leads back to what was skipped, and then counts it all', async () => {
+    await launchWith(...numbered(3));
+    await app.tap('Start review');
+    await app.tap('Skip');
+    await app.rate(4);
+    await app.tap('Skip');
+    await app.tap('Go back to the 2 skipped');
+    expect(await goThrough([4, 4])).toEqual(['Q0', 'Q2']);
+    expectText('3 items reviewed');
+  });
+});
+
+test('an Undo that comes too late says so once, and is then no longer offered', async () => {
+  await launchWith(...numbered(1));
+  await app.tap('Start review');
+  await app.rate(1);
+  await app.tap(/^Q0, /);
+  await app.tap('Reset schedule');
+  await app.tap('Back');
+  await app.tap('Undo');
+  expectText('This can no longer be undone.');
+  await app.tap(/^Retry/);
+  expect([screen.queryByRole('alert'), app.findsButton('Undo')]).toEqual([null, null]);
 });

@@ -150,8 +150,8 @@ test('marking a paper brings back a completed item that went wrong, and Undo com
   await app.tap(/^Hard, /);
   await app.tap('Mark completed');
   await app.tap('Back');
-  await app.openTab('Stats');
-  await app.tap('A paper from my weak areas');
+  await app.longPress(/^Hard, /);
+  await app.tap('Build exam paper');
   await app.tap('Export');
   await app.tap('Mark this paper');
 
@@ -161,4 +161,19 @@ test('marking a paper brings back a completed item that went wrong, and Undo com
   await app.tap('Undo');
   await app.tap('4 stars, Good, Completed');
   expect([stateOfHard(), tables().reviews.length]).toEqual(['completed', 6]);
+});
+
+test('weeks on, Top reasons counts what was missed in the period, and its row opens just that', async () => {
+  await app.returnToAppAt('2027-02-20T09:00');
+  expect(screen.getByText('Nothing was added or missed in this period.')).toBeOnTheScreen();
+
+  await app.openTab('Today');
+  await app.tap(/^Old, /);
+  await app.rate(1);
+  await app.tap('Back');
+  await app.openTab('Stats');
+  await app.tap('Slip, 1 item');
+  expect(questions()).toEqual(['Old']);
+  await app.tap('Added or missed in 30 days filter: remove');
+  expect(questions()).toEqual(['Easy', 'Hard', 'Old']);
 });

@@ -138,8 +138,20 @@ test.each(['Subscribe', 'Restore'])(
     await reachPaywall();
     shop.account.purchase = PAID;
     await tap(name);
+    // iOS sends no event for it.
+    await wait(1000);
     await settle();
     expect(itemCount()).toBe(101);
+  },
+);
+
+test.each(['init-connection', 'service-error', 'service-timeout', 'billing-unavailable'])(
+  'the store’s %s reads as out of reach, not as a refusal',
+  async (code) => {
+    await reachPaywall();
+    shop.account.next = { code, message: 'In English' };
+    await tap('Subscribe');
+    expect(screen.getByRole('alert')).toHaveTextContent(/The store cannot be reached/);
   },
 );
 

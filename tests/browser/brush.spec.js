@@ -58,7 +58,7 @@ test('Erase all leaves no ghost, Compare shows the original, and the model goes 
   await page.mouse.up();
   await writing(learner, working1, working3, figure).toEqual([false, false, true]);
 
-  const modelWorkers = () => page.workers().filter((worker) => /eraser/.test(worker.url()));
+  const modelWorkers = () => page.workers().filter((worker) => /modelWorker/.test(worker.url()));
   expect(modelWorkers()).toHaveLength(1);
   await learner.tap('Next');
   await learner.save({ Subject: 'Maths' });

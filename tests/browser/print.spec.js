@@ -42,7 +42,8 @@ test('check 7: an A4 PDF of 3 questions and their answers, offline', async ({
   expect(name).toBe('Maths answers 2027-01-05.pdf');
   expect(pages[0].width / MILLIMETRE).toBeCloseTo(210);
   expect(pages[0].height / MILLIMETRE).toBeCloseTo(297);
-  expect(lines).toEqual([1, 2, 3].flatMap((n) => [`${n}. Q${n}`, 'Answer', `A${n}`]));
+  const entry = (n) => [`${n}. Q${n}`, 'Answer', `A${n}`];
+  expect(lines).toEqual([...entry(1), 'As written on the page', ...entry(2), ...entry(3)]);
   expect(pixelsOf(jpegs[0]).count('red')).toBeGreaterThan(5000);
 });
 

@@ -118,3 +118,26 @@ test('on a small phone, Clear, the selection’s actions and the ratings all fit
   await expectInView(/^1 star/);
   await expectInView('5 stars, Easy, Completed');
 });
+
+test('“More of the answer” lies under the page, not over it', async ({ learner, page }) => {
+  await learner.photograph(worksheet(), { masks: [{ x: 0.1, y: 0.85, w: 0.8, h: 0.1 }] });
+  await learner.tap('Add answer image');
+  await learner.pickFile('Camera', worksheet());
+  await learner.photoBox();
+  await learner.tap('Next');
+  await learner.save({ Subject: 'Maths' });
+  await learner.tap('Start review');
+  await learner.reveal();
+
+  const more = learner.button('More of the answer');
+  const scroller = page.locator('[tabindex="0"]', { has: learner.image('Answer image 1') }).last();
+  const [button, view] = [await more.boundingBox(), await scroller.boundingBox()];
+  expect(button.y).toBeGreaterThanOrEqual(view.y + view.height);
+  await expect(async () => {
+    await more.click({ timeout: 1000 }).catch(() => {});
+    await expect(more).toBeHidden({ timeout: 1000 });
+  }).toPass();
+  await page.waitForTimeout(600);
+  await expect(more).toBeHidden();
+  await expect(learner.heading('As written on the page')).toBeInViewport();
+});

@@ -1,4 +1,12 @@
-import { add, draftIn, EVERYTHING, fillDraft, reopen, tables } from '../support/notebook';
+import {
+  add,
+  changeDatabase,
+  draftIn,
+  EVERYTHING,
+  fillDraft,
+  reopen,
+  tables,
+} from '../support/notebook';
 
 const NO_CHANGE = { tags: [], newTag: '', removedTags: [], subject: '', learningContent: '' };
 let notebook, a, b;
@@ -99,14 +107,44 @@ describe('retag', () => {
     expect([items[0].subject, await found('new')]).toEqual(['Mahts', [b, a]]);
   });
 
-  test('leaves the old subject’s learning content behind, and keeps that of the new one', async () => {
+  test('takes learning content along to the new subject, and joins it to its namesake', async () => {
     await notebook.retag([a, b], { ...NO_CHANGE, subject: 'maths' });
     expect([await listed('subjects'), await listed('learningContents')]).toEqual([
       ['Maths 2'],
-      ['Maths Sets 1'],
+      ['Maths Sets 2'],
     ]);
     await notebook.retag([a, b], { ...NO_CHANGE, subject: 'Maths', learningContent: 'Venn' });
     expect(await listed('learningContents')).toEqual(['Maths Venn 2']);
+  });
+
+  test('counts only the items that it changed', async () => {
+    const retag = (change) => notebook.retag([a, b], { ...NO_CHANGE, ...change });
+    const before = tables();
+    expect([await retag({}), await retag({ removedTags: ['none'] })]).toEqual([0, 0]);
+    expect(tables()).toEqual(before);
+    expect([await retag({ subject: 'Maths' }), await retag({ tags: ['z'] })]).toEqual([1, 2]);
+    expect(await retag({ subject: 'Maths', tags: ['Z'] })).toBe(0);
+  });
+
+  test.each([
+    ['while the edit waits', () => {}],
+    ['just before a kill', (draft) => changeDatabase(`UPDATE draft SET json = '${draft}'`)],
+  ])('%s is not taken back by its Save', async (_when, afterwards) => {
+    await notebook.startEdit(a);
+    await fillDraft(notebook, { note: 'Edited', tags: ['x', 'y', 'own'], reasons: [] });
+    const [{ json }] = tables().draft;
+    notebook = await reopen();
+    await notebook.retag([a], { ...NO_CHANGE, subject: 'Art', tags: ['new'], removedTags: ['x'] });
+    afterwards(json);
+    notebook = await reopen();
+    await notebook.save();
+    expect(await notebook.readItem(a)).toMatchObject({
+      note: 'Edited',
+      subject: 'Art',
+      learningContent: 'sets',
+      tags: ['y', 'own', 'new'],
+      reasons: [],
+    });
   });
 
   test.each([

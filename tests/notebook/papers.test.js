@@ -1,6 +1,7 @@
 import { altered, backUp, importZip, manifestOf, share } from '../support/archives';
 import { add, edit, reopen, setNow, tables } from '../support/notebook';
-import { readPdf } from '../support/printed';
+import { OVER_ANSWER, worksheet } from '../support/pictures';
+import { readOdt, readPdf } from '../support/printed';
 import { exportPaper, exportPdf } from '../support/printing';
 
 let notebook;
@@ -48,12 +49,38 @@ test('a paper survives the editing and the deletion of its items', async () => {
   const { itemIds, numbers } = await notebook.readPaper(paperId);
   expect(numbers).toEqual([2, 3]);
   const { bytes } = await exportPaper(notebook, itemIds, { earlierId: paperId });
-  expect(readPdf(bytes).lines.slice(2)).toEqual(['1. A', '2. B2']);
-  expect((await notebook.readPaper(paperId)).numbers).toEqual([1, 2]);
+  expect(readPdf(bytes).lines.slice(2)).toEqual(['2. A', '3. B2']);
+  expect((await notebook.readPaper(paperId)).numbers).toEqual([2, 3]);
 
   await notebook.deleteItems([a, b]);
   expect(await notebook.readPapers()).toMatchObject([{ id: paperId, itemIds: [] }]);
   await expect(exportPaper(notebook, itemIds)).rejects.toMatchObject({ code: 'nothing-to-print' });
+});
+
+test('a printed number stays, in the key, in an ODT and through a backup', async () => {
+  const { paperId: earlierId } = await exportPaper(notebook, [a, b, c]);
+  await notebook.deleteItems([b]);
+  const backup = await backUp(notebook);
+  await notebook.clearAll();
+  await importZip(notebook, backup);
+
+  const again = { earlierId, withAnswers: true };
+  const { lines } = readPdf((await exportPaper(notebook, [a, c], again)).bytes);
+  expect(lines.flatMap((line) => line.match(/^\d\./) ?? [])).toEqual(['1.', '3.', '1.', '3.']);
+  const { find } = readOdt(
+    (await exportPaper(notebook, [a, c], { ...again, format: 'odt' })).bytes,
+  );
+  expect(
+    find('content.xml', 'text:list-item').map((item) => item.getAttribute('text:start-value')),
+  ).toEqual([null, '3', null, '3']);
+});
+
+test('a key says when no answer is recorded, and labels what was on the page', async () => {
+  const id = await add(notebook, { images: [{ bytes: worksheet(), masks: [OVER_ANSWER] }] });
+  const { bytes } = await exportPaper(notebook, [id], { withAnswers: true, format: 'odt' });
+  expect(readOdt(bytes).lists[1]).toEqual([
+    ['No answer was recorded.', 'As written on the page', '[picture]'],
+  ]);
 });
 
 test('deleting a paper leaves its items', async () => {

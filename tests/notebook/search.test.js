@@ -8,6 +8,11 @@ async function finds(text, search) {
 
 test.each([
   ['Über alles', 'uber'],
+  ['Solve 3x − 7 = 11', '3x-7'],
+  ['Solve 3x-7=11', '3x − 7'],
+  ['6 × 8', '6×8'],
+  ['f( x, y )', 'f(x,y)'],
+  ['problem #4', '#4'],
   ['uber', 'ÜBER'],
   ['cafe\u0301', 'café'],
   ['Straße', 'STRASSE'],
@@ -116,4 +121,12 @@ test('filters combine with each other and with search', async () => {
   for (const name of Object.keys(filters)) {
     expect(await notebook.findItems({ ...filters, [name]: undefined }, EVERYTHING)).toHaveLength(2);
   }
+});
+
+test('a sign joins only its own neighbours, and # finds a tag but not the plain word', async () => {
+  expect(await finds('7 − 3x', '3x-7')).toBe(false);
+  const notebook = await reopen();
+  const tagged = await add(notebook, { questionText: 'A', tags: ['Exam'] });
+  await add(notebook, { questionText: 'exam' });
+  expect(await notebook.findItemIds({ search: '#exam' })).toEqual([tagged]);
 });

@@ -37,7 +37,8 @@ const STEPS = {
     model.items.push({ id, ...fields, createdAt: now(), reviews: [] });
   },
   async rate(model, notebook, { stars }, item) {
-    await notebook.rate(item.id, stars, { takesCompleted: true });
+    const { after } = await notebook.rate(item.id, stars, { takesCompleted: true });
+    item.isCompleted = after.state === 'completed';
     item.reviews.push({ day: todayOf(model), stars });
   },
   async rateAndUndo(_model, notebook, { stars }, item) {
@@ -47,8 +48,14 @@ const STEPS = {
     await edit(notebook, item.id, fields);
     Object.assign(item, fields);
   },
-  reset: (_model, notebook, _choice, item) => notebook.resetSchedule(item.id),
-  complete: (_model, notebook, _choice, item) => notebook.markCompleted(item.id),
+  async reset(_model, notebook, _choice, item) {
+    await notebook.resetSchedule(item.id);
+    item.isCompleted = false;
+  },
+  async complete(_model, notebook, _choice, item) {
+    await notebook.markCompleted(item.id);
+    item.isCompleted = true;
+  },
   async delete(model, notebook, _choice, item) {
     await notebook.deleteItems([item.id]);
     model.items = model.items.filter((each) => each !== item);
@@ -58,7 +65,9 @@ const STEPS = {
     const bytes = await share(notebook, [item.id], withHistory);
     await STEPS.delete(model, notebook, null, item);
     await importZip(notebook, bytes);
-    model.items.push(withHistory ? item : { ...item, createdAt: now(), reviews: [] });
+    model.items.push(
+      withHistory ? item : { ...item, createdAt: now(), reviews: [], isCompleted: false },
+    );
   },
   async mergeSubjects(model, notebook, { fields }, { subject }) {
     if (await merge(notebook, 'subjects', subject, fields.subject)) {
@@ -110,14 +119,16 @@ function figuresOf(model, days, subject) {
   const today = todayOf(model);
   const from = days ? daysBefore(today, days - 1) : '';
   const items = model.items.filter((item) => item.subject === (subject ?? item.subject));
-  const recorded = items.filter(({ createdAt }) => {
-    const day = dayAt(createdAt, model.zone);
-    return !days || (day >= from && day <= today);
-  });
+  const recorded = items.filter(
+    (item) =>
+      dayAt(item.createdAt, model.zone) >= from ||
+      missesIn(item.reviews.filter(({ day }) => day >= from)) > 0,
+  );
   const rated = items
     .map((item) => ({ ...item, reviews: item.reviews.filter(({ day }) => day >= from) }))
     .filter((item) => item.reviews.length > 0);
   const weakest = rated.toReversed().sort(byWeakness);
+  const weak = weakest.filter((item) => !item.isCompleted && averageOf(item.reviews) < 5);
   const reviews = rated.flatMap((item) => item.reviews);
 
   return {
@@ -138,7 +149,9 @@ function figuresOf(model, days, subject) {
       const onDay = reviews.filter((review) => review.day === day);
       return { day, ratings: onDay.length, misses: missesIn(onDay) };
     }),
-    paper: ids(weakest).slice(0, 10),
+    paper: ids(weak).slice(0, 10),
+    offersPaper: weak.length > 0,
+    hasRecentItems: recorded.length > 0,
   };
 }
 
@@ -151,6 +164,8 @@ async function shownFor(notebook, scope, today) {
     learningContents: stats.learningContents.map(asArea(contentOf)),
     mostMissed: stats.mostMissed.map(({ id, misses, ratings }) => [id, misses, ratings]),
     days: stats.days,
+    offersPaper: stats.hasWeakItems,
+    hasRecentItems: stats.hasRecentItems,
     paper: await notebook.readWeakestIds(scope, today),
   };
 }

@@ -8,9 +8,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { now, setNow } from './notebook';
 import { phone } from './phone';
 import { contains, pixelsOf } from './pictures';
-import { App } from '../../src/App';
+import { App, createAppOpener } from '../../src/App';
 
 let running;
+let opener;
 let foregroundListeners;
 
 beforeEach(() => {
@@ -39,8 +40,14 @@ export async function settle() {
 /** Starts the app, killing it first if it runs. */
 export async function launch() {
   await phone.restart();
+  opener = createAppOpener();
+  await remount();
+}
+
+/** Mounts the interface again in the same process, as Android does for a new activity. */
+export async function remount() {
   running?.unmount();
-  running = render(<App />);
+  running = render(<App opener={opener} />);
   await settle();
 }
 

@@ -23,7 +23,12 @@ async function compile(bytes) {
   await loadLiteRt(`${FOLDER}/litert_wasm_compat_internal.js`).finally(() => (console.warn = warn));
   const model = await loadAndCompile(new Uint8Array(bytes), { accelerator: 'wasm' });
 
+  const described = (details) => details.map(({ dtype, shape }) => ({ dataType: dtype, shape }));
+
   return {
+    inputs: described(model.getInputDetails()),
+    outputs: described(model.getOutputDetails()),
+
     /** Gives the bytes of each output. */
     async run(buffer) {
       const input = new Tensor(new Uint8Array(buffer), model.getInputDetails()[0].shape);

@@ -5,12 +5,8 @@ import path from 'node:path';
 
 import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
-import { openBilling } from '../../src/device/billing';
-import { codec } from '../../src/device/codec';
-import { loadEraser } from '../../src/device/eraserModel';
-import { exchange } from '../../src/device/exchange';
 import { files } from '../../src/device/files';
-import { lettering } from '../../src/device/lettering';
+import { openDevice } from '../../src/device/openDevice';
 import { openSql } from '../../src/device/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
 import { openDatabase } from '../../src/notebook/storage/openDatabase';
@@ -34,16 +30,7 @@ export async function reopen({ restarts = true } = {}) {
   if (restarts) {
     await phone.restart();
   }
-  const notebook = await openNotebook({
-    sql: await openSql(),
-    files,
-    exchange,
-    codec,
-    lettering,
-    loadEraser,
-    billing: openBilling(),
-    now,
-  });
+  const notebook = await openNotebook({ ...(await openDevice()), now });
   await phone.settle();
   return notebook;
 }

@@ -8,6 +8,7 @@ import { NativeModules, ScrollView } from 'react-native';
 import { documents, RNDocumentPicker, RNShare } from './native/documents';
 import { decoder } from './native/expoImage';
 import { shop } from './native/iap';
+import { screenLock } from './native/keepAwake';
 import { NotifeeApiModule, notifications } from './native/notifications';
 import { proxy } from './native/opSqlite';
 import { runtime } from './native/tflite';
@@ -27,6 +28,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () =>
     (require('./phone').phone.languages ?? []).map((languageCode) => ({ languageCode })),
 }));
+jest.mock('expo-keep-awake', () => require('./native/keepAwake'));
 jest.mock('expo-image', () => require('./native/expoImage'));
 jest.mock('expo-image-manipulator', () => require('./native/imageManipulator'));
 jest.mock('react-native-iap', () => require('./native/iap'));
@@ -47,7 +49,9 @@ beforeEach(async () => {
   await phone.settle();
   global.setTimeZone('Europe/London');
   phone.wipe();
-  [decoder, documents, notifications, runtime, shop].forEach((double) => double.reset());
+  [decoder, documents, notifications, runtime, screenLock, shop].forEach((double) =>
+    double.reset(),
+  );
 });
 
 // A warning or an error in the console fails the test. The stack navigator's import gives the first

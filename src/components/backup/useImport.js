@@ -1,7 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 
-import { onFileOpened, pickZip, sweepIncoming } from '../../device/documents';
-import { logUnexpected } from '../../notebook/NotebookError';
+import { onFileOpened, pickZip } from '../../device/documents';
 
 /**
  * Brings a ZIP within the app's reach. Null if the learner picks none.
@@ -32,10 +31,7 @@ export function useWaitingZips() {
   );
   const finish = useCallback(() => setWaiting((all) => all.slice(1)), []);
 
-  useEffect(() => {
-    sweepIncoming().catch(logUnexpected);
-    return onFileOpened(offer);
-  }, [offer]);
+  useEffect(() => onFileOpened(offer), [offer]);
 
   return { current: waiting.at(0), offer, finish };
 }

@@ -23,7 +23,7 @@ export function Field({ label, hint, children, ...input }) {
     setWasWanted(true);
   }
   const isOpen = input.multiline && wasWanted;
-  const view = useKeptInView(isFocused, input.error);
+  const view = useKeptInView(isFocused, { cause: input.error });
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { isLongerThan } from '../../notebook/text/isLongerThan';
+import { useMessage } from '../hooks/useMessage';
 import { Notice } from '../layout/Notice';
 import { RADIUS, themedStyles, TOUCH, useColours } from '../theme';
 
@@ -24,17 +24,13 @@ export function TextBox({ limit, error, heading, isRuled, accessory, onChangeTex
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
-  // The message is about the value that was kept, and goes when that changes by any means.
-  const [refusal, setRefusal] = useState(/** @type {{ kept?: string } | null} */ (null));
-  if (refusal && refusal.kept !== input.value) {
-    setRefusal(null);
-  }
-  const message = refusal ? t('errors.too-long', { limit }) : error;
+  const [isRefused, showRefusal] = useMessage(input.value, { isBrief: true });
+  const message = isRefused ? t('errors.too-long', { limit }) : error;
 
   /** @param {string} text */
   function change(text) {
     const isTooLong = isLongerThan(text, limit);
-    setRefusal(isTooLong ? { kept: input.value } : null);
+    showRefusal(isTooLong || null);
     if (!isTooLong) {
       onChangeText(text);
     }
@@ -49,6 +45,10 @@ export function TextBox({ limit, error, heading, isRuled, accessory, onChangeTex
           // The browser would make it two lines tall.
           numberOfLines={isRuled ? 1 : undefined}
           onChangeText={change}
+          onBlur={(event) => {
+            showRefusal(null);
+            input.onBlur?.(event);
+          }}
           placeholderTextColor={colours.muted}
           style={[
             styles.input,

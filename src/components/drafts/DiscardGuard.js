@@ -24,7 +24,7 @@ export function DiscardGuard({ draft, staysInDraft = false }) {
 
   function leave() {
     setIsAsking(false);
-    navigation.dispatch(leaveDraft(draft));
+    navigation.dispatch(leaveDraft);
   }
 
   useBackGuard(() => {

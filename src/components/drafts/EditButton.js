@@ -6,10 +6,10 @@ import { useNotebook } from '../data/useNotebook';
 
 /**
  * Opens an item's form. Save and Back both return to the calling screen.
- * @param {Pick<import('react').ComponentProps<typeof DraftButton>, 'look' | 'run'> & { itemId: string, isUnrevealed?: boolean }} props
- *   With `isUnrevealed` the form shows the answer and the note only when asked.
+ * @param {Pick<import('react').ComponentProps<typeof DraftButton>, 'look' | 'run'> & { itemId: string, isUnrevealed: boolean }} props
+ *   With `isUnrevealed` the form and the Editor show what is hidden only when asked.
  */
-export function EditButton({ itemId, isUnrevealed = false, ...button }) {
+export function EditButton({ itemId, isUnrevealed, ...button }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();

@@ -1,14 +1,20 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useTask } from './useTask';
+import { keepScreenOn } from '../../device/keepScreenOn';
 import { faultOf } from '../../notebook/NotebookError';
 
 /** @import { Watcher } from '../../notebook/progress' */
 /** @typedef {ReturnType<typeof useLongTask>} LongTask */
 
-/** `useTask` for work that shows its progress and can be cancelled, as it is when its caller goes. */
-export function useLongTask() {
-  const { run: runTask, isBusy, error } = useTask();
+/**
+ * `useTask` for work that shows its progress and can be cancelled, as it is when its caller goes.
+ * The screen stays on meanwhile, since iOS suspends an app when the phone locks.
+ * @param {unknown} [about]
+ */
+export function useLongTask(about) {
+  const { run: runTask, isBusy, error } = useTask(about);
+  useEffect(() => (isBusy ? keepScreenOn() : undefined), [isBusy]);
   const controller = useRef(/** @type {AbortController | null} */ (null));
   const [percent, setPercent] = useState(0);
   const cancel = useCallback(() => controller.current?.abort(), []);

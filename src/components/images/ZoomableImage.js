@@ -11,7 +11,8 @@ import { isWithin, toContent, toFrame, viewportStyle } from './viewport';
 import { ZoomButton } from './ZoomButton';
 import { Gesture, GestureDetector } from '../../device/nativeViews';
 import { fit, framedSize, toPixels } from '../../notebook/images/geometry';
-import { hiddenArea } from '../../notebook/images/hidden';
+import { hiddenArea, masksInCrop } from '../../notebook/images/hidden';
+import { revealedLabelOf } from '../../notebook/items/answers';
 import { DOUBLE_TAP_MS } from '../controls/DoubleTapShield';
 import { Text } from '../controls/Text';
 import { useHasComeNear, useKeptInView, useScrollBy } from '../layout/ScrollingPage';
@@ -37,7 +38,7 @@ function useRoom() {
 
 /**
  * A saved image that zooms in place, by pinch, double tap or button. When its masks come off, what
- * they hid is brought into sight.
+ * they hid is brought into sight, with a label that tells it from the answer.
  *
  * @param {object} props
  * @param {import('../../notebook/items/sides').SavedSide} props.side
@@ -45,9 +46,18 @@ function useRoom() {
  * @param {string} [props.place] Which of several it is, since the next may be out of sight.
  * @param {boolean} props.isMasked
  * @param {boolean} [props.canLift] A tap on a mask lifts that one.
+ * @param {boolean} [props.followsAnswer] The recorded answer stands above it.
  * @param {boolean} [props.isLazy] It is not opened until the page has been scrolled near it.
  */
-export function ZoomableImage({ side, label, place, isMasked, canLift = false, isLazy = false }) {
+export function ZoomableImage({
+  side,
+  label,
+  place,
+  isMasked,
+  canLift = false,
+  followsAnswer = false,
+  isLazy = false,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const room = useRoom();
@@ -71,6 +81,18 @@ export function ZoomableImage({ side, label, place, isMasked, canLift = false, i
     }
   }
 
+  const revealedAs = !isMasked && revealedLabelOf(side);
+  const labelRef = useKeptInView(Boolean(revealedAs));
+  const revealedLabel = revealedAs && (
+    <View ref={labelRef} collapsable={false} style={styles.label}>
+      <Text role="heading" variant="label" tone="star">
+        {t(`content.page.${revealedAs}`)}
+      </Text>
+    </View>
+  );
+  // At the nearer end of a tall photo, so that it is in sight together with what it names.
+  const isLabelBelow = !followsAnswer && area !== null && area.y * size.height > room.height / 2;
+
   const lifts = canLift && isMasked;
   const lifting = useLiftedMasks(side, size, lifts);
   const loneTap = useLoneTap(
@@ -78,7 +100,7 @@ export function ZoomableImage({ side, label, place, isMasked, canLift = false, i
     zoom.countPinches,
   );
 
-  const isHinted = lifts && !isLazy && side.masks.length > 1;
+  const isHinted = lifts && !isLazy && masksInCrop(side).length > 1;
   const remarks = [place, isHinted && t('content.liftHint')].filter(Boolean);
 
   const gesture = useMemo(() => {
@@ -99,6 +121,7 @@ export function ZoomableImage({ side, label, place, isMasked, canLift = false, i
 
   return (
     <View ref={figureRef} collapsable={false} style={[styles.figure, { width: frame.width }]}>
+      {!isLabelBelow && revealedLabel}
       <View testID="figure" style={[styles.frame, frame]}>
         {answer && <View ref={answerRef} collapsable={false} style={boxStyle(answer)} />}
         {isNear && (
@@ -118,6 +141,7 @@ export function ZoomableImage({ side, label, place, isMasked, canLift = false, i
         )}
       </View>
       <View style={styles.below}>
+        {isLabelBelow && <View style={styles.hint}>{revealedLabel}</View>}
         {remarks.length > 0 && (
           <Text variant="caption" tone="muted" style={styles.hint}>
             {remarks.join(' · ')}
@@ -145,5 +169,6 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: 'flex-end',
     minHeight: TOUCH,
   },
+  label: { paddingVertical: 6 },
   hint: { flex: 1 },
 }));

@@ -3,86 +3,123 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SubjectLabel } from './SubjectLabel';
-import { hidesAnything } from '../../notebook/images/hidden';
+import { hasAnswerSection, hasRecordedAnswer, revealedLabelOf } from '../../notebook/items/answers';
 import { Text } from '../controls/Text';
 import { ZoomableImage } from '../images/ZoomableImage';
 import { useKeptInView } from '../layout/ScrollingPage';
 import { Section } from '../layout/Section';
 
+/** @import { ReactNode } from 'react' */
 /** @import { Item } from '../../notebook/items/readItems' */
 /** @import { SideKind } from '../../notebook/items/sides' */
 
 // Even of whole pages, this many reach into the first screenful.
 const OPENED_AT_ONCE = 2;
 
-/** @param {{ item: Item, kind: SideKind, isMasked: boolean, canLift?: boolean }} props */
-function Side({ item, kind, isMasked, canLift }) {
+/** @param {{ item: Item, kind: SideKind, isMasked: boolean, canLift?: boolean, followsAnswer?: boolean }} props */
+function Images({ item, kind, ...image }) {
   const { t } = useTranslation();
-  const text = item[`${kind}Text`];
   const images = item.sides.filter((side) => side.kind === kind);
+  return images.map((side, index) => (
+    <ZoomableImage
+      key={side.editedPath}
+      side={side}
+      {...image}
+      isLazy={index >= OPENED_AT_ONCE}
+      label={t(`content.image.${kind}`, { number: index + 1 })}
+      place={
+        images.length > 1
+          ? t('content.place', { number: index + 1, total: images.length })
+          : undefined
+      }
+    />
+  ));
+}
+
+/** @param {{ text: string }} props */
+const TypedText = ({ text }) =>
+  text ? (
+    <Text selectable style={styles.writing}>
+      {text}
+    </Text>
+  ) : null;
+
+/**
+ * A section that Reveal adds, and scrolls to.
+ * @param {import('react').ComponentProps<typeof Section>} props
+ */
+const RevealedSection = (props) => (
+  <View ref={useKeptInView(true)} collapsable={false}>
+    <Section {...props} />
+  </View>
+);
+
+/** @param {{ item: Item }} props */
+function Answer({ item }) {
+  const { t } = useTranslation();
   return (
-    <>
-      {images.map((side, index) => (
-        <ZoomableImage
-          key={side.editedPath}
-          side={side}
-          isMasked={isMasked}
-          canLift={canLift}
-          isLazy={index >= OPENED_AT_ONCE}
-          label={t(`content.image.${kind}`, { number: index + 1 })}
-          place={
-            images.length > 1
-              ? t('content.place', { number: index + 1, total: images.length })
-              : undefined
-          }
-        />
-      ))}
-      {text ? (
-        <Text selectable style={styles.writing}>
-          {text}
-        </Text>
-      ) : null}
-    </>
+    <RevealedSection title={t('sides.answer')}>
+      <TypedText text={item.answerText} />
+      <Images item={item} kind="answer" isMasked={false} />
+    </RevealedSection>
   );
 }
 
-/** @param {{ item: Item }} props */
-function Revealed({ item }) {
+/**
+ * Says that there is no answer, and holds the offer to add one.
+ * @param {{ children: ReactNode }} props
+ */
+function NoAnswer({ children }) {
   const { t } = useTranslation();
-  const hasMasks = item.sides.some(hidesAnything);
-  const hasAnswer = Boolean(item.answerText) || item.sides.some((side) => side.kind === 'answer');
-  const showsAnswer = hasAnswer || !hasMasks;
-  const view = useKeptInView(showsAnswer || item.note !== '');
-
   return (
-    <View ref={view} collapsable={false} style={styles.stack}>
-      {showsAnswer && (
-        <Section title={t('sides.answer')}>
-          <Side item={item} kind="answer" isMasked={false} />
-          {!hasAnswer && <Text tone="muted">{t('content.noAnswer')}</Text>}
-        </Section>
-      )}
-      {item.note ? (
-        <Section title={t('fields.note')}>
-          <Text selectable>{item.note}</Text>
-        </Section>
-      ) : null}
+    <View
+      ref={useKeptInView(true, { isOptional: true })}
+      collapsable={false}
+      style={styles.noAnswer}
+    >
+      <Text tone="muted">{t('content.noAnswer')}</Text>
+      {children}
     </View>
   );
 }
 
 /**
- * An item's question and, once revealed, what is under its masks, its answer and its note. Until
+ * An item's question and, once revealed, its answer, the page as it was written, and its note. Until
  * then the answer and the note are not rendered at all.
  */
 export const ItemContent = memo(
-  /** @param {{ item: Item, isRevealed: boolean, canLift?: boolean }} props `canLift` lets a tap lift one mask. */
-  function Content({ item, isRevealed, canLift }) {
+  /**
+   * @param {object} props
+   * @param {Item} props.item
+   * @param {boolean} props.isRevealed
+   * @param {boolean} [props.canLift] A tap lifts one mask.
+   * @param {ReactNode} [props.answerOffer] Shown after Reveal where no answer is recorded.
+   */
+  function Content({ item, isRevealed, canLift, answerOffer }) {
+    const { t } = useTranslation();
+    const showsPage = isRevealed && item.sides.some(revealedLabelOf);
+    const answer = isRevealed && hasAnswerSection(item) && <Answer item={item} />;
+
+    // The images keep their place among the children, so Reveal does not load them again.
     return (
       <View style={styles.stack}>
         <SubjectLabel item={item} variant="label" />
-        <Side item={item} kind="question" isMasked={!isRevealed} canLift={canLift} />
-        {isRevealed && <Revealed item={item} />}
+        <TypedText text={item.questionText} />
+        {showsPage && answer}
+        <Images
+          item={item}
+          kind="question"
+          isMasked={!isRevealed}
+          canLift={canLift}
+          followsAnswer={Boolean(answer)}
+        />
+        {!showsPage && answer}
+        {isRevealed && !hasRecordedAnswer(item) && <NoAnswer>{answerOffer}</NoAnswer>}
+        {isRevealed && item.note ? (
+          <RevealedSection title={t('fields.note')}>
+            <Text selectable>{item.note}</Text>
+          </RevealedSection>
+        ) : null}
       </View>
     );
   },
@@ -90,5 +127,6 @@ export const ItemContent = memo(
 
 const styles = StyleSheet.create({
   stack: { gap: 12 },
+  noAnswer: { gap: 8 },
   writing: { fontSize: 18, lineHeight: 27 },
 });

@@ -5,6 +5,7 @@ import moment from 'moment';
 import 'moment/locale/zh-cn';
 
 import { daysBetween } from '../../notebook/days';
+import { dueDayOf } from '../../notebook/review/dueDay';
 
 /** @import { TFunction } from 'i18next' */
 /** @import { Day } from '../../notebook/days' */
@@ -44,14 +45,15 @@ export function describeDay(t, day, today) {
 
 /**
  * @param {TFunction} t
- * @param {{ state: string, dueDay: Day }} item
+ * @param {{ state: string, dueDay: Day, intervalDays: number }} item
  * @param {Day} today
  * @returns {{ text: string, isOverdue: boolean }}
  */
-export function describeDue(t, { state, dueDay }, today) {
-  if (state === 'completed') {
+export function describeDue(t, item, today) {
+  if (item.state === 'completed') {
     return { text: t('states.completed'), isOverdue: false };
   }
+  const dueDay = dueDayOf(item, today);
   const isOverdue = dueDay < today;
   const day = describeDay(t, dueDay, today);
   return { text: t(isOverdue ? 'row.overdue' : 'row.due', { day }), isOverdue };

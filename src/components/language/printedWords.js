@@ -14,6 +14,8 @@ export const printedWords = (t) => ({
   answer: t('sides.answer'),
   note: t('fields.note'),
   noAnswer: t('content.noAnswer'),
+  asWritten: t('content.page.asWritten'),
+  asCorrected: t('content.page.asCorrected'),
   history: t('item.history'),
   notReviewed: t('item.notReviewed'),
   imageUnavailable: t('content.imageUnavailable'),

@@ -1,18 +1,21 @@
 import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { offsetToShow, offsetToShowMore, reachOf } from './scrolling';
+import { fitTogether, offsetToShow, offsetToShowMore, reachOf } from './scrolling';
 import { Chip } from '../controls/Chip';
-import { GUTTER } from '../theme';
+import { GUTTER, themedStyles, TOUCH } from '../theme';
 
 /** @import { Span } from './scrolling' */
 
 /**
  * @typedef {object} Page
- * @property {(view: View) => () => void} keepInView Until what it returns is called.
+ * @property {(view: View, isOptional: boolean) => () => void} keepInView Until what it returns is called.
  * @property {(view: View, onNear: () => void) => () => void} awaitNear Until what it returns is called.
  * @property {(distance: number) => void} scrollBy
  */
+
+// Fixed, so that a scroll can allow for the bar before it is there.
+const MORE_BAR_HEIGHT = TOUCH + 9;
 
 const PageContext = createContext(
   /** @type {Page} */ ({ keepInView: () => () => {}, awaitNear: () => () => {}, scrollBy() {} }),
@@ -24,14 +27,15 @@ export const useScrollBy = () => use(PageContext).scrollBy;
  * Gives a ref. While `isKept`, its view is scrolled into sight: at first, when the page is resized,
  * and when `cause` changes.
  * @param {boolean} isKept
- * @param {unknown} [cause]
+ * @param {{ cause?: unknown, isOptional?: boolean }} [options] An optional view is shown only if it
+ *   fits with the others, and the page does not offer more for its sake.
  */
-export function useKeptInView(isKept, cause) {
+export function useKeptInView(isKept, { cause, isOptional = false } = {}) {
   const { keepInView } = use(PageContext);
   const ref = useRef(/** @type {View | null} */ (null));
   useEffect(
-    () => (isKept && ref.current ? keepInView(ref.current) : undefined),
-    [keepInView, isKept, cause],
+    () => (isKept && ref.current ? keepInView(ref.current, isOptional) : undefined),
+    [keepInView, isKept, isOptional, cause],
   );
   return ref;
 }
@@ -65,24 +69,33 @@ const spanOf = (view, content) =>
 
 /**
  * @param {object} props
- * @param {string} [props.moreLabel] Offered while a view that is kept in sight runs on below.
+ * @param {string} [props.moreLabel] Offered under the page while a view that is kept in sight runs on below.
  * @param {boolean} [props.isDense] For a form.
  * @param {boolean} [props.isSnug] No taller than its content, which leaves the rest to a sibling.
  * @param {import('react').ReactNode} props.children
  */
 export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
+  const styles = useStyles();
+  const offersMore = Boolean(moreLabel);
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const content = useRef(/** @type {View | null} */ (null));
   const [hasMore, setHasMore] = useState(false);
 
   const page = useMemo(() => {
-    /** @type {Set<View>} */
-    const kept = new Set();
+    /** @type {Map<View, boolean>} Whether each is optional. */
+    const kept = new Map();
     /** @type {Map<View, () => void>} */
     const awaited = new Map();
     /** @type {Span[]} */
     let spans = [];
     let visible = { top: 0, bottom: 0 };
+    // The bar takes its room from the page.
+    const bar = { isWanted: false, isLaidOut: false };
+    /** @type {(withBar: boolean) => Span} */
+    const visibleWith = (withBar) => ({
+      top: visible.top,
+      bottom: visible.bottom + (Number(bar.isLaidOut) - Number(withBar)) * MORE_BAR_HEIGHT,
+    });
 
     /** From the top, so that of those far below only the first is measured. */
     async function admitNear() {
@@ -98,10 +111,16 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
       }
     }
 
+    /** @param {boolean} isWanted */
+    function offerMore(isWanted) {
+      bar.isWanted = offersMore && isWanted;
+      setHasMore(bar.isWanted);
+    }
+
     /** @type {(top: number, height?: number) => void} */
     function noteOffset(top, height) {
       visible = { top, bottom: top + (height ?? visible.bottom - visible.top) };
-      setHasMore(offsetToShowMore(spans, visible) !== null);
+      offerMore(offsetToShowMore(spans, visibleWith(false)) !== null);
       admitNear();
     }
 
@@ -113,40 +132,53 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
       }
     }
 
+    /** Gives the spans of all that is kept, optional or not. */
     async function measure() {
       const parent = content.current;
-      const measured = parent
-        ? await Promise.all([...kept].map((view) => spanOf(view, parent)))
-        : [];
-      spans = measured.sort((a, b) => a.top - b.top);
+      const measured = await Promise.all(
+        [...kept].flatMap(([view, isOptional]) =>
+          parent ? spanOf(view, parent).then((span) => ({ ...span, isOptional })) : [],
+        ),
+      );
+      measured.sort((a, b) => a.top - b.top);
+      spans = measured.filter(({ isOptional }) => !isOptional);
       noteOffset(visible.top);
+      return measured;
     }
 
     async function showKept() {
-      await measure();
-      scrollTo(spans.length > 0 ? offsetToShow(spans, visible) : null);
+      const all = await measure();
+      if (all.length > 0) {
+        const hasBar = offersMore && spans.length > 0 && !fitTogether(spans, visibleWith(false));
+        scrollTo(offsetToShow(all, visibleWith(hasBar)));
+      }
     }
 
     return {
       noteOffset,
       measure,
-      showMore: () => scrollTo(offsetToShowMore(spans, visible)),
+      showMore: () => scrollTo(offsetToShowMore(spans, visibleWith(false))),
       /** @param {number} height */
       resize(height) {
+        // The bar's own coming or going must not take back the scroll that caused it.
+        const isByBar = bar.isLaidOut !== bar.isWanted;
+        bar.isLaidOut = bar.isWanted;
         noteOffset(visible.top, height);
-        showKept();
+        if (!isByBar) {
+          showKept();
+        }
       },
       /** @param {number} distance */
       scrollBy: (distance) => scrollTo(Math.max(0, visible.top + distance), false),
-      /** @param {View} view */
-      keepInView(view) {
-        kept.add(view);
+      /** @type {Page['keepInView']} */
+      keepInView(view, isOptional) {
+        kept.set(view, isOptional);
         // After the other views of this render have joined.
         queueMicrotask(showKept);
         return () => {
           kept.delete(view);
           spans = [];
-          setHasMore(false);
+          offerMore(false);
         };
       },
       /** @type {Page['awaitNear']} */
@@ -156,7 +188,7 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
         return () => awaited.delete(view);
       },
     };
-  }, []);
+  }, [offersMore]);
 
   return (
     <View style={isSnug ? styles.snug : styles.page}>
@@ -182,10 +214,16 @@ export function ScrollingPage({ moreLabel, isDense, isSnug, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   page: { flex: 1 },
   snug: { flexShrink: 1 },
   content: { gap: 20, padding: GUTTER },
   dense: { gap: 10 },
-  more: { position: 'absolute', bottom: 8, alignSelf: 'center' },
-});
+  more: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: MORE_BAR_HEIGHT,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+}));

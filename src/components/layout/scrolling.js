@@ -5,14 +5,30 @@ import { GUTTER } from '../theme';
 /** @typedef {{ top: number, bottom: number }} Span */
 
 /**
- * The least scroll that shows all the spans or, where they cannot all fit, the first from its top.
+ * @param {Span[]} spans In order, and at least one.
+ * @returns {Span}
+ */
+const around = (spans) => ({
+  top: spans[0].top,
+  bottom: Math.max(...spans.map(({ bottom }) => bottom)),
+});
+
+/** @type {(spans: Span[], visible: Span) => boolean} */
+export function fitTogether(spans, visible) {
+  const { top, bottom } = around(spans);
+  return bottom - top + 2 * GUTTER <= visible.bottom - visible.top;
+}
+
+/**
+ * The least scroll that shows all the spans or, where they cannot all fit, as many as do from the
+ * first. One that is too tall shows from its top.
  * @param {Span[]} spans In order, and at least one.
  * @param {Span} visible
  */
 export function offsetToShow(spans, visible) {
   const height = visible.bottom - visible.top;
-  const all = { top: spans[0].top, bottom: spans[spans.length - 1].bottom };
-  const { top, bottom } = all.bottom - all.top + 2 * GUTTER <= height ? all : spans[0];
+  const count = spans.findLastIndex((_, n) => fitTogether(spans.slice(0, n + 1), visible)) + 1;
+  const { top, bottom } = around(spans.slice(0, count || 1));
   return Math.max(0, Math.min(Math.max(visible.top, bottom + GUTTER - height), top - GUTTER));
 }
 

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { nameKey } from '../../notebook/text/cleaning';
@@ -6,7 +7,8 @@ import { searchFormOf, searchWords } from '../../notebook/text/folding';
 import { Chip } from '../controls/Chip';
 import { useLatest } from '../hooks/useLatest';
 
-const MOST_OFFERED = 12;
+const OFFERED_AT_FIRST = 12;
+const OFFERED_PER_TAP = 36;
 
 const NameChip = memo(
   /** @param {{ name: string, isOn: boolean, onToggle: (name: string, isOn: boolean) => void }} props */
@@ -31,6 +33,8 @@ const NameChip = memo(
  * @param {(name: string, isOn: boolean) => void} props.onToggle
  */
 export function NameChips({ offered, chosen, typed, onToggle }) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(OFFERED_AT_FIRST);
   // A form has dozens of chips, which need not render again with each key typed elsewhere.
   const latest = useLatest(onToggle);
   /** @type {typeof onToggle} */
@@ -42,8 +46,9 @@ export function NameChips({ offered, chosen, typed, onToggle }) {
   );
   // Chips keep their places when chosen, so that a second tap does not hit another.
   const shown = new Map(
-    [...matching.slice(0, MOST_OFFERED), ...chosen].map((name) => [nameKey(name), name]),
+    [...matching.slice(0, limit), ...chosen].map((name) => [nameKey(name), name]),
   );
+  const more = Math.min(matching.length - limit, OFFERED_PER_TAP);
 
   return (
     shown.size > 0 && (
@@ -51,6 +56,14 @@ export function NameChips({ offered, chosen, typed, onToggle }) {
         {[...shown].map(([key, name]) => (
           <NameChip key={key} name={name} isOn={chosenKeys.has(key)} onToggle={toggle} />
         ))}
+        {more > 0 && (
+          <Chip
+            isQuiet
+            label={t('content.showMore', { more })}
+            icon="chevron-down"
+            onPress={() => setLimit(limit + more)}
+          />
+        )}
       </View>
     )
   );

@@ -7,18 +7,28 @@ import { useRead } from '../data/useRead';
 
 /**
  * The names in use, topped up with common ones while there are few. None of those is stored until an
- * item uses it.
+ * item uses it. Using a name moves no other: a common one keeps its place, and a new one takes the
+ * last place that is spare or, with none, goes at the end.
  * @param {Name[]} used
  * @param {string[]} common
  */
 function toppedUp(used = [], common = []) {
-  const names = used.map(({ name }) => name);
-  if (names.length >= common.length) {
-    return names;
+  const commonKeys = common.map(nameKey);
+  /** @type {(string | undefined)[]} */
+  const places = common.map(() => undefined);
+  const own = [];
+  for (const { name } of [...used].sort((a, b) => a.seq - b.seq)) {
+    const place = common.length > 0 ? commonKeys.indexOf(nameKey(name)) : -1;
+    if (place >= 0) {
+      places[place] = name;
+    } else {
+      own.push(name);
+    }
   }
-  const keys = names.map(nameKey);
-  const spare = common.filter((name) => !keys.includes(nameKey(name)));
-  return [...names, ...spare].slice(0, common.length);
+  for (let place = common.length - 1; place >= 0; place--) {
+    places[place] ??= own.shift();
+  }
+  return [...common.map((name, place) => places[place] ?? name), ...own];
 }
 
 /** The names that a form offers. Learning content is offered for one subject at a time. */

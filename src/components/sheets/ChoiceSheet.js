@@ -5,6 +5,8 @@ import { Icon } from '../controls/Icon';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../controls/Text';
 import { List } from '../layout/List';
+import { MoreSign } from '../layout/MoreSign';
+import { useOverflow } from '../layout/useOverflow';
 import { themedStyles } from '../theme';
 
 const ROW_HEIGHT = 48;
@@ -20,13 +22,17 @@ const ROW_HEIGHT = 48;
  */
 export function ChoiceSheet({ options, chosenId, onChoose, ...sheet }) {
   const styles = useStyles();
-  const height = Math.min(options.length * ROW_HEIGHT, useWindowDimensions().height * 0.55);
+  const overflow = useOverflow();
+  // A longer list is cut through the middle of a row.
+  const mostRows = Math.floor((useWindowDimensions().height * 0.5) / ROW_HEIGHT) + 0.5;
+  const height = Math.min(options.length, mostRows) * ROW_HEIGHT;
 
   return (
     <Sheet {...sheet}>
       <View role="radiogroup" aria-label={sheet.title} style={{ height }}>
         <List
           nestedScrollEnabled
+          {...overflow.handlers}
           data={options}
           renderItem={({ item: { id, label } }) => (
             <Tappable
@@ -42,6 +48,7 @@ export function ChoiceSheet({ options, chosenId, onChoose, ...sheet }) {
           )}
         />
       </View>
+      <MoreSign overflow={overflow} />
     </Sheet>
   );
 }

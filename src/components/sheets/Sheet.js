@@ -16,6 +16,8 @@ import { Button } from '../controls/Button';
 import { useShieldedPress } from '../controls/DoubleTapShield';
 import { Text } from '../controls/Text';
 import { useBackButton } from '../hooks/useBackButton';
+import { MoreSign } from '../layout/MoreSign';
+import { useOverflow } from '../layout/useOverflow';
 import { GUTTER, MAX_WIDTH, themedStyles, TOUCH } from '../theme';
 
 /**
@@ -39,6 +41,7 @@ export function Sheet({ title, detail, onClose, closeLabel, staysOpen, action, c
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = () => staysOpen || onClose();
   const pressBackdrop = useShieldedPress(dismiss);
+  const overflow = useOverflow();
   useCoverApp();
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(() => {
@@ -61,7 +64,7 @@ export function Sheet({ title, detail, onClose, closeLabel, staysOpen, action, c
           aria-label={title}
           style={[styles.sheet, { marginTop: top + TOUCH, paddingBottom: bottom + GUTTER }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <ScrollView keyboardShouldPersistTaps="handled" {...overflow.handlers}>
             <View style={styles.content}>
               <Text role="heading" variant="heading">
                 {title}
@@ -70,6 +73,7 @@ export function Sheet({ title, detail, onClose, closeLabel, staysOpen, action, c
               {children}
             </View>
           </ScrollView>
+          <MoreSign overflow={overflow} />
           <View style={styles.buttons}>
             <Button
               label={closeLabel ?? t('common.cancel')}

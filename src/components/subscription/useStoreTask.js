@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMessage } from '../hooks/useMessage';
 import { useTask } from '../hooks/useTask';
 
 /** @import { StoreOutcome } from '../../notebook/subscription/createSubscription' */
@@ -10,9 +9,8 @@ import { useTask } from '../hooks/useTask';
 export function useStoreTask() {
   const { t } = useTranslation();
   const task = useTask();
-  const [outcome, setOutcome] = useState(/** @type {StoreOutcome | null} */ (null));
-  // Another screen may ask the store something else.
-  useFocusEffect(useCallback(() => () => setOutcome(null), []));
+  /** @type {ReturnType<typeof useMessage<StoreOutcome>>} */
+  const [outcome, setOutcome] = useMessage();
 
   /** @returns {{ news?: string, error?: string }} */
   function describe() {

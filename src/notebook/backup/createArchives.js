@@ -1,6 +1,7 @@
-import { dayOf } from '../days';
+import { dayOf, daysBetween } from '../days';
 import { NotebookError } from '../NotebookError';
 import { shareOutgoing, writeOutgoing } from '../outgoing';
+import { DAYS_OF_TRAVEL } from '../review/dueDay';
 import { readSettings, writeSettings } from '../settings/settings';
 
 /** @import { Choice } from './exportArchive' */
@@ -17,18 +18,24 @@ const load = {
   openArchive: () => require('./openArchive').openArchive,
 };
 
-const QUIET_MS = 14 * 86_400_000;
+const QUIET_DAYS = 14;
 const ITEMS_WORTH_LOSING = 5;
 
 /**
  * Whether to mention backing up: several items have changed since the last backup, and neither that
- * nor the hint's dismissal is recent.
+ * nor the hint's dismissal is recent. A time that is still days ahead came from a wrong clock, and
+ * counts as never.
  * @param {Sql} sql
- * @param {number} now
+ * @param {import('../days').Day} today
  */
-export async function readNeedsBackup(sql, now) {
-  const { lastBackupAt, backupHintDismissedAt } = await readSettings(sql);
-  if ([lastBackupAt, backupHintDismissedAt].some((time) => time && now - time < QUIET_MS)) {
+export async function readNeedsBackup(sql, today) {
+  /** @param {number} time */
+  const daysSince = (time) => daysBetween(dayOf(time), today);
+  const settings = await readSettings(sql);
+  const [lastBackupAt, dismissedAt] = [settings.lastBackupAt, settings.backupHintDismissedAt].map(
+    (time) => (time && daysSince(time) >= -DAYS_OF_TRAVEL ? time : null),
+  );
+  if ([lastBackupAt, dismissedAt].some((time) => time && daysSince(time) <= QUIET_DAYS)) {
     return false;
   }
   const changed = await sql('SELECT 1 FROM items WHERE updatedAt > ? LIMIT ?', [

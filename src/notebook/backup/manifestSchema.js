@@ -142,16 +142,28 @@ const named = (limit) => ({ id, name: name(limit), isKept: v.boolean(), createdA
 /** @param {{ id: string }[]} all */
 const haveOwnIds = (all) => new Set(all.map((each) => each.id)).size === all.length;
 
-const paper = v.object({
-  id,
-  title: text(LIMITS.paperTitle),
-  itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
-  reviewIds: v.optional(v.array(v.nullable(id)), []),
-  withAnswers: v.boolean(),
-  workingSpace: v.picklist(WORKING_SPACES),
-  format: v.picklist(FORMATS),
-  createdAt: time,
-});
+const paper = v.pipe(
+  v.object({
+    id,
+    title: text(LIMITS.paperTitle),
+    itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
+    numbers: v.optional(v.array(whole(1, LIMITS.paperItems))),
+    reviewIds: v.optional(v.array(v.nullable(id)), []),
+    withAnswers: v.boolean(),
+    workingSpace: v.picklist(WORKING_SPACES),
+    format: v.picklist(FORMATS),
+    createdAt: time,
+  }),
+  v.forward(
+    v.check(
+      ({ itemIds, numbers }) =>
+        !numbers ||
+        (numbers.length === itemIds.length &&
+          numbers.every((number, n) => number > (numbers[n - 1] ?? 0))),
+    ),
+    ['numbers'],
+  ),
+);
 
 const notebook = v.object({
   subjects: v.array(v.object({ ...named(LIMITS.subject), colour })),

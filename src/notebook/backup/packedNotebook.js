@@ -39,7 +39,7 @@ export async function packNotebook(sql) {
     ),
     reasons: await pack('SELECT * FROM reasons n'),
     tags: await pack('SELECT * FROM tags n'),
-    papers: (await readPapers(sql)).reverse().map(({ numbers, ...paper }) => paper),
+    papers: (await readPapers(sql)).reverse(),
     settings,
   };
 }
@@ -116,13 +116,18 @@ export async function unpackNames(tx, packed, arriving, now) {
 export async function unpackPapers(tx, { papers }, idsHere) {
   const present = new Set((await tx('SELECT id FROM papers')).map(({ id }) => id));
   for (const paper of papers.filter(({ id }) => !present.has(id))) {
-    const reviewIdOf = new Map(
-      paper.itemIds.flatMap((id, n) => {
-        const here = idsHere.get(id);
-        return here ? [[here, paper.reviewIds[n]]] : [];
-      }),
-    );
-    const questions = { itemIds: [...reviewIdOf.keys()], reviewIds: [...reviewIdOf.values()] };
+    const here = paper.itemIds.flatMap((id, n) => {
+      const itemId = idsHere.get(id);
+      return itemId
+        ? { itemId, number: paper.numbers?.[n] ?? n + 1, reviewId: paper.reviewIds[n] }
+        : [];
+    });
+    const once = [...new Map(here.map((question) => [question.itemId, question])).values()];
+    const questions = {
+      itemIds: once.map(({ itemId }) => itemId),
+      numbers: once.map(({ number }) => number),
+      reviewIds: once.map(({ reviewId }) => reviewId),
+    };
     await insertPaper(tx, { ...paper, title: cleanTitle(paper.title), ...questions });
   }
 }

@@ -1,11 +1,12 @@
-import { draftOf, hasAnswer, movedEarlier, newDraft, writeDraft } from './drafts';
+import { draftOf, movedEarlier, newDraft, writeDraft } from './drafts';
 import { nextOnPage, pageOf } from './nextOnPage';
-import { validFields } from '../items/fields';
+import { fieldsOf, validFields } from '../items/fields';
 import { readItem } from '../items/readItems';
 import { readFramingsOn, withoutRenditions } from '../items/sides';
 import { LIMITS } from '../limits';
 import { readLastSubject } from '../names/names';
 import { NotebookError } from '../NotebookError';
+import { rebased } from './rebased';
 import { readLooseFiles } from '../storage/looseFiles';
 import { checkNewItemAllowed } from '../subscription/plan';
 import { isLongerThan } from '../text/isLongerThan';
@@ -32,6 +33,15 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
   /** Begins a new item, in the subject of the last one. */
   const startNew = async () => begin(newDraft(await db.read(readLastSubject)));
 
+  /** @type {(side: Side, openedAs: OpenedAs) => Promise<void>} */
+  const addSide = (side, openedAs) =>
+    drafts.update(({ sides, firstSideId }) => ({
+      sides: [...sides, side],
+      firstSideId: openedAs === 'first' ? side.id : firstSideId,
+      openSideId: side.id,
+      openedAs,
+    }));
+
   /**
    * Adds an image to the draft and opens it for the Editor.
    * @param {IncomingImage} image Released here, whatever happens.
@@ -40,17 +50,27 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
    */
   const addImage = (image, kind, openedAs = 'added') =>
     keeper
-      .run(() =>
-        images.import(image, kind, (side) =>
-          drafts.update(({ sides, firstSideId }) => ({
-            sides: [...sides, side],
-            firstSideId: openedAs === 'first' ? side.id : firstSideId,
-            openSideId: side.id,
-            openedAs,
-          })),
-        ),
-      )
+      .run(() => images.import(image, kind, (side) => addSide(side, openedAs)))
       .finally(image.release);
+
+  /**
+   * An edit's values, with what has happened to its item since they were read.
+   * @param {Draft} draft
+   */
+  async function readRebaser({ itemId, storedFields }) {
+    const item = storedFields && (await db.read((sql) => readItem(sql, itemId)));
+    return (/** @type {Draft} */ draft) =>
+      item && draft.itemId === itemId && draft.storedFields
+        ? { values: rebased(draft.values, draft.storedFields, item), storedFields: fieldsOf(item) }
+        : {};
+  }
+
+  db.onChange(async ({ topics }) => {
+    const { draft, hasWork, isSaving } = drafts.getState();
+    if (draft?.isEdit && hasWork && !isSaving && (topics.has('items') || topics.has('names'))) {
+      await drafts.update(await readRebaser(draft));
+    }
+  });
 
   /** @param {string} itemId */
   async function existingItem(itemId) {
@@ -67,7 +87,10 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
    */
   const saveThen = (following) =>
     drafts.handOver(async (draft) => {
-      const fields = validFields(draft.values, draft.sides);
+      const fields = validFields(
+        { ...draft, ...(await readRebaser(draft))(draft) }.values,
+        draft.sides,
+      );
       /** @type {Draft | null} */
       let next = null;
       async function gather() {
@@ -88,14 +111,14 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
   return {
     startNew,
     addImage,
+    addBlankAnswer: () => keeper.run(() => images.importBlank((side) => addSide(side, 'added'))),
 
     /**
      * @param {string} itemId
-     * @param {{ isUnrevealed?: boolean }} [options]
+     * @param {{ isUnrevealed?: boolean, isForAnswer?: boolean }} [options]
      */
-    async startEdit(itemId, { isUnrevealed = false } = {}) {
-      const draft = draftOf(await existingItem(itemId));
-      begin({ ...draft, hidesAnswer: isUnrevealed && hasAnswer(draft) });
+    async startEdit(itemId, { isUnrevealed = false, isForAnswer = false } = {}) {
+      begin({ ...draftOf(await existingItem(itemId)), hidesAnswer: isUnrevealed, isForAnswer });
     },
 
     showAnswer: () => drafts.update(() => ({ hidesAnswer: false })),
@@ -103,15 +126,19 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
     /**
      * Begins another question on the photo that an item was cut from.
      * @param {string} itemId An item with a question image.
+     * @param {{ isUnrevealed?: boolean }} [options]
      */
-    async startOnPageOf(itemId) {
+    async startOnPageOf(itemId, { isUnrevealed = false } = {}) {
       const item = await existingItem(itemId);
       const page = pageOf(item);
       if (!page) {
         throw new NotebookError('original-lost');
       }
       const earlier = await db.read((sql) => readFramingsOn(sql, page.originalPath));
-      const draft = { ...nextOnPage(withoutRenditions(page), item, earlier), fromItemId: itemId };
+      const draft = {
+        ...nextOnPage(withoutRenditions(page), item, earlier),
+        hidesAnswer: isUnrevealed,
+      };
       begin(draft);
       return draft;
     },

@@ -32,8 +32,9 @@ import { newId } from '../storage/newId';
  * @property {boolean} [isSalvaged] It holds the photos of a draft that could not be read.
  * @property {EarlierCrop[]} [earlierCrops] The questions already cut from its first photo.
  * @property {boolean} [isUntouched] Save and next left it, and it has not been worked on.
- * @property {boolean} [hidesAnswer] An edit begun before Reveal: the answer and the note show only when asked for.
- * @property {string} [fromItemId] The item on whose page it was begun.
+ * @property {boolean} [hidesAnswer] Begun before Reveal: what is hidden shows only when asked for.
+ * @property {boolean} [isForAnswer] An edit that was begun to add the right answer.
+ * @property {import('../items/fields').Fields} [storedFields] Of an edit: the item's, as it last knew them.
  */
 
 /** @type {Pick<Draft, 'firstSideId' | 'openSideId' | 'openedAs'>} */
@@ -55,12 +56,15 @@ export function newDraft(subject) {
 export function draftOf(item) {
   const values = { ...EMPTY_FORM, ...fieldsOf(item) };
   const sides = item.sides.map(withoutRenditions);
-  return { itemId: item.id, isEdit: true, values, sides, ...AT_THE_FORM };
+  return {
+    itemId: item.id,
+    isEdit: true,
+    storedFields: fieldsOf(item),
+    values,
+    sides,
+    ...AT_THE_FORM,
+  };
 }
-
-/** @param {Draft} draft */
-export const hasAnswer = ({ values, sides }) =>
-  Boolean(values.answerText || values.note) || sides.some(({ kind }) => kind === 'answer');
 
 /**
  * Swaps a side with the one of its kind before it.

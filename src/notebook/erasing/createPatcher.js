@@ -4,6 +4,7 @@ import { fromPixels, grown, overlap, unframed, WHOLE } from '../images/geometry'
 import { asWritten } from '../images/hidden';
 import { surveyOf } from '../images/paper/survey';
 import { framed, placed } from '../images/renditions';
+import { inParallel } from '../inParallel';
 import { NotebookError } from '../NotebookError';
 import { progressOf } from '../progress';
 
@@ -13,7 +14,7 @@ import { progressOf } from '../progress';
 /** @import { Source } from '../images/renditions' */
 /** @import { Side } from '../items/sides' */
 /** @import { Parts } from '../openNotebook' */
-/** @import { Model } from '../ports' */
+/** @import { OpenModel } from '../models/openModel' */
 /** @import { Watcher } from '../progress' */
 
 // At a quarter of the model's size the paper's grain is gone, and a faint pencil line is not.
@@ -24,9 +25,9 @@ const INPUT_SIZE = { width: INPUT, height: INPUT };
 /**
  * Runs the model over a photo, each tile once.
  * @param {Pick<Parts, 'db' | 'device' | 'painter'>} parts
- * @param {Promise<Model>} loading
+ * @param {Pick<OpenModel, 'run'>} model
  */
-export function createPatcher({ db, device: { codec }, painter }, loading) {
+export function createPatcher({ db, device: { codec, models }, painter }, model) {
   /** @type {(source: Source, photo: Size, tile: Tile) => Promise<boolean>} */
   async function isBlank(source, photo, tile) {
     const crop = overlap(fromPixels(boxOf(tile), photo), WHOLE) ?? WHOLE;
@@ -40,20 +41,22 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
    * @param {Source} source
    * @param {Framing} photo
    * @param {Tile} tile
+   * @param {AbortSignal} [signal]
    */
-  async function run({ parts }, photo, tile) {
+  async function run({ parts }, photo, tile, signal) {
     const margin = (tile.edge * (INPUT - PATCH)) / PATCH / 2;
     const seen = fromPixels(grown(boxOf(tile), margin, margin), photo);
     const { rgba } = await painter.pixelsOf(placed(parts, seen, INPUT_SIZE, photo.turns));
-    const [facts, patch] = await (await loading).run(rgba);
-    const [zoom, printPixels, patchPixels] = new Float32Array(facts);
-    return { zoom, printPixels, patch: patchPixels > 0 ? new Uint8Array(patch) : null };
+    const input = new Uint8Array(rgba.buffer, rgba.byteOffset, rgba.length);
+    const [[zoom, printPixels, patchPixels], patch] = await model.run([input], signal);
+    return { zoom, printPixels, patch: patchPixels > 0 ? /** @type {Uint8Array} */ (patch) : null };
   }
 
-  /** @type {(source: Source, photo: Framing, tile: Tile) => Promise<Uint8Array | null>} */
-  async function pngFor(source, photo, tile) {
+  /** @type {(source: Source, photo: Framing, tile: Tile, signal?: AbortSignal) => Promise<Uint8Array | null>} */
+  async function pngFor(source, photo, tile, signal) {
     const view = viewOf(tile, photo);
-    const rgba = !(await isBlank(source, photo, tile)) && (await run(source, photo, view)).patch;
+    const rgba =
+      !(await isBlank(source, photo, tile)) && (await run(source, photo, view, signal)).patch;
     if (!rgba) {
       return null;
     }
@@ -73,6 +76,7 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
    * @param {Watcher} watcher Hears nothing if no tile has to be run.
    */
   return async function patchUnder(side, stroke, watcher) {
+    const { signal } = watcher;
     const done = await db.read((sql) => readTilesDone(sql, side.originalPath));
     /** @param {number} edge */
     const missing = (edge) =>
@@ -89,14 +93,15 @@ export function createPatcher({ db, device: { codec }, painter }, loading) {
     const isIntact = await painter.withSource(
       { ...asWritten(side), isCleaned: false },
       async (source) => {
-        const edge = done[0]?.edge ?? tileEdgeFor(side, await run(source, side, probeOf(side)));
+        const edge =
+          done[0]?.edge ?? tileEdgeFor(side, await run(source, side, probeOf(side), signal));
         const tiles = missing(edge);
         const advance = progressOf(watcher, tiles.length);
-        for (const tile of tiles) {
-          const png = await pngFor(source, side, tile);
+        await inParallel(tiles, models.threads, async (tile) => {
+          const png = await pngFor(source, side, tile, signal);
           await db.write((tx) => writePatch(tx, side.originalPath, tile, png));
           advance(1);
-        }
+        });
         return true;
       },
     );

@@ -3,7 +3,9 @@ import { areasBetween, tracesBetween } from './differences';
 import { erasureKey, usesModel } from './erasure';
 import { createRecent } from '../images/createRecent';
 import { asWritten } from '../images/hidden';
+import { openModel } from '../models/openModel';
 import { logUnexpected, NotebookError } from '../NotebookError';
+import { unlessCancelled } from '../progress';
 import { createQueue } from '../storage/createQueue';
 
 /** @import { Look } from './differences' */
@@ -23,11 +25,12 @@ const LOOKS_KEPT = 8;
  */
 export function openBrush(parts) {
   const { device, painter } = parts;
-  const loading = device.loadEraser().catch((cause) => {
+  const model = openModel(device.models, 'eraser');
+  const ready = model.ready.catch((cause) => {
     logUnexpected(cause);
     throw new NotebookError('eraser-unavailable');
   });
-  const patchUnder = createPatcher(parts, loading);
+  const patchUnder = createPatcher(parts, model);
   const stopKeeping = painter.keepDecoded();
   /** @type {ReturnType<typeof createRecent<Look>>} */
   const looks = createRecent(LOOKS_KEPT);
@@ -59,6 +62,7 @@ export function openBrush(parts) {
    */
   async function paint(side, stroke, watcher) {
     if (usesModel(stroke)) {
+      await unlessCancelled(ready, watcher.signal);
       await patchUnder(side, stroke, watcher);
     }
     const erasure = { erasedPath: side.erasedPath, brushStrokes: [...side.brushStrokes, stroke] };
@@ -73,7 +77,7 @@ export function openBrush(parts) {
 
   return {
     /** Rejects if the model cannot load. */
-    ready: loading.then(() => {}),
+    ready,
 
     /**
      * Gives what a stroke makes of a side, with the traces of what it changed, or null if it changes
@@ -85,7 +89,7 @@ export function openBrush(parts) {
     close: () =>
       enqueue(async () => {
         stopKeeping();
-        (await loading.catch(() => null))?.close();
+        model.close();
       }),
   };
 }

@@ -204,8 +204,27 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
     return (await remake(path).catch(logUnexpected)) ?? openWholeJpeg(files, path);
   }
 
+  /**
+   * @param {Bitmap} photo
+   * @param {string} background
+   * @param {SideKind} kind
+   * @param {(side: Side) => Promise<void>} adopt Comes before the spare copy, which can wait.
+   */
+  async function store(photo, background, kind, adopt) {
+    const { side, paths, jpegs } = await writeOriginal(photo, background, kind);
+    await adopt(side);
+    paths.forEach((path, n) => keepSpare(path, jpegs[n]));
+  }
+
   return {
     ...previews,
+
+    /** @type {(adopt: (side: Side) => Promise<void>) => Promise<void>} Stores white paper, to write an answer on. */
+    importBlank: (adopt) =>
+      painter.withDrawn(
+        { size: { width: 1200, height: 900 }, background: WHITE, steps: [] },
+        (blank) => store(blank, WHITE, 'answer', adopt),
+      ),
 
     /** @param {string} path */
     openOrRemake: async (path) => (await openWholeJpeg(files, path)) ?? remake(path),
@@ -240,9 +259,7 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
         const background = mayBeClear
           ? backgroundFor(await painter.sample(bitmap, { background: 'transparent' }))
           : WHITE;
-        const { side, paths, jpegs } = await writeOriginal(bitmap, background, kind);
-        await adopt(side);
-        paths.forEach((path, n) => keepSpare(path, jpegs[n]));
+        await store(bitmap, background, kind, adopt);
       } finally {
         bitmap.dispose();
       }

@@ -48,4 +48,10 @@ export function hiddenArea(side) {
 export const hidesAnything = (side) => hiddenArea(side) !== null;
 
 /** @param {Side} side */
+export const masksInCrop = (side) => side.masks.filter((mask) => overlap(mask, side.crop));
+
+/** @param {Side} side */
+export const hasHiddenStrokes = (side) => hidesAnything({ ...side, ...NOT_ERASED, masks: [] });
+
+/** @param {Side} side */
 export const strokesBeforeReveal = ({ strokes }) => strokes.filter(({ isHidden }) => !isHidden);

@@ -2,8 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { readItems } from './readItems';
 import { withoutRenditions } from './sides';
-import { deleteItems, writeItems } from './writeItems';
-import { writeDraft } from '../drafts/drafts';
+import { writeItems } from './writeItems';
 import { batchesOf } from '../storage/statements';
 
 /** @import { SavedSide, Side } from './sides' */
@@ -15,10 +14,10 @@ import { batchesOf } from '../storage/statements';
 const ITEMS_PER_BATCH = 200;
 
 /**
- * Saves and deletes any number of items with their files, each call in one transaction.
- * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'images' | 'keeper' | 'reserve'>} parts
+ * Saves any number of items with their files, each call in one transaction.
+ * @param {Pick<Parts, 'db' | 'device' | 'images' | 'keeper'>} parts
  */
-export function createItemWriter({ db, device, drafts, images, keeper, reserve }) {
+export function createItemWriter({ db, device, images, keeper }) {
   /**
    * A side keeps its files only if all of it is as it was saved, whatever properties it has.
    * @param {ItemRecord<Side | SavedSide>} record
@@ -60,25 +59,6 @@ export function createItemWriter({ db, device, drafts, images, keeper, reserve }
             onWritten?.(batch.length);
           }
         });
-      }),
-
-    /**
-     * Deletes items, the files that no other uses, and an unfinished edit of one of them.
-     * @param {string[]} ids
-     */
-    deleteItems: (ids) =>
-      keeper.run(async () => {
-        const { draft } = drafts.getState();
-        const isBeingEdited = draft !== null && ids.includes(draft.itemId);
-        await reserve.write(async (tx) => {
-          await deleteItems(tx, ids);
-          if (isBeingEdited || !draft) {
-            await writeDraft(tx, null);
-          }
-        });
-        if (isBeingEdited) {
-          drafts.reset(null);
-        }
       }),
   };
 }

@@ -81,3 +81,17 @@ export async function readEachItem(sql, ids) {
   const items = await readItems(sql, ids);
   return ids.map((id) => ({ id, item: items.find((item) => item.id === id) ?? null }));
 }
+
+/**
+ * Those of the ids that no item has.
+ * @param {Sql} sql
+ * @param {string[]} ids
+ * @returns {Promise<string[]>}
+ */
+export async function readDeletedIds(sql, ids) {
+  const rows = await sql(
+    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM items WHERE items.id = value)',
+    [list(ids)],
+  );
+  return rows.map(({ value }) => value);
+}

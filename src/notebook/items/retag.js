@@ -6,13 +6,13 @@ import { NotebookError } from '../NotebookError';
 import { LIST, list } from '../storage/statements';
 import { nameKey } from '../text/cleaning';
 
-/** @import { FormValues } from './fields' */
+/** @import { Fields, FormValues } from './fields' */
 /** @import { Sql } from '../ports' */
 /** @import { Transaction } from '../storage/database' */
 
 /**
- * Tags to add and to remove, and where to move. What is empty is left as it is, except that items
- * which change subject lose the old one's learning content.
+ * Tags to add and to remove, and where to move. What is empty is left as it is, so items that
+ * change subject take their learning content along.
  * @typedef {Pick<FormValues, 'tags' | 'newTag' | 'subject' | 'learningContent'> & { removedTags: string[] }} Retagging
  */
 
@@ -50,17 +50,30 @@ export function faultsInRetagging(retagging) {
 }
 
 /**
- * @param {Transaction} tx
- * @param {string} seqs As a list.
- * @param {string[]} tagIds
+ * Each of the three changes gives a row for every item that it changed.
+ * @typedef {Promise<{ seq: number }[]>} Changed
  */
-async function addTags(tx, seqs, tagIds) {
-  for (const tagId of tagIds) {
-    await tx(
-      `INSERT OR IGNORE INTO itemTags (itemSeq, tagId, position)
-       SELECT value, ?, (SELECT coalesce(max(position) + 1, 0) FROM itemTags WHERE itemSeq = value)
-       FROM json_each(?)`,
-      [tagId, seqs],
+
+/** @type {(tx: Transaction, seqs: string, names: string[]) => Changed} */
+const removeTags = (tx, seqs, names) =>
+  tx(
+    `DELETE FROM itemTags WHERE tagId IN (SELECT id FROM tags WHERE nameKey IN ${LIST})
+     AND +itemSeq IN ${LIST} RETURNING itemSeq AS seq`,
+    [list(names.map(nameKey)), seqs],
+  );
+
+/** @type {(tx: Transaction, seqs: string, names: string[], now: number) => Changed} */
+async function addTags(tx, seqs, names, now) {
+  const tags = names.map((name) => ({ name }));
+  const added = [];
+  for (const tagId of await ensureNames(tx, 'tags', tags, now)) {
+    added.push(
+      await tx(
+        `INSERT OR IGNORE INTO itemTags (itemSeq, tagId, position)
+         SELECT value, ?, (SELECT coalesce(max(position) + 1, 0) FROM itemTags WHERE itemSeq = value)
+         FROM json_each(?) RETURNING itemSeq AS seq`,
+        [tagId, seqs],
+      ),
     );
   }
   const crowded = await tx(
@@ -70,6 +83,30 @@ async function addTags(tx, seqs, tagIds) {
   if (crowded.length > 0) {
     throw new NotebookError('too-many-tags', { limit: LIMITS.namesPerItem });
   }
+  return added.flat();
+}
+
+/** @type {(tx: Transaction, seqs: string, to: Fields, now: number) => Changed} */
+async function moveItems(tx, seqs, { subject, learningContent }, now) {
+  const groups = await tx(
+    `SELECT coalesce(c.name, '') AS own, json_group_array(i.seq) AS seqs
+     FROM items i LEFT JOIN learningContents c ON c.id = i.learningContentId
+     WHERE i.seq IN ${LIST} GROUP BY i.learningContentId`,
+    [seqs],
+  );
+  const wanted = groups.map(({ own }) => ({ subject, learningContent: learningContent || own }));
+  const categories = await ensureCategories(tx, wanted, now);
+  const moved = [];
+  for (const [n, { subjectId, learningContentId }] of categories.entries()) {
+    moved.push(
+      await tx(
+        `UPDATE items SET subjectId = ?, learningContentId = ?
+         WHERE seq IN ${LIST} AND (subjectId, learningContentId) IS NOT (?, ?) RETURNING seq`,
+        [subjectId, learningContentId, groups[n].seqs, subjectId, learningContentId],
+      ),
+    );
+  }
+  return moved.flat();
 }
 
 /**
@@ -77,6 +114,7 @@ async function addTags(tx, seqs, tagIds) {
  * @param {number} now
  * @param {string[]} ids
  * @param {Retagging} retagging
+ * @returns {Promise<number>} How many of the items changed.
  */
 export async function retag(tx, now, ids, retagging) {
   const fault = Object.values(faultsInRetagging(retagging)).find(Boolean);
@@ -86,26 +124,14 @@ export async function retag(tx, now, ids, retagging) {
   const fields = cleanFields({ ...EMPTY_FORM, ...retagging });
   const [{ seqs }] = await tx(`SELECT json_group_array(seq) AS seqs FROM ${CHOSEN}`, [list(ids)]);
 
-  if (retagging.removedTags.length > 0) {
-    await tx(
-      `DELETE FROM itemTags WHERE +itemSeq IN ${LIST}
-       AND tagId IN (SELECT id FROM tags WHERE nameKey IN ${LIST})`,
-      [seqs, list(retagging.removedTags.map(nameKey))],
-    );
-  }
-  if (fields.tags.length > 0) {
-    const tags = fields.tags.map((name) => ({ name }));
-    await addTags(tx, seqs, await ensureNames(tx, 'tags', tags, now));
-  }
-  if (fields.subject) {
-    const [{ subjectId, learningContentId }] = await ensureCategories(tx, [fields], now);
-    await tx(
-      `UPDATE items SET subjectId = ?, learningContentId = ?
-       WHERE seq IN ${LIST} AND (subjectId != ? OR ? IS NOT NULL)`,
-      [subjectId, learningContentId, seqs, subjectId, learningContentId],
-    );
-  }
-  await tx(`UPDATE items SET updatedAt = ? WHERE seq IN ${LIST}`, [now, seqs]);
+  const rows = [
+    retagging.removedTags.length > 0 ? await removeTags(tx, seqs, retagging.removedTags) : [],
+    fields.tags.length > 0 ? await addTags(tx, seqs, fields.tags, now) : [],
+    fields.subject ? await moveItems(tx, seqs, fields, now) : [],
+  ];
+  const changed = [...new Set(rows.flat().map(({ seq }) => seq))];
+  await tx(`UPDATE items SET updatedAt = ? WHERE seq IN ${LIST}`, [now, list(changed)]);
   await deleteUnusedNames(tx);
   tx.report('items');
+  return changed.length;
 }

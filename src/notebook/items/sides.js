@@ -140,6 +140,27 @@ export async function readSideRenderedAs(sql, path) {
 }
 
 /**
+ * The files of some items that can be made again from others.
+ * @param {Sql} sql
+ * @param {string[]} itemIds
+ * @returns {Promise<string[]>}
+ */
+export async function readRenditionsOf(sql, itemIds) {
+  const items = await sql(`SELECT seq FROM items WHERE id IN ${LIST}`, [list(itemIds)]);
+  const seqs = items.map(({ seq }) => seq);
+  const sides = seqs.flatMap(await readSides(sql, seqs));
+  // An item that was shared has its crops for photos.
+  const photos = new Set(
+    sides.flatMap(({ originalPath, erasedPath }) => [originalPath, erasedPath]),
+  );
+  return sides
+    .flatMap(({ editedPath, thumbnailPath, writtenPath }) =>
+      [editedPath, thumbnailPath, writtenPath ?? []].flat(),
+    )
+    .filter((path) => !photos.has(path));
+}
+
+/**
  * Files that no other side names become loose.
  * @param {Sql} sql
  * @param {number[]} itemSeqs

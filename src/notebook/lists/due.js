@@ -2,6 +2,7 @@
 
 import { readRows } from './rows';
 import { addDays } from '../days';
+import { readDueDaySql } from '../review/dueDay';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
@@ -17,10 +18,11 @@ const UPCOMING_DAYS = 30;
  * @returns {Promise<SubjectCount[]>}
  */
 export async function readTodayCounts(sql, today) {
+  const dueDay = await readDueDaySql(sql, today);
   const subjects = await sql(
     `SELECT s.id, s.name, s.colour, coalesce(rated.count, 0) AS done,
             (SELECT count(*) FROM items
-             WHERE subjectId = s.id AND state = 'active' AND dueDay <= ?) AS due
+             WHERE subjectId = s.id AND state = 'active' AND ${dueDay} <= ?) AS due
      FROM subjects s LEFT JOIN (
        SELECT subjectId, count(*) AS count FROM items
        WHERE seq IN (SELECT itemSeq FROM reviews WHERE day = ?) GROUP BY +subjectId
@@ -38,9 +40,10 @@ export async function readTodayCounts(sql, today) {
  * @param {Page} page
  * @returns {Promise<Row[]>}
  */
-export function readToday(sql, today, page) {
+export async function readToday(sql, today, page) {
+  const dueDay = await readDueDaySql(sql, today);
   const choice = `SELECT i.seq AS itemSeq FROM subjects s CROSS JOIN items i ON i.subjectId = s.id
-                  WHERE i.state = 'active' AND i.dueDay <= ? ORDER BY s.nameKey, i.dueDay, i.seq`;
+                  WHERE i.state = 'active' AND ${dueDay} <= ? ORDER BY s.nameKey, ${dueDay}, i.seq`;
   return readRows(sql, choice, [today], page);
 }
 
@@ -50,8 +53,9 @@ export function readToday(sql, today, page) {
  * @returns {Promise<number>}
  */
 export async function readDueCount(sql, today) {
+  const dueDay = await readDueDaySql(sql, today);
   const [{ count }] = await sql(
-    `SELECT count(*) AS count FROM items WHERE state = 'active' AND dueDay <= ?`,
+    `SELECT count(*) AS count FROM items WHERE state = 'active' AND ${dueDay} <= ?`,
     [today],
   );
   return count;
@@ -60,11 +64,31 @@ export async function readDueCount(sql, today) {
 /**
  * The day of the notebook's next review, or null when no item is active.
  * @param {Sql} sql
+ * @param {Day} today
  * @returns {Promise<Day | null>}
  */
-export async function readSoonestDue(sql) {
-  const [{ day }] = await sql(`SELECT min(dueDay) AS day FROM items WHERE state = 'active'`);
+export async function readSoonestDue(sql, today) {
+  const dueDay = await readDueDaySql(sql, today);
+  const [{ day }] = await sql(`SELECT min(${dueDay}) AS day FROM items WHERE state = 'active'`);
   return day;
+}
+
+/**
+ * How many items fall due on each day of a span that has any. Overdue ones count under today.
+ * @param {Sql} sql
+ * @param {Day} today
+ * @param {Day} lastDay
+ * @returns {Promise<Map<Day, number>>}
+ */
+export async function readCountsByDay(sql, today, lastDay) {
+  const dueDay = await readDueDaySql(sql, today);
+  const ahead = await sql(
+    `SELECT ${dueDay} AS day, count(*) AS count FROM items
+     WHERE state = 'active' AND day > ? AND day <= ? GROUP BY day`,
+    [today, lastDay],
+  );
+  const counts = new Map(ahead.map(({ day, count }) => [day, count]));
+  return counts.set(today, await readDueCount(sql, today));
 }
 
 /**
@@ -74,13 +98,7 @@ export async function readSoonestDue(sql) {
  */
 export async function readUpcomingCounts(sql, today) {
   const days = Array.from({ length: UPCOMING_DAYS }, (_, index) => addDays(today, index));
-  const ahead = await sql(
-    `SELECT dueDay, count(*) AS count FROM items
-     WHERE state = 'active' AND dueDay > ? AND dueDay <= ? GROUP BY dueDay`,
-    [today, days[UPCOMING_DAYS - 1]],
-  );
-  const counts = new Map(ahead.map(({ dueDay, count }) => [dueDay, count]));
-  counts.set(today, await readDueCount(sql, today));
+  const counts = await readCountsByDay(sql, today, days[UPCOMING_DAYS - 1]);
   return days.map((day) => ({ day, count: counts.get(day) ?? 0 }));
 }
 
@@ -91,11 +109,12 @@ export async function readUpcomingCounts(sql, today) {
  * @param {Page} page
  * @returns {Promise<Row[]>}
  */
-export function readDueOn(sql, day, today, page) {
+export async function readDueOn(sql, day, today, page) {
+  const dueDay = await readDueDaySql(sql, today);
   return readRows(
     sql,
     `SELECT seq AS itemSeq FROM items
-     WHERE state = 'active' AND dueDay ${day === today ? '<=' : '='} ? ORDER BY dueDay, seq`,
+     WHERE state = 'active' AND ${dueDay} ${day === today ? '<=' : '='} ? ORDER BY ${dueDay}, seq`,
     [day],
     page,
   );

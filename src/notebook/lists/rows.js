@@ -26,6 +26,7 @@ import { list } from '../storage/statements';
  * @property {string | null} learningContent
  * @property {ItemState} state
  * @property {Day} dueDay
+ * @property {number} intervalDays
  * @property {Stars | null} stars The last rating or, in History, the review's.
  */
 
@@ -45,7 +46,7 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
   }
   // CROSS JOIN makes SQLite walk the page in the outer loop, which keeps its order.
   const rows = await sql(
-    `SELECT i.stars AS lastStars, page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay,
+    `SELECT i.stars AS lastStars, page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay, i.intervalDays,
             i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath,
             ${FRAMING_COLUMNS.join(', ')}
      FROM (${choice} LIMIT ? OFFSET ?) page

@@ -1,6 +1,8 @@
 import { readRows } from './rows';
 import { addDays, dayOf, startOfDay } from '../days';
-import { NAME_KINDS } from '../names/kinds';
+import { hasWord } from './hasWord';
+import { readDueDaySql } from '../review/dueDay';
+import { MISSED_UP_TO } from '../review/schedule';
 import { LIST, list } from '../storage/statements';
 import { searchWords } from '../text/folding';
 
@@ -21,6 +23,7 @@ import { searchWords } from '../text/folding';
  * @property {number[]} [lastStars] Any of these. An item that has no rating has 0.
  * @property {ItemState} [state]
  * @property {{ from: Day, to: Day }} [created] Both days included.
+ * @property {Day} [addedOrMissedSince]
  */
 
 /**
@@ -30,32 +33,27 @@ import { searchWords } from '../text/folding';
 export const WEAKEST_FIRST = '1.0 * t.stars / t.ratings NULLS LAST, t.ratings DESC';
 
 /** @typedef {Exclude<keyof typeof ORDERS, 'any'>} Order */
-/** @typedef {Filters & { order?: keyof typeof ORDERS }} Query */
+/**
+ * With `today`, the order by due date knows the items that were scheduled by a wrong clock.
+ * @typedef {Filters & { order?: keyof typeof ORDERS, today?: Day }} Query
+ */
 
 const ORDERS = {
   // For ids that are shuffled or made a set. An index alone can then give them.
-  any: { join: '', by: 'NULL' },
-  newest: { join: '', by: 'i.createdAt DESC, i.seq DESC' },
+  any: { join: '', by: () => 'NULL' },
+  newest: { join: '', by: () => 'i.createdAt DESC, i.seq DESC' },
   // Completed items are not due, and come last.
-  due: { join: '', by: 'i.state, i.dueDay, i.seq' },
+  due: { join: '', by: (/** @type {string} */ dueDay) => `i.state, ${dueDay}, i.seq` },
   weakest: {
     join: 'LEFT JOIN ratingTotals t ON t.itemSeq = i.seq',
-    by: `${WEAKEST_FIRST}, i.seq DESC`,
+    by: () => `${WEAKEST_FIRST}, i.seq DESC`,
   },
 };
 
 /**
- * A word is in an item's text or in one of its names. Names are searched in their own tables, so a
- * rename needs no rewriting. SQLite runs each search of a table once, and looks at an item's names
- * only where one matched. Unlike LIKE, instr gives no character a special meaning.
+ * A condition, with one value for all of its places or a list of one for each.
+ * @typedef {[condition: string, value: string | number | (string | number)[] | undefined]} Condition
  */
-const HAS_WORD = `(instr(f.text, ?) ${Object.entries(NAME_KINDS)
-  .map(([kind, { usedIn, column, item }]) => {
-    const matching = `(SELECT id FROM ${kind} WHERE instr(searchKey, ?))`;
-    return `OR EXISTS ${matching} AND EXISTS (
-      SELECT 1 FROM ${usedIn} u WHERE u.${item} = i.seq AND +u.${column} IN ${matching})`;
-  })
-  .join(' ')})`;
 
 /**
  * The FROM and WHERE of the items `i` that pass the filters.
@@ -64,9 +62,9 @@ const HAS_WORD = `(instr(f.text, ?) ${Object.entries(NAME_KINDS)
  */
 export function passing(filters, join = '') {
   const { ids, search = '', subjectId, learningContentId, reasonId, tagId } = filters;
-  const { lastStars, state, created } = filters;
+  const { lastStars, state, created, addedOrMissedSince: since } = filters;
   const words = searchWords(search);
-  /** @type {[condition: string, value: string | number | undefined][]} */
+  /** @type {Condition[]} */
   const candidates = [
     [`i.id IN ${LIST}`, ids && list(ids)],
     ['i.subjectId = ?', subjectId],
@@ -78,27 +76,34 @@ export function passing(filters, join = '') {
     // The plus keeps SQLite walking the index in order instead of sorting every tagged item.
     ['+i.seq IN (SELECT itemSeq FROM itemTags WHERE tagId = ?)', tagId],
     ['+i.seq IN (SELECT itemSeq FROM itemReasons WHERE reasonId = ?)', reasonId],
-    ...words.map((word) => /** @type {[string, string]} */ ([HAS_WORD, word])),
+    [
+      `(i.createdAt >= ? OR +i.seq IN (
+         SELECT itemSeq FROM reviews WHERE day >= ? AND reviews.stars <= ${MISSED_UP_TO}))`,
+      since && [startOfDay(since), since],
+    ],
+    ...words.map(hasWord),
   ];
   const used = candidates.filter(([, value]) => value !== undefined);
 
   return {
     clauses: `FROM items i ${words.length > 0 ? 'CROSS JOIN itemSearch f ON f.itemSeq = i.seq' : ''}
               ${join} WHERE ${used.map(([condition]) => condition).join(' AND ') || 'TRUE'}`,
-    // A condition takes its value at each of its places.
+
     params: used.flatMap(([condition, value]) =>
-      Array(condition.split('?').length - 1).fill(value),
+      Array.isArray(value) ? value : Array(condition.split('?').length - 1).fill(value),
     ),
   };
 }
 
 /**
+ * @param {Sql} sql
  * @param {string} column
  * @param {Query} query
  */
-function selecting(column, { order = 'newest', ...filters }) {
+async function selecting(sql, column, { order = 'newest', today, ...filters }) {
   const { clauses, params } = passing(filters, ORDERS[order].join);
-  return { select: `SELECT ${column} ${clauses} ORDER BY ${ORDERS[order].by}`, params };
+  const dueDay = order === 'due' && today ? await readDueDaySql(sql, today) : 'dueDay';
+  return { select: `SELECT ${column} ${clauses} ORDER BY ${ORDERS[order].by(dueDay)}`, params };
 }
 
 /**
@@ -108,8 +113,8 @@ function selecting(column, { order = 'newest', ...filters }) {
  * @param {Page} page
  * @returns {Promise<Row[]>}
  */
-export function findItems(sql, query, page) {
-  const { select, params } = selecting('i.seq AS itemSeq', query);
+export async function findItems(sql, query, page) {
+  const { select, params } = await selecting(sql, 'i.seq AS itemSeq', query);
   return readRows(sql, select, params, page);
 }
 
@@ -120,7 +125,7 @@ export function findItems(sql, query, page) {
  * @returns {Promise<string[]>}
  */
 export async function findItemIds(sql, query) {
-  const { select, params } = selecting('i.id', query);
+  const { select, params } = await selecting(sql, 'i.id', query);
   // One row, since each has a cost on its way from SQLite's thread.
   const [{ ids }] = await sql(`SELECT json_group_array(id) AS ids FROM (${select})`, params);
   return JSON.parse(ids);

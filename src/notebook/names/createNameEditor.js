@@ -27,9 +27,9 @@ function renamedIn(values, kind, old, name) {
 /**
  * Creates, renames, merges and deletes names. A draft holds names as text, so it follows along:
  * saving it would otherwise bring the old one back.
- * @param {Pick<import('../openNotebook').Parts, 'db' | 'device' | 'drafts'>} parts
+ * @param {Pick<import('../openNotebook').Parts, 'db' | 'device' | 'drafts' | 'reserve'>} parts
  */
-export function createNameEditor({ db, device, drafts }) {
+export function createNameEditor({ db, device, drafts, reserve }) {
   /** @type {(kind: NameKind, old: ListedName, name: string) => Promise<void>} */
   async function follow(kind, old, name) {
     if (drafts.getState().hasWork) {
@@ -60,7 +60,7 @@ export function createNameEditor({ db, device, drafts }) {
 
     /** @type {(kind: NameKind, old: ListedName) => Promise<void>} */
     async deleteName(kind, old) {
-      await db.write((tx) => deleteName(tx, kind, old.id));
+      await reserve.write((tx) => deleteName(tx, kind, old.id));
       await follow(kind, old, '');
     },
   };

@@ -17,6 +17,7 @@ import { isLongerThan } from '../text/isLongerThan';
  * @property {string} id
  * @property {string} name
  * @property {number} count The items that use it.
+ * @property {number} [contentCount] A subject's learning contents.
  * @property {string} [colour] Of a subject, or of a learning content's subject.
  * @property {string} [subjectId] Of a learning content.
  * @property {string} [subject]
@@ -31,11 +32,14 @@ import { isLongerThan } from '../text/isLongerThan';
 export function readNameList(sql, kind) {
   const { usedIn, column } = NAME_KINDS[kind];
   const count = `(SELECT count(*) FROM ${usedIn} WHERE ${column} = n.id) AS count`;
+  const contentCount =
+    '(SELECT count(*) FROM learningContents WHERE subjectId = n.id) AS contentCount';
+  const counts = kind === 'subjects' ? `${count}, ${contentCount}` : count;
   return sql(
     kind === 'learningContents'
       ? `SELECT n.id, n.name, n.subjectId, s.name AS subject, s.colour, ${count}
          FROM learningContents n JOIN subjects s ON s.id = n.subjectId ORDER BY s.nameKey, n.nameKey`
-      : `SELECT n.*, ${count} FROM ${kind} n ORDER BY n.nameKey`,
+      : `SELECT n.*, ${counts} FROM ${kind} n ORDER BY n.nameKey`,
   );
 }
 

@@ -12,7 +12,7 @@ import { searchFormOf } from '../text/folding';
 /** @import { NameKind } from './kinds' */
 /** @import { Sql } from '../ports' */
 /** @import { Transaction } from '../storage/database' */
-/** @typedef {{ id: string, name: string }} Name */
+/** @typedef {{ id: string, name: string, seq: number }} Name `seq` is the order of creation. */
 
 /**
  * A name to find or, with whatever else is given here, to create.
@@ -133,11 +133,11 @@ export async function deleteUnusedNames(tx) {
  */
 export async function readNames(sql) {
   /** @param {NameKind} kind */
-  const read = (kind) => sql(`SELECT id, name FROM ${kind} ORDER BY nameKey`);
+  const read = (kind) => sql(`SELECT id, name, rowid AS seq FROM ${kind} ORDER BY nameKey`);
   return {
     subjects: await read('subjects'),
     learningContents: await sql(
-      `SELECT c.id, c.name, s.nameKey AS subjectKey
+      `SELECT c.id, c.name, c.rowid AS seq, s.nameKey AS subjectKey
        FROM learningContents c JOIN subjects s ON s.id = c.subjectId ORDER BY c.nameKey`,
     ),
     reasons: await read('reasons'),

@@ -1,5 +1,5 @@
 import { faultInCount, faultInTitle } from './design';
-import { deletePaper, keepPaper } from './papers';
+import { deletePaper, keepPaper, numbersFor, readPaper } from './papers';
 import { LIMITS } from '../limits';
 import { NotebookError } from '../NotebookError';
 import { shareOutgoing } from '../outgoing';
@@ -30,6 +30,12 @@ export function createPrinting(parts) {
   // The PDF library is large, and most runs never need it.
   const loadPress = () => (press ??= require('./createPress').createPress(parts));
 
+  /** @type {(design: Design, earlierId: string | null) => Promise<import('./printout').Order>} */
+  async function orderFor(design, earlierId) {
+    const earlier = await db.read((sql) => readPaper(sql, earlierId));
+    return { kind: 'paper', ...design, numbers: numbersFor(design.itemIds, earlier) };
+  }
+
   return {
     /**
      * @param {{ kind: ListKind, itemIds: string[] }} order
@@ -54,11 +60,11 @@ export function createPrinting(parts) {
     async exportPaper(design, earlierId, words, share, watcher = {}) {
       checkDesign(design);
       await db.read((sql) => checkPaperAllowed(sql, device.now(), design.itemIds.length));
-      const printed = await loadPress().print({ kind: 'paper', ...design }, words, watcher);
-      const { title, itemIds } = printed.printout;
+      const printed = await loadPress().print(await orderFor(design, earlierId), words, watcher);
+      const { title, itemIds, numbers } = printed.printout;
 
       await shareOutgoing(printed, async (file) => {
-        const kept = { ...design, title, itemIds };
+        const kept = { ...design, title, itemIds, numbers };
         const paperId = await db.write((tx) => keepPaper(tx, device.now(), kept, earlierId));
         watcher.onKept?.(paperId);
         return share(file);
@@ -68,12 +74,13 @@ export function createPrinting(parts) {
 
     /**
      * @param {Design} design
+     * @param {string | null} earlierId
      * @param {Words} words
      * @param {Watcher} [watcher]
      */
-    async previewPaper(design, words, watcher = {}) {
+    async previewPaper(design, earlierId, words, watcher = {}) {
       checkDesign(design);
-      return loadPress().preview({ kind: 'paper', ...design }, words, watcher);
+      return loadPress().preview(await orderFor(design, earlierId), words, watcher);
     },
 
     /** @param {string} id */

@@ -50,6 +50,6 @@ export const baselineOf = ({ size }) => 1.12 * size;
 
 /**
  * The width of the column that holds the questions' numbers.
- * @param {number} count
+ * @param {number} lastNumber
  */
-export const indentFor = (count) => 12 + 6.2 * Math.max(String(count).length, 2);
+export const indentFor = (lastNumber) => 12 + 6.2 * Math.max(String(lastNumber).length, 2);

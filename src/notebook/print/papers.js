@@ -50,35 +50,50 @@ export const readPaper = async (sql, id) => (id && (await readPapers(sql, id))[0
 
 /**
  * @param {Transaction} tx
- * @param {Omit<Paper, 'numbers'>} paper
+ * @param {Paper} paper
  */
-export async function insertPaper(tx, { itemIds, reviewIds, withAnswers, ...paper }) {
+export async function insertPaper(tx, { itemIds, numbers, reviewIds, withAnswers, ...paper }) {
   await insert(tx, 'papers', [{ ...paper, withAnswers: Number(withAnswers) }]);
-  const questions = itemIds.map((itemId, position) => ({
+  const questions = itemIds.map((itemId, n) => ({
     paperId: paper.id,
-    position,
+    position: numbers[n] - 1,
     itemId,
-    reviewId: reviewIds[position],
+    reviewId: reviewIds[n],
   }));
   await insert(tx, 'paperItems', questions);
   tx.report('papers');
 }
 
 /**
- * Stores a paper that has been exported, and gives its id. With other questions or another order
- * it is a new paper: the earlier one may be lying on a desk, waiting to be marked.
+ * With other questions or another order a design is a new paper: the earlier one may be lying on a
+ * desk, waiting to be marked.
+ * @param {Paper | null | undefined} earlier
+ * @param {string[]} itemIds
+ * @returns {earlier is Paper}
+ */
+const isSamePaper = (earlier, itemIds) => dequal(earlier?.itemIds, itemIds);
+
+/**
+ * The number of each question. One that has been printed never changes, so a deleted item leaves a gap.
+ * @param {string[]} itemIds
+ * @param {Paper | null | undefined} earlier The stored paper that they were taken from.
+ */
+export const numbersFor = (itemIds, earlier) =>
+  isSamePaper(earlier, itemIds) ? earlier.numbers : itemIds.map((_, n) => n + 1);
+
+/**
+ * Stores a paper that has been exported, and gives its id.
  * @param {Transaction} tx
  * @param {number} now
- * @param {Design} design
+ * @param {Design & { numbers: number[] }} design
  * @param {string | null} earlierId The paper that it was made from.
  */
 export async function keepPaper(tx, now, design, earlierId) {
   const earlier = await readPaper(tx, earlierId);
-  const isSame = earlier && dequal(earlier.itemIds, design.itemIds);
-  const { id, createdAt, reviewIds } = isSame
+  const { id, createdAt, reviewIds } = isSamePaper(earlier, design.itemIds)
     ? earlier
     : { id: newId(), createdAt: now, reviewIds: [] };
-  // Written afresh, since it has been numbered afresh.
+
   await deletePaper(tx, id);
   await insertPaper(tx, { ...design, id, createdAt, reviewIds });
   return id;

@@ -19,6 +19,8 @@ export type Words = {
   answer: string;
   note: string;
   noAnswer: string;
+  asWritten: string;
+  asCorrected: string;
   history: string;
   notReviewed: string;
   imageUnavailable: string;
@@ -33,7 +35,8 @@ export type Words = {
 export type ListKind = 'questions' | 'answers' | 'history';
 
 /** What to print: a list from Export PDF, or an exam paper. */
-export type Order = { kind: ListKind; itemIds: string[] } | ({ kind: 'paper' } & Design);
+export type Order =
+  { kind: ListKind; itemIds: string[] } | ({ kind: 'paper'; numbers: number[] } & Design);
 
 export type Picture = Size & {
   side: SavedSide;
@@ -59,8 +62,9 @@ export type Printout = {
   title: string;
   day: Day;
   words: Words;
-  /** The items that are in it, in order. */
+  /** The items that are in it, in order, and the number of each. */
   itemIds: string[];
+  numbers: number[];
   /** From the margin to a question, which leaves room for its number. */
   indent: number;
   sections: Section[];

@@ -1,6 +1,7 @@
 /** Which of the items that are due a review goes through, and in what order. */
 
 import { addDays } from '../days';
+import { readDueDaySql } from './dueDay';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
@@ -11,15 +12,16 @@ const DAYS_BEHIND = 3;
 /**
  * What is due by a day, as Today lists it: by subject, and the longest overdue first.
  * @param {Sql} sql
- * @param {Day} day
- * @param {number} [limit] For each subject.
+ * @param {Day} today
+ * @param {{ day?: Day, limit?: number }} [options] The day is today by default, and the limit is for each subject.
  * @returns {Promise<{ since: Day, ids: string[] }[]>}
  */
-async function readQueues(sql, day, limit = -1) {
-  const due = `FROM items WHERE subjectId = s.id AND state = 'active' AND dueDay <= ?`;
+async function readQueues(sql, today, { day = today, limit = -1 } = {}) {
+  const dueDay = await readDueDaySql(sql, today);
+  const due = `FROM items WHERE subjectId = s.id AND state = 'active' AND ${dueDay} <= ?`;
   const subjects = await sql(
-    `SELECT (SELECT min(dueDay) ${due}) AS since,
-            (SELECT json_group_array(id) FROM (SELECT id ${due} ORDER BY dueDay, seq LIMIT ?)) AS ids
+    `SELECT (SELECT min(${dueDay}) ${due}) AS since,
+            (SELECT json_group_array(id) FROM (SELECT id ${due} ORDER BY ${dueDay}, seq LIMIT ?)) AS ids
      FROM subjects s ORDER BY s.nameKey`,
     [day, day, limit],
   );
@@ -77,8 +79,9 @@ export async function readDueIds(sql, today, firstId) {
  * @returns {Promise<string[]>}
  */
 export async function readCatchUpIds(sql, today) {
-  if (!isBehind(await readQueues(sql, today, SHORT_SESSION + 1), today)) {
+  if (!isBehind(await readQueues(sql, today, { limit: SHORT_SESSION + 1 }), today)) {
     return [];
   }
-  return inTurns(await readQueues(sql, addDays(today, -1), SHORT_SESSION)).slice(0, SHORT_SESSION);
+  const overdue = await readQueues(sql, today, { day: addDays(today, -1), limit: SHORT_SESSION });
+  return inTurns(overdue).slice(0, SHORT_SESSION);
 }

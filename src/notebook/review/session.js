@@ -71,13 +71,30 @@ export const undone = (session) =>
   covered({ ...session, outcomes: session.outcomes.slice(0, -1), canUndo: false });
 
 /**
- * Leaves out an item that has not been reached, and turns out to have been deleted.
- * @type {(session: Session, itemId: string) => Session}
+ * Leaves out items that turn out to have been deleted, with what became of them.
+ * @type {(session: Session, itemIds: string[]) => Session}
  */
-export const without = (session, itemId) => ({
-  ...session,
-  itemIds: session.itemIds.filter((id) => id !== itemId),
-});
+export function without(session, itemIds) {
+  const deleted = new Set(itemIds);
+  const { previous = '', current = '' } = placeOf(session);
+  return {
+    ...(deleted.has(current) ? covered(session) : session),
+    itemIds: session.itemIds.filter((id) => !deleted.has(id)),
+    outcomes: session.outcomes.filter(({ itemId }) => !deleted.has(itemId)),
+    canUndo: session.canUndo && !deleted.has(previous),
+  };
+}
+
+/**
+ * Goes on with the items that were skipped. The ratings so far stay in the summary.
+ * @type {(session: Session) => Session}
+ */
+export function backAtSkipped(session) {
+  const rated = session.outcomes.filter(({ stars }) => stars);
+  const skipped = session.outcomes.filter(({ stars }) => !stars);
+  const itemIds = [...rated, ...skipped].map(({ itemId }) => itemId);
+  return covered({ ...session, itemIds, outcomes: rated, canUndo: false });
+}
 
 /** @param {Session} session */
 export function summaryOf({ outcomes }) {
@@ -89,8 +106,11 @@ export function summaryOf({ outcomes }) {
     ratings,
     skipped: outcomes.length - ratings.length,
     completed: outcomes.filter(completes).length,
-    missedIds: outcomes
-      .filter(({ stars }) => stars && stars <= MISSED_UP_TO)
-      .map(({ itemId }) => itemId),
+    /** The stars that each missed item got here, which in practice are stored nowhere. */
+    missed: new Map(
+      outcomes.flatMap(({ itemId, stars }) =>
+        stars && stars <= MISSED_UP_TO ? [/** @type {const} */ ([itemId, stars])] : [],
+      ),
+    ),
   };
 }

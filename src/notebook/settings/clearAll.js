@@ -1,6 +1,7 @@
 import { NO_ENTITLEMENT } from './settings';
 import { removeSides } from '../items/sides';
-import { logUnexpected } from '../NotebookError';
+import { findItemIds } from '../lists/search';
+import { isStorageFull, logUnexpected } from '../NotebookError';
 import { LIST, list } from '../storage/statements';
 
 /** @import { Parts } from '../openNotebook' */
@@ -19,12 +20,8 @@ export async function readTotals(sql) {
   return totals;
 }
 
-/**
- * Empties the notebook in one transaction, then removes its files. The language and the
- * subscription stay.
- * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'keeper' | 'reserve'>} parts
- */
-export async function clearAll({ db, device, drafts, keeper, reserve }) {
+/** @param {Pick<Parts, 'db' | 'drafts' | 'keeper' | 'reserve'>} parts */
+async function clearAtOnce({ db, drafts, keeper, reserve }) {
   await keeper.run(async () => {
     await reserve.write(async (tx) => {
       const items = await tx('SELECT seq, id FROM items');
@@ -56,5 +53,20 @@ export async function clearAll({ db, device, drafts, keeper, reserve }) {
     // Deleted text would otherwise linger in the file, which would keep its size.
     await db.read((sql) => sql('VACUUM')).catch(logUnexpected);
   });
-  await device.exchange.sweep();
+}
+
+/**
+ * Empties the notebook in one transaction, then removes its files. The language and the
+ * subscription stay. On a device that has no room for that, the items go first.
+ * @param {Pick<Parts, 'db' | 'deleteItems' | 'device' | 'drafts' | 'keeper' | 'reserve'>} parts
+ */
+export async function clearAll(parts) {
+  await parts.device.exchange.sweep();
+  await clearAtOnce(parts).catch(async (error) => {
+    if (!isStorageFull(error)) {
+      throw error;
+    }
+    await parts.deleteItems(await parts.db.read((sql) => findItemIds(sql, { order: 'any' })));
+    await clearAtOnce(parts);
+  });
 }

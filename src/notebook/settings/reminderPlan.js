@@ -1,6 +1,6 @@
 import { readSettings } from './settings';
 import { addDays, timeOn } from '../days';
-import { readSoonestDue } from '../lists/due';
+import { readCountsByDay, readSoonestDue } from '../lists/due';
 
 /** @import { Day } from '../days' */
 
@@ -17,20 +17,16 @@ const DAYS_PLANNED = 60;
  */
 export async function readReminderPlan(sql, today) {
   const { reminderOn, reminderTime } = await readSettings(sql);
-  const soonest = reminderOn && (await readSoonestDue(sql));
+  const soonest = reminderOn && (await readSoonestDue(sql, today));
   if (!soonest) {
     return [];
   }
   const first = soonest > today ? soonest : today;
   const days = Array.from({ length: DAYS_PLANNED }, (_, index) => addDays(first, index));
-  const dueDays = await sql(
-    `SELECT dueDay, count(*) AS count FROM items
-     WHERE state = 'active' AND dueDay <= ? GROUP BY dueDay`,
-    [days[DAYS_PLANNED - 1]],
-  );
+  const counts = [...(await readCountsByDay(sql, today, days[DAYS_PLANNED - 1]))];
   return days.map((day) => ({
     day,
     at: timeOn(day, reminderTime),
-    count: dueDays.reduce((sum, { dueDay, count }) => sum + (dueDay <= day ? count : 0), 0),
+    count: counts.reduce((sum, [dueDay, count]) => sum + (dueDay <= day ? count : 0), 0),
   }));
 }

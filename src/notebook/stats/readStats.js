@@ -7,7 +7,7 @@ import { MISSED_UP_TO } from '../review/schedule';
 
 /** @import { Day } from '../days' */
 /** @import { Row } from '../lists/rows' */
-/** @import { Sql } from '../ports' */
+/** @import { Sql, SqlValue } from '../ports' */
 
 /**
  * What Stats looks at.
@@ -84,14 +84,21 @@ function totalsIn(scope, today) {
 }
 
 /**
- * Counts through All's own filters, so that a reason's row opens as many items as it says.
- * @type {(sql: Sql, scope: Scope, today: Day) => Promise<ReasonCount[]>}
+ * The items whose reasons count. They are chosen through All's own filters, so that a reason's row
+ * opens as many items as it says.
+ * @param {Scope} scope
+ * @param {Day} today
  */
-function readReasons(sql, { days, subjectId }, today) {
-  const { clauses, params } = passing({
-    subjectId,
-    created: days ? lastDays(days, today) : undefined,
-  });
+const recentItemsIn = ({ days, subjectId }, today) =>
+  passing({ subjectId, addedOrMissedSince: days ? lastDays(days, today).from : undefined });
+
+/** @type {(sql: Sql, query: { clauses: string, params: SqlValue[] }) => Promise<boolean>} */
+const hasAny = async (sql, { clauses, params }) =>
+  (await sql(`SELECT 1 ${clauses} LIMIT 1`, params)).length > 0;
+
+/** @type {(sql: Sql, scope: Scope, today: Day) => Promise<ReasonCount[]>} */
+function readReasons(sql, scope, today) {
+  const { clauses, params } = recentItemsIn(scope, today);
   const among = params.length > 0 ? `WHERE itemSeq IN (SELECT i.seq ${clauses})` : '';
   return sql(
     `SELECT id, name, count
@@ -162,6 +169,30 @@ function readDays(sql, scope, today) {
   );
 }
 
+/**
+ * The FROM and WHERE of the totals `t` of weak items: active, and rated under five in the scope.
+ * @param {Scope} scope
+ * @param {Day} today
+ */
+function weakItemsIn(scope, today) {
+  const { table, params } = totalsIn(scope, today);
+  return {
+    clauses: `FROM ${table} t CROSS JOIN items ON seq = t.itemSeq
+              WHERE t.stars < 5 * t.ratings AND state = 'active'`,
+    params,
+  };
+}
+
+/**
+ * Whether `weakItemsIn` has any. It stops at the first such rating, and sums nothing.
+ * @type {(sql: Sql, scope: Scope, today: Day) => Promise<boolean>}
+ */
+function readHasWeakItems(sql, scope, today) {
+  const { clauses, params } = reviewsIn(scope, today);
+  const isActive = `EXISTS (SELECT 1 FROM items WHERE items.seq = itemSeq AND state = 'active')`;
+  return hasAny(sql, { clauses: `${clauses} AND stars < 5 AND ${isActive}`, params });
+}
+
 /** @typedef {Awaited<ReturnType<typeof readStats>>} Stats */
 
 /**
@@ -171,13 +202,15 @@ function readDays(sql, scope, today) {
  * @param {Day} today
  */
 export async function readStats(sql, scope, today) {
-  const [reasons, areas, mostMissed, days] = await Promise.all([
+  const [reasons, areas, mostMissed, days, hasWeakItems] = await Promise.all([
     readReasons(sql, scope, today),
     readAreas(sql, scope, today),
     readMostMissed(sql, scope, today),
     readDays(sql, scope, today),
+    readHasWeakItems(sql, scope, today),
   ]);
-  return { scope, reasons, ...areas, mostMissed, days };
+  const hasRecentItems = reasons.length > 0 || (await hasAny(sql, recentItemsIn(scope, today)));
+  return { scope, reasons, hasRecentItems, ...areas, mostMissed, days, hasWeakItems };
 }
 
 /**
@@ -188,11 +221,10 @@ export async function readStats(sql, scope, today) {
  * @returns {Promise<string[]>}
  */
 export async function readWeakestIds(sql, scope, today) {
-  const { table, params } = totalsIn(scope, today);
-  const rows = await sql(
-    `SELECT id FROM (SELECT itemSeq FROM ${table} t ORDER BY ${WEAKEST_FIRST}, itemSeq DESC LIMIT ?)
-     CROSS JOIN items ON seq = itemSeq`,
-    [...params, WEAK_PAPER_ITEMS],
-  );
+  const { clauses, params } = weakItemsIn(scope, today);
+  const rows = await sql(`SELECT id ${clauses} ORDER BY ${WEAKEST_FIRST}, itemSeq DESC LIMIT ?`, [
+    ...params,
+    WEAK_PAPER_ITEMS,
+  ]);
   return rows.map(({ id }) => id);
 }

@@ -40,11 +40,11 @@ export function createFileKeeper({ db, device: { files, now }, reserve, readHeld
         await dropPatches(tx, patched);
       });
     }
-    await reserve.fill();
   }
 
   /** Never rejects: what cannot be removed stays listed for the next time. */
-  const clearLeftovers = () => enqueue(removeLeftovers).catch(logUnexpected);
+  const clearLeftovers = () =>
+    enqueue(() => removeLeftovers().then(reserve.fill)).catch(logUnexpected);
 
   return {
     clearLeftovers,
@@ -52,10 +52,10 @@ export function createFileKeeper({ db, device: { files, now }, reserve, readHeld
     /**
      * Runs a job, then removes the files that it left loose.
      * @template T
-     * @param {() => Promise<T>} job
+     * @param {(removeLooseFiles: () => Promise<void>) => Promise<T>} job It may remove them sooner.
      */
     run(job) {
-      const result = enqueue(job);
+      const result = enqueue(() => job(removeLeftovers));
       clearLeftovers();
       return result;
     },

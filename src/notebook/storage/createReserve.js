@@ -1,4 +1,4 @@
-import { faultOf, logUnexpected } from '../NotebookError';
+import { isStorageFull, logUnexpected } from '../NotebookError';
 
 /** @import { Database, Transaction } from './database' */
 
@@ -43,7 +43,7 @@ export function createReserve(db, files) {
       try {
         return await db.write(work);
       } catch (error) {
-        if (faultOf(error)?.code !== 'storage-full') {
+        if (!isStorageFull(error)) {
           throw error;
         }
         isFilled = false;

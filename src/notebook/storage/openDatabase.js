@@ -8,6 +8,7 @@ import { FORMAT_5 } from './migrations/format5';
 import { FORMAT_6 } from './migrations/format6';
 import { FORMAT_7 } from './migrations/format7';
 import { FORMAT_8 } from './migrations/format8';
+import { FORMAT_9 } from './migrations/format9';
 
 /** @import { Device, Sql } from '../ports' */
 
@@ -16,7 +17,17 @@ import { FORMAT_8 } from './migrations/format8';
  * released entry never changes: add another, and describe it in docs/storage.md.
  * @type {(string | ((sql: Sql) => Promise<void>))[][]}
  */
-const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3, FORMAT_4, FORMAT_5, FORMAT_6, FORMAT_7, FORMAT_8];
+const MIGRATIONS = [
+  FORMAT_1,
+  FORMAT_2,
+  FORMAT_3,
+  FORMAT_4,
+  FORMAT_5,
+  FORMAT_6,
+  FORMAT_7,
+  FORMAT_8,
+  FORMAT_9,
+];
 
 /** These belong to the connection, and write nothing to the file. */
 const PRAGMAS = [

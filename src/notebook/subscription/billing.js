@@ -13,7 +13,7 @@
  */
 
 /**
- * `answered`: the purchase has gone to the listener. `refused` has the store's own words.
+ * `answered`: any purchase has gone to the listener, or is among those owned. `refused` has the store's own words.
  * @typedef {{ type: 'answered' | 'pending' | 'owned' | 'cancelled' | 'unreachable' } | { type: 'refused', message: string }} Reply
  */
 

@@ -2,17 +2,18 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SourceSheet } from './SourceSheet';
+import { DRAWING, SourceSheet, TYPING } from './SourceSheet';
 import { useLimitNote } from './useLimitNote';
 import { useNotebook } from '../../components/data/useNotebook';
 import { WaitingDraftSheet } from '../../components/drafts/WaitingDraftSheet';
 
 /**
  * The Add sheet. Without a `kind` it starts a new item; with one it adds to the open draft.
+ * For the right answer it opens before the form does, so it offers typing too, and the pen.
  * @param {ScreenProps<'Add'>} props
  */
 export function AddScreen({ route }) {
-  const kind = route.params?.kind;
+  const { kind, isRightAnswer = false } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
@@ -33,11 +34,14 @@ export function AddScreen({ route }) {
     if (!kind) {
       await notebook.startNew();
     }
-    if (content.type === 'image') {
+    if (content.type === 'image' || content.type === 'drawing') {
       const openedAs = kind ? 'added' : 'first';
-      await notebook.addImage(content.image, kind ?? 'question', openedAs);
+      await (content.type === 'image'
+        ? notebook.addImage(content.image, kind ?? 'question', openedAs)
+        : notebook.addBlankAnswer());
       const sideId = notebook.getDraftState().draft?.openSideId;
-      navigation.dispatch(StackActions.replace('Editor', { sideId, openedAs }));
+      const tool = content.type === 'drawing' ? 'pen' : undefined;
+      navigation.dispatch(StackActions.replace('Editor', { sideId, openedAs, tool }));
       return;
     }
     if (content.type === 'text') {
@@ -54,9 +58,12 @@ export function AddScreen({ route }) {
     />
   ) : (
     <SourceSheet
-      title={kind ? t(`add.to.${kind}`) : t('common.addMistake')}
+      title={t(isRightAnswer ? 'content.addAnswer' : kind ? `add.to.${kind}` : 'common.addMistake')}
       detail={kind ? undefined : limitNote}
-      offersTyping={!kind}
+      extras={[
+        ...(!kind || isRightAnswer ? [TYPING] : []),
+        ...(kind === 'answer' ? [DRAWING] : []),
+      ]}
       onContent={add}
       onClose={navigation.goBack}
     />

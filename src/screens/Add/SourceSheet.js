@@ -16,9 +16,9 @@ import { LIMITS } from '../../notebook/limits';
 
 /** @import { IconName } from '../../components/controls/Icon' */
 /** @import { Outcome } from '../../device/sources' */
-/** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' }} Content */
+/** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' } | { type: 'drawing' }} Content */
 /** @typedef {Exclude<Outcome, Content | { type: 'cancelled' }>} Refusal */
-/** @typedef {{ name: 'camera' | 'photos' | 'paste' | 'type', icon: IconName, ask: () => Promise<Outcome | Content> }} Source */
+/** @typedef {{ name: 'camera' | 'photos' | 'paste' | 'type' | 'pen', icon: IconName, ask: () => Promise<Outcome | Content> }} Source */
 
 /** @type {Source[]} */
 const SOURCES = [
@@ -28,20 +28,30 @@ const SOURCES = [
 ];
 
 /** @type {Source} */
-const TYPING = { name: 'type', icon: 'keyboard-outline', ask: async () => ({ type: 'typing' }) };
+export const TYPING = {
+  name: 'type',
+  icon: 'keyboard-outline',
+  ask: async () => ({ type: 'typing' }),
+};
 
-// Four fit across a 320 pt screen. With larger text they wrap.
-const SOURCE_WIDTH = 66;
+/** @type {Source} */
+export const DRAWING = { name: 'pen', icon: 'draw-pen', ask: async () => ({ type: 'drawing' }) };
+
+/** @type {(outcome: Outcome | Content) => outcome is Content} */
+const isContent = (outcome) => ['image', 'text', 'typing', 'drawing'].includes(outcome.type);
+
+// With their gaps they fit across a 320 pt screen. With larger text they wrap.
+const SOURCES_WIDTH = 256;
 
 /**
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.detail]
- * @param {boolean} props.offersTyping
+ * @param {Source[]} props.extras Offered after the camera, the photos and the clipboard.
  * @param {(content: Content) => Promise<void>} props.onContent
  * @param {() => void} props.onClose
  */
-export function SourceSheet({ title, detail, offersTyping, onContent, onClose }) {
+export function SourceSheet({ title, detail, extras, onContent, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
@@ -56,7 +66,7 @@ export function SourceSheet({ title, detail, offersTyping, onContent, onClose })
     setActive(source);
     setRefusal(null);
     const outcome = await source.ask();
-    if (outcome.type === 'image' || outcome.type === 'text' || outcome.type === 'typing') {
+    if (isContent(outcome)) {
       setIsStoring(true);
       await onContent(outcome).finally(() => setIsStoring(false));
     } else if (outcome.type !== 'cancelled') {
@@ -64,6 +74,7 @@ export function SourceSheet({ title, detail, offersTyping, onContent, onClose })
     }
   }
 
+  const sources = [...SOURCES, ...extras];
   const denial = refusal?.type === 'denied' ? refusal : null;
   const message =
     refusal && t(`add.refusals.${refusal.type === 'denied' ? refusal.permission : refusal.type}`);
@@ -75,12 +86,12 @@ export function SourceSheet({ title, detail, offersTyping, onContent, onClose })
         <Button label={t('common.openSettings')} onPress={denial.openSettings} />
       )}
       <View style={styles.sources}>
-        {(offersTyping ? [...SOURCES, TYPING] : SOURCES).map((source) => (
+        {sources.map((source) => (
           <Tappable
             key={source.name}
             aria-label={t(`add.sources.${source.name}`)}
             onPress={() => task.run(() => takeFrom(source))}
-            style={[styles.source, { flexBasis: SOURCE_WIDTH * fontScale }]}
+            style={[styles.source, { flexBasis: (SOURCES_WIDTH / sources.length) * fontScale }]}
           >
             {task.isBusy && source === active ? (
               <ActivityIndicator
@@ -91,7 +102,9 @@ export function SourceSheet({ title, detail, offersTyping, onContent, onClose })
             ) : (
               <Icon name={source.icon} size={28} tone="accent" />
             )}
-            <Text variant="label">{t(`add.sources.${source.name}`)}</Text>
+            <Text variant={extras.length > 1 ? 'caption' : 'label'}>
+              {t(`add.sources.${source.name}`)}
+            </Text>
           </Tappable>
         ))}
       </View>
@@ -106,7 +119,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     gap: 6,
     paddingVertical: 18,
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colours.rule,

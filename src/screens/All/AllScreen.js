@@ -1,5 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +12,7 @@ import { useSelection } from './useSelection';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { useRead } from '../../components/data/useRead';
+import { useMessage } from '../../components/hooks/useMessage';
 import { useTask } from '../../components/hooks/useTask';
 import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
@@ -25,13 +25,14 @@ export function AllScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const task = useTask();
+
   const filtering = useFilters(route.params);
   const { search, order, filters, change } = filtering;
   const hasItems = useRead('readFirstDay') !== null;
   const { ids: selected, toggle, start, stop, selectAll } = useSelection();
-  const [outcome, setOutcome] = useState(/** @type {string | null} */ (null));
-  useFocusEffect(useCallback(() => () => setOutcome(null), []));
+  const about = [filters, order, selected?.size];
+  const task = useTask(about);
+  const [outcome, setOutcome] = useMessage(about, { isBrief: true });
 
   /** @param {string | null} message */
   function finish(message) {

@@ -7,25 +7,45 @@ import { Chip } from '../../components/controls/Chip';
 import { FilterChip } from '../../components/controls/FilterChip';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
+import { MoreSign } from '../../components/layout/MoreSign';
+import { useOverflow } from '../../components/layout/useOverflow';
 import { GUTTER, themedStyles } from '../../components/theme';
+
+/**
+ * A filter that only Stats sets.
+ * @param {{ label: string, onRemove: () => void }} props
+ */
+function StatsFilter({ label, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <Chip
+      isOn
+      label={label}
+      aria-label={t('all.removeFilter', { filter: label })}
+      icon="close"
+      onPress={onRemove}
+    />
+  );
+}
 
 /**
  * More filters than fit across a phone. Those that are set come first, and Clear never scrolls away.
  * @param {{ filtering: import('./useFilters').Filtering }} props
  */
 export function FilterBar({
-  filtering: { choices, missedIds, options, isNarrowed, change, clear },
+  filtering: { choices, missedIds, recentDays, options, isNarrowed, change, clear },
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const overflow = useOverflow({ isHorizontal: true });
   const set = FILTER_NAMES.filter((name) => choices[name]);
   const unset = FILTER_NAMES.filter((name) => !choices[name]);
 
   const topic = set.join();
   useEffect(() => {
     scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [topic, missedIds]);
+  }, [topic, missedIds, recentDays]);
 
   return (
     <View style={styles.bar}>
@@ -35,14 +55,18 @@ export function FilterBar({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
+        {...overflow.handlers}
       >
         {missedIds && (
-          <Chip
-            isOn
+          <StatsFilter
             label={t('stats.mostMissed')}
-            aria-label={t('all.removeFilter', { filter: t('stats.mostMissed') })}
-            icon="close"
-            onPress={() => change({ missedIds: undefined })}
+            onRemove={() => change({ missedIds: undefined })}
+          />
+        )}
+        {recentDays && (
+          <StatsFilter
+            label={t('stats.reasonsLately', { days: recentDays })}
+            onRemove={() => change({ recentDays: undefined })}
           />
         )}
         {[...set, ...unset].map((name) => (
@@ -55,6 +79,7 @@ export function FilterBar({
           />
         ))}
       </ScrollView>
+      <MoreSign isHorizontal overflow={overflow} />
       {isNarrowed && (
         <Tappable onPress={clear} style={styles.clear}>
           <Text variant="label" tone="accent">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportButton } from '../../components/backup/ImportButton';
 import { usePages } from '../../components/data/usePages';
+import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
 import { Message } from '../../components/layout/Message';
 
@@ -38,7 +39,7 @@ function NothingShown({ hasItems, onClear }) {
  * @param {(id: string) => void} props.onToggle
  */
 export function Results({ filtering: { filters, order, clear }, hasItems, ...selection }) {
-  const query = { ...filters, order };
+  const query = { ...filters, order, today: useToday() };
   return (
     <ItemList
       {...usePages('findItems', query)}

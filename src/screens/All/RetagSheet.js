@@ -20,11 +20,11 @@ import { splitTags } from '../../notebook/text/cleaning';
 /** @type {Omit<Retagging, 'subject'> & { typedRemoval: string }} */
 const NO_CHANGE = { tags: [], newTag: '', removedTags: [], typedRemoval: '', learningContent: '' };
 
-/** @param {{ ids: string[], onDone: () => void, onClose: () => void }} props */
+/** @param {{ ids: string[], onDone: (changedCount: number) => void, onClose: () => void }} props */
 export function RetagSheet({ ids, onDone, onClose }) {
   const { t } = useTranslation();
   const notebook = useNotebook();
-  const task = useTask();
+
   const offered = useOfferedNames();
   const shared = useRead('readSharedNames', ids);
   const [changes, setChanges] = useState(
@@ -32,13 +32,19 @@ export function RetagSheet({ ids, onDone, onClose }) {
   );
   const [isAsking, setIsAsking] = useState(false);
 
+  const task = useTask(changes);
   const values = { subject: shared?.subject ?? '', ...changes };
   const withSubject = useSubjectChange(values, offered.contentsOf);
   const faults = faultsInRetagging(values);
   /** @param {Partial<typeof values>} more */
   const change = (more) => setChanges({ ...changes, ...more });
   const removedTags = [...values.removedTags, ...splitTags(values.typedRemoval)];
-  const save = () => task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone));
+  function save() {
+    // A field's fault shows beside it already.
+    if (!Object.values(faults).some(Boolean)) {
+      task.run(() => notebook.retag(ids, { ...values, removedTags }).then(onDone));
+    }
+  }
 
   if (isAsking) {
     return (

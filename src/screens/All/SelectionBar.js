@@ -7,6 +7,7 @@ import { ExportZipSheet } from './ExportZipSheet';
 import { RetagSheet } from './RetagSheet';
 import { BarButton } from '../../components/controls/BarButton';
 import { useNotebook } from '../../components/data/useNotebook';
+import { useToday } from '../../components/data/useToday';
 import { useOpenPaper } from '../../components/items/useOpenPaper';
 import { useOpenSession } from '../../components/items/useOpenSession';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
@@ -35,13 +36,14 @@ export function SelectionBar({ selected, order, run, onDone }) {
   const openPaper = useOpenPaper();
   const openSession = useOpenSession();
   const notebook = useNotebook();
+  const today = useToday();
   const [open, setOpen] = useState(/** @type {{ name: SheetName, ids: string[] } | null} */ (null));
-  const count = selected.size;
+  const count = open?.ids.length ?? selected.size;
   const close = () => setOpen(null);
 
   /** @param {(typeof ACTIONS)[number]['name']} name */
   async function start(name) {
-    const ids = await notebook.findItemIds({ ids: [...selected], order });
+    const ids = await notebook.findItemIds({ ids: [...selected], order, today });
     if (name === 'practise') {
       await openSession('practice', ids);
     } else if (name === 'paper') {
@@ -71,7 +73,11 @@ export function SelectionBar({ selected, order, run, onDone }) {
       {open?.name === 'retag' && (
         <RetagSheet
           ids={open.ids}
-          onDone={() => onDone(t('select.retagged', { count }))}
+          onDone={(changed) =>
+            onDone(
+              changed > 0 ? t('select.retagged', { count: changed }) : t('select.noneRetagged'),
+            )
+          }
           onClose={close}
         />
       )}

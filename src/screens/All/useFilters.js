@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FILTER_NAMES, filtersFor } from './filters';
 import { useFilterOptions } from './useFilterOptions';
 import { useToday } from '../../components/data/useToday';
+import { lastDays } from '../../notebook/days';
 
 /** @import { Choices, FilterName } from './filters' */
 /** @import { Options } from './useFilterOptions' */
@@ -13,6 +14,7 @@ import { useToday } from '../../components/data/useToday';
  * @typedef {object} View
  * @property {Choices} [choices]
  * @property {string[]} [missedIds] Items from the most missed in Stats.
+ * @property {number} [recentDays] Items added or missed in so many days, as Top reasons counts.
  * @property {string} [search]
  * @property {Order} [order]
  */
@@ -38,7 +40,7 @@ function withoutWithdrawn(choices, before, after) {
 export function useFilters(asked) {
   const today = useToday();
   const [view, setView] = useState(asked ?? {});
-  const { choices = {}, missedIds, search = '', order = 'newest' } = view;
+  const { choices = {}, missedIds, recentDays, search = '', order = 'newest' } = view;
   const options = useFilterOptions(choices.subject);
   /** @param {View} changes */
   const change = (changes) => setView({ ...view, ...changes });
@@ -53,12 +55,19 @@ export function useFilters(asked) {
   return {
     choices,
     missedIds,
+    recentDays,
     search,
     order,
     options,
     change,
-    filters: { ...filtersFor(choices, today), ids: missedIds, search },
-    isNarrowed: Boolean(search || missedIds) || FILTER_NAMES.some((name) => choices[name]),
+    filters: {
+      ...filtersFor(choices, today),
+      ids: missedIds,
+      addedOrMissedSince: recentDays ? lastDays(recentDays, today).from : undefined,
+      search,
+    },
+    isNarrowed:
+      Boolean(search || missedIds || recentDays) || FILTER_NAMES.some((name) => choices[name]),
     clear: () => setView({ order }),
   };
 }

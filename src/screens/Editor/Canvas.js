@@ -2,9 +2,9 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Masks } from './Masks';
 import { BrushMarks } from './tools/brush/BrushMarks';
 import { BrushStatus } from './tools/brush/BrushStatus';
-import { onCanvas } from './tools/shown';
 import { TOOLS } from './tools/tools';
 import { boxStyle } from '../../components/images/boxStyle';
 import { PageImage } from '../../components/images/PageImage';
@@ -15,19 +15,13 @@ import { ON_PHOTO } from '../../components/theme';
 import { Gesture, GestureDetector } from '../../device/nativeViews';
 import { overlap, toPixels, WHOLE } from '../../notebook/images/geometry';
 import { asWritten } from '../../notebook/images/hidden';
-import { TAPE } from '../../notebook/images/tape';
 
 /** @import { Edit, State, Tool } from './tools/tool' */
-/** @import { PixelRect } from '../../notebook/images/geometry' */
 
 const WHEEL_PIXELS_TO_DOUBLE = 300;
 const HIDDEN_STROKE_OPACITY = 0.5;
 
 const Photo = memo(PageImage);
-
-const ClearTape = memo((/** @type {PixelRect} */ rect) => (
-  <View testID="clear mask" style={[styles.tape, boxStyle(rect)]} />
-));
 
 /**
  * The image with its strokes and masks, and the tool's overlay. Only the image is scaled by the
@@ -53,6 +47,11 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
   const gesture = useMemo(() => Gesture.Simultaneous(drag, pinch), [drag, pinch]);
 
   const { masks, strokes } = preview?.side ?? shown.framing;
+  const { coveredIds } = state;
+  const shownStrokes = useMemo(
+    () => strokes.filter(({ id }) => !coveredIds.has(id)),
+    [strokes, coveredIds],
+  );
   const image = toFrame(toPixels(WHOLE, shown.size), viewport);
   const window = overlap(image, toPixels(WHOLE, frame));
   const ink = window && { ...shown, viewport, window, hiddenOpacity: HIDDEN_STROKE_OPACITY };
@@ -90,13 +89,10 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
           </View>
           {ink && (
             <>
-              <Strokes {...ink} strokes={strokes} />
+              <Strokes {...ink} strokes={shownStrokes} />
               {/* On a layer of its own, so that a move draws one line again and not all. */}
               {preview?.liveStroke && <Strokes {...ink} strokes={[preview.liveStroke]} />}
-              {masks.map((mask) => {
-                const rect = overlap(onCanvas(mask, shown, viewport), window);
-                return rect && <ClearTape key={mask.id} {...rect} />;
-              })}
+              <Masks {...{ masks, coveredIds, shown, viewport, window }} />
               <BrushMarks
                 {...{ shown, viewport, window }}
                 strokes={erasing.waiting.concat(preview?.brushStroke ?? [])}
@@ -122,5 +118,4 @@ const styles = StyleSheet.create({
   stage: { flex: 1 },
   canvas: { flex: 1, overflow: 'hidden', direction: 'ltr', backgroundColor: ON_PHOTO.canvas },
   photo: { overflow: 'hidden' },
-  tape: { borderWidth: 1, borderColor: TAPE.edge, backgroundColor: ON_PHOTO.clearTape },
 });

@@ -7,10 +7,12 @@ import { ToolButton } from './ToolButton';
 import { useErasing } from './tools/brush/useErasing';
 import { onCanvas } from './tools/shown';
 import { TOOLS } from './tools/tools';
+import { useCovered } from './useCovered';
 import { useEdits } from './useEdits';
 import { useView } from './useView';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { useNotebook } from '../../components/data/useNotebook';
 import { ZoomButton } from '../../components/images/ZoomButton';
 import { describeError } from '../../components/language/describeError';
 import { Notice } from '../../components/layout/Notice';
@@ -25,10 +27,19 @@ import { canRevert, reverted } from '../../notebook/images/straightening';
 
 /** Edits a side of the draft. It waits behind the form, where typing must not redraw it. */
 export const Editor = memo(
-  /** @param {{ side: Side, firstTool?: ToolName, earlierCrops?: EarlierCrop[], warning: string | null, onNext: () => void }} props */
-  function SideEditor({ side, firstTool = 'crop', earlierCrops = [], warning, onNext }) {
+  /** @param {{ side: Side, firstTool?: ToolName, earlierCrops?: EarlierCrop[], hidesAnswer?: boolean, warning: string | null, onNext: () => void }} props */
+  function SideEditor({
+    side,
+    firstTool = 'crop',
+    earlierCrops = [],
+    hidesAnswer = false,
+    warning,
+    onNext,
+  }) {
     const { t } = useTranslation();
-    const { state, change, canUndo, undo } = useEdits(side);
+    const { showAnswer } = useNotebook();
+    const coveredIds = useCovered(side, hidesAnswer);
+    const { state, change, canUndo, undo } = useEdits(side, coveredIds);
     const erasing = useErasing(side, change);
     const [chosenTool, setToolName] = useState(firstTool);
     /** @param {ToolName} name */
@@ -137,6 +148,14 @@ export const Editor = memo(
 
     return (
       <Screen shape="canvas" title={t(`sides.${side.kind}`)} action={actions} footer={toolbar}>
+        {coveredIds.size > 0 && (
+          <Button
+            look="quiet"
+            icon="eye-outline"
+            label={t('editor.showHidden')}
+            onPress={showAnswer}
+          />
+        )}
         <Canvas
           state={state}
           tool={tool}

@@ -47,6 +47,7 @@ export function EditorScreen({ route }) {
           earlierCrops={side.id === draft.firstSideId ? draft.earlierCrops : undefined}
           side={side}
           firstTool={tool}
+          hidesAnswer={draft.hidesAnswer}
           warning={warning ?? (isPastLimit ? t('subscription.full', { limit: FREE.items }) : null)}
           onNext={next}
         />

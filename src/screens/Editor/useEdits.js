@@ -22,14 +22,15 @@ const FIRST_SETTINGS = {
  * A side of the draft with the tools' settings, and the changes to them. Each change to the side or
  * to Straighten's corners is one step to undo.
  * @param {Side} side
+ * @param {State['coveredIds']} coveredIds
  */
-export function useEdits(side) {
+export function useEdits(side, coveredIds) {
   const notebook = useNotebook();
   const [settings, setSettings] = useState(FIRST_SETTINGS);
   const [steps, setPast] = useState(/** @type {{ before: State, after: Side }[]} */ ([]));
   // Steps back would also take back what was done since in another Editor, over the form.
   const past = dequal(steps.at(-1)?.after, side) ? steps : [];
-  const state = { ...settings, side };
+  const state = { ...settings, side, coveredIds };
 
   /** @param {Edit} edit */
   function apply({ side: next = side, liveStroke, heldCorner, ...changes }) {

@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/controls/Text';
+import { useToday } from '../../components/data/useToday';
 import { formatDay, formatTime } from '../../components/language/dates';
 import { Section } from '../../components/layout/Section';
+import { dueDayOf } from '../../notebook/review/dueDay';
 
 /** @param {{ item: import('../../notebook/items/readItems').Item }} props */
 export function Facts({ item }) {
   const { t } = useTranslation();
+  const dueDay = dueDayOf(item, useToday());
   const isActive = item.state === 'active';
   const facts = [
     [t('item.state'), t(`states.${item.state}`)],
-    [t('item.nextReview'), isActive ? formatDay(t, item.dueDay, 'weekdayAndDate') : ''],
+    [t('item.nextReview'), isActive ? formatDay(t, dueDay, 'weekdayAndDate') : ''],
     [t('fields.reasons'), item.reasons.join('\n')],
     [t('fields.tags'), item.tags.join(', ')],
     [t('item.created'), formatTime(t, item.createdAt)],

@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Facts } from './Facts';
@@ -10,12 +10,14 @@ import { Button } from '../../components/controls/Button';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
-import { openPage } from '../../components/drafts/captureRoutes';
+import { AddAnswerButton } from '../../components/drafts/AddAnswerButton';
+import { firstEditorOf } from '../../components/drafts/captureRoutes';
 import { DraftButton } from '../../components/drafts/DraftButton';
 import { EditButton } from '../../components/drafts/EditButton';
 import { useLastPresent } from '../../components/hooks/useLastPresent';
 import { useTask } from '../../components/hooks/useTask';
 import { ItemContent } from '../../components/items/ItemContent';
+import { useCoverOnLeaving } from '../../components/items/useCoverOnLeaving';
 import { useOpenSession } from '../../components/items/useOpenSession';
 import { describeDue } from '../../components/language/dates';
 import { Notice } from '../../components/layout/Notice';
@@ -32,17 +34,17 @@ export function ItemScreen({ route }) {
   const openSession = useOpenSession();
   const notebook = useNotebook();
   const today = useToday();
-  const { run, error } = useTask();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const stayRevealed = useCoverOnLeaving(() => setIsRevealed(false));
+  const { run, error } = useTask(isRevealed);
   const { last, reset, complete, undo } = useRescheduling(itemId, run);
   const item = useLastPresent(useRead('readItem', itemId));
   const reviews = useRead('readReviews', itemId);
 
-  const [isRevealed, setIsRevealed] = useState(false);
-  // Leaving covers the answer again.
-  useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
-
-  const cutAnother = async () =>
-    navigation.dispatch(openPage(await notebook.startOnPageOf(itemId)));
+  async function cutAnother() {
+    const draft = await notebook.startOnPageOf(itemId, { isUnrevealed: !isRevealed });
+    navigation.navigate('Editor', firstEditorOf(draft));
+  }
 
   const outcome = last && (
     <Status message={t(last.after.state === 'active' ? 'item.wasReset' : 'item.wasCompleted')}>
@@ -54,7 +56,7 @@ export function ItemScreen({ route }) {
     <Screen
       title={t('item.title')}
       subtitle={item ? describeDue(t, item, today).text : undefined}
-      action={<EditButton look="quiet" itemId={itemId} run={run} />}
+      action={<EditButton look="quiet" itemId={itemId} isUnrevealed={!isRevealed} run={run} />}
       footer={
         (error || outcome) && (
           <>
@@ -73,7 +75,11 @@ export function ItemScreen({ route }) {
               onPress={() => openSession('review', [itemId])}
             />
           )}
-          <ItemContent item={item} isRevealed={isRevealed} />
+          <ItemContent
+            item={item}
+            isRevealed={isRevealed}
+            answerOffer={<AddAnswerButton itemId={itemId} run={run} onLeave={stayRevealed} />}
+          />
           <Button
             label={t(isRevealed ? 'item.hide' : 'common.reveal')}
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useNotebook } from '../../components/data/useNotebook';
+import { faultOf } from '../../notebook/NotebookError';
 
 /** @import { Rescheduling } from '../../notebook/review/reviews' */
 
@@ -24,7 +25,12 @@ export function useRescheduling(itemId, run) {
     complete: () => apply(notebook.markCompleted),
     undo: () =>
       run(async () => {
-        await notebook.undoRescheduling(done[done.length - 1]);
+        await notebook.undoRescheduling(done[done.length - 1]).catch((error) => {
+          if (faultOf(error)?.code === 'undo-too-late') {
+            setDone([]);
+          }
+          throw error;
+        });
         setDone(done.slice(0, -1));
       }),
   };

@@ -16,6 +16,7 @@ import { ScrollingPage } from '../../components/layout/ScrollingPage';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
 import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
+import { hasAnswerSection } from '../../notebook/items/answers';
 import { splitTags } from '../../notebook/text/cleaning';
 
 export function MetadataScreen() {
@@ -24,7 +25,9 @@ export function MetadataScreen() {
   const { draft, isSaving, warning } = useDraft();
   // The order is fixed at the start, so that nothing moves when a photo is added or removed.
   const [isTyped] = useState(!draft.sides.some(({ kind }) => kind === 'question'));
-  const { hidesAnswer } = draft;
+  const [hadAnswer] = useState(() => hasAnswerSection({ ...draft.values, sides: draft.sides }));
+  const [hadNote] = useState(draft.values.note !== '');
+  const hidesAnswer = draft.hidesAnswer && (hadAnswer || hadNote);
 
   const { values, change, field, focus, submit } = useMetadataForm(draft);
   const offered = useOfferedNames();
@@ -55,35 +58,44 @@ export function MetadataScreen() {
     onChoose: (chosen, typed) => change({ [name]: chosen, [typedName]: typed }),
   });
 
-  const texts = (
-    <>
-      <Field
-        multiline
-        autoFocus={isTyped && !values.questionText}
-        hint={isTyped ? undefined : t('form.optional')}
-        {...textField('questionText')}
-      />
-      {isTyped && <ImageStrip kind="question" sides={draft.sides} />}
-      {hidesAnswer ? (
-        <Button look="quiet" icon="eye-outline" label={t('form.showAnswer')} onPress={showAnswer} />
-      ) : (
-        <>
-          <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('answerText')} />
-          <ImageStrip kind="answer" sides={draft.sides} />
-        </>
-      )}
-    </>
+  const questionText = (
+    <Field
+      multiline
+      autoFocus={isTyped && !values.questionText}
+      hint={isTyped ? undefined : t('form.optional')}
+      {...textField('questionText')}
+    />
   );
+  const title = draft.isEdit ? 'form.editTitle' : 'form.newTitle';
 
   return (
     <Screen
-      title={t(draft.isEdit ? 'form.editTitle' : 'form.newTitle')}
+      title={t(draft.isForAnswer ? 'content.addAnswer' : title)}
       isLocked={isSaving}
       footer={<SaveButtons draft={draft} warning={warning} submit={submit} />}
     >
       <ScrollingPage isDense>
-        {isTyped ? texts : <ImageStrip kind="question" sides={draft.sides} />}
+        {isTyped && questionText}
+        <ImageStrip kind="question" sides={draft.sides} />
         <NothingHidden draft={draft} onTypeAnswer={() => focus('answerText')} />
+        {hidesAnswer ? (
+          <Button
+            look="quiet"
+            icon="eye-outline"
+            label={t('form.showAnswer')}
+            onPress={showAnswer}
+          />
+        ) : (
+          <>
+            <Field
+              multiline
+              autoFocus={draft.isForAnswer && !hadAnswer}
+              hint={t('form.hiddenUntilReveal')}
+              {...textField('answerText')}
+            />
+            <ImageStrip kind="answer" sides={draft.sides} />
+          </>
+        )}
         <OneNameField
           placeholder={t('form.subjectPlaceholder')}
           offered={offered.subjects}
@@ -105,7 +117,7 @@ export function MetadataScreen() {
           split={splitTags}
           {...namesField('tags', 'newTag')}
         />
-        {!isTyped && texts}
+        {!isTyped && questionText}
         {!hidesAnswer && (
           <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
         )}

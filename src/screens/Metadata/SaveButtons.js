@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
 import { useNotebook } from '../../components/data/useNotebook';
-import { leaveDraft, openPage } from '../../components/drafts/captureRoutes';
+import { firstEditorOf, leaveDraft, leaveForToday } from '../../components/drafts/captureRoutes';
 import { useTask } from '../../components/hooks/useTask';
 import { Notice } from '../../components/layout/Notice';
 import { usePaywall } from '../../components/subscription/usePaywall';
@@ -22,7 +22,7 @@ export function SaveButtons({ draft, warning, submit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const task = useTask();
+  const task = useTask(draft.sides);
   const [goesOn, setGoesOn] = useState(false);
 
   /** @param {boolean} wantsNext */
@@ -31,10 +31,8 @@ export function SaveButtons({ draft, warning, submit }) {
     Keyboard.dismiss();
     await (wantsNext ? notebook.saveAndNext() : notebook.save());
     const { draft: next } = notebook.getDraftState();
-    const leave = draft.isEdit
-      ? leaveDraft(draft)
-      : StackActions.popTo('Tabs', { screen: 'Today' });
-    navigation.dispatch(next ? openPage(next) : leave);
+    const leave = draft.isEdit ? leaveDraft : leaveForToday;
+    navigation.dispatch(next ? StackActions.popTo('Editor', firstEditorOf(next)) : leave);
   }
 
   const offerSubscription = usePaywall(() => task.run(() => save(goesOn)));

@@ -15,11 +15,11 @@ import { faultsIn } from '../../notebook/items/fields';
 /** @type {(keyof Fields)[]} */
 const TOP_TO_BOTTOM = [
   'questionText',
+  'answerText',
   'subject',
   'learningContent',
   'reasons',
   'tags',
-  'answerText',
   'note',
 ];
 

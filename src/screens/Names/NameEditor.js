@@ -40,7 +40,9 @@ export function NameEditor({ kind, names, old, onClose }) {
     );
   }
 
-  const { name, count } = old;
+  const { name, count, contentCount = 0 } = old;
+  const unused =
+    contentCount > 0 ? t('names.unusedWithContent', { count: contentCount }) : t('names.unused');
   switch (step.at) {
     case 'merging':
       return (
@@ -56,7 +58,7 @@ export function NameEditor({ kind, names, old, onClose }) {
       return (
         <ConfirmSheet
           title={t('names.deleteTitle', { name })}
-          detail={count > 0 ? t('names.deleteDetail', { count }) : t('names.unused')}
+          detail={count > 0 ? t('names.deleteDetail', { count }) : unused}
           confirmLabel={t('common.delete')}
           onConfirm={() => notebook.deleteName(kind, old).then(onClose)}
           onClose={back}

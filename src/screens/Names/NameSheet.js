@@ -29,12 +29,13 @@ import { nameKey } from '../../notebook/text/cleaning';
 export function NameSheet({ kind, old, others, onMerge, onDelete, onClose }) {
   const { t } = useTranslation();
   const notebook = useNotebook();
-  const task = useTask();
+
   const subjects = useRead('readNames')?.subjects ?? [];
   const [name, setName] = useState(old?.name ?? '');
   const [colour, setColour] = useState(old?.colour);
   const [chosenSubjectId, setSubjectId] = useState(old?.subjectId);
   const subjectId = chosenSubjectId ?? subjects[0]?.id;
+  const task = useTask([name, subjectId]);
   const isContent = kind === 'learningContents';
 
   async function save() {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { WaysOut } from './WaysOut';
 import { Message } from '../../components/layout/Message';
 
-/** @import { NotOpen, Open } from './useOpening' */
+/** @import { NotOpen, Opener } from '../../notebook/createOpener' */
 
 /**
  * Stands in for the app until the notebook is open, and says why if it is not.
- * @param {{ opening: NotOpen, onOpen: Open }} props
+ * @param {{ opening: NotOpen, onOpen: Opener['open'] }} props
  */
 export function OpeningScreen({ opening, onOpen }) {
   const { t } = useTranslation();

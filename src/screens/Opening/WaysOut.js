@@ -11,13 +11,13 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { pickZip } from '../../device/documents';
 import { exchange } from '../../device/exchange';
 import { inspectArchive } from '../../notebook/backup/createArchives';
-import { faultOf } from '../../notebook/NotebookError';
+import { isStorageFull } from '../../notebook/NotebookError';
 
 /** @import { IncomingFile } from '../../device/documents' */
 
 /**
  * Says why the notebook will not open, and offers to set it aside for a backup or a new one.
- * @param {{ error: unknown, onOpen: import('./useOpening').Open }} props
+ * @param {{ error: unknown, onOpen: import('../../notebook/createOpener').Opener['open'] }} props
  */
 export function WaysOut({ error, onOpen }) {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function WaysOut({ error, onOpen }) {
       action={{ label: t('trouble.tryAgain'), onPress: () => task.run(onOpen) }}
     >
       {/* Another notebook would meet the same full disk. */}
-      {faultOf(error)?.code !== 'storage-full' && (
+      {!isStorageFull(error) && (
         <>
           <Button
             look="quiet"

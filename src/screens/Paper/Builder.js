@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BuilderFooter } from './BuilderFooter';
@@ -12,10 +12,12 @@ import { usePaperExport } from './usePaperExport';
 import { usePreview } from './usePreview';
 import { IconButton } from '../../components/controls/IconButton';
 import { useNotebook } from '../../components/data/useNotebook';
+import { useRead } from '../../components/data/useRead';
 import { useBackGuard } from '../../components/hooks/useBackGuard';
 import { Screen } from '../../components/layout/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
+import { numbersFor } from '../../notebook/print/papers';
 
 /** @param {{ first: import('../../notebook/print/design').Design, pastId: string | null }} props */
 export function Builder({ first, pastId }) {
@@ -24,9 +26,11 @@ export function Builder({ first, pastId }) {
   const notebook = useNotebook();
   const designing = useDesign(first);
   const { design, isLoaded, hasChanges } = designing;
-  const preview = usePreview(design);
   const exporting = usePaperExport(designing, pastId);
   const { paperId } = exporting;
+  const preview = usePreview(design, paperId);
+  const stored = useRead('readPaper', paperId);
+  const numbers = useMemo(() => numbersFor(design.itemIds, stored), [design.itemIds, stored]);
   const [question, setQuestion] = useState(/** @type {'discard' | 'delete' | null} */ (null));
 
   useBackGuard(() => {
@@ -69,7 +73,7 @@ export function Builder({ first, pastId }) {
     >
       {preview.pages && <Pages pages={preview.pages} format={design.format} />}
       {isLoaded && !preview.pages && (
-        <Questions designing={designing}>
+        <Questions designing={designing} numbers={numbers}>
           {paperId && <MarkRow paperId={paperId} />}
           <Choices designing={designing} />
         </Questions>

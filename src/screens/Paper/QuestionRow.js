@@ -35,15 +35,16 @@ export const QuestionRow = memo(
    * @param {object} props
    * @param {Row} props.row
    * @param {number} props.index
+   * @param {number} props.number As it is printed.
    * @param {boolean} props.isLast
    * @param {boolean} props.isLifted
    * @param {(id: string, to: number) => void} props.onMove
    * @param {(id: string, index: number) => void} props.onRemove
    */
-  function Question({ row, index, isLast, isLifted, onMove, onRemove }) {
+  function Question({ row, index, number, isLast, isLifted, onMove, onRemove }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const number = index + 1;
+
     const text = row.questionText.replace(/\s+/g, ' ');
 
     return (

@@ -17,9 +17,13 @@ const ROWS_IN_STEP = 4;
 
 /**
  * The paper's questions in their order, under the rest of the form.
- * @param {{ designing: import('./useDesign').Designing, children: import('react').ReactNode }} props
+ * @param {{ designing: import('./useDesign').Designing, numbers: number[], children: import('react').ReactNode }} props
  */
-export function Questions({ designing: { rows, arrange, shuffle, move, remove }, children }) {
+export function Questions({
+  designing: { rows, arrange, shuffle, move, remove },
+  numbers,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isSettled = useIsSettled(null);
@@ -41,13 +45,14 @@ export function Questions({ designing: { rows, arrange, shuffle, move, remove },
       <QuestionRow
         row={item}
         index={index}
+        number={numbers[index]}
         isLast={index === count - 1}
         isLifted={item.id === liftedId}
         onMove={onMove}
         onRemove={remove}
       />
     ),
-    [count, liftedId, onMove, remove],
+    [count, numbers, liftedId, onMove, remove],
   );
 
   return (

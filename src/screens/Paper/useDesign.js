@@ -26,6 +26,8 @@ export function useDesign(first) {
     return chosen.itemIds.flatMap((id) => rowOf.get(id) ?? []);
   }, [allRows, chosen.itemIds]);
 
+  const itemIds = useMemo(() => rows.map(({ id }) => id), [rows]);
+
   const reorder = useCallback((/** @type {(ids: string[]) => string[]} */ order) => {
     setChosen((design) => ({ ...design, itemIds: order(design.itemIds) }));
     setRemoved(null);
@@ -45,7 +47,7 @@ export function useDesign(first) {
 
   return {
     isLoaded: allRows !== undefined,
-    design: { ...chosen, itemIds: rows.map(({ id }) => id) },
+    design: { ...chosen, itemIds },
     rows,
     hasChanges: !dequal(chosen, kept),
     /** @param {Partial<Design>} changes */

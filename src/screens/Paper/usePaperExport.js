@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttempt } from './useAttempt';
 import { useNotebook } from '../../components/data/useNotebook';
+import { useLongTask } from '../../components/hooks/useLongTask';
 import { printedWords } from '../../components/language/printedWords';
 import { usePaywall } from '../../components/subscription/usePaywall';
 import { shareFile } from '../../device/documents';
@@ -17,7 +17,7 @@ import { shareFile } from '../../device/documents';
 export function usePaperExport({ design, noteKept }, pastId) {
   const { t } = useTranslation();
   const notebook = useNotebook();
-  const task = useAttempt(design);
+  const task = useLongTask(design);
   const [paperId, setPaperId] = useState(pastId);
   const [result, setResult] = useState(/** @type {{ lostImages: number } | null} */ (null));
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ScratchPad } from './ScratchPad';
+import { AddAnswerButton } from '../../components/drafts/AddAnswerButton';
 import { useIsSettled } from '../../components/hooks/useIsSettled';
 import { ItemContent } from '../../components/items/ItemContent';
 import { Pane, Panes } from '../../components/layout/Pane';
@@ -18,9 +19,18 @@ import { MODES } from '../../notebook/review/session';
  * @param {import('../../notebook/review/session').Session} props.session
  * @param {Record<'previous' | 'current' | 'next', Item | null | undefined>} props.items
  * @param {import('./usePad').Pad | null} props.pad
+ * @param {import('../../components/hooks/useTask').RunTask} props.run
+ * @param {() => void} props.onAddAnswer
  * @param {import('react').ReactNode} props.children In the current item's place, at the end.
  */
-export function Pages({ session, items: { previous, current, next }, pad, children }) {
+export function Pages({
+  session,
+  items: { previous, current, next },
+  pad,
+  run,
+  onAddAnswer,
+  children,
+}) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isSettled = useIsSettled(current?.id);
@@ -32,9 +42,16 @@ export function Pages({ session, items: { previous, current, next }, pad, childr
     return (
       <Pane key={item.id} isShown={isCurrent}>
         <ScrollingPage isSnug moreLabel={t('content.moreOfAnswer')}>
-          <ItemContent item={item} isRevealed={isRevealed} canLift={isCurrent && isFocused} />
+          <ItemContent
+            item={item}
+            isRevealed={isRevealed}
+            canLift={isCurrent && isFocused}
+            answerOffer={
+              isRevealed && <AddAnswerButton itemId={item.id} run={run} onLeave={onAddAnswer} />
+            }
+          />
         </ScrollingPage>
-        {isCurrent && pad && <ScratchPad pad={pad} isRevealed={isRevealed} />}
+        {isCurrent && pad && <ScratchPad itemId={item.id} pad={pad} isRevealed={isRevealed} />}
       </Pane>
     );
   }

@@ -34,6 +34,12 @@ export function ReviewScreen({ route: { params } }) {
     itemIds.length > 1 && t('review.left', { left }),
   ];
 
+  /** @param {string[]} ids */
+  function retry(ids) {
+    padState.forgetWorking();
+    actions.practise(ids);
+  }
+
   return (
     <Screen
       shape="figure"
@@ -58,11 +64,18 @@ export function ReviewScreen({ route: { params } }) {
           {items.current && (
             <Controls session={session} item={items.current} pad={pad} {...actions} />
           )}
-          {summary && summary.missedIds.length > 0 && (
+          {summary && summary.skipped > 0 && (
             <Button
-              label={t('review.retry', { count: summary.missedIds.length })}
+              label={t('review.resumeSkipped', { count: summary.skipped })}
+              icon="skip-previous-outline"
+              onPress={actions.resumeSkipped}
+            />
+          )}
+          {summary && summary.missed.size > 0 && (
+            <Button
+              label={t('review.retry', { count: summary.missed.size })}
               icon="repeat"
-              onPress={() => actions.practise(summary.missedIds)}
+              onPress={() => retry([...summary.missed.keys()])}
             />
           )}
           {summary && <Button look="main" label={t('common.done')} onPress={navigation.goBack} />}
@@ -70,8 +83,14 @@ export function ReviewScreen({ route: { params } }) {
       }
     >
       {!isOver && <Progress session={session} />}
-      <Pages session={session} items={items} pad={pad}>
-        {summary && <Summary mode={mode} summary={summary} />}
+      <Pages
+        session={session}
+        items={items}
+        pad={pad}
+        run={task.run}
+        onAddAnswer={actions.stayRevealed}
+      >
+        {summary && <Summary {...{ mode, itemIds, summary }} onDeleted={actions.leaveOut} />}
       </Pages>
     </Screen>
   );

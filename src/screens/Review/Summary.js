@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -20,7 +21,7 @@ function useOutlook() {
   const { t } = useTranslation();
   const today = useToday();
   const due = useRead('readDueCount', today);
-  const soonest = useRead('readSoonestDue');
+  const soonest = useRead('readSoonestDue', today);
   if (!soonest || due === undefined) {
     return null;
   }
@@ -29,12 +30,29 @@ function useOutlook() {
     : t('review.next', { day: describeDay(t, soonest, today) });
 }
 
-/** @param {{ mode: Mode, summary: ReturnType<typeof summaryOf> }} props */
-export function Summary({ mode, summary: { ratings, skipped, completed, missedIds } }) {
+/**
+ * @param {object} props
+ * @param {Mode} props.mode
+ * @param {string[]} props.itemIds
+ * @param {ReturnType<typeof summaryOf>} props.summary
+ * @param {(ids: string[]) => void} props.onDeleted A missed item can be opened from here, and deleted.
+ */
+export function Summary({
+  mode,
+  itemIds,
+  summary: { ratings, skipped, completed, missed },
+  onDeleted,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const outlook = useOutlook();
-  const missed = usePages('readRowsOf', missedIds);
+  const { rows, loadMore } = usePages('readRowsOf', [...missed.keys()]);
+  const deletedIds = useRead('readDeletedIds', itemIds);
+  useEffect(() => {
+    if (deletedIds?.length) {
+      onDeleted(deletedIds);
+    }
+  }, [deletedIds, onDeleted]);
   const remarks = [
     completed > 0 && t('review.mastered', { completed }),
     skipped > 0 && t('review.skipped', { skipped }),
@@ -44,7 +62,11 @@ export function Summary({ mode, summary: { ratings, skipped, completed, missedId
   const figures = (
     <View style={styles.figures}>
       <View style={styles.headline}>
-        <Icon name="check-circle-outline" size={36} tone="accent" />
+        <Icon
+          name={ratings.length > 0 ? 'check-circle-outline' : 'skip-next-circle-outline'}
+          size={36}
+          tone={ratings.length > 0 ? 'accent' : 'muted'}
+        />
         <Text role="heading" variant="title" style={styles.centred}>
           {t(`review.finished.${mode}`, { count: ratings.length })}
         </Text>
@@ -59,17 +81,18 @@ export function Summary({ mode, summary: { ratings, skipped, completed, missedId
   );
   const alone = <ScrollView tabIndex={0}>{figures}</ScrollView>;
 
-  return missedIds.length === 0 ? (
+  return missed.size === 0 ? (
     alone
   ) : (
     <ItemList
-      {...missed}
+      rows={rows?.map((row) => ({ ...row, stars: missed.get(row.id) ?? row.stars }))}
+      loadMore={loadMore}
       header={
         <>
           {figures}
           <GroupHeading
             label={t('review.missed')}
-            detail={t('counts.items', { count: missedIds.length })}
+            detail={t('counts.items', { count: missed.size })}
           />
         </>
       }

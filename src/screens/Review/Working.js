@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/controls/IconButton';
 import { Text } from '../../components/controls/Text';
 import { StrokeLine } from '../../components/images/Strokes';
 import { useDrag } from '../../components/images/useDrag';
@@ -99,23 +98,18 @@ export function Working({ size, strokes, onChange }) {
           </Svg>
         </View>
       </GestureDetector>
-      {strokes.length > 0 && (
-        <View style={styles.clear}>
-          <IconButton icon="eraser" label={t('review.clearWorking')} onPress={() => onChange([])} />
-        </View>
-      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   paper: {
-    ...StyleSheet.absoluteFill,
+    flex: 1,
+    overflow: 'hidden',
     direction: 'ltr',
     borderTopWidth: 1,
     borderColor: colours.outline,
     backgroundColor: colours.raised,
   },
   hint: { marginTop: 12, marginLeft: MARGIN_WIDTH + 12 },
-  clear: { position: 'absolute', top: 0, right: 6 },
 }));

@@ -1,11 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useTask } from '../../components/hooks/useTask';
+import { useCoverOnLeaving } from '../../components/items/useCoverOnLeaving';
+import { faultOf } from '../../notebook/NotebookError';
 import {
   advanced,
+  backAtSkipped,
   covered,
   MODES,
   nearbyIds,
@@ -27,19 +29,18 @@ import {
  */
 export function useSession(first, paperId) {
   const notebook = useNotebook();
-  const task = useTask();
   const [session, setSession] = useState(first);
-  // Leaving, as for Edit, covers the answer again.
-  useFocusEffect(useCallback(() => () => setSession(covered), []));
+  const task = useTask([session.outcomes.length, session.isRevealed]);
+  const stayRevealed = useCoverOnLeaving(() => setSession(covered));
 
   const place = placeOf(session);
   const nearby = useRead('readEachItem', nearbyIds(session));
   /** @param {string | undefined} id */
   const itemWith = (id) => nearby?.find((each) => each.id === id)?.item;
 
-  const deletedId = [place.current, place.next].find((id) => itemWith(id) === null);
-  if (deletedId) {
-    setSession(without(session, deletedId));
+  const deletedIds = nearbyIds(session).filter((id) => itemWith(id) === null);
+  if (deletedIds.length > 0) {
+    setSession(without(session, deletedIds));
   }
 
   const { run } = task;
@@ -68,6 +69,12 @@ export function useSession(first, paperId) {
       next: itemWith(place.next),
     },
 
+    stayRevealed,
+    leaveOut: useCallback(
+      (/** @type {string[]} */ ids) => setSession((current) => without(current, ids)),
+      [],
+    ),
+    resumeSkipped: () => setSession(backAtSkipped),
     reveal: () => setSession({ ...session, isRevealed: true }),
     rate: moveOn,
     skip: () => moveOn(undefined),
@@ -75,7 +82,12 @@ export function useSession(first, paperId) {
       task.run(async () => {
         const rating = session.outcomes.at(-1)?.rating;
         if (rating) {
-          await notebook.undoRescheduling(rating);
+          await notebook.undoRescheduling(rating).catch((error) => {
+            if (faultOf(error)?.code === 'undo-too-late') {
+              setSession((current) => ({ ...current, canUndo: false }));
+            }
+            throw error;
+          });
         }
         setSession(undone(session));
       }),

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
+import { useMessage } from '../../components/hooks/useMessage';
 import { describeTotals } from '../../components/language/amounts';
 import { Notice } from '../../components/layout/Notice';
 import { Status } from '../../components/layout/Status';
@@ -50,22 +51,25 @@ function ClearAllSheet({ backup, onCleared, onClose }) {
 /** @param {{ backup: Backup }} props */
 export function ClearAllRow({ backup }) {
   const { t } = useTranslation();
-  const [step, setStep] = useState(/** @type {'idle' | 'asking' | 'cleared'} */ ('idle'));
+  const [isAsking, setIsAsking] = useState(false);
+  const [outcome, showOutcome] = useMessage(undefined, { isBrief: true });
+  const isEmpty = useRead('readFirstDay') === null;
+
+  function finish() {
+    setIsAsking(false);
+    showOutcome(t('settings.cleared'));
+  }
   return (
     <>
       <ListRow
         isDanger
         icon="trash-can-outline"
         label={t('settings.clear')}
-        detail={step === 'cleared' ? t('settings.cleared') : undefined}
-        onPress={() => setStep('asking')}
+        detail={(isEmpty && outcome) || undefined}
+        onPress={() => setIsAsking(true)}
       />
-      {step === 'asking' && (
-        <ClearAllSheet
-          backup={backup}
-          onCleared={() => setStep('cleared')}
-          onClose={() => setStep('idle')}
-        />
+      {isAsking && (
+        <ClearAllSheet backup={backup} onCleared={finish} onClose={() => setIsAsking(false)} />
       )}
     </>
   );

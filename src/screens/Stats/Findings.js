@@ -17,7 +17,7 @@ import { MISSED_UP_TO } from '../../notebook/review/schedule';
 export const Findings = memo(
   /** @param {{ stats: Stats }} props */
   function AllFindings({
-    stats: { scope, reasons, subjects, learningContents, mostMissed, days },
+    stats: { scope, reasons, hasRecentItems, subjects, learningContents, mostMissed, days },
   }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -29,7 +29,7 @@ export const Findings = memo(
 
     /** @param {string} reason */
     const showReason = (reason) =>
-      show({ choices: { reason, subject: scope.subjectId, created: scope.days?.toString() } });
+      show({ choices: { reason, subject: scope.subjectId }, recentDays: scope.days });
 
     /** @type {(area: Area, place: number) => import('react').ReactNode} */
     function renderArea(area, place) {
@@ -45,7 +45,9 @@ export const Findings = memo(
         <Finding
           title={t('stats.reasons')}
           detail={t(scope.days ? 'stats.reasonsLately' : 'stats.reasonsEver', { days: scope.days })}
-          absence={reasons.length === 0 && t('stats.noReasons')}
+          absence={
+            reasons.length === 0 && t(hasRecentItems ? 'stats.noReasons' : 'stats.noRecentItems')
+          }
         >
           <ShowMore all={reasons}>
             {({ id, name, count }, place) => (

@@ -37,7 +37,7 @@ export function StatsScreen() {
       title={t('tabs.Stats')}
       action={<SettingsButton />}
       footer={
-        Boolean(stats?.days.length) && (
+        stats?.hasWeakItems && (
           <>
             <Notice message={task.error} />
             <Button look="main" label={t('stats.paper')} onPress={() => task.run(buildPaper)} />

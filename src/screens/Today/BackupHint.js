@@ -12,7 +12,6 @@ import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
 import { Notice } from '../../components/layout/Notice';
 import { GUTTER, themedStyles } from '../../components/theme';
-import { startOfDay } from '../../notebook/days';
 
 /** One quiet line, when there is work worth losing and no recent backup. */
 export function BackupHint() {
@@ -21,7 +20,7 @@ export function BackupHint() {
   const notebook = useNotebook();
   const backup = useBackup();
   const task = useTask();
-  const isNeeded = useRead('readNeedsBackup', startOfDay(useToday()));
+  const isNeeded = useRead('readNeedsBackup', useToday());
   const dismiss = () => notebook.changeSettings({ backupHintDismissedAt: notebook.now() });
 
   return (

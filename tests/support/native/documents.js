@@ -148,10 +148,11 @@ export const RNShare = {
       if (documents.shareAnswer === 'fail' || !isExposed) {
         throw refusal('error', 'activityError');
       }
-      const success = documents.shareAnswer === 'share';
-      if (success) {
+      const isChosen = documents.shareAnswer === 'share';
+      if (isChosen) {
         documents.shared.push(read(uri));
       }
-      return { success, message: '' };
+      // On Android the chooser's RESULT_CANCELED can come first, whatever was chosen.
+      return { success: isChosen && isIos, message: '' };
     }),
 };

@@ -25,7 +25,7 @@ function open({ name, location }) {
   capi.sqlite3_db_config(db, capi.SQLITE_DBCONFIG_ENABLE_FKEY, 0, 0);
 
   function run(sql, params = []) {
-    phone.onStatement?.(sql);
+    phone.onStatement?.(sql, params);
     const rows = db.exec({ sql, bind: params, rowMode: 'object', returnValue: 'resultRows' });
     // The disk holds what is committed and no more, as it does after SQLite's recovery.
     if (WRITES.test(sql) && !isInTransaction()) {

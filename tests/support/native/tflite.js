@@ -28,9 +28,11 @@ export async function loadTensorflowModel({ url }, delegates) {
   }
   runtime.loads++;
   runtime.open++;
-  let buffers = [];
+  const buffers = [];
 
   return {
+    inputs: compiled.inputs,
+    outputs: compiled.outputs,
     async run([input]) {
       runtime.runs++;
       const outputs = await phone.during(compiled.run(input));
@@ -40,7 +42,6 @@ export async function loadTensorflowModel({ url }, delegates) {
     },
     dispose() {
       runtime.open--;
-      buffers = null;
     },
   };
 }

@@ -16,6 +16,9 @@
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove"/>
   <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove"/>
 
+  <!-- LiteRT's GPU library can bring this in. Nothing uses it. -->
+  <uses-permission android:name="android.permission.READ_PHONE_STATE" tools:node="remove"/>
+
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"

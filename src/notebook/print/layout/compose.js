@@ -111,7 +111,10 @@ export async function compose({ db, device, typesetter }, order, words, watcher)
     throw new NotebookError('nothing-to-print');
   }
   const itemIds = chosen.map(({ id }) => id);
-  const indent = indentFor(itemIds.length);
+  const numbers = itemIds.map((id, n) =>
+    order.kind === 'paper' ? order.numbers[order.itemIds.indexOf(id)] : n + 1,
+  );
+  const indent = indentFor(numbers[numbers.length - 1]);
   const maker = createBlockMaker(typesetter, words, BODY.w - indent);
   const title =
     (order.kind === 'paper' && cleanTitle(order.title)) ||
@@ -121,7 +124,7 @@ export async function compose({ db, device, typesetter }, order, words, watcher)
       ? outlinePaper({ ...order, title, itemIds }, words, maker.heading)
       : outlineList(order.kind, chosen, maker.heading);
 
-  const numberOf = new Map(itemIds.map((id, index) => [id, index + 1]));
+  const numberOf = new Map(itemIds.map((id, n) => [id, numbers[n]]));
   const advance = progressOf(watcher, outlines.flatMap(({ ids }) => ids).length);
 
   /** @type {(outline: Outline) => Promise<Section>} */
@@ -149,5 +152,5 @@ export async function compose({ db, device, typesetter }, order, words, watcher)
   for (const outline of outlines) {
     sections.push(await fill(outline));
   }
-  return { title, day: dayOf(device.now()), words, itemIds, indent, sections };
+  return { title, day: dayOf(device.now()), words, itemIds, numbers, indent, sections };
 }

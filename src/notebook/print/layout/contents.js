@@ -1,6 +1,6 @@
 /** What each kind of printout says of an item. Only `answerTo` holds what is hidden until Reveal. */
 
-import { hidesAnything } from '../../images/hidden';
+import { hasRecordedAnswer, revealedLabelOf } from '../../items/answers';
 import { leftCompleted } from '../../review/schedule';
 
 /** @import { FontName } from '../page' */
@@ -29,15 +29,18 @@ export const questionOf = (item) => [
 ];
 
 /**
- * The page as it was written, the answer and the note.
+ * The recorded answer, then the page as it was written, then the note.
  * @type {(item: Item, words: Words) => Content[]}
  */
 export function answerTo(item, words) {
   const answer = [...written(item.answerText), ...images(item, 'answer', true)];
-  const isUnanswered = answer.length === 0 && !item.sides.some(hidesAnything);
+  const isCorrected = item.sides.some((side) => revealedLabelOf(side) === 'asCorrected');
   return [
-    ...images(item, 'question', true),
-    ...(isUnanswered ? written(words.noAnswer, 'caption') : labelled(words.answer, answer)),
+    ...(hasRecordedAnswer(item)
+      ? labelled(words.answer, answer)
+      : written(words.noAnswer, 'caption')),
+    // Even a photo with nothing hidden may have the attempt on it.
+    ...labelled(isCorrected ? words.asCorrected : words.asWritten, images(item, 'question', true)),
     ...labelled(words.note, written(item.note)),
   ];
 }

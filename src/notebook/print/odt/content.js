@@ -88,8 +88,8 @@ export function contentOf({ sections, words }, pathOf) {
     return [{ style: STYLE_NAMES[block.type], children }];
   }
 
-  /** @type {(entry: Entry, below: Block[]) => Markup} */
-  function listItemOf({ blocks }, below) {
+  /** @type {(entry: Entry, below: Block[], lastNumber: number) => Markup} */
+  function listItemOf({ number, blocks }, below, lastNumber) {
     const fitsPage = heightOf([...below, ...blocks]) <= BODY.h;
     const paragraphs = blocks.flatMap(paragraphsIn).map((paragraph, n, all) =>
       changed(paragraph, {
@@ -98,7 +98,9 @@ export function contentOf({ sections, words }, pathOf) {
         ...(fitsPage && n < all.length - 1 && LEADS_ON),
       }),
     );
-    return element('text:list-item', {}, paragraphs.map(markupOf));
+    // Only after a gap, so that the rest still renumber when the file is edited.
+    const start = number === lastNumber + 1 ? {} : { 'text:start-value': number };
+    return element('text:list-item', start, paragraphs.map(markupOf));
   }
 
   /** @type {(section: Section) => Markup[]} */
@@ -111,7 +113,9 @@ export function contentOf({ sections, words }, pathOf) {
     element(
       'text:list',
       { 'text:style-name': LIST_STYLE },
-      entries.map((entry, n) => listItemOf(entry, n === 0 ? opening : [])),
+      entries.map((entry, n) =>
+        listItemOf(entry, n === 0 ? opening : [], entries[n - 1]?.number ?? 0),
+      ),
     ),
   ];
 

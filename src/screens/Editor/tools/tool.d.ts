@@ -40,7 +40,11 @@ export type Edit = Partial<Settings> & {
   brushStroke?: BrushStroke;
 };
 
-export type State = Settings & { side: Side };
+export type State = Settings & {
+  side: Side;
+  /** The masks that do not show through, and the strokes that do not show. */
+  coveredIds: Set<string>;
+};
 
 /** The side as a tool shows it, and its size in points before any zoom. */
 export type Shown = { framing: Side; size: Size };

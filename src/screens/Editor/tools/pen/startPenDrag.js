@@ -15,7 +15,7 @@ const ERASER_REACH = 10;
  * @param {DragStart} start
  * @returns {Drag}
  */
-function startErasing({ side, shown, scale, from }) {
+function startErasing({ side, coveredIds, shown, scale, from }) {
   const matrix = pageToPixels(shown.framing, shown.size);
   let kept = side.strokes.map((stroke) => ({
     stroke,
@@ -33,7 +33,8 @@ function startErasing({ side, shown, scale, from }) {
         y: last.y + ((to.y - last.y) * n) / steps,
       }));
       const left = kept.filter(
-        ({ line, reach }) => !passed.some((point) => passesNear(line, point, reach)),
+        ({ stroke, line, reach }) =>
+          coveredIds.has(stroke.id) || !passed.some((point) => passesNear(line, point, reach)),
       );
       if (left.length < kept.length) {
         edit = { side: { ...side, strokes: left.map(({ stroke }) => stroke) } };

@@ -5,6 +5,7 @@ import { PageImage } from '../../../../components/images/PageImage';
 import { viewportStyle } from '../../../../components/images/viewport';
 import { ON_PHOTO } from '../../../../components/theme';
 import { Path, Svg } from '../../../../device/nativeViews';
+import { Masks } from '../../Masks';
 import { Knob } from '../Knob';
 import { asRect, onCanvas, toShown } from '../shown';
 
@@ -20,9 +21,9 @@ const outlineOf = (points) => `M${points.map(({ x, y }) => `${x} ${y}`).join('L'
 
 /**
  * Shows what is under the finger, at the top of the canvas on the other side.
- * @param {Pick<OverlayProps, 'shown' | 'viewport' | 'frame'> & { corners: Point[], held: number }} props
+ * @param {Pick<OverlayProps, 'shown' | 'viewport' | 'frame' | 'coveredIds'> & { corners: Point[], held: number }} props
  */
-function Magnifier({ shown, viewport, frame, corners, held }) {
+function Magnifier({ shown, viewport, frame, coveredIds, corners, held }) {
   const scale = viewport.scale * MAGNIFICATION;
   const { x, y } = toShown(asRect(corners[held]), shown);
   const lens = { scale, x: LENS / 2 - x * scale, y: LENS / 2 - y * scale };
@@ -34,6 +35,12 @@ function Magnifier({ shown, viewport, frame, corners, held }) {
       <View style={[viewportStyle(lens), shown.size]}>
         <PageImage side={shown.framing} size={shown.size} />
       </View>
+      <Masks
+        masks={shown.framing.masks}
+        {...{ coveredIds, shown }}
+        viewport={lens}
+        window={{ x: 0, y: 0, w: LENS, h: LENS }}
+      />
       <View style={StyleSheet.absoluteFill}>
         <Svg width={LENS} height={LENS}>
           <Path
@@ -51,7 +58,7 @@ function Magnifier({ shown, viewport, frame, corners, held }) {
 
 /** @param {OverlayProps} props */
 export function StraightenOverlay(props) {
-  const { shown, viewport, frame, heldCorner } = props;
+  const { shown, viewport, frame, coveredIds, heldCorner } = props;
   const corners = cornersIn(props);
   if (!corners) {
     return null;
@@ -71,7 +78,7 @@ export function StraightenOverlay(props) {
         <Knob key={index} at={place} size={22} />
       ))}
       {heldCorner !== undefined && (
-        <Magnifier {...{ shown, viewport, frame, corners }} held={heldCorner} />
+        <Magnifier {...{ shown, viewport, frame, coveredIds, corners }} held={heldCorner} />
       )}
     </>
   );

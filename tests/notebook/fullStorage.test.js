@@ -1,0 +1,43 @@
+/** Deleting on a full phone. tests/browser has the same on a real journal. */
+
+import { add, reopen, tables } from '../support/notebook';
+import { phone } from '../support/phone';
+import { worksheet } from '../support/pictures';
+
+let notebook, ids;
+
+beforeEach(async () => {
+  notebook = await reopen();
+  ids = [];
+  for (let n = 0; n < 9; n++) {
+    ids.push(await add(notebook, { images: [{ bytes: worksheet() }] }));
+  }
+});
+
+/** The journal has no room for deleting more than two items at once. */
+function allowOnlySmallDeletes() {
+  phone.onStatement = (statement, [seqs] = []) => {
+    if (statement.startsWith('DELETE FROM sides WHERE') && JSON.parse(seqs).length > 2) {
+      throw new Error('database or disk is full');
+    }
+  };
+}
+
+test.each([
+  ['Delete', () => notebook.deleteItems(ids)],
+  ['Clear all data', () => notebook.clearAll()],
+])('%s goes a few at a time when all at once does not fit', async (_name, remove) => {
+  allowOnlySmallDeletes();
+  await remove();
+  await phone.settle();
+  expect([tables().items, tables().subjects, phone.imageFiles]).toEqual([[], [], []]);
+});
+
+test('with the reserve gone too, a delete makes room from the item’s own files', async () => {
+  const { editedPath } = tables().sides[0];
+  phone.write(editedPath, Buffer.alloc(400_000));
+  phone.write('reserve/space', null);
+  phone.leaveFree(10_000);
+  await notebook.deleteItems([ids[0]]);
+  expect(tables().items).toHaveLength(8);
+});
