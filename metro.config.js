@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-const sqliteWasmWrapper = path.join(__dirname, 'src/device/sqliteWasm.web.js');
+const sqliteWasmWrapper = path.join(__dirname, 'src/device/storage/sqliteWasm.web.js');
 
 config.resolver.assetExts.push('wasm', 'tflite');
 

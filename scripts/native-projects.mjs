@@ -100,7 +100,7 @@ function checkRemovedPermissions(manifest) {
 }
 
 function checkReminders() {
-  const [, icon] = read('src/device/reminders.js').match(/smallIcon: '(\w+)'/);
+  const [, icon] = read('src/device/reminders/reminders.js').match(/smallIcon: '(\w+)'/);
   assert.ok(existsSync(`${ANDROID}/res/drawable/${icon}.xml`), `${icon} is a drawable`);
 }
 

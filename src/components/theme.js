@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 const LIGHT = {
-  page: '#FAFCFF',
+  screen: '#FAFCFF',
   raised: '#FFFFFF',
   tint: '#E9F0FB',
   text: '#17213B',
@@ -23,7 +23,7 @@ const LIGHT = {
 
 /** @type {Colours} */
 const DARK = {
-  page: '#10151F',
+  screen: '#10151F',
   raised: '#1A2130',
   tint: '#212C42',
   text: '#E6ECF7',
@@ -69,13 +69,13 @@ export const TYPE = StyleSheet.create({
  * @param {typeof MD3LightTheme} base
  * @param {Colours} colours
  */
-function materialTheme(base, { accent, onAccent, outline, text, page }) {
+function materialTheme(base, { accent, onAccent, outline, text, screen }) {
   const colors = {
     primary: accent,
     onPrimary: onAccent,
     outline,
     onSurface: text,
-    background: page,
+    background: screen,
   };
   return { ...base, colors: { ...base.colors, ...colors } };
 }

@@ -1,15 +1,15 @@
 /** The one place where the adapters are put together. */
 
-import { openBilling } from './billing';
-import { codec } from './codec';
-import { sweepIncoming } from './documents';
-import { exchange } from './exchange';
-import { files } from './files';
-import { setNotebookAside } from './folder';
-import { lettering } from './lettering';
-import { models } from './models';
-import { recoverPhoto } from './picker';
-import { openSql } from './sqlite';
+import { openBilling } from './billing/billing';
+import { recoverPhoto } from './capture/picker';
+import { codec } from './drawing/codec';
+import { lettering } from './drawing/lettering';
+import { sweepIncoming } from './exchange/documents';
+import { exchange } from './exchange/exchange';
+import { models } from './models/models';
+import { files } from './storage/files';
+import { setNotebookAside } from './storage/folder';
+import { openSql } from './storage/sqlite';
 
 /** @type {import('../notebook/ports').Host['openDevice']} */
 export async function openDevice(onWaiting) {

@@ -9,11 +9,11 @@ import { useCallback, useMemo } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { Tabs } from './Tabs';
+import { useChosenLanguage } from './useChosenLanguage';
 import { useFreshSubscription } from './useFreshSubscription';
 import { useReminders } from './useReminders';
 import { useNotebook } from '../components/data/useNotebook';
 import { useBackButton } from '../components/hooks/useBackButton';
-import { useChosenLanguage } from '../components/language/useChosenLanguage';
 import { useColours } from '../components/theme';
 import { AddScreen } from '../screens/Add/AddScreen';
 import { EditorScreen } from '../screens/Editor/EditorScreen';
@@ -51,10 +51,10 @@ const NO_SWIPE = { gestureEnabled: false };
 const NO_LINKS = { enabled: false, prefixes: [] };
 
 export function Navigation() {
-  const { page } = useColours();
+  const { screen } = useColours();
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
-    [page],
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: screen } }),
+    [screen],
   );
 
   const root = useNavigationContainerRef();

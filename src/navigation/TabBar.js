@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CaptionedIcon } from '../components/controls/CaptionedIcon';
+import { inertWhen } from '../components/controls/inertWhen';
 import { Tappable } from '../components/controls/Tappable';
-import { inertWhen } from '../components/layout/inertWhen';
-import { usePageLayout } from '../components/layout/usePageLayout';
+import { useScreenLayout } from '../components/layout/useScreenLayout';
 import { MAX_WIDTH, themedStyles } from '../components/theme';
 
 /** Add is no route of the tab navigator, so going to it opens the stack's sheet. */
@@ -21,7 +21,7 @@ const TABS = /** @type {const} */ ([
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLow } = usePageLayout();
+  const { isLow } = useScreenLayout();
   const isCovered = !useIsFocused();
   const current = state.routes[state.index].name;
 

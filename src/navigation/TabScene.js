@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { UNSEEN } from '../device/unseen';
+import { UNSEEN } from '../device/views/unseen';
 
 // `useNavigationState` would miss a change of tab that is made from a screen above the tabs.
 const ChosenKey = createContext('');

@@ -3,7 +3,7 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 import type { OpenedAs } from '../notebook/drafts/drafts';
-import type { SideKind } from '../notebook/items/sides';
+import type { SideKind } from '../notebook/pages/sides';
 import type { NameKind } from '../notebook/names/kinds';
 import type { Session } from '../notebook/review/session';
 import type { View } from '../screens/All/useFilters';

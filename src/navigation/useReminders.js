@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotebook } from '../components/data/useNotebook';
 import { useToday } from '../components/data/useToday';
 import { useUpkeep } from '../components/data/useUpkeep';
-import { reminders } from '../device/reminders';
+import { reminders } from '../device/reminders/reminders';
 
 // A change of zone raises no event.
 const ZONE_CHECK_MS = 60_000;

@@ -1,23 +1,23 @@
 import { createArchives } from './backup/createArchives';
+import { clearAll } from './deleting/clearAll';
+import { createItemDeleter } from './deleting/createItemDeleter';
 import { createCapture } from './drafts/createCapture';
 import { createDraftStore } from './drafts/createDraftStore';
 import { readDraft } from './drafts/drafts';
 import { openBrush } from './erasing/openBrush';
 import { createImageStore } from './images/createImageStore';
 import { createPainter } from './images/createPainter';
-import { createItemDeleter } from './items/createItemDeleter';
 import { createItemWriter } from './items/createItemWriter';
 import { retag } from './items/retag';
-import { createNameEditor } from './names/createNameEditor';
+import { createNameActions } from './names/createNameActions';
 import { logUnexpected } from './NotebookError';
 import { createPrinting } from './print/createPrinting';
 import { clearMarks, markQuestion } from './print/papers';
 import { createReads } from './reads';
 import * as reviews from './review/reviews';
-import { clearAll } from './settings/clearAll';
 import { writeSettings } from './settings/settings';
-import { createFileKeeper } from './storage/createFileKeeper';
-import { createReserve } from './storage/createReserve';
+import { createFileJobs } from './storage/createFileJobs';
+import { createReservedSpace } from './storage/createReservedSpace';
 import { openDatabase } from './storage/openDatabase';
 import { restoreSpareCopies } from './storage/spareCopies';
 import { createSubscription } from './subscription/createSubscription';
@@ -31,9 +31,9 @@ import { createSubscription } from './subscription/createSubscription';
  * @typedef {object} Parts
  * @property {Device} device
  * @property {Database} db
- * @property {ReturnType<typeof createReserve>} reserve
+ * @property {ReturnType<typeof createReservedSpace>} reservedSpace
  * @property {import('./drafts/createDraftStore').DraftStore} drafts
- * @property {import('./storage/createFileKeeper').FileKeeper} keeper
+ * @property {import('./storage/createFileJobs').FileJobs} fileJobs
  * @property {import('./images/createPainter').Painter} painter
  * @property {import('./images/createImageStore').ImageStore} images
  * @property {import('./items/createItemWriter').ItemWriter} writer
@@ -50,22 +50,37 @@ export async function openNotebook(device) {
   await restoreSpareCopies(db, files, now()).catch(logUnexpected);
   const stored = await db.read(readDraft);
 
-  const reserve = createReserve(db, files);
-  const drafts = createDraftStore({ db, reserve }, stored.draft);
-  const keeper = createFileKeeper({ db, device, reserve, readHeldFiles: drafts.readHeldFiles });
+  const reservedSpace = createReservedSpace(db, files);
+  const drafts = createDraftStore({ db, reservedSpace }, stored.draft);
+  const fileJobs = createFileJobs({
+    db,
+    device,
+    reservedSpace,
+    readHeldFiles: drafts.readHeldFiles,
+  });
   const painter = createPainter({ db, device });
-  const images = createImageStore({ db, device, keeper, painter });
-  const writer = createItemWriter({ db, device, images, keeper });
-  const deleteItems = createItemDeleter({ db, device, drafts, keeper, reserve });
+  const images = createImageStore({ db, device, fileJobs, painter });
+  const writer = createItemWriter({ db, device, images, fileJobs });
+  const deleteItems = createItemDeleter({ db, device, drafts, fileJobs, reservedSpace });
   /** @type {Parts} */
-  const parts = { device, db, reserve, drafts, keeper, painter, images, writer, deleteItems };
+  const parts = {
+    device,
+    db,
+    reservedSpace,
+    drafts,
+    fileJobs,
+    painter,
+    images,
+    writer,
+    deleteItems,
+  };
   const { salvageDraft, ...capture } = createCapture(parts);
 
   device.exchange.sweep().catch(logUnexpected);
   if (stored.isUnreadable) {
     await salvageDraft();
   } else {
-    keeper.clearLeftovers();
+    fileJobs.clearLeftovers();
   }
 
   /**
@@ -94,7 +109,7 @@ export async function openNotebook(device) {
 
     ...createReads(db),
     ...capture,
-    ...createNameEditor(parts),
+    ...createNameActions(parts),
     ...createArchives(parts),
     ...createPrinting(parts),
     ...createSubscription(parts),
@@ -105,7 +120,7 @@ export async function openNotebook(device) {
     /** Has those who show or schedule the reminder look again at whether it is allowed. */
     recheckReminder: () => db.write(async (tx) => tx.report('settings')),
     /** Waits for files that are on their way out. */
-    measureStorage: () => keeper.clearLeftovers().then(files.measure),
+    measureStorage: () => fileJobs.clearLeftovers().then(files.measure),
     clearAll: () => clearAll(parts),
     rate: write(reviews.rate),
     markQuestion: write(markQuestion),

@@ -4,8 +4,8 @@
  * An adapter rejects with an error whose `code` is `'storage-full'` when it runs out of space, and
  * `'database-damaged'` when SQLite finds its file unsound.
  *
- * @import { Size } from './images/geometry'
- * @import { Matrix } from './images/perspective'
+ * @import { Size } from './geometry/geometry'
+ * @import { Matrix } from './geometry/perspective'
  */
 
 /** @typedef {string | number | Uint8Array | null} SqlValue */

@@ -1,16 +1,16 @@
 import { readNeedsBackup } from './backup/createArchives';
+import { readTotals } from './deleting/clearAll';
 import { readDeletedIds, readEachItem, readItem } from './items/readItems';
 import { readSharedNames } from './items/retag';
 import * as due from './lists/due';
 import { readHistory } from './lists/history';
 import { readRowsOf } from './lists/rows';
 import { countItems, findItemIds, findItems, readFirstDay } from './lists/search';
-import { readNameList } from './names/editNames';
+import { readNameList } from './names/nameQueries';
 import { readNames } from './names/names';
 import { readPaper, readPapers } from './print/papers';
 import { readCatchUpIds, readDueIds } from './review/queues';
 import { readReviews } from './review/reviews';
-import { readTotals } from './settings/clearAll';
 import { readReminderPlan } from './settings/reminderPlan';
 import { readSettings } from './settings/settings';
 import { readStats, readWeakestIds } from './stats/readStats';

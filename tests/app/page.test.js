@@ -2,7 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 
-import { WHOLE } from '../../src/notebook/images/geometry';
+import { WHOLE } from '../../src/notebook/geometry/geometry';
 import * as app from '../support/app';
 import { draftIn, fillDraft, incoming, reopen, strokeThrough, tables } from '../support/notebook';
 import { phone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 import { fileOf } from './images';
-import { ontoQuad } from '../../src/notebook/images/perspective';
+import { ontoQuad } from '../../src/notebook/geometry/perspective';
 import { ON_PAGE, photoOfPage, picture, pixelsOf, QUESTION } from '../support/pictures';
 
 const ON_DESK = [

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { readClipboard } from '../../src/device/clipboard';
+import { readClipboard } from '../../src/device/capture/clipboard';
 import { phone } from '../support/phone';
 import { pixelsOf, plain, worksheet } from '../support/pictures';
 

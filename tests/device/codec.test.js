@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { codec } from '../../src/device/codec';
+import { codec } from '../../src/device/drawing/codec';
 import { phone } from '../support/phone';
 import { orientedPhoto, picture, pixelsOf, plain, transparentPng } from '../support/pictures';
 

@@ -7,7 +7,7 @@ import {
   saveFile,
   shareFile,
   sweepIncoming,
-} from '../../src/device/documents';
+} from '../../src/device/exchange/documents';
 import { documents } from '../support/native/documents';
 import { phone } from '../support/phone';
 

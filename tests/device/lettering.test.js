@@ -1,5 +1,5 @@
-import { codec } from '../../src/device/codec';
-import { lettering } from '../../src/device/lettering';
+import { codec } from '../../src/device/drawing/codec';
+import { lettering } from '../../src/device/drawing/lettering';
 import { pixelsOf } from '../support/pictures';
 
 const PHRASE = { text: 'HIT', size: 40, isBold: false, isRightToLeft: false, colour: '#000000' };

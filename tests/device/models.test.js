@@ -1,4 +1,4 @@
-import { models } from '../../src/device/models';
+import { models } from '../../src/device/models/models';
 
 const grey = (level) => new Uint8Array(512 * 512 * 4).fill(level);
 

@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { Platform } from 'react-native';
 
-import { choosePhoto, recoverPhoto, takePhoto } from '../../src/device/picker';
+import { choosePhoto, recoverPhoto, takePhoto } from '../../src/device/capture/picker';
 import { decoder } from '../support/native/expoImage';
 import { leaveBehindCamera } from '../support/native/picker';
 import { phone } from '../support/phone';

@@ -1,4 +1,4 @@
-import { removeFile } from '../../src/device/privateFolders.web';
+import { removeFile } from '../../src/device/storage/privateFolders.web';
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
-import { reminders } from '../../src/device/reminders';
+import { reminders } from '../../src/device/reminders/reminders';
 import { notifications } from '../support/native/notifications';
 import { phone } from '../support/phone';
 

@@ -1,4 +1,4 @@
-import { reminders } from '../../src/device/reminders.web';
+import { reminders } from '../../src/device/reminders/reminders.web';
 
 const NOW = Date.parse('2027-01-05T10:00Z');
 const MINUTE = 60_000;

@@ -1,8 +1,8 @@
 /** The AI brush, with the real model. */
 
-import { models } from '../../src/device/models';
-import { hidesAnything } from '../../src/notebook/images/hidden';
-import { reverted, straightened } from '../../src/notebook/images/straightening';
+import { models } from '../../src/device/models/models';
+import { hidesAnything } from '../../src/notebook/pages/hidden';
+import { revertSide, straightenSide } from '../../src/notebook/pages/straightening';
 import { backUp, importZip, share, unzip } from '../support/archives';
 import { runtime } from '../support/native/tflite';
 import { draftIn, EVERYTHING, fillDraft, reopen, tables } from '../support/notebook';
@@ -183,13 +183,13 @@ test('it outlasts a kill, an edit, a new crop and straightening, all without the
     { x, y: y + h },
   ];
   await notebook.startEdit(itemId);
-  await change(straightened(side(), corners));
+  await change(straightenSide(side(), corners));
   const saved = await save();
   expect(inkIn(await fileOf(saved.editedPath))).toBeLessThan(0.01 * WRITTEN.working1);
   expect(hidesAnything(saved)).toBe(true);
 
   await notebook.startEdit(itemId);
-  await change(reverted(side()));
+  await change(revertSide(side()));
   expectInk(await fileOf((await save()).editedPath), AS_WRITTEN);
   expect(phone.imageFiles).toHaveLength(3);
 });

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { coversOf, pageToPixels, toFramed, toPage } from '../../src/notebook/geometry/geometry';
+import { mapPoint, UNIT_SQUARE } from '../../src/notebook/geometry/perspective';
+import { pointsOf } from '../../src/notebook/geometry/strokes';
 import { cutOut } from '../../src/notebook/images/cutOut';
-import { coversOf, pageToPixels, toFramed, toPage } from '../../src/notebook/images/geometry';
-import { hidesAnything } from '../../src/notebook/images/hidden';
-import { mapped, UNIT_SQUARE } from '../../src/notebook/images/perspective';
-import { canStraighten, reverted, straightened } from '../../src/notebook/images/straightening';
-import { pointsOf } from '../../src/notebook/images/strokes';
-import { uneditedSide } from '../../src/notebook/items/sides';
+import { hidesAnything } from '../../src/notebook/pages/hidden';
+import { uneditedSide } from '../../src/notebook/pages/sides';
+import { canStraighten, revertSide, straightenSide } from '../../src/notebook/pages/straightening';
 import { add, draftIn, fillDraft, reopen, strokeThrough } from '../support/notebook';
 import { phone } from '../support/phone';
 import { contains, picture, pixelsOf, worksheet } from '../support/pictures';
@@ -66,7 +66,7 @@ const quad = fc
   )
   .filter(canStraighten);
 const change = fc.oneof(
-  { weight: 3, arbitrary: quad.map((corners) => (side) => straightened(side, corners)) },
+  { weight: 3, arbitrary: quad.map((corners) => (side) => straightenSide(side, corners)) },
   {
     weight: 2,
     arbitrary: rect.map(({ x, y }) => (side) => ({
@@ -75,7 +75,7 @@ const change = fc.oneof(
     })),
   },
   { weight: 2, arbitrary: turns.map((count) => (side) => ({ ...side, turns: count })) },
-  { weight: 1, arbitrary: fc.constant(reverted) },
+  { weight: 1, arbitrary: fc.constant(revertSide) },
 );
 
 test('through any straightening, crop and turn, marks stay on their ink and hide it', async () => {
@@ -125,7 +125,7 @@ test('through any straightening, crop and turn, marks stay on their ink and hide
       const inCrop = side.strokes
         .filter(({ isHidden }) => !isHidden)
         .flatMap(pointsOf)
-        .map((point) => mapped(point, pageToPixels(side, { width: 1, height: 1 })))
+        .map((point) => mapPoint(point, pageToPixels(side, { width: 1, height: 1 })))
         .filter((point) => contains({ x: 0.01, y: 0.01, w: 0.98, h: 0.98 }, point));
       expect(inCrop.map(({ x, y }) => edited.at(x, y))).toEqual(inCrop.map(() => 'green'));
       seen.strokes += inCrop.length > 0;

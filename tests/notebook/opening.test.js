@@ -1,8 +1,8 @@
-import { openBilling } from '../../src/device/billing';
-import { codec } from '../../src/device/codec';
-import { exchange } from '../../src/device/exchange';
-import { files } from '../../src/device/files';
-import { openSql } from '../../src/device/sqlite';
+import { openBilling } from '../../src/device/billing/billing';
+import { codec } from '../../src/device/drawing/codec';
+import { exchange } from '../../src/device/exchange/exchange';
+import { files } from '../../src/device/storage/files';
+import { openSql } from '../../src/device/storage/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
 import { add, changeDatabase, fillDraft, incoming, now, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';

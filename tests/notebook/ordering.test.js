@@ -2,7 +2,7 @@
 
 import { ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 
-import { writeZip } from '../../src/notebook/backup/zip';
+import { writeZip } from '../../src/notebook/exchange/zip';
 import { backUp, manifestOf } from '../support/archives';
 import { add, reopen, tables } from '../support/notebook';
 import { phone } from '../support/phone';

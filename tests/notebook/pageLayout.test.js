@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { lettering } from '../../src/device/lettering';
-import { framedSize, unframed } from '../../src/notebook/images/geometry';
+import { lettering } from '../../src/device/drawing/lettering';
+import { framedSize, wholeFraming } from '../../src/notebook/geometry/geometry';
+import { BODY, FONTS, indentFor, MARGIN, A4 } from '../../src/notebook/print/a4';
 import {
   createBlockMaker,
   heightOf,
   NAME_LINE,
 } from '../../src/notebook/print/layout/createBlockMaker';
 import { paginate } from '../../src/notebook/print/layout/paginate';
-import { BODY, FONTS, indentFor, MARGIN, PAGE } from '../../src/notebook/print/page';
 import { breakLines } from '../../src/notebook/print/text/breakLines';
 import { createTypesetter } from '../../src/notebook/print/text/createTypesetter';
 import { TODAY } from '../support/notebook';
@@ -22,7 +22,7 @@ const edge = fc.oneof(fc.integer({ min: 1, max: 60 }), fc.integer({ min: 300, ma
 const image = fc
   .record({ width: edge, height: edge, turns: fc.nat(3), w: fc.constantFrom(0.1, 0.5, 1) })
   .map(({ turns, w, ...size }) => ({
-    side: { ...unframed(size), crop: { x: 0, y: 0, w, h: 1 }, turns, kind: 'question' },
+    side: { ...wholeFraming(size), crop: { x: 0, y: 0, w, h: 1 }, turns, kind: 'question' },
     isRevealed: false,
   }));
 const text = fc
@@ -78,7 +78,7 @@ const expectAlways = (check) =>
 test('nothing crosses a margin, or lies over anything else', () =>
   expectAlways(({ pages }) => {
     const isOutside = ({ x, y, w, h }) =>
-      Math.min(x, y, PAGE.width - x - w, PAGE.height - y - h) < MARGIN - TINY;
+      Math.min(x, y, A4.width - x - w, A4.height - y - h) < MARGIN - TINY;
     const meet = (a, b) =>
       Math.min(a.x + a.w - b.x, b.x + b.w - a.x, a.y + a.h - b.y, b.y + b.h - a.y) > TINY;
     for (const marks of pages) {
@@ -112,7 +112,7 @@ test('every image is printed whole and in its own shape', () =>
   }));
 
 test('a photo of a whole page shares one page with the title and some working space', () => {
-  const page = { side: { ...unframed({ width: 1600, height: 2400 }), kind: 'question' } };
+  const page = { side: { ...wholeFraming({ width: 1600, height: 2400 }), kind: 'question' } };
   const { pages, entries } = layOut({ questions: [[page], [page]], ruledLines: 10 });
   expect(pages).toHaveLength(2);
   expect(entries[1].marks.map(({ type }) => type)).toEqual([

@@ -1,5 +1,5 @@
-import { WHOLE } from '../../src/notebook/images/geometry';
-import { inverse, mapped, ontoQuad, UNIT_SQUARE } from '../../src/notebook/images/perspective';
+import { WHOLE } from '../../src/notebook/geometry/geometry';
+import { inverse, mapPoint, ontoQuad, UNIT_SQUARE } from '../../src/notebook/geometry/perspective';
 import { add, draftIn, fillDraft, reopen } from '../support/notebook';
 import { phone } from '../support/phone';
 import {
@@ -154,7 +154,7 @@ test.each([-9, 0, 2.5])(
     const slope = Math.atan2((right.y - left.y) * side.height, (right.x - left.x) * side.width);
     expect(Math.abs((slope * 180) / Math.PI - degrees)).toBeLessThan(0.4);
 
-    const photo = UNIT_SQUARE.map((corner) => mapped(corner, inverse(ontoQuad(guess))));
+    const photo = UNIT_SQUARE.map((corner) => mapPoint(corner, inverse(ontoQuad(guess))));
     expect(photo.filter((corner) => !contains(around(WHOLE, 1e-6), corner))).toEqual([]);
   },
 );

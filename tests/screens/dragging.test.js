@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import {
   BODY,
   CORNERS,
-  dragged,
-  drawn,
+  dragRect,
+  drawRect,
   EDGES,
   gripAt,
 } from '../../src/screens/Editor/tools/dragging';
@@ -21,13 +21,13 @@ test('a corner is held from a thumb away, and a small rectangle still has a midd
 
 test('a resize holds the opposite corner and stops at the smallest size', () => {
   const topLeft = { x: -1, y: -1 };
-  expect(dragged(RECT, topLeft, { x: -10, y: 30 }, RULES)).toEqual({
+  expect(dragRect(RECT, topLeft, { x: -10, y: 30 }, RULES)).toEqual({
     x: 90,
     y: 130,
     w: 130,
     h: 60,
   });
-  expect(dragged(RECT, topLeft, { x: 500, y: 500 }, RULES)).toEqual({
+  expect(dragRect(RECT, topLeft, { x: 500, y: 500 }, RULES)).toEqual({
     x: 200,
     y: 170,
     w: 20,
@@ -36,8 +36,13 @@ test('a resize holds the opposite corner and stops at the smallest size', () => 
 });
 
 test('a rectangle is drawn in any direction, and not off the image', () => {
-  expect(drawn({ x: 90, y: 80 }, { x: -50, y: 30 }, RULES)).toEqual({ x: 0, y: 30, w: 90, h: 50 });
-  expect(drawn({ x: -5, y: 80 }, { x: -20, y: 120 }, RULES)).toBeNull();
+  expect(drawRect({ x: 90, y: 80 }, { x: -50, y: 30 }, RULES)).toEqual({
+    x: 0,
+    y: 30,
+    w: 90,
+    h: 50,
+  });
+  expect(drawRect({ x: -5, y: 80 }, { x: -20, y: 120 }, RULES)).toBeNull();
 });
 
 test('no drag leaves the image or breaks a fixed shape', () => {
@@ -48,8 +53,8 @@ test('no drag leaves the image or breaks a fixed shape', () => {
       fc.record({ x: distance, y: distance }),
       fc.constantFrom(undefined, Math.SQRT2, Math.SQRT1_2),
       (grip, delta, ratio) => {
-        const resized = dragged(RECT, grip, delta, { ...RULES, ratio });
-        const { x, y, w, h } = dragged(resized, BODY, delta, RULES);
+        const resized = dragRect(RECT, grip, delta, { ...RULES, ratio });
+        const { x, y, w, h } = dragRect(resized, BODY, delta, RULES);
         expect(Math.min(x, y, 300 - x - w, 400 - y - h)).toBeGreaterThan(-1e-9);
         expect(Math.min(w, h)).toBeGreaterThan(10);
         expect(w / h).toBeCloseTo(ratio ?? w / h);

@@ -5,9 +5,9 @@ import path from 'node:path';
 
 import { bytesOf, connect } from './native/opSqlite';
 import { phone } from './phone';
-import { files } from '../../src/device/files';
 import { openDevice } from '../../src/device/openDevice';
-import { openSql } from '../../src/device/sqlite';
+import { files } from '../../src/device/storage/files';
+import { openSql } from '../../src/device/storage/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
 import { openDatabase } from '../../src/notebook/storage/openDatabase';
 

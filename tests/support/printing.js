@@ -6,7 +6,7 @@ import i18next from 'i18next';
 
 import { documents } from './native/documents';
 import { printedWords } from '../../src/components/language/printedWords';
-import { shareFile } from '../../src/device/documents';
+import { shareFile } from '../../src/device/exchange/documents';
 import { newDesign } from '../../src/notebook/print/design';
 
 export const WORDS = printedWords(i18next.t);

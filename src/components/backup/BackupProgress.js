@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../layout/Notice';
+import { Notice } from '../controls/Notice';
 import { ProgressSheet } from '../sheets/ProgressSheet';
 
 /**

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { saveFile } from '../../device/documents';
+import { saveFile } from '../../device/exchange/documents';
 import { useNotebook } from '../data/useNotebook';
 import { useLongTask } from '../hooks/useLongTask';
 

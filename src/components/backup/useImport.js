@@ -1,10 +1,10 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 
-import { onFileOpened, pickZip } from '../../device/documents';
+import { onFileOpened, pickZip } from '../../device/exchange/documents';
 
 /**
  * Brings a ZIP within the app's reach. Null if the learner picks none.
- * @typedef {() => Promise<import('../../device/documents').IncomingFile | null>} ReceiveZip
+ * @typedef {() => Promise<import('../../device/exchange/documents').IncomingFile | null>} ReceiveZip
  */
 
 export const OfferZipContext = createContext(

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { Button as MaterialButton } from 'react-native-paper';
 
 import { useShieldedPress } from './DoubleTapShield';
 import { Icon } from './Icon';
@@ -32,7 +32,7 @@ const TONES = /** @type {const} */ ({
 export function Button({ label, onPress, look = 'plain', icon, isBusy, style }) {
   const tone = TONES[look];
   return (
-    <PaperButton
+    <MaterialButton
       mode={MODES[look]}
       accessibilityLabel={label}
       onPress={useShieldedPress(onPress)}
@@ -46,7 +46,7 @@ export function Button({ label, onPress, look = 'plain', icon, isBusy, style }) 
       labelStyle={TYPE.label}
     >
       {label}
-    </PaperButton>
+    </MaterialButton>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Glyph, GLYPH_CODES } from '../../device/nativeViews';
+import { Glyph, GLYPH_CODES } from '../../device/views/nativeViews';
 import { useColours } from '../theme';
 
 /** @typedef {import('react').ComponentProps<typeof Glyph>['name']} IconName */

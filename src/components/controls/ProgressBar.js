@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Bar } from '../layout/Bar';
+import { Bar } from './Bar';
 import { useColours } from '../theme';
 
 /**

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { inertWhen } from './inertWhen';
 import { ListRow } from './ListRow';
-import { inertWhen } from '../layout/inertWhen';
 
 /**
  * A row that is one large switch.

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { Notice } from './Notice';
 import { isLongerThan } from '../../notebook/text/isLongerThan';
 import { useMessage } from '../hooks/useMessage';
-import { Notice } from '../layout/Notice';
 import { RADIUS, themedStyles, TOUCH, useColours } from '../theme';
 
 /**

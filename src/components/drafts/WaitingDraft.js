@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../controls/Button';
+import { Notice } from '../controls/Notice';
 import { Text } from '../controls/Text';
-import { Notice } from '../layout/Notice';
 
 /**
  * Offers Resume or Discard for a draft that was left unfinished.

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useLatest } from './useLatest';
-import { onBackButton } from '../../device/backButton';
+import { onBackButton } from '../../device/system/backButton';
 
 /**
  * Answers the system's or the browser's Back, ahead of whatever mounted earlier.

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useTask } from './useTask';
-import { keepScreenOn } from '../../device/keepScreenOn';
+import { keepScreenOn } from '../../device/system/keepScreenOn';
 import { faultOf } from '../../notebook/NotebookError';
 
 /** @import { Watcher } from '../../notebook/progress' */

@@ -5,13 +5,13 @@ import { boxStyle } from './boxStyle';
 import { PageImage } from './PageImage';
 import { StoredImage } from './StoredImage';
 import { Strokes } from './Strokes';
-import { Path, Svg } from '../../device/nativeViews';
-import { coversOf } from '../../notebook/images/geometry';
-import { strokesBeforeReveal } from '../../notebook/images/hidden';
+import { Path, Svg } from '../../device/views/nativeViews';
+import { coversOf } from '../../notebook/geometry/geometry';
 import { TAPE, tapeOver } from '../../notebook/images/tape';
+import { strokesBeforeReveal } from '../../notebook/pages/hidden';
 
-/** @import { PixelRect, Size } from '../../notebook/images/geometry' */
-/** @import { Mask, SavedSide, Side } from '../../notebook/items/sides' */
+/** @import { PixelRect, Size } from '../../notebook/geometry/geometry' */
+/** @import { Mask, SavedSide, Side } from '../../notebook/pages/sides' */
 
 const Cover = memo((/** @type {PixelRect} */ rect) => (
   <View testID="mask" style={[styles.cover, boxStyle(rect)]} />

@@ -3,19 +3,19 @@ import { PixelRatio } from 'react-native';
 
 import { boxStyle } from './boxStyle';
 import { OpenedImage } from './StoredImage';
+import { overlap, pageSize, placementOf } from '../../notebook/geometry/geometry';
 import { needsDetail } from '../../notebook/images/createPreviews';
-import { overlap, pageSize, placementOf } from '../../notebook/images/geometry';
-import { stripsOf } from '../../notebook/images/longImages';
+import { stripsOf } from '../../notebook/pages/longImages';
 import { useNotebook } from '../data/useNotebook';
 
-/** @import { Size, UnitRect } from '../../notebook/images/geometry' */
-/** @import { Side } from '../../notebook/items/sides' */
+/** @import { Size, UnitRect } from '../../notebook/geometry/geometry' */
+/** @import { Side } from '../../notebook/pages/sides' */
 /** @typedef {{ side: Side, size: Size, label?: string, children?: import('react').ReactNode }} Props */
 
 /**
  * Layout rounds to whole pixels, and zoom would magnify that until masks missed their ink. So what
  * it would round off is made up by a transform.
- * @param {import('../../notebook/images/geometry').Placement} placement
+ * @param {import('../../notebook/geometry/geometry').Placement} placement
  */
 function exactly({ x, y, w, h, degrees }) {
   const box = { x: Math.round(x), y: Math.round(y), w: Math.ceil(w), h: Math.ceil(h) };

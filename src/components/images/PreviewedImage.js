@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { MaskedImage } from './MaskedImage';
-import { openAhead } from './sharedImages';
 import { StoredImage } from './StoredImage';
+import { openAhead } from '../data/sharedImages';
 import { useNotebook } from '../data/useNotebook';
 
 /**
@@ -11,7 +11,7 @@ import { useNotebook } from '../data/useNotebook';
  * time, and has the masks painted in.
  *
  * @param {import('react').ComponentProps<typeof MaskedImage> & {
- *   side: import('../../notebook/items/sides').SavedSide,
+ *   side: import('../../notebook/pages/sides').SavedSide,
  * }} props
  */
 export function PreviewedImage(props) {

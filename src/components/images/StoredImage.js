@@ -2,11 +2,11 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openShared, sharedUri } from './sharedImages';
-import { Picture } from '../../device/Picture';
+import { Picture } from '../../device/views/Picture';
 import { logUnexpected } from '../../notebook/NotebookError';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
+import { openShared, sharedUri } from '../data/sharedImages';
 import { useNotebook } from '../data/useNotebook';
 import { themedStyles } from '../theme';
 

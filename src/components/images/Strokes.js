@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { boxStyle } from './boxStyle';
 import { UNZOOMED } from './viewport';
-import { Path, Svg } from '../../device/nativeViews';
-import { framedSize, pageToPixels, toPixels, WHOLE } from '../../notebook/images/geometry';
-import { opacityOf, pathOf } from '../../notebook/images/strokes';
+import { Path, Svg } from '../../device/views/nativeViews';
+import { framedSize, pageToPixels, toPixels, WHOLE } from '../../notebook/geometry/geometry';
+import { opacityOf, pathOf } from '../../notebook/geometry/strokes';
 
 /** @import { Viewport } from './viewport' */
-/** @import { Framing, PixelRect, Size } from '../../notebook/images/geometry' */
-/** @import { Stroke } from '../../notebook/images/strokes' */
+/** @import { Framing, PixelRect, Size } from '../../notebook/geometry/geometry' */
+/** @import { Stroke } from '../../notebook/geometry/strokes' */
 
 export const StrokeLine = memo(
   /** @param {{ stroke: Stroke, matrix: number[], colour?: string, fade?: number }} props */

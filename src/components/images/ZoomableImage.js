@@ -9,14 +9,14 @@ import { useLoneTap } from './useLoneTap';
 import { useZoom } from './useZoom';
 import { isWithin, toContent, toFrame, viewportStyle } from './viewport';
 import { ZoomButton } from './ZoomButton';
-import { Gesture, GestureDetector } from '../../device/nativeViews';
-import { fit, framedSize, toPixels } from '../../notebook/images/geometry';
-import { hiddenArea, masksInCrop } from '../../notebook/images/hidden';
+import { Gesture, GestureDetector } from '../../device/views/nativeViews';
+import { fit, framedSize, toPixels } from '../../notebook/geometry/geometry';
 import { revealedLabelOf } from '../../notebook/items/answers';
+import { hiddenArea, masksInCrop } from '../../notebook/pages/hidden';
 import { DOUBLE_TAP_MS } from '../controls/DoubleTapShield';
 import { Text } from '../controls/Text';
-import { useHasComeNear, useKeptInView, useScrollBy } from '../layout/ScrollingPage';
-import { usePageLayout } from '../layout/usePageLayout';
+import { useHasComeNear, useKeptInView, useScrollBy } from '../layout/ScrollingBody';
+import { useScreenLayout } from '../layout/useScreenLayout';
 import { GUTTER, themedStyles, TOUCH } from '../theme';
 
 const SHARE_OF_WINDOW_HEIGHT = 0.62;
@@ -27,7 +27,7 @@ const MASK_REACH = 12;
 
 /** The room for an image on a page. */
 function useRoom() {
-  const { isLow, bodyWidth, height } = usePageLayout();
+  const { isLow, bodyWidth, height } = useScreenLayout();
   return {
     width: bodyWidth - 2 * GUTTER,
     height: isLow
@@ -41,7 +41,7 @@ function useRoom() {
  * they hid is brought into sight, with a label that tells it from the answer.
  *
  * @param {object} props
- * @param {import('../../notebook/items/sides').SavedSide} props.side
+ * @param {import('../../notebook/pages/sides').SavedSide} props.side
  * @param {string} props.label
  * @param {string} [props.place] Which of several it is, since the next may be out of sight.
  * @param {boolean} props.isMasked

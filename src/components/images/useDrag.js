@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
 import { toContent } from './viewport';
-import { Gesture } from '../../device/nativeViews';
+import { Gesture } from '../../device/views/nativeViews';
 import { useLatest } from '../hooks/useLatest';
 
 /** @import { Viewport } from './viewport' */
-/** @import { Point } from '../../notebook/images/geometry' */
+/** @import { Point } from '../../notebook/geometry/geometry' */
 
 /**
  * @template Edit

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { clamp, coversOf } from '../../notebook/images/geometry';
-import { distance } from '../../notebook/images/perspective';
+import { clamp, coversOf } from '../../notebook/geometry/geometry';
+import { distance } from '../../notebook/geometry/perspective';
 
-/** @import { PixelRect, Point, Size } from '../../notebook/images/geometry' */
-/** @import { SavedSide } from '../../notebook/items/sides' */
+/** @import { PixelRect, Point, Size } from '../../notebook/geometry/geometry' */
+/** @import { SavedSide } from '../../notebook/pages/sides' */
 
 /** @type {number[]} */
 const NONE = [];

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react';
 
-import { Gesture } from '../../device/nativeViews';
+import { Gesture } from '../../device/views/nativeViews';
 import { DOUBLE_TAP_MS } from '../controls/DoubleTapShield';
 import { useLatest } from '../hooks/useLatest';
 
-/** @import { Point } from '../../notebook/images/geometry' */
+/** @import { Point } from '../../notebook/geometry/geometry' */
 
 const SLOP = 12;
 

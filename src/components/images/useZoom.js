@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { settled, UNZOOMED, zoomed } from './viewport';
-import { Gesture } from '../../device/nativeViews';
+import { keepInFrame, UNZOOMED, zoomViewport } from './viewport';
+import { Gesture } from '../../device/views/nativeViews';
 import { useLatest } from '../hooks/useLatest';
 import { MAX_WIDTH } from '../theme';
 
-/** @import { Point, Size } from '../../notebook/images/geometry' */
+/** @import { Point, Size } from '../../notebook/geometry/geometry' */
 /** @import { Viewport } from './viewport' */
 
 const ORIGIN = { x: 0, y: 0 };
@@ -22,7 +22,7 @@ const MOST_BEYOND_BUTTON = 3.2;
 export function useZoom(content, frameAt, margin) {
   const [wanted, setWanted] = useState(UNZOOMED);
   /** @param {Viewport} each */
-  const settle = (each) => settled(each, content, frameAt(each.scale), margin);
+  const settle = (each) => keepInFrame(each, content, frameAt(each.scale), margin);
   const viewport = settle(wanted);
   // A long screenshot fits as a sliver, and can be read only once it fills the width.
   const buttonScale = Math.max(
@@ -36,7 +36,9 @@ export function useZoom(content, frameAt, margin) {
 
     /** @type {(factor: number, from: Point, to?: Point) => void} */
     const zoomBy = (factor, from, to) =>
-      setWanted((current) => zoomed(latest.current.settle(current), factor, maxScale(), from, to));
+      setWanted((current) =>
+        zoomViewport(latest.current.settle(current), factor, maxScale(), from, to),
+      );
 
     const resetZoom = () => setWanted(UNZOOMED);
 
@@ -69,7 +71,7 @@ export function useZoom(content, frameAt, margin) {
       })
       .onUpdate(({ scale }) => {
         const { start, focus } = fingers;
-        setWanted(zoomed(start.viewport, scale, maxScale(), start.focus, focus));
+        setWanted(zoomViewport(start.viewport, scale, maxScale(), start.focus, focus));
       });
 
     return {

@@ -1,6 +1,6 @@
-import { clamp } from '../../notebook/images/geometry';
+import { clamp } from '../../notebook/geometry/geometry';
 
-/** @import { Point, PixelRect, Size } from '../../notebook/images/geometry' */
+/** @import { Point, PixelRect, Size } from '../../notebook/geometry/geometry' */
 
 /**
  * How content sits in its frame: its scale, and where its top left corner is.
@@ -18,7 +18,7 @@ export const UNZOOMED = { scale: 1, x: 0, y: 0 };
  * @param {number} margin How far the content's edge may come inside the frame's.
  * @returns {Viewport}
  */
-export function settled({ scale, x, y }, content, frame, margin) {
+export function keepInFrame({ scale, x, y }, content, frame, margin) {
   /** @type {(offset: number, spare: number) => number} */
   const along = (offset, spare) =>
     spare >= 2 * margin ? spare / 2 : clamp(offset, spare - margin, margin);
@@ -38,7 +38,7 @@ export function settled({ scale, x, y }, content, frame, margin) {
  * @param {Point} to
  * @returns {Viewport}
  */
-export function zoomed(viewport, factor, maxScale, from, to = from) {
+export function zoomViewport(viewport, factor, maxScale, from, to = from) {
   const scale = clamp(viewport.scale * factor, 1, maxScale);
   const held = toContent(from, viewport);
   return { scale, x: to.x - held.x * scale, y: to.y - held.y * scale };

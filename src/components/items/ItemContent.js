@@ -6,12 +6,12 @@ import { SubjectLabel } from './SubjectLabel';
 import { hasAnswerSection, hasRecordedAnswer, revealedLabelOf } from '../../notebook/items/answers';
 import { Text } from '../controls/Text';
 import { ZoomableImage } from '../images/ZoomableImage';
-import { useKeptInView } from '../layout/ScrollingPage';
+import { useKeptInView } from '../layout/ScrollingBody';
 import { Section } from '../layout/Section';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Item } from '../../notebook/items/readItems' */
-/** @import { SideKind } from '../../notebook/items/sides' */
+/** @import { SideKind } from '../../notebook/pages/sides' */
 
 // Even of whole pages, this many reach into the first screenful.
 const OPENED_AT_ONCE = 2;

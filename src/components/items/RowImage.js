@@ -11,7 +11,7 @@ const TALLEST = 1.9;
  * A question's masked crop, as wide as its row but never enlarged.
  * @param {object} props
  * @param {string} props.path
- * @param {import('../../notebook/images/geometry').Size} props.size
+ * @param {import('../../notebook/geometry/geometry').Size} props.size
  * @param {import('react-native').ViewStyle} [props.frame] Another width and shape to show it in.
  * @param {boolean} [props.isFar] From the screen, so that only its frame is drawn.
  */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { LIMITS } from '../../notebook/limits';
-import { pageOfAll } from '../../notebook/lists/rows';
+import { rangeOfAll } from '../../notebook/lists/rows';
 import { useReadAhead } from '../data/useReadAhead';
 
 /** Starts an exam paper of some items. The screen refuses too many, which are then not read. */
@@ -11,7 +11,7 @@ export function useOpenPaper() {
   return async (/** @type {string[]} */ itemIds) => {
     if (itemIds.length <= LIMITS.paperItems) {
       await Promise.all([
-        readAhead('readRowsOf', itemIds, pageOfAll(itemIds)),
+        readAhead('readRowsOf', itemIds, rangeOfAll(itemIds)),
         readAhead('readPlan'),
       ]);
     }

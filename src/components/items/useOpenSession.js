@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { nearbyIds, startSession } from '../../notebook/review/session';
+import { openAhead } from '../data/sharedImages';
 import { useNotebook } from '../data/useNotebook';
 import { useReadAhead } from '../data/useReadAhead';
-import { openAhead } from '../images/sharedImages';
 
 /** @import { Mode } from '../../notebook/review/session' */
 

@@ -6,7 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 import { zh } from './zh';
-import { declareLanguage, deviceLanguages } from '../../device/language';
+import { declareLanguage, deviceLanguages } from '../../device/system/language';
 
 const RESOURCES = { en: { translation: en }, zh: { translation: zh } };
 

@@ -5,7 +5,7 @@ import {
   GestureHandlerRootView,
   initialWindowMetrics,
   SafeAreaProvider,
-} from '../../device/nativeViews';
+} from '../../device/views/nativeViews';
 import { DoubleTapShield } from '../controls/DoubleTapShield';
 import { MATERIAL_THEMES } from '../theme';
 

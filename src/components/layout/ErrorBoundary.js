@@ -6,7 +6,7 @@ import { faultOf } from '../../notebook/NotebookError';
 import { describeError } from '../language/describeError';
 
 /** @param {{ error: unknown, onLeave: () => void }} props */
-function ErrorPage({ error, onLeave }) {
+function ErrorScreen({ error, onLeave }) {
   const { t } = useTranslation();
   return (
     <Message
@@ -41,6 +41,6 @@ export class ErrorBoundary extends Component {
 
   render() {
     const { error } = this.state;
-    return error ? <ErrorPage error={error} onLeave={this.leave} /> : this.props.children;
+    return error ? <ErrorScreen error={error} onLeave={this.leave} /> : this.props.children;
   }
 }

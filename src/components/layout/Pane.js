@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { inertWhen } from './inertWhen';
+import { inertWhen } from '../controls/inertWhen';
 
 /**
  * Holds panes that take turns to fill it.

@@ -2,24 +2,24 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
-import { inertWhen } from './inertWhen';
-import { PageShapeContext, usePageLayout } from './usePageLayout';
-import { useSafeAreaInsets } from '../../device/nativeViews';
+import { ScreenShapeContext, useScreenLayout } from './useScreenLayout';
+import { useSafeAreaInsets } from '../../device/views/nativeViews';
 import { IconButton } from '../controls/IconButton';
+import { inertWhen } from '../controls/inertWhen';
 import { Text } from '../controls/Text';
 import { GUTTER, themedStyles } from '../theme';
 
 /** @import { ReactNode } from 'react' */
 
 /**
- * A page: owns the safe area, the width, the header, and a footer that stays above the keyboard.
+ * A screen: owns the safe area, the width, the header, and a footer that stays above the keyboard.
  * It fills the window, so that nothing shows of a screen that it covers.
  *
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.subtitle]
  * @param {boolean} [props.isTab] A tab has no Back, and the tab bar clears the home bar for it.
- * @param {import('./usePageLayout').PageShape} [props.shape]
+ * @param {import('./useScreenLayout').ScreenShape} [props.shape]
  * @param {boolean} [props.isLocked] The body takes no touch and no key.
  * @param {ReactNode} [props.leading] At the start of the header, in Back's place.
  * @param {ReactNode} [props.action] At the end of the header.
@@ -41,7 +41,7 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { isLow, railWidth, maxWidth } = usePageLayout(shape);
+  const { isLow, railWidth, maxWidth } = useScreenLayout(shape);
   const { top, left, right, bottom } = useSafeAreaInsets();
   const safeArea = {
     paddingTop: top,
@@ -60,7 +60,7 @@ export function Screen({
   return (
     <View style={[styles.window, safeArea]} {...inertWhen(!isFocused)}>
       {/* Android draws edge to edge and no longer resizes for the keyboard, so both phones pad. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.page, { maxWidth }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.screen, { maxWidth }]}>
         <View style={inRail}>
           <View
             style={[
@@ -92,7 +92,7 @@ export function Screen({
           style={[styles.body, inRail && [styles.besideRail, { marginEnd: railWidth }]]}
           {...inertWhen(isLocked)}
         >
-          <PageShapeContext value={shape}>{children}</PageShapeContext>
+          <ScreenShapeContext value={shape}>{children}</ScreenShapeContext>
         </View>
         {footer ? (
           <View style={[styles.footer, inRail, inRail && styles.atFoot]}>{footer}</View>
@@ -103,8 +103,8 @@ export function Screen({
 }
 
 const useStyles = themedStyles((colours) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colours.page },
-  page: { flex: 1, width: '100%' },
+  window: { flex: 1, alignItems: 'center', backgroundColor: colours.screen },
+  screen: { flex: 1, width: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { Text } from '../controls/Text';
 import { themedStyles } from '../theme';
 
 /**
- * A titled part of a page, under a rule.
+ * A titled part of a screen, under a rule.
  * @param {{ title: string, children: import('react').ReactNode }} props
  */
 export function Section({ title, children }) {

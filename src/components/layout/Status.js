@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from './useAnnouncement';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /**
  * Says what was just done.

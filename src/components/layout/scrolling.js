@@ -1,4 +1,4 @@
-/** Where a page scrolls to. In points from the top of its content. */
+/** Where a body scrolls to. In points from the top of its content. */
 
 import { GUTTER } from '../theme';
 
@@ -44,7 +44,7 @@ export function offsetToShowMore(spans, visible) {
 }
 
 /**
- * The part of a page that is made ready: what shows and, once it is scrolled, a screenful each way.
+ * The part of a body that is made ready: what shows and, once it is scrolled, a screenful each way.
  * @param {Span} visible
  * @returns {Span}
  */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { NameChips } from './NameChips';
 import { distinctNames, nameKey } from '../../notebook/text/cleaning';
-import { Field } from '../controls/Field';
+import { Field } from '../layout/Field';
 
 /** @param {string} typed */
 const asOneName = (typed) => [typed];

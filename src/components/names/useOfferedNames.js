@@ -12,7 +12,7 @@ import { useRead } from '../data/useRead';
  * @param {Name[]} used
  * @param {string[]} common
  */
-function toppedUp(used = [], common = []) {
+function withCommonNames(used = [], common = []) {
   const commonKeys = common.map(nameKey);
   /** @type {(string | undefined)[]} */
   const places = common.map(() => undefined);
@@ -37,14 +37,18 @@ export function useOfferedNames() {
   const names = useRead('readNames');
   return {
     subjects: names
-      ? toppedUp(names.subjects, t('form.commonSubjects', { returnObjects: true }))
+      ? withCommonNames(names.subjects, t('form.commonSubjects', { returnObjects: true }))
       : [],
-    reasons: names ? toppedUp(names.reasons, t('form.commonReasons', { returnObjects: true })) : [],
-    tags: toppedUp(names?.tags),
+    reasons: names
+      ? withCommonNames(names.reasons, t('form.commonReasons', { returnObjects: true }))
+      : [],
+    tags: withCommonNames(names?.tags),
     /** @param {string} subject */
     contentsOf(subject) {
       const key = nameKey(subject);
-      return toppedUp(names?.learningContents.filter(({ subjectKey }) => subjectKey === key));
+      return withCommonNames(
+        names?.learningContents.filter(({ subjectKey }) => subjectKey === key),
+      );
     },
   };
 }

@@ -1,7 +1,7 @@
 import { Sheet } from './Sheet';
 import { Button } from '../controls/Button';
+import { Notice } from '../controls/Notice';
 import { useTask } from '../hooks/useTask';
-import { Notice } from '../layout/Notice';
 
 /**
  * Asks before something is lost for good. If `onConfirm` fails, the sheet stays and says so.

@@ -11,7 +11,7 @@ import {
 import { Portal } from 'react-native-paper';
 
 import { useCoverApp } from './SheetHost';
-import { useSafeAreaInsets } from '../../device/nativeViews';
+import { useSafeAreaInsets } from '../../device/views/nativeViews';
 import { Button } from '../controls/Button';
 import { useShieldedPress } from '../controls/DoubleTapShield';
 import { Text } from '../controls/Text';

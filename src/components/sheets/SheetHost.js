@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { inertWhen } from '../layout/inertWhen';
+import { inertWhen } from '../controls/inertWhen';
 
 /** @typedef {import('react').Dispatch<import('react').SetStateAction<number>>} SetCount */
 

@@ -1,13 +1,13 @@
 import { dayOf, daysBetween } from '../days';
+import { shareOutgoing, writeOutgoing } from '../exchange/outgoing';
 import { NotebookError } from '../NotebookError';
-import { shareOutgoing, writeOutgoing } from '../outgoing';
 import { DAYS_OF_TRAVEL } from '../review/dueDay';
 import { readSettings, writeSettings } from '../settings/settings';
 
 /** @import { Choice } from './exportArchive' */
 /** @import { Archive } from './openArchive' */
 /** @import { Parts } from '../openNotebook' */
-/** @import { Deliver } from '../outgoing' */
+/** @import { Deliver } from '../exchange/outgoing' */
 /** @import { Exchange, Sql } from '../ports' */
 /** @import { Watcher } from '../progress' */
 
@@ -62,7 +62,7 @@ export async function inspectArchive(exchange, uri, watcher = {}) {
 
 /** @param {Parts} parts */
 export function createArchives(parts) {
-  const { db, device, keeper } = parts;
+  const { db, device, fileJobs } = parts;
 
   /**
    * @param {string} title
@@ -73,7 +73,7 @@ export function createArchives(parts) {
     writeOutgoing(
       device.exchange,
       { name: `${title} ${dayOf(device.now())}.zip`, mimeType: 'application/zip' },
-      (file) => keeper.run(() => load.exportArchive()(parts, file, choice, watcher)),
+      (file) => fileJobs.run(() => load.exportArchive()(parts, file, choice, watcher)),
     );
 
   return {

@@ -1,10 +1,10 @@
 import { APP, FORMAT_VERSION } from './manifestSchema';
 import { packNotebook } from './packedNotebook';
-import { writeZip } from './zip';
+import { writeZip } from '../exchange/zip';
 import { cutOut } from '../images/cutOut';
 import { fieldsOf } from '../items/fields';
 import { readItems } from '../items/readItems';
-import { withoutRenditions } from '../items/sides';
+import { withoutRenditions } from '../pages/sides';
 import { progressOf } from '../progress';
 import { readReviewsOf } from '../review/reviews';
 import { scheduleOf } from '../review/schedule';
@@ -12,7 +12,7 @@ import { readAll } from '../storage/jpegFiles';
 import { batchesOf, LIST, list } from '../storage/statements';
 
 /** @import { PackedItem, PackedSide } from './manifestSchema' */
-/** @import { SavedSide } from '../items/sides' */
+/** @import { SavedSide } from '../pages/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { OutgoingFile } from '../ports' */
 /** @import { Watcher } from '../progress' */
@@ -43,7 +43,7 @@ function createSidePacker({ images }, zip) {
   }
 
   /** @type {(side: SavedSide, files: PackedSide['files']) => PackedSide} */
-  const described = (saved, files) => {
+  const describeSide = (saved, files) => {
     const { originalPath, erasedPath, brushStrokes, ...side } = withoutRenditions(saved);
     return { ...side, files };
   };
@@ -70,7 +70,7 @@ function createSidePacker({ images }, zip) {
         }
         return photos.get(path) ?? null;
       }
-      return described(side, {
+      return describeSide(side, {
         edited,
         original: await addPhoto(side.originalPath, 'originals'),
         thumbnail: await add(side.thumbnailPath, `thumbnails/${side.id}.jpg`),
@@ -87,13 +87,13 @@ function createSidePacker({ images }, zip) {
       const whole = side.erasedPath
         ? { original: written, erased: edited, written }
         : { original: edited };
-      return described(cutOut(side), { edited, thumbnail: null, ...whole });
+      return describeSide(cutOut(side), { edited, thumbnail: null, ...whole });
     },
   };
 }
 
 /**
- * Streams an archive into a file. Run it as a job of the keeper, so that no image goes meanwhile.
+ * Streams an archive into a file. Run it as a file job, so that no image goes meanwhile.
  * @param {Pick<Parts, 'db' | 'device' | 'images'>} parts
  * @param {OutgoingFile} file
  * @param {Choice | null} choice

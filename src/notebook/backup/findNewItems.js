@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 
-import { NOT_ERASED } from '../erasing/erasure';
 import { cutOut } from '../images/cutOut';
 import { readItems } from '../items/readItems';
+import { NOT_ERASED } from '../pages/erasure';
 import { progressOf } from '../progress';
 import { readAll } from '../storage/jpegFiles';
 import { newId, nextIdAfter } from '../storage/newId';
@@ -15,10 +15,10 @@ import { cleanText } from '../text/cleaning';
 /** @import { Parts } from '../openNotebook' */
 
 /**
- * An item of the archive with an id that is free. Each twin is an item here that may be the same
+ * An item of the archive with an id that is free. Each candidate is an item here that may be the same
  * one: it is if each of its pairs, an entry and a file, holds the same picture.
- * @typedef {{ packed: PackedItem, id: string, twins: Twin[] }} Arrival
- * @typedef {{ id: string, pairs: [entry: string, path: string][] }} Twin
+ * @typedef {{ packed: PackedItem, id: string, candidates: Candidate[] }} Arrival
+ * @typedef {{ id: string, pairs: [entry: string, path: string][] }} Candidate
  */
 
 const ITEMS_PER_READ = 200;
@@ -49,7 +49,7 @@ function contentOf({ questionText, answerText, note, sides }) {
  * @param {Parts['db']} db
  * @param {Arrival[]} arrivals
  */
-async function meetNamesakes(db, arrivals) {
+async function compareWithSameIds(db, arrivals) {
   const here = await db.read((sql) =>
     readItems(
       sql,
@@ -61,18 +61,18 @@ async function meetNamesakes(db, arrivals) {
 
   for (const arrival of clashing) {
     const { packed } = arrival;
-    const namesake = /** @type {Item} */ (byId.get(arrival.id));
-    if (dequal(contentOf(namesake), contentOf(packed))) {
-      /** @type {Twin['pairs']} */
+    const itemHere = /** @type {Item} */ (byId.get(arrival.id));
+    if (dequal(contentOf(itemHere), contentOf(packed))) {
+      /** @type {Candidate['pairs']} */
       const pairs = packed.sides.flatMap(({ files: { edited } }, index) =>
-        edited ? [[edited, namesake.sides[index].editedPath]] : [],
+        edited ? [[edited, itemHere.sides[index].editedPath]] : [],
       );
-      arrival.twins.push({ id: namesake.id, pairs });
+      arrival.candidates.push({ id: itemHere.id, pairs });
     }
     arrival.id = nextIdAfter(arrival.id);
   }
   if (clashing.length > 0) {
-    await meetNamesakes(db, clashing);
+    await compareWithSameIds(db, clashing);
   }
 }
 
@@ -86,15 +86,19 @@ async function meetNamesakes(db, arrivals) {
  */
 export async function findNewItems({ db, images }, archive, watcher) {
   /** @type {Arrival[]} */
-  const arrivals = archive.manifest.items.map((packed) => ({ packed, id: packed.id, twins: [] }));
+  const arrivals = archive.manifest.items.map((packed) => ({
+    packed,
+    id: packed.id,
+    candidates: [],
+  }));
   for (const batch of batchesOf(arrivals, ITEMS_PER_READ)) {
-    await meetNamesakes(db, batch);
+    await compareWithSameIds(db, batch);
   }
 
   /** @type {Map<string, string[]>} */
   const pathsToCompare = new Map();
-  for (const [entry, path] of arrivals.flatMap(({ twins }) =>
-    twins.flatMap(({ pairs }) => pairs),
+  for (const [entry, path] of arrivals.flatMap(({ candidates }) =>
+    candidates.flatMap(({ pairs }) => pairs),
   )) {
     pathsToCompare.set(entry, [...(pathsToCompare.get(entry) ?? []), path]);
   }
@@ -113,8 +117,8 @@ export async function findNewItems({ db, images }, archive, watcher) {
   const newItems = [];
   const idsHere = new Map();
   const usedIds = new Set();
-  for (const { packed, id: freeId, twins } of arrivals) {
-    const same = twins.find(({ pairs }) => pairs.every((pair) => equalPairs.has(pair.join())));
+  for (const { packed, id: freeId, candidates } of arrivals) {
+    const same = candidates.find(({ pairs }) => pairs.every((pair) => equalPairs.has(pair.join())));
     // The id that follows another may be that of a later item of this very archive.
     const id = same?.id ?? (usedIds.has(freeId) ? newId() : freeId);
     idsHere.set(packed.id, id);

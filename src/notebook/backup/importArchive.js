@@ -19,14 +19,14 @@ const DATABASE_SHARE = 3;
 /**
  * Describes the items as they will be stored, with a new loose path for each file. A file that the
  * archive lacks gets one too: a thumbnail is made there when it is first shown.
- * @param {Pick<Parts, 'db' | 'keeper'>} parts
+ * @param {Pick<Parts, 'db' | 'fileJobs'>} parts
  * @param {PackedItem[]} items
  */
-async function plan({ db, keeper }, items) {
+async function plan({ db, fileJobs }, items) {
   const sides = items.flatMap((item) => item.sides);
   const entries = sides.flatMap(({ files }) => Object.values(files));
   const names = [...new Set(entries.filter((name) => name !== null))];
-  const paths = await keeper.newPaths(
+  const paths = await fileJobs.newPaths(
     names.length + entries.filter((name) => name === null).length,
   );
   const pathOf = new Map(names.map((name, index) => [name, paths[index]]));

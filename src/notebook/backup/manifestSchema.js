@@ -3,8 +3,8 @@
 import * as v from 'valibot';
 
 import { isDay } from '../days';
-import { canStraighten } from '../images/straightening';
 import { LIMITS } from '../limits';
+import { canStraighten } from '../pages/straightening';
 import { FORMATS, WORKING_SPACES } from '../print/design';
 import { cleanName } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';

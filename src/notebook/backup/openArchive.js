@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { APP, FORMAT_VERSION, manifestSchema } from './manifestSchema';
-import { checkEntryCount, readZip } from './zip';
+import { checkEntryCount, readZip } from '../exchange/zip';
 import { LIMITS } from '../limits';
 import { NotebookError } from '../NotebookError';
 import { progressOf } from '../progress';
 
-/** @import { Entry } from './zip' */
+/** @import { Entry } from '../exchange/zip' */
 /** @import { OpenFile } from '../ports' */
 /** @typedef {Awaited<ReturnType<typeof openArchive>>} Archive */
 

@@ -1,27 +1,27 @@
-import { draftOf, movedEarlier, newDraft, writeDraft } from './drafts';
+import { draftOf, moveEarlier, newDraft, writeDraft } from './drafts';
 import { nextOnPage, pageOf } from './nextOnPage';
 import { fieldsOf, validFields } from '../items/fields';
 import { readItem } from '../items/readItems';
-import { readFramingsOn, withoutRenditions } from '../items/sides';
 import { LIMITS } from '../limits';
 import { readLastSubject } from '../names/names';
 import { NotebookError } from '../NotebookError';
-import { rebased } from './rebased';
+import { rebaseEdit } from './rebaseEdit';
+import { readFramingsOn, withoutRenditions } from '../pages/sides';
 import { readLooseFiles } from '../storage/looseFiles';
 import { checkNewItemAllowed } from '../subscription/plan';
 import { isLongerThan } from '../text/isLongerThan';
 
 /** @import { Draft, OpenedAs } from './drafts' */
 /** @import { Fields, FormValues } from '../items/fields' */
-/** @import { Side, SideKind } from '../items/sides' */
+/** @import { Side, SideKind } from '../pages/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { IncomingImage } from '../ports' */
 
 /**
  * Takes an item from its first photo or word, through the draft, to the writer.
- * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'images' | 'keeper' | 'writer'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'images' | 'fileJobs' | 'writer'>} parts
  */
-export function createCapture({ db, device, drafts, images, keeper, writer }) {
+export function createCapture({ db, device, drafts, images, fileJobs, writer }) {
   /** @param {Draft} draft */
   function begin(draft) {
     if (drafts.getState().hasWork) {
@@ -49,7 +49,7 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
    * @param {OpenedAs} [openedAs]
    */
   const addImage = (image, kind, openedAs = 'added') =>
-    keeper
+    fileJobs
       .run(() => images.import(image, kind, (side) => addSide(side, openedAs)))
       .finally(image.release);
 
@@ -61,7 +61,10 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
     const item = storedFields && (await db.read((sql) => readItem(sql, itemId)));
     return (/** @type {Draft} */ draft) =>
       item && draft.itemId === itemId && draft.storedFields
-        ? { values: rebased(draft.values, draft.storedFields, item), storedFields: fieldsOf(item) }
+        ? {
+            values: rebaseEdit(draft.values, draft.storedFields, item),
+            storedFields: fieldsOf(item),
+          }
         : {};
   }
 
@@ -111,7 +114,7 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
   return {
     startNew,
     addImage,
-    addBlankAnswer: () => keeper.run(() => images.importBlank((side) => addSide(side, 'added'))),
+    addBlankAnswer: () => fileJobs.run(() => images.importBlank((side) => addSide(side, 'added'))),
 
     /**
      * @param {string} itemId
@@ -164,7 +167,7 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
 
     /** Replaces an unreadable draft with one that holds its photos, which are the loose files. */
     salvageDraft: () =>
-      keeper.run(async () => {
+      fileJobs.run(async () => {
         /** @type {(Side | null)[]} */
         const found = [];
         for (const path of await db.read(readLooseFiles)) {
@@ -210,11 +213,11 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
       })),
 
     /** @param {Side} side */
-    moveSideEarlier: (side) => drafts.update(({ sides }) => ({ sides: movedEarlier(sides, side) })),
+    moveSideEarlier: (side) => drafts.update(({ sides }) => ({ sides: moveEarlier(sides, side) })),
 
     /** @param {string} sideId */
     removeSide: (sideId) =>
-      keeper.run(() =>
+      fileJobs.run(() =>
         drafts.update(({ sides }) => ({ sides: sides.filter(({ id }) => id !== sideId) })),
       ),
 
@@ -228,6 +231,6 @@ export function createCapture({ db, device, drafts, images, keeper, writer }) {
         return page ? { ...nextOnPage(page, fields, [...earlier, page]), isUntouched: true } : null;
       }),
 
-    discard: () => keeper.run(drafts.discard),
+    discard: () => fileJobs.run(drafts.discard),
   };
 }

@@ -24,10 +24,10 @@ const workIn = (draft) => [draft?.values, draft?.sides];
  * Holds the draft in memory for the screens and copies each change to the database, so that it
  * outlives both a kill and a full disk.
  *
- * @param {Pick<Parts, 'db' | 'reserve'>} parts
+ * @param {Pick<Parts, 'db' | 'reservedSpace'>} parts
  * @param {Draft | null} stored
  */
-export function createDraftStore({ db, reserve }, stored) {
+export function createDraftStore({ db, reservedSpace }, stored) {
   const changed = createSignal();
   /** @type {DraftState} */
   let state = { draft: stored, hasWork: stored !== null, isSaving: false, writeError: null };
@@ -44,7 +44,7 @@ export function createDraftStore({ db, reserve }, stored) {
 
   /** Keystrokes that arrive while a write waits its turn share that write. */
   function persist() {
-    waitingWrite ??= (state.hasWork ? db : reserve)
+    waitingWrite ??= (state.hasWork ? db : reservedSpace)
       .write((tx) => {
         waitingWrite = null;
         return writeDraft(tx, state.hasWork ? state.draft : null);

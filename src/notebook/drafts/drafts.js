@@ -3,12 +3,12 @@
 import { array, boolean, number, object, string } from 'yup';
 
 import { EMPTY_FORM, fieldsOf } from '../items/fields';
-import { withoutRenditions } from '../items/sides';
+import { withoutRenditions } from '../pages/sides';
 import { newId } from '../storage/newId';
 
 /** @import { FormValues } from '../items/fields' */
 /** @import { Item } from '../items/readItems' */
-/** @import { Side, SideKind } from '../items/sides' */
+/** @import { Side, SideKind } from '../pages/sides' */
 /** @import { Sql } from '../ports' */
 
 /**
@@ -71,7 +71,7 @@ export function draftOf(item) {
  * @param {Side[]} sides
  * @param {Side} side
  */
-export function movedEarlier(sides, side) {
+export function moveEarlier(sides, side) {
   const index = sides.findIndex(({ id }) => id === side.id);
   const earlier = sides.slice(0, index).filter(({ kind }) => kind === side.kind);
   const other = earlier.at(-1) ?? sides[index];

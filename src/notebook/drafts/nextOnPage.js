@@ -1,12 +1,12 @@
 /** Several questions are cut from one photo, each a draft of its own. */
 
 import { newDraft } from './drafts';
-import { WHOLE } from '../images/geometry';
+import { WHOLE } from '../geometry/geometry';
 import { newId } from '../storage/newId';
 
 /** @import { Draft, EarlierCrop } from './drafts' */
 /** @import { Fields } from '../items/fields' */
-/** @import { Side } from '../items/sides' */
+/** @import { Side } from '../pages/sides' */
 
 /**
  * The side whose photo further questions come from, in a draft or in an item.

@@ -1,25 +1,25 @@
-import { readTilesDone, writePatch } from './patches';
 import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, touches, viewOf } from './tiles';
-import { fromPixels, grown, overlap, unframed, WHOLE } from '../images/geometry';
-import { asWritten } from '../images/hidden';
-import { surveyOf } from '../images/paper/survey';
-import { framed, placed } from '../images/renditions';
+import { fromPixels, growBox, overlap, wholeFraming, WHOLE } from '../geometry/geometry';
+import { surveyOf } from '../images/background/survey';
+import { drawingOfCrop, drawingOfArea } from '../images/renditions';
 import { inParallel } from '../inParallel';
 import { NotebookError } from '../NotebookError';
+import { asWritten } from '../pages/hidden';
 import { progressOf } from '../progress';
+import { readTilesDone, writePatch } from '../storage/patches';
 
-/** @import { BrushStroke } from './erasure' */
+/** @import { BrushStroke } from '../pages/erasure' */
 /** @import { Tile } from './tiles' */
-/** @import { Framing, Size } from '../images/geometry' */
+/** @import { Framing, Size } from '../geometry/geometry' */
 /** @import { Source } from '../images/renditions' */
-/** @import { Side } from '../items/sides' */
+/** @import { Side } from '../pages/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { OpenModel } from '../models/openModel' */
 /** @import { Watcher } from '../progress' */
 
-// At a quarter of the model's size the paper's grain is gone, and a faint pencil line is not.
+// At a quarter of the model's size the background's grain is gone, and a faint pencil line is not.
 const GLANCE_EDGE = PATCH / 4;
-const BARE_PAPER = 0.955;
+const BARE_BACKGROUND = 0.955;
 const INPUT_SIZE = { width: INPUT, height: INPUT };
 
 /**
@@ -31,9 +31,9 @@ export function createPatcher({ db, device: { codec, models }, painter }, model)
   /** @type {(source: Source, photo: Size, tile: Tile) => Promise<boolean>} */
   async function isBlank(source, photo, tile) {
     const crop = overlap(fromPixels(boxOf(tile), photo), WHOLE) ?? WHOLE;
-    const drawing = framed(source, { ...unframed(photo), crop }, GLANCE_EDGE);
+    const drawing = drawingOfCrop(source, { ...wholeFraming(photo), crop }, GLANCE_EDGE);
     const { light, darkest } = surveyOf(await painter.pixelsOf(drawing));
-    return light.every((paper, cell) => darkest[cell] >= BARE_PAPER * paper);
+    return light.every((background, cell) => darkest[cell] >= BARE_BACKGROUND * background);
   }
 
   /**
@@ -45,8 +45,8 @@ export function createPatcher({ db, device: { codec, models }, painter }, model)
    */
   async function run({ parts }, photo, tile, signal) {
     const margin = (tile.edge * (INPUT - PATCH)) / PATCH / 2;
-    const seen = fromPixels(grown(boxOf(tile), margin, margin), photo);
-    const { rgba } = await painter.pixelsOf(placed(parts, seen, INPUT_SIZE, photo.turns));
+    const seen = fromPixels(growBox(boxOf(tile), margin, margin), photo);
+    const { rgba } = await painter.pixelsOf(drawingOfArea(parts, seen, INPUT_SIZE, photo.turns));
     const input = new Uint8Array(rgba.buffer, rgba.byteOffset, rgba.length);
     const [[zoom, printPixels, patchPixels], patch] = await model.run([input], signal);
     return { zoom, printPixels, patch: patchPixels > 0 ? /** @type {Uint8Array} */ (patch) : null };
@@ -63,7 +63,7 @@ export function createPatcher({ db, device: { codec, models }, painter }, model)
     const image = codec.fromPixels({ width: PATCH, height: PATCH, rgba });
     const [area, own] = [view, tile].map((square) => fromPixels(boxOf(square), photo));
     return painter
-      .withDrawn(placed([{ image, area, turns: photo.turns }], own, image), (patch) =>
+      .withDrawn(drawingOfArea([{ image, area, turns: photo.turns }], own, image), (patch) =>
         patch.toPng(),
       )
       .finally(image.dispose);

@@ -1,9 +1,9 @@
 /** Finds where two states of a photo differ, from small copies of them. */
 
-import { boxAround, cornersOf } from '../images/geometry';
-import { lightAt } from '../images/paper/survey';
+import { boxAround, cornersOf } from '../geometry/geometry';
+import { lightAt } from '../images/background/survey';
 
-/** @import { UnitRect } from '../images/geometry' */
+/** @import { UnitRect } from '../geometry/geometry' */
 /** @import { Pixels } from '../ports' */
 
 /**
@@ -44,7 +44,7 @@ function runsBetween({ width, height, rgba: a }, { rgba: b }) {
  * Joins runs that follow each other closely within a band of rows.
  * @param {ReturnType<typeof runsBetween>} runs
  */
-function gathered(runs) {
+function joinRuns(runs) {
   /** @param {{ y: number }} run */
   const bandOf = ({ y }) => Math.floor(y / NEAR);
   /** @type {typeof runs} */
@@ -61,7 +61,7 @@ function gathered(runs) {
 }
 
 /** @param {number} value */
-const short = (value) => Number(value.toFixed(5));
+const round = (value) => Number(value.toFixed(5));
 
 /**
  * @param {typeof runsBetween} find
@@ -71,10 +71,10 @@ const inEachPart = (find) => (before, after) =>
   before.flatMap(({ pixels, area }, n) => {
     const [across, down] = [area.w / pixels.width, area.h / pixels.height];
     return find(pixels, after[n].pixels).map(({ x, y, w, h }) => ({
-      x: short(area.x + x * across),
-      y: short(area.y + y * down),
-      w: short(w * across),
-      h: short(h * down),
+      x: round(area.x + x * across),
+      y: round(area.y + y * down),
+      w: round(w * across),
+      h: round(h * down),
     }));
   });
 
@@ -82,4 +82,4 @@ const inEachPart = (find) => (before, after) =>
 export const tracesBetween = inEachPart(runsBetween);
 
 /** A few rectangles that hold every change. */
-export const areasBetween = inEachPart((a, b) => gathered(runsBetween(a, b)));
+export const areasBetween = inEachPart((a, b) => joinRuns(runsBetween(a, b)));

@@ -1,17 +1,17 @@
 import { createPatcher } from './createPatcher';
 import { areasBetween, tracesBetween } from './differences';
-import { erasureKey, usesModel } from './erasure';
-import { createRecent } from '../images/createRecent';
-import { asWritten } from '../images/hidden';
+import { createRecentResults } from '../images/createRecentResults';
 import { openModel } from '../models/openModel';
 import { logUnexpected, NotebookError } from '../NotebookError';
+import { erasureKey, usesModel } from '../pages/erasure';
+import { asWritten } from '../pages/hidden';
 import { unlessCancelled } from '../progress';
 import { createQueue } from '../storage/createQueue';
 
 /** @import { Look } from './differences' */
-/** @import { BrushStroke, Erasure } from './erasure' */
-/** @import { UnitRect } from '../images/geometry' */
-/** @import { Side } from '../items/sides' */
+/** @import { BrushStroke, Erasure } from '../pages/erasure' */
+/** @import { UnitRect } from '../geometry/geometry' */
+/** @import { Side } from '../pages/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Watcher } from '../progress' */
 /** @typedef {ReturnType<typeof openBrush>} Brush */
@@ -32,8 +32,8 @@ export function openBrush(parts) {
   });
   const patchUnder = createPatcher(parts, model);
   const stopKeeping = painter.keepDecoded();
-  /** @type {ReturnType<typeof createRecent<Look>>} */
-  const looks = createRecent(LOOKS_KEPT);
+  /** @type {ReturnType<typeof createRecentResults<Look>>} */
+  const looks = createRecentResults(LOOKS_KEPT);
   const enqueue = createQueue();
 
   /** @param {Side} side */

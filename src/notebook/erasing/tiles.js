@@ -1,12 +1,12 @@
 /** How a photo is cut up for the model. model/README.md gives the contract. */
 
-import { cornersOf, grown } from '../images/geometry';
-import { clipped } from '../images/perspective';
-import { pointsOf, segmentsOf } from '../images/strokes';
+import { cornersOf, growBox } from '../geometry/geometry';
+import { clipPolygon } from '../geometry/perspective';
+import { pointsOf, segmentsOf } from '../geometry/strokes';
 import { LIMITS } from '../limits';
 
-/** @import { BrushStroke } from './erasure' */
-/** @import { PixelRect, Size } from '../images/geometry' */
+/** @import { BrushStroke } from '../pages/erasure' */
+/** @import { PixelRect, Size } from '../geometry/geometry' */
 
 /**
  * A square of the original, on whole pixels so that neighbours meet without a seam.
@@ -89,9 +89,10 @@ export function viewOf({ x, y, edge }, { width, height }) {
  * @param {Size} photo
  */
 export function touches(stroke, box, { width, height }) {
-  const reach = cornersOf(grown(box, stroke.width / 2, stroke.width / 2));
+  const reach = cornersOf(growBox(box, stroke.width / 2, stroke.width / 2));
   const line = pointsOf(stroke).map(({ x, y }) => ({ x: x * width, y: y * height }));
   return (
-    stroke.mode === 'eraseAll' || segmentsOf(line).some((ends) => clipped(ends, reach).length > 0)
+    stroke.mode === 'eraseAll' ||
+    segmentsOf(line).some((ends) => clipPolygon(ends, reach).length > 0)
   );
 }

@@ -1,22 +1,22 @@
 import { createPreviews } from './createPreviews';
 import { cutOut } from './cutOut';
-import { overlap, toFramed, unframed, WHOLE } from './geometry';
-import { asWritten } from './hidden';
-import { isLong, keptSize, stretchAround, stripsOf } from './longImages';
-import { backgroundFor } from './paper/backgroundFor';
-import { isPhotoOfPaper } from './paper/cleaning';
-import { framed, QUALITY, RENDITIONS, sourceOf, WHITE } from './renditions';
-import { isSmallThumbnail, mayBeSmallThumbnail } from './smallThumbnails';
-import { isErased } from '../erasing/erasure';
-import { readSideRenderedAs, uneditedSide } from '../items/sides';
+import { overlap, toFramed, wholeFraming, WHOLE } from '../geometry/geometry';
 import { LIMITS } from '../limits';
 import { logUnexpected, NotebookError } from '../NotebookError';
+import { asWritten } from '../pages/hidden';
+import { isLong, keptSize, stretchAround, stripsOf } from '../pages/longImages';
+import { backdropFor } from './background/backdropFor';
+import { needsCleaning } from './background/whitening';
+import { drawingOfCrop, QUALITY, RENDITIONS, sourceOf, WHITE } from './renditions';
+import { isSmallThumbnail, mayBeSmallThumbnail } from './smallThumbnails';
+import { isErased } from '../pages/erasure';
+import { readSideRenderedAs, uneditedSide } from '../pages/sides';
 import { isCutShort, openWholeJpeg } from '../storage/jpegFiles';
 import { keepSpareCopy } from '../storage/spareCopies';
 
-/** @import { Framing } from './geometry' */
+/** @import { Framing } from '../geometry/geometry' */
 /** @import { Rendition } from './renditions' */
-/** @import { SavedSide, Side, SideKind } from '../items/sides' */
+/** @import { SavedSide, Side, SideKind } from '../pages/sides' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Bitmap, IncomingImage } from '../ports' */
 /** @typedef {ReturnType<typeof createImageStore>} ImageStore */
@@ -33,11 +33,10 @@ function unlessLost(made) {
 }
 
 /**
- * Makes the notebook's image files. All that writes one, but `open`, belongs inside a job of the
- * keeper.
- * @param {Pick<Parts, 'db' | 'device' | 'keeper' | 'painter'>} parts
+ * Makes the notebook's image files. All that writes one, but `open`, belongs inside a file job.
+ * @param {Pick<Parts, 'db' | 'device' | 'fileJobs' | 'painter'>} parts
  */
-export function createImageStore({ db, device: { files, codec, now }, keeper, painter }) {
+export function createImageStore({ db, device: { files, codec, now }, fileJobs, painter }) {
   const { prepare, ...previews } = createPreviews({ files, painter });
 
   /** @param {IncomingImage} image */
@@ -65,11 +64,12 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
    * @param {SideKind} kind
    */
   async function writeOriginal(photo, background, kind) {
-    const whole = unframed(isLong(photo) ? keptSize(photo) : photo);
-    /** @param {import('./geometry').UnitRect} crop */
-    const drawingOf = (crop) => framed(sourceOf(photo), { ...whole, crop }, undefined, background);
+    const whole = wholeFraming(isLong(photo) ? keptSize(photo) : photo);
+    /** @param {import('../geometry/geometry').UnitRect} crop */
+    const drawingOf = (crop) =>
+      drawingOfCrop(sourceOf(photo), { ...whole, crop }, undefined, background);
     const areas = isLong(whole) ? stripsOf(whole) : [];
-    const naming = keeper.newPaths(1 + areas.length);
+    const naming = fileJobs.newPaths(1 + areas.length);
 
     return painter.withDrawn(drawingOf(WHOLE), async (original) => {
       async function encode() {
@@ -92,7 +92,7 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
         const side = {
           ...uneditedSide(originalPath, areas.length > 0 ? whole : original, kind),
           ...(areas.length > 0 && { stripPaths }),
-          isCleaned: isPhotoOfPaper(sample),
+          isCleaned: needsCleaning(sample),
         };
         const source = sourceOf(original);
         await (side.isCleaned
@@ -119,10 +119,10 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
   async function writePhoto(side, framing) {
     const jpeg = unlessLost(
       await painter.withSource({ ...side, isCleaned: false }, (source) =>
-        painter.jpegOf(framed(source, framing), QUALITY),
+        painter.jpegOf(drawingOfCrop(source, framing), QUALITY),
       ),
     );
-    const [path] = await keeper.newPaths(1);
+    const [path] = await fileJobs.newPaths(1);
     await files.write(path, jpeg);
     keepSpare(path, jpeg);
     return path;
@@ -154,7 +154,7 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
   const bakeErasure = async (side) =>
     side.brushStrokes.length === 0 || side.stripPaths
       ? side
-      : { ...side, erasedPath: await writePhoto(side, unframed(side)), brushStrokes: [] };
+      : { ...side, erasedPath: await writePhoto(side, wholeFraming(side)), brushStrokes: [] };
 
   /**
    * Null without an intact original.
@@ -237,14 +237,14 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
     async open(path, { isDamaged } = {}) {
       const file = !isDamaged && (await files.open(path));
       if (!file) {
-        return keeper.run(() => remake(path));
+        return fileJobs.run(() => remake(path));
       }
       const [isCut, mayBeSmall] = await Promise.all([isCutShort(file), mayBeSmallThumbnail(file)]);
       if (!isCut && !mayBeSmall) {
         return file;
       }
       file.release();
-      return keeper.run(() => (isCut ? remake(path) : enlarge(path)));
+      return fileJobs.run(() => (isCut ? remake(path) : enlarge(path)));
     },
 
     /**
@@ -257,7 +257,7 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
       const { bitmap, mayBeClear } = await decodeIncoming(image);
       try {
         const background = mayBeClear
-          ? backgroundFor(await painter.sample(bitmap, { background: 'transparent' }))
+          ? backdropFor(await painter.sample(bitmap, { background: 'transparent' }))
           : WHITE;
         await store(bitmap, background, kind, adopt);
       } finally {
@@ -281,7 +281,7 @@ export function createImageStore({ db, device: { files, codec, now }, keeper, pa
      */
     async render(drafted) {
       const side = await (drafted.stripPaths ? onOwnOriginal : bakeErasure)(drafted);
-      const [editedPath, thumbnailPath, writtenPath = null] = await keeper.newPaths(
+      const [editedPath, thumbnailPath, writtenPath = null] = await fileJobs.newPaths(
         isErased(side) ? 3 : 2,
       );
       return unlessLost(

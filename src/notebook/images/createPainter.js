@@ -1,12 +1,12 @@
-import { createLender } from './createLender';
-import { unframed, WHOLE } from './geometry';
-import { stripsOf } from './longImages';
-import { glareFor } from './paper/cleaning';
-import { framed, sourceOf } from './renditions';
-import { brushedOver } from '../erasing/brushedOver';
+import { createBitmapCache } from './createBitmapCache';
+import { paintBrushStrokes } from './paintBrushStrokes';
+import { wholeFraming, WHOLE } from '../geometry/geometry';
+import { stripsOf } from '../pages/longImages';
+import { glareFor } from './background/whitening';
+import { drawingOfCrop, sourceOf } from './renditions';
 import { openWholeJpeg } from '../storage/jpegFiles';
 
-/** @import { Borrow } from './createLender' */
+/** @import { GetBitmap } from './createBitmapCache' */
 /** @import { Page } from './createPreviews' */
 /** @import { Source } from './renditions' */
 /** @import { Parts } from '../openNotebook' */
@@ -23,7 +23,7 @@ const LOST = new Error('The file is missing or damaged');
  * @param {Pick<Parts, 'db' | 'device'>} parts
  */
 export function createPainter({ db, device: { files, codec } }) {
-  const lender = createLender();
+  const bitmapCache = createBitmapCache();
 
   /**
    * @template T
@@ -39,13 +39,13 @@ export function createPainter({ db, device: { files, codec } }) {
   const pixelsOf = (drawing) => withDrawn(drawing, async (bitmap) => bitmap.read());
 
   /**
-   * A small copy to analyse. It is half the size at most, which evens out the paper's grain.
+   * A small copy to analyse. It is half the size at most, which evens out the background's grain.
    * @param {Bitmap} image
    * @param {{ edge?: number, background?: string }} [options]
    */
   function sample(image, { edge = SAMPLE_EDGE, background } = {}) {
     const longEdge = Math.min(edge, Math.max(image.width, image.height) / 2);
-    return pixelsOf(framed(sourceOf(image), unframed(image), longEdge, background));
+    return pixelsOf(drawingOfCrop(sourceOf(image), wholeFraming(image), longEdge, background));
   }
 
   /** @param {string} path */
@@ -57,18 +57,18 @@ export function createPainter({ db, device: { files, codec } }) {
   /**
    * Null when the work needs a file that is missing or damaged.
    * @template T
-   * @param {(borrow: Borrow) => Promise<T>} work
+   * @param {(getBitmap: GetBitmap) => Promise<T>} work
    */
-  const withLoans = (work) =>
-    lender.withLoans(work).catch((error) => (error === LOST ? null : Promise.reject(error)));
+  const withBitmaps = (work) =>
+    bitmapCache.withBitmaps(work).catch((error) => (error === LOST ? null : Promise.reject(error)));
 
-  /** @type {(borrow: Borrow, page: Page) => Promise<Source>} */
-  async function sourceFor(borrow, page) {
+  /** @type {(getBitmap: GetBitmap, page: Page) => Promise<Source>} */
+  async function sourceFor(getBitmap, page) {
     const { originalPath, stripPaths, erasedPath } = page;
     /** @type {(slot: unknown, path: string) => Promise<Bitmap>} */
-    const file = (slot, path) => borrow(slot, path, () => decode(path));
+    const file = (slot, path) => getBitmap(slot, path, () => decode(path));
     const sampleOriginal = async () => sample(await file('original', originalPath));
-    const tools = { db, codec, lender, borrow, sampleOriginal };
+    const tools = { db, codec, bitmapCache, getBitmap, sampleOriginal };
 
     const parts = [];
     for (const [n, area] of (stripPaths ? stripsOf(page) : [WHOLE]).entries()) {
@@ -77,13 +77,13 @@ export function createPainter({ db, device: { files, codec } }) {
       const saved = await (erasedPath ? file('erased', erasedPath) : written());
       const image =
         page.brushStrokes.length > 0
-          ? await brushedOver(tools, page, { image: await written(), area }, saved)
+          ? await paintBrushStrokes(tools, page, { image: await written(), area }, saved)
           : saved;
       parts.push({ image, area });
     }
     const makeGlare = async () => codec.fromPixels(glareFor(await sampleOriginal()));
     return page.isCleaned
-      ? { parts, glare: await borrow('glare', originalPath, makeGlare) }
+      ? { parts, glare: await getBitmap('glare', originalPath, makeGlare) }
       : { parts };
   }
 
@@ -93,14 +93,14 @@ export function createPainter({ db, device: { files, codec } }) {
     sample,
 
     /** Keeps the last photo decoded for the next work on it, until the result is called. */
-    keepDecoded: lender.keep,
+    keepDecoded: bitmapCache.keep,
 
     /**
      * @template T
      * @param {() => Promise<T>} work Decodes a photo once, however many pictures it makes of it.
      */
     withDecodedKept(work) {
-      const stopKeeping = lender.keep();
+      const stopKeeping = bitmapCache.keep();
       return work().finally(stopKeeping);
     },
 
@@ -117,16 +117,16 @@ export function createPainter({ db, device: { files, codec } }) {
      * @param {(bitmap: Bitmap) => Promise<T>} work
      */
     withOriginal: (path, work) =>
-      withLoans(async (borrow) => work(await borrow('original', path, () => decode(path)))),
+      withBitmaps(async (getBitmap) => work(await getBitmap('original', path, () => decode(path)))),
 
     /**
      * @template T
      * @param {Source} source
-     * @param {import('../ports').Pixels} paper A sample of it.
+     * @param {import('../ports').Pixels} background A sample of it.
      * @param {(source: Source) => Promise<T>} work
      */
-    withCleaned(source, paper, work) {
-      const glare = codec.fromPixels(glareFor(paper));
+    withCleaned(source, background, work) {
+      const glare = codec.fromPixels(glareFor(background));
       return work({ ...source, glare }).finally(glare.dispose);
     },
 
@@ -137,6 +137,7 @@ export function createPainter({ db, device: { files, codec } }) {
      * @param {Page} page
      * @param {(source: Source) => Promise<T>} work
      */
-    withSource: (page, work) => withLoans(async (borrow) => work(await sourceFor(borrow, page))),
+    withSource: (page, work) =>
+      withBitmaps(async (getBitmap) => work(await sourceFor(getBitmap, page))),
   };
 }

@@ -1,14 +1,14 @@
-import { createRecent } from './createRecent';
-import { pageSize, unframed, WHOLE } from './geometry';
-import { guessCorners } from './paper/guessCorners';
-import { framed, QUALITY } from './renditions';
-import { erasureKey, isErased } from '../erasing/erasure';
+import { createRecentResults } from './createRecentResults';
+import { pageSize, wholeFraming, WHOLE } from '../geometry/geometry';
+import { guessCorners } from './background/guessCorners';
+import { drawingOfCrop, QUALITY } from './renditions';
+import { erasureKey, isErased } from '../pages/erasure';
 import { openWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { Painter } from './createPainter' */
-/** @import { Size, UnitRect } from './geometry' */
+/** @import { Size, UnitRect } from '../geometry/geometry' */
 /** @import { Source } from './renditions' */
-/** @import { Side } from '../items/sides' */
+/** @import { Side } from '../pages/sides' */
 /** @import { Files, ImageHandle } from '../ports' */
 
 /**
@@ -36,7 +36,7 @@ const isOwnPreview = (page) => isAsStored(page) && Math.max(page.width, page.hei
  * @param {Size} shown In the screen's pixels.
  */
 export function needsDetail(page, shown) {
-  const { width, height } = pageSize({ ...unframed(page), corners: page.corners });
+  const { width, height } = pageSize({ ...wholeFraming(page), corners: page.corners });
   const wanted = Math.min(Math.max(shown.width, shown.height), Math.max(width, height));
   return wanted > SHARP_UP_TO;
 }
@@ -48,8 +48,8 @@ export function needsDetail(page, shown) {
  * @param {{ files: Files, painter: Painter }} parts
  */
 export function createPreviews({ files, painter }) {
-  /** @type {ReturnType<typeof createRecent<string>>} */
-  const uris = createRecent(PREVIEWS_KEPT);
+  /** @type {ReturnType<typeof createRecentResults<string>>} */
+  const uris = createRecentResults(PREVIEWS_KEPT);
 
   /**
    * @param {Page} page
@@ -57,10 +57,10 @@ export function createPreviews({ files, painter }) {
    * @param {Source} [decoded]
    */
   function uriOf(page, part, decoded) {
-    const framing = { ...unframed(page), corners: page.corners, crop: part ?? WHOLE };
+    const framing = { ...wholeFraming(page), corners: page.corners, crop: part ?? WHOLE };
     /** @param {Source} source */
     const draw = (source) =>
-      painter.withDrawn(framed(source, framing, part ? undefined : GLANCE_EDGE), (bitmap) =>
+      painter.withDrawn(drawingOfCrop(source, framing, part ? undefined : GLANCE_EDGE), (bitmap) =>
         bitmap.toUri(QUALITY),
       );
 

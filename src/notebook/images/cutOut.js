@@ -1,10 +1,17 @@
-import { framedSize, overlap, pageToPixels, toFramed, unframed, WHOLE } from './geometry';
-import { erasedOnPage } from './hidden';
-import { mapped } from './perspective';
 import { editedSize } from './renditions';
-import { boxesOf, flattened, pointsOf } from './strokes';
+import {
+  framedSize,
+  overlap,
+  pageToPixels,
+  toFramed,
+  wholeFraming,
+  WHOLE,
+} from '../geometry/geometry';
+import { mapPoint } from '../geometry/perspective';
+import { boxesOf, flattenPoints, pointsOf } from '../geometry/strokes';
+import { erasedOnPage } from '../pages/hidden';
 
-/** @import { Side } from '../items/sides' */
+/** @import { Side } from '../pages/sides' */
 
 /**
  * The same side as if its edited image were its original. Masks and strokes stay on their ink, and
@@ -17,12 +24,12 @@ import { boxesOf, flattened, pointsOf } from './strokes';
 export function cutOut(side) {
   const size = editedSize(side);
   const toFramedSpace = pageToPixels(side, { width: 1, height: 1 });
-  /** @param {import('./geometry').UnitRect} rect */
+  /** @param {import('../geometry/geometry').UnitRect} rect */
   const inside = (rect) => overlap(toFramed(rect, side), WHOLE);
 
   return {
     ...side,
-    ...unframed(size),
+    ...wholeFraming(size),
     isCleaned: false,
     brushStrokes: [],
     erasedAreas: erasedOnPage(side).flatMap((area) => inside(area) ?? []),
@@ -34,7 +41,7 @@ export function cutOut(side) {
       .filter((stroke) => boxesOf(stroke, side).some(inside))
       .map((stroke) => ({
         ...stroke,
-        points: flattened(pointsOf(stroke).map((point) => mapped(point, toFramedSpace))),
+        points: flattenPoints(pointsOf(stroke).map((point) => mapPoint(point, toFramedSpace))),
         width: (stroke.width * size.width) / framedSize(side).width,
       })),
   };

@@ -1,17 +1,24 @@
 /** Every picture that is made of a side, described once for both codecs. */
 
-import { coversOf, framedSize, pageSize, pageToPixels, unframed, WHOLE } from './geometry';
-import { asWritten, strokesBeforeReveal } from './hidden';
-import { inTurn, inverse, ontoBox } from './perspective';
-import { pageToOriginal } from './straightening';
-import { opacityOf, pathOf } from './strokes';
 import { TAPE, tapeOver } from './tape';
+import {
+  coversOf,
+  framedSize,
+  pageSize,
+  pageToPixels,
+  wholeFraming,
+  WHOLE,
+} from '../geometry/geometry';
+import { chainMaps, inverse, ontoBox } from '../geometry/perspective';
+import { opacityOf, pathOf } from '../geometry/strokes';
 import { LIMITS } from '../limits';
+import { asWritten, strokesBeforeReveal } from '../pages/hidden';
+import { pageToOriginal } from '../pages/straightening';
 
-/** @import { Framing, Size, UnitRect } from './geometry' */
-/** @import { Matrix } from './perspective' */
-/** @import { Stroke } from './strokes' */
-/** @import { Side } from '../items/sides' */
+/** @import { Framing, Size, UnitRect } from '../geometry/geometry' */
+/** @import { Matrix } from '../geometry/perspective' */
+/** @import { Stroke } from '../geometry/strokes' */
+/** @import { Side } from '../pages/sides' */
 /** @import { Bitmap, Drawing, ImageStep, PathStep } from '../ports' */
 
 /**
@@ -58,7 +65,7 @@ export const sourceOf = (image) => ({ parts: [{ image, area: WHOLE }] });
  * @type {(area: UnitRect, size: Size, turns?: number) => Matrix}
  */
 export const windowOnto = (area, size, turns = 0) =>
-  inTurn(inverse(ontoBox(area)), pageToPixels({ ...unframed(size), turns }, size));
+  chainMaps(inverse(ontoBox(area)), pageToPixels({ ...wholeFraming(size), turns }, size));
 
 /** @param {Part} part The map from its pixels to the original. */
 const fromPart = ({ image, area, turns }) => inverse(windowOnto(area, image, turns));
@@ -71,12 +78,12 @@ const fromPart = ({ image, area, turns }) => inverse(windowOnto(area, image, tur
  * @param {number} [turns]
  * @returns {Drawing & { steps: ImageStep[] }}
  */
-export function placed(parts, area, { width, height }, turns) {
+export function drawingOfArea(parts, area, { width, height }, turns) {
   const size = { width, height };
   const toDrawing = windowOnto(area, size, turns);
   const steps = parts.map((part) => {
     // Without rounding errors, a codec can see that it need only copy.
-    const matrix = inTurn(fromPart(part), toDrawing).map((n) => Number(n.toFixed(9)));
+    const matrix = chainMaps(fromPart(part), toDrawing).map((n) => Number(n.toFixed(9)));
     return { image: part.image, matrix, isMuchSmaller: Math.hypot(matrix[0], matrix[1]) < 0.5 };
   });
   return { size, background: 'transparent', steps };
@@ -90,15 +97,23 @@ export function placed(parts, area, { width, height }, turns) {
  * @param {string} [background]
  * @returns {Drawing}
  */
-export function framed({ parts, glare }, framing, longEdge = LIMITS.imageEdge, background = WHITE) {
+export function drawingOfCrop(
+  { parts, glare },
+  framing,
+  longEdge = LIMITS.imageEdge,
+  background = WHITE,
+) {
   const size = sizeWithin(framing, longEdge);
-  const toDrawing = inTurn(inverse(pageToOriginal(framing.corners)), pageToPixels(framing, size));
+  const toDrawing = chainMaps(
+    inverse(pageToOriginal(framing.corners)),
+    pageToPixels(framing, size),
+  );
   const pageWidth = (pageSize(framing).width * size.width) / framedSize(framing).width;
 
   /** @type {(image: Bitmap, area: UnitRect) => ImageStep} */
   const step = (image, area) => ({
     image,
-    matrix: inTurn(fromPart({ image, area }), toDrawing),
+    matrix: chainMaps(fromPart({ image, area }), toDrawing),
     isMuchSmaller: pageWidth * area.w < image.width / 2 - 1,
   });
 
@@ -132,8 +147,8 @@ export function strokeSteps(strokes, framing, size) {
  * @param {Side} side
  * @returns {Drawing}
  */
-function thumbnail(source, side) {
-  const { size, background, steps } = framed(source, side, THUMBNAIL.edge);
+function drawingOfThumbnail(source, side) {
+  const { size, background, steps } = drawingOfCrop(source, side, THUMBNAIL.edge);
   const point = (THUMBNAIL.pixelsInPoint * Math.max(size.width, size.height)) / THUMBNAIL.edge;
 
   const strokes = strokeSteps(strokesBeforeReveal(side), side, size);
@@ -151,7 +166,7 @@ function thumbnail(source, side) {
  * @type {Record<Rendition, { shows?: (side: Side) => Side, drawing: (source: Source, side: Side) => Drawing, quality: number }>}
  */
 export const RENDITIONS = {
-  editedPath: { drawing: framed, quality: QUALITY },
-  thumbnailPath: { drawing: thumbnail, quality: 0.8 },
-  writtenPath: { shows: asWritten, drawing: framed, quality: QUALITY },
+  editedPath: { drawing: drawingOfCrop, quality: QUALITY },
+  thumbnailPath: { drawing: drawingOfThumbnail, quality: 0.8 },
+  writtenPath: { shows: asWritten, drawing: drawingOfCrop, quality: QUALITY },
 };

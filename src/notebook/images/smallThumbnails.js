@@ -2,9 +2,9 @@
 
 import { imageMeta } from 'image-meta';
 
-import { framedSize } from './geometry';
+import { framedSize } from '../geometry/geometry';
 
-/** @import { SavedSide } from '../items/sides' */
+/** @import { SavedSide } from '../pages/sides' */
 /** @import { OpenFile } from '../ports' */
 
 const SMALL_EDGE = 240;

@@ -6,7 +6,7 @@ export const TAPE = { colour: '#F4DF9E', edge: '#C7A64B' };
  * The outline of a piece of tape, as an SVG path. Its torn ends lie outside the cover, so that
  * the look takes nothing from what is hidden.
  *
- * @param {import('./geometry').PixelRect} cover
+ * @param {import('../geometry/geometry').PixelRect} cover
  * @param {number} point The pixels in one point on screen.
  */
 export function tapeOver({ x, y, w, h }, point) {

@@ -1,8 +1,8 @@
 /** What was written on the page is mostly the mistake, so it is kept apart from the recorded answer. */
 
-import { hasHiddenStrokes, hidesAnything } from '../images/hidden';
+import { hasHiddenStrokes, hidesAnything } from '../pages/hidden';
 
-/** @import { Side } from './sides' */
+/** @import { Side } from '../pages/sides' */
 /** @typedef {{ answerText: string, sides: Side[] }} Answered An item, or a draft of one. */
 
 /** @param {Answered} item */

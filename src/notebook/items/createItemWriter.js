@@ -1,11 +1,11 @@
 import { dequal } from 'dequal/lite';
 
 import { readItems } from './readItems';
-import { withoutRenditions } from './sides';
 import { writeItems } from './writeItems';
+import { withoutRenditions } from '../pages/sides';
 import { batchesOf } from '../storage/statements';
 
-/** @import { SavedSide, Side } from './sides' */
+/** @import { SavedSide, Side } from '../pages/sides' */
 /** @import { ItemRecord } from './writeItems' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Transaction } from '../storage/database' */
@@ -15,9 +15,9 @@ const ITEMS_PER_BATCH = 200;
 
 /**
  * Saves any number of items with their files, each call in one transaction.
- * @param {Pick<Parts, 'db' | 'device' | 'images' | 'keeper'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'images' | 'fileJobs'>} parts
  */
-export function createItemWriter({ db, device, images, keeper }) {
+export function createItemWriter({ db, device, images, fileJobs }) {
   /**
    * A side keeps its files only if all of it is as it was saved, whatever properties it has.
    * @param {ItemRecord<Side | SavedSide>} record
@@ -46,7 +46,7 @@ export function createItemWriter({ db, device, images, keeper }) {
      * @param {(count: number) => void} [options.onWritten] May throw, to take it all back.
      */
     saveItems: (gather, { first, onWritten } = {}) =>
-      keeper.run(async () => {
+      fileJobs.run(async () => {
         /** @type {ItemRecord[]} */
         const records = [];
         for (const record of await gather()) {

@@ -1,9 +1,9 @@
-import { readSides } from './sides';
 import { NAME_KINDS } from '../names/kinds';
+import { readSides } from '../pages/sides';
 import { groupedBy, LIST, list } from '../storage/statements';
 
 /** @import { Fields } from './fields' */
-/** @import { SavedSide } from './sides' */
+/** @import { SavedSide } from '../pages/sides' */
 /** @import { Sql } from '../ports' */
 /** @import { Schedule } from '../review/schedule' */
 

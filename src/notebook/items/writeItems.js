@@ -1,13 +1,13 @@
-import { removeSides, writeSides } from './sides';
 import { dayOf } from '../days';
 import { LISTED_KINDS, NAME_KINDS } from '../names/kinds';
 import { deleteUnusedNames, ensureNames, respellNamesOf } from '../names/names';
+import { removeSides, writeSides } from '../pages/sides';
 import { freshSchedule } from '../review/schedule';
 import { insert, LIST, list } from '../storage/statements';
 import { searchFormOf } from '../text/folding';
 
 /** @import { Fields } from './fields' */
-/** @import { SavedSide } from './sides' */
+/** @import { SavedSide } from '../pages/sides' */
 /** @import { Review } from '../review/reviews' */
 /** @import { Schedule } from '../review/schedule' */
 /** @import { Transaction } from '../storage/database' */

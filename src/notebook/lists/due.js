@@ -6,7 +6,7 @@ import { readDueDaySql } from '../review/dueDay';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
-/** @import { Page, Row } from './rows' */
+/** @import { RowRange, Row } from './rows' */
 /** @typedef {{ id: string, name: string, colour: string, due: number, done: number }} SubjectCount */
 
 const UPCOMING_DAYS = 30;
@@ -37,14 +37,14 @@ export async function readTodayCounts(sql, today) {
  * By subject, and the longest overdue first.
  * @param {Sql} sql
  * @param {Day} today
- * @param {Page} page
+ * @param {RowRange} range
  * @returns {Promise<Row[]>}
  */
-export async function readToday(sql, today, page) {
+export async function readToday(sql, today, range) {
   const dueDay = await readDueDaySql(sql, today);
   const choice = `SELECT i.seq AS itemSeq FROM subjects s CROSS JOIN items i ON i.subjectId = s.id
                   WHERE i.state = 'active' AND ${dueDay} <= ? ORDER BY s.nameKey, ${dueDay}, i.seq`;
-  return readRows(sql, choice, [today], page);
+  return readRows(sql, choice, [today], range);
 }
 
 /**
@@ -106,16 +106,16 @@ export async function readUpcomingCounts(sql, today) {
  * @param {Sql} sql
  * @param {Day} day
  * @param {Day} today
- * @param {Page} page
+ * @param {RowRange} range
  * @returns {Promise<Row[]>}
  */
-export async function readDueOn(sql, day, today, page) {
+export async function readDueOn(sql, day, today, range) {
   const dueDay = await readDueDaySql(sql, today);
   return readRows(
     sql,
     `SELECT seq AS itemSeq FROM items
      WHERE state = 'active' AND ${dueDay} ${day === today ? '<=' : '='} ? ORDER BY ${dueDay}, seq`,
     [day],
-    page,
+    range,
   );
 }

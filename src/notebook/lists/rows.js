@@ -1,16 +1,16 @@
-import { framedSize } from '../images/geometry';
-import { FRAMING_COLUMNS, withFraming } from '../items/sides';
+import { framedSize } from '../geometry/geometry';
+import { FRAMING_COLUMNS, withFraming } from '../pages/sides';
 import { list } from '../storage/statements';
 
 /** @import { Day } from '../days' */
-/** @import { Size } from '../images/geometry' */
+/** @import { Size } from '../geometry/geometry' */
 /** @import { Sql } from '../ports' */
 /** @import { ItemState, Stars } from '../review/schedule' */
 
 /**
  * `signal` drops a read that is no longer wanted when its turn comes, such as a search for "ab"
  * once "abc" is typed.
- * @typedef {{ offset: number, limit: number, signal?: AbortSignal }} Page
+ * @typedef {{ offset: number, limit: number, signal?: AbortSignal }} RowRange
  */
 
 /**
@@ -37,7 +37,7 @@ import { list } from '../storage/statements';
  * @param {Sql} sql
  * @param {string} choice An ordered SELECT of `itemSeq`. Its other columns join the rows.
  * @param {(string | number)[]} params
- * @param {Page} page
+ * @param {RowRange} page
  * @returns {Promise<any[]>}
  */
 export async function readRows(sql, choice, params, { offset, limit, signal }) {
@@ -65,14 +65,14 @@ export async function readRows(sql, choice, params, { offset, limit, signal }) {
     }));
 }
 
-/** @type {(ids: string[]) => Page} */
-export const pageOfAll = (ids) => ({ offset: 0, limit: ids.length });
+/** @type {(ids: string[]) => RowRange} */
+export const rangeOfAll = (ids) => ({ offset: 0, limit: ids.length });
 
 /**
  * Those of the items that exist, in the order given.
  * @param {Sql} sql
  * @param {string[]} ids
- * @param {Page} page
+ * @param {RowRange} page
  * @returns {Promise<Row[]>}
  */
 export function readRowsOf(sql, ids, page) {

@@ -8,7 +8,7 @@ import { searchWords } from '../text/folding';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
-/** @import { Page, Row } from './rows' */
+/** @import { RowRange, Row } from './rows' */
 /** @import { ItemState } from '../review/schedule' */
 
 /**
@@ -60,7 +60,7 @@ const ORDERS = {
  * @param {Filters} filters
  * @param {string} [join]
  */
-export function passing(filters, join = '') {
+export function filterClausesOf(filters, join = '') {
   const { ids, search = '', subjectId, learningContentId, reasonId, tagId } = filters;
   const { lastStars, state, created, addedOrMissedSince: since } = filters;
   const words = searchWords(search);
@@ -100,8 +100,8 @@ export function passing(filters, join = '') {
  * @param {string} column
  * @param {Query} query
  */
-async function selecting(sql, column, { order = 'newest', today, ...filters }) {
-  const { clauses, params } = passing(filters, ORDERS[order].join);
+async function buildSelect(sql, column, { order = 'newest', today, ...filters }) {
+  const { clauses, params } = filterClausesOf(filters, ORDERS[order].join);
   const dueDay = order === 'due' && today ? await readDueDaySql(sql, today) : 'dueDay';
   return { select: `SELECT ${column} ${clauses} ORDER BY ${ORDERS[order].by(dueDay)}`, params };
 }
@@ -110,12 +110,12 @@ async function selecting(sql, column, { order = 'newest', today, ...filters }) {
  * The items that pass the filters, by default the newest first.
  * @param {Sql} sql
  * @param {Query} query
- * @param {Page} page
+ * @param {RowRange} range
  * @returns {Promise<Row[]>}
  */
-export async function findItems(sql, query, page) {
-  const { select, params } = await selecting(sql, 'i.seq AS itemSeq', query);
-  return readRows(sql, select, params, page);
+export async function findItems(sql, query, range) {
+  const { select, params } = await buildSelect(sql, 'i.seq AS itemSeq', query);
+  return readRows(sql, select, params, range);
 }
 
 /**
@@ -125,7 +125,7 @@ export async function findItems(sql, query, page) {
  * @returns {Promise<string[]>}
  */
 export async function findItemIds(sql, query) {
-  const { select, params } = await selecting(sql, 'i.id', query);
+  const { select, params } = await buildSelect(sql, 'i.id', query);
   // One row, since each has a cost on its way from SQLite's thread.
   const [{ ids }] = await sql(`SELECT json_group_array(id) AS ids FROM (${select})`, params);
   return JSON.parse(ids);
@@ -137,7 +137,7 @@ export async function findItemIds(sql, query) {
  * @returns {Promise<number>}
  */
 export async function countItems(sql, filters) {
-  const { clauses, params } = passing(filters);
+  const { clauses, params } = filterClausesOf(filters);
   const [{ count }] = await sql(`SELECT count(*) AS count ${clauses}`, params);
   return count;
 }

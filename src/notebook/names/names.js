@@ -29,7 +29,11 @@ import { searchFormOf } from '../text/folding';
  * The columns that follow from a name's spelling.
  * @param {string} name
  */
-export const spelt = (name) => ({ name, nameKey: nameKey(name), searchKey: searchFormOf(name) });
+export const nameColumnsOf = (name) => ({
+  name,
+  nameKey: nameKey(name),
+  searchKey: searchFormOf(name),
+});
 
 /**
  * Gives each colour in turn, the unused ones first.
@@ -68,7 +72,7 @@ export async function ensureNames(tx, kind, wanted, now) {
     if (!idOf.has(identity)) {
       const id = each.id ?? newId();
       idOf.set(identity, id);
-      created.push({ isKept: 0, createdAt: now, ...each, id, ...spelt(each.name) });
+      created.push({ isKept: 0, createdAt: now, ...each, id, ...nameColumnsOf(each.name) });
     }
     return idOf.get(identity);
   });
@@ -93,7 +97,7 @@ export async function ensureNames(tx, kind, wanted, now) {
 export async function respellNamesOf(tx, itemSeq, spellings) {
   for (const [kind, { usedIn, column, item }] of Object.entries(NAME_KINDS)) {
     for (const spelling of spellings[/** @type {NameKind} */ (kind)]) {
-      const { name, nameKey: key, searchKey } = spelt(spelling);
+      const { name, nameKey: key, searchKey } = nameColumnsOf(spelling);
       const changed = await tx(
         `UPDATE ${kind} SET name = ?, searchKey = ? WHERE nameKey = ? AND name != ?
          AND id IN (SELECT ${column} FROM ${usedIn} WHERE ${item} = ?) RETURNING id`,

@@ -1,18 +1,18 @@
-import { baselineOf, FONTS, INK, lineHeightOf, PAGE } from './page';
+import { baselineOf, FONTS, INK, lineHeightOf, A4 } from './a4';
 import { drawingOf, isPrintReady, isSoundCopy, pathAround, shownSide } from './pictures';
 import { OVERHANG } from './text/createTypesetter';
+import { toPixels, WHOLE } from '../geometry/geometry';
+import { chainMaps, inverse, ontoBox } from '../geometry/perspective';
 import { cutOut } from '../images/cutOut';
-import { toPixels, WHOLE } from '../images/geometry';
-import { inTurn, inverse, ontoBox } from '../images/perspective';
 import { sourceOf, WHITE } from '../images/renditions';
 import { readAll } from '../storage/jpegFiles';
 
-/** @import { Mark, Page } from './layout/marks' */
+/** @import { Mark, PrintedPage } from './layout/marks' */
 /** @import { Phrase } from './lettering' */
 /** @import { Picture, Words } from './printout' */
-/** @import { Box, Size } from '../images/geometry' */
+/** @import { Box, Size } from '../geometry/geometry' */
 /** @import { Source } from '../images/renditions' */
-/** @import { Side } from '../items/sides' */
+/** @import { Side } from '../pages/sides' */
 /** @import { Bitmap, Drawing, Drawn, ImageStep } from '../ports' */
 /** @typedef {ReturnType<typeof createPrintPainter>} PrintPainter */
 
@@ -30,7 +30,7 @@ const inPixels = ({ width, height }, scale) => ({
 /** @type {(image: Bitmap, box: Box) => ImageStep} */
 const drawnIn = (image, box) => ({
   image,
-  matrix: inTurn(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(box)),
+  matrix: chainMaps(inverse(ontoBox(toPixels(WHOLE, image))), ontoBox(box)),
   isMuchSmaller: false,
 });
 
@@ -128,7 +128,7 @@ export function createPrintPainter({ device: { codec, files, lettering }, painte
         .finally(strip.dispose);
     },
 
-    /** @param {Page} page */
+    /** @param {PrintedPage} page */
     async pageUri(page) {
       const scale = SCALES.preview;
       /** @type {Drawing['steps']} */
@@ -142,7 +142,7 @@ export function createPrintPainter({ device: { codec, files, lettering }, painte
               : drawnIn(await previewOf(mark, scale), box),
           );
         }
-        const drawing = { size: inPixels(PAGE, scale), background: WHITE, steps };
+        const drawing = { size: inPixels(A4, scale), background: WHITE, steps };
         return await painter.withDrawn(drawing, (drawn) => drawn.toUri(QUALITY.picture));
       } finally {
         steps.forEach((step) => 'image' in step && step.image.dispose());

@@ -1,14 +1,14 @@
 import { faultInCount, faultInTitle } from './design';
 import { deletePaper, keepPaper, numbersFor, readPaper } from './papers';
+import { shareOutgoing } from '../exchange/outgoing';
 import { LIMITS } from '../limits';
 import { NotebookError } from '../NotebookError';
-import { shareOutgoing } from '../outgoing';
 import { checkPaperAllowed } from '../subscription/plan';
 
 /** @import { Design } from './design' */
 /** @import { ListKind, Words } from './printout' */
 /** @import { Fault } from '../NotebookError' */
-/** @import { Deliver } from '../outgoing' */
+/** @import { Deliver } from '../exchange/outgoing' */
 /** @import { Watcher } from '../progress' */
 
 /** @param {Fault | null} fault */
@@ -24,11 +24,12 @@ const checkDesign = ({ title, itemIds }) =>
 
 /** @param {import('../openNotebook').Parts} parts */
 export function createPrinting(parts) {
-  const { db, device, reserve } = parts;
-  /** @type {ReturnType<typeof import('./createPress').createPress> | undefined} */
-  let press;
+  const { db, device, reservedSpace } = parts;
+  /** @type {ReturnType<typeof import('./createDocumentMaker').createDocumentMaker> | undefined} */
+  let documentMaker;
   // The PDF library is large, and most runs never need it.
-  const loadPress = () => (press ??= require('./createPress').createPress(parts));
+  const loadDocumentMaker = () =>
+    (documentMaker ??= require('./createDocumentMaker').createDocumentMaker(parts));
 
   /** @type {(design: Design, earlierId: string | null) => Promise<import('./printout').Order>} */
   async function orderFor(design, earlierId) {
@@ -45,7 +46,7 @@ export function createPrinting(parts) {
      */
     async exportPdf(order, words, share, watcher = {}) {
       refuse(faultInCount(order.itemIds.length, LIMITS.pdfItems));
-      const printed = await loadPress().print(order, words, watcher);
+      const printed = await loadDocumentMaker().print(order, words, watcher);
       return { isShared: await shareOutgoing(printed, share), lostImages: printed.lostImages };
     },
 
@@ -60,7 +61,11 @@ export function createPrinting(parts) {
     async exportPaper(design, earlierId, words, share, watcher = {}) {
       checkDesign(design);
       await db.read((sql) => checkPaperAllowed(sql, device.now(), design.itemIds.length));
-      const printed = await loadPress().print(await orderFor(design, earlierId), words, watcher);
+      const printed = await loadDocumentMaker().print(
+        await orderFor(design, earlierId),
+        words,
+        watcher,
+      );
       const { title, itemIds, numbers } = printed.printout;
 
       await shareOutgoing(printed, async (file) => {
@@ -80,10 +85,10 @@ export function createPrinting(parts) {
      */
     async previewPaper(design, earlierId, words, watcher = {}) {
       checkDesign(design);
-      return loadPress().preview(await orderFor(design, earlierId), words, watcher);
+      return loadDocumentMaker().preview(await orderFor(design, earlierId), words, watcher);
     },
 
     /** @param {string} id */
-    deletePaper: (id) => reserve.write((tx) => deletePaper(tx, id)),
+    deletePaper: (id) => reservedSpace.write((tx) => deletePaper(tx, id)),
   };
 }

@@ -1,7 +1,7 @@
 /** What the learner chooses for an exam paper, and its rules. */
 
 import { LIMITS } from '../limits';
-import { shuffled } from '../shuffled';
+import { shuffle } from '../shuffle';
 import { cleanText } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
 
@@ -66,7 +66,7 @@ export function faultInCount(count, limit = LIMITS.paperItems) {
 export const subjectsOf = (items) => [...new Set(items.map(({ subject }) => subject))];
 
 /** @type {(ids: string[], id: string, index: number) => string[]} */
-export function moved(ids, id, index) {
+export function moveTo(ids, id, index) {
   const others = ids.filter((other) => other !== id);
   return [...others.slice(0, index), id, ...others.slice(index)];
 }
@@ -76,7 +76,7 @@ export function moved(ids, id, index) {
  * @param {string[]} ids
  * @returns {string[]}
  */
-export function reordered(ids) {
-  const order = shuffled(ids, Math.random);
-  return ids.length > 1 && order.every((id, n) => id === ids[n]) ? reordered(ids) : order;
+export function shuffleOrder(ids) {
+  const order = shuffle(ids, Math.random);
+  return ids.length > 1 && order.every((id, n) => id === ids[n]) ? shuffleOrder(ids) : order;
 }

@@ -1,7 +1,7 @@
 /**
  * The port for text that a standard PDF font lacks. The system's own fonts shape and draw it.
  *
- * @import { Size } from '../images/geometry'
+ * @import { Size } from '../geometry/geometry'
  * @import { Bitmap } from '../ports'
  */
 

@@ -2,17 +2,17 @@
 
 import { imageMeta } from 'image-meta';
 
-import { HAIRLINE, INK } from './page';
+import { HAIRLINE, INK } from './a4';
+import { coversOf, toPage } from '../geometry/geometry';
 import { cutOut } from '../images/cutOut';
-import { coversOf, toPage } from '../images/geometry';
-import { asWritten, strokesBeforeReveal } from '../images/hidden';
-import { editedSize, framed, strokeSteps, WHITE } from '../images/renditions';
+import { editedSize, drawingOfCrop, strokeSteps, WHITE } from '../images/renditions';
+import { asWritten, strokesBeforeReveal } from '../pages/hidden';
 import { isWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { Picture } from './printout' */
-/** @import { Box } from '../images/geometry' */
+/** @import { Box } from '../geometry/geometry' */
 /** @import { Source } from '../images/renditions' */
-/** @import { SavedSide, Side } from '../items/sides' */
+/** @import { SavedSide, Side } from '../pages/sides' */
 /** @import { Drawing, PathStep } from '../ports' */
 
 // Past this, the pixels that no printer shows would more than double the file.
@@ -67,7 +67,7 @@ export function isSoundCopy(bytes, side) {
  */
 export function drawingOf(source, whole, { part, width, height }, scale) {
   const side = { ...whole, crop: toPage(part, whole) };
-  const drawing = framed(source, side, Math.ceil(Math.max(width, height) * scale));
+  const drawing = drawingOfCrop(source, side, Math.ceil(Math.max(width, height) * scale));
   const { size, steps } = drawing;
   const hairline = Math.max(1, (HAIRLINE * size.width) / width);
 

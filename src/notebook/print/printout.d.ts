@@ -1,11 +1,11 @@
 /** What is printed, before it is laid on pages. Both writers start from it. Lengths are in points. */
 
 import type { Design } from './design';
-import type { FontName } from './page';
+import type { FontName } from './a4';
 import type { Line } from './text/createTypesetter';
 import type { Day } from '../days';
-import type { Size, UnitRect } from '../images/geometry';
-import type { SavedSide } from '../items/sides';
+import type { Size, UnitRect } from '../geometry/geometry';
+import type { SavedSide } from '../pages/sides';
 import type { Review } from '../review/reviews';
 
 /** The printed words that the learner has not typed, in their language. */

@@ -1,7 +1,7 @@
 /** One pass over a list of items. Review, practice and marking differ only by `MODES`. */
 
 import { MISSED_UP_TO } from './schedule';
-import { shuffled } from '../shuffled';
+import { shuffle } from '../shuffle';
 
 /** @import { Rating } from './reviews' */
 /** @import { Stars } from './schedule' */
@@ -35,7 +35,10 @@ export const MODES = {
  * @template {{ mode: Mode }} T
  * @param {T} session
  */
-export const covered = (session) => ({ ...session, isRevealed: MODES[session.mode].showsAnswers });
+export const coverAnswer = (session) => ({
+  ...session,
+  isRevealed: MODES[session.mode].showsAnswers,
+});
 
 /**
  * @param {Mode} mode
@@ -44,8 +47,8 @@ export const covered = (session) => ({ ...session, isRevealed: MODES[session.mod
  * @returns {Session}
  */
 export function startSession(mode, ids, random) {
-  const itemIds = MODES[mode].isShuffled ? shuffled(ids, random) : ids;
-  return covered({ mode, itemIds, outcomes: [], canUndo: false });
+  const itemIds = MODES[mode].isShuffled ? shuffle(ids, random) : ids;
+  return coverAnswer({ mode, itemIds, outcomes: [], canUndo: false });
 }
 
 /**
@@ -63,22 +66,22 @@ export const placeOf = ({ itemIds, outcomes: { length }, canUndo }) => ({
 export const nearbyIds = (session) => Object.values(placeOf(session)).flatMap((id) => id ?? []);
 
 /** @type {(session: Session, outcome: Outcome) => Session} */
-export const advanced = (session, outcome) =>
-  covered({ ...session, outcomes: [...session.outcomes, outcome], canUndo: true });
+export const addOutcome = (session, outcome) =>
+  coverAnswer({ ...session, outcomes: [...session.outcomes, outcome], canUndo: true });
 
 /** @type {(session: Session) => Session} */
-export const undone = (session) =>
-  covered({ ...session, outcomes: session.outcomes.slice(0, -1), canUndo: false });
+export const undoOutcome = (session) =>
+  coverAnswer({ ...session, outcomes: session.outcomes.slice(0, -1), canUndo: false });
 
 /**
  * Leaves out items that turn out to have been deleted, with what became of them.
  * @type {(session: Session, itemIds: string[]) => Session}
  */
-export function without(session, itemIds) {
+export function withoutItems(session, itemIds) {
   const deleted = new Set(itemIds);
   const { previous = '', current = '' } = placeOf(session);
   return {
-    ...(deleted.has(current) ? covered(session) : session),
+    ...(deleted.has(current) ? coverAnswer(session) : session),
     itemIds: session.itemIds.filter((id) => !deleted.has(id)),
     outcomes: session.outcomes.filter(({ itemId }) => !deleted.has(itemId)),
     canUndo: session.canUndo && !deleted.has(previous),
@@ -89,11 +92,11 @@ export function without(session, itemIds) {
  * Goes on with the items that were skipped. The ratings so far stay in the summary.
  * @type {(session: Session) => Session}
  */
-export function backAtSkipped(session) {
+export function returnToSkipped(session) {
   const rated = session.outcomes.filter(({ stars }) => stars);
   const skipped = session.outcomes.filter(({ stars }) => !stars);
   const itemIds = [...rated, ...skipped].map(({ itemId }) => itemId);
-  return covered({ ...session, itemIds, outcomes: rated, canUndo: false });
+  return coverAnswer({ ...session, itemIds, outcomes: rated, canUndo: false });
 }
 
 /** @param {Session} session */

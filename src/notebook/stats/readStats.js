@@ -2,7 +2,7 @@
 
 import { lastDays } from '../days';
 import { readRows } from '../lists/rows';
-import { passing, WEAKEST_FIRST } from '../lists/search';
+import { filterClausesOf, WEAKEST_FIRST } from '../lists/search';
 import { MISSED_UP_TO } from '../review/schedule';
 
 /** @import { Day } from '../days' */
@@ -90,7 +90,7 @@ function totalsIn(scope, today) {
  * @param {Day} today
  */
 const recentItemsIn = ({ days, subjectId }, today) =>
-  passing({ subjectId, addedOrMissedSince: days ? lastDays(days, today).from : undefined });
+  filterClausesOf({ subjectId, addedOrMissedSince: days ? lastDays(days, today).from : undefined });
 
 /** @type {(sql: Sql, query: { clauses: string, params: SqlValue[] }) => Promise<boolean>} */
 const hasAny = async (sql, { clauses, params }) =>

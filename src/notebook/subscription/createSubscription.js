@@ -16,14 +16,14 @@ import { writeSettings } from '../settings/settings';
 /**
  * Keeps the stored entitlement in step with the store. The limits read only what is stored, so
  * nothing else ever waits for the store.
- * @param {Pick<Parts, 'db' | 'device' | 'reserve'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'reservedSpace'>} parts
  */
-export function createSubscription({ db, device: { billing, now }, reserve }) {
+export function createSubscription({ db, device: { billing, now }, reservedSpace }) {
   /** Counts purchases as they arrive, which outdate any answer that is still on its way. */
   let arrivals = 0;
 
   /** @param {Partial<Entitlement>} changes */
-  const store = (changes) => reserve.write((tx) => writeSettings(tx, changes));
+  const store = (changes) => reservedSpace.write((tx) => writeSettings(tx, changes));
 
   /**
    * The store hears of the delivery only once it is on the disk. If that fails or the app is killed

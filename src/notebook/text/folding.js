@@ -49,7 +49,7 @@ const MARKED = /[\p{Script=Latin}\p{Script=Greek}][\u0302-\u0305\u0307\u0308\u20
 const WORD = /[\p{Script=Latin}\p{Script=Greek}\p{M}]+/gu;
 
 /** @param {string} text */
-const decomposed = (text) =>
+const decompose = (text) =>
   foldCase(
     foldForms(foldStrayAccents(text))
       .replace(/[¼-¾\u2150-\u215E]/g, (fraction) => ` ${fraction.normalize('NFKC')}`)
@@ -70,7 +70,7 @@ const withoutMarks = (text) =>
  * @param {string} text
  */
 export function searchFormOf(text) {
-  const marked = decomposed(text);
+  const marked = decompose(text);
   return [withoutMarks(marked), ...new Set(marked.match(MARKED))].join('\n');
 }
 
@@ -80,7 +80,7 @@ export function searchFormOf(text) {
  * @returns {string[]}
  */
 export function searchWords(query) {
-  const marked = decomposed(query);
+  const marked = decompose(query);
   const symbols = (marked.match(WORD) ?? []).filter((word) => word.match(MARKED)?.[0] === word);
   return [...new Set([...(withoutMarks(marked).match(/\S+/g) ?? []), ...symbols])];
 }

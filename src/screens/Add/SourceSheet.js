@@ -4,18 +4,18 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
+import { Notice } from '../../components/controls/Notice';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/layout/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
 import { RADIUS, themedStyles, useColours } from '../../components/theme';
-import { readClipboard } from '../../device/clipboard';
-import { choosePhoto, takePhoto } from '../../device/picker';
+import { readClipboard } from '../../device/capture/clipboard';
+import { choosePhoto, takePhoto } from '../../device/capture/picker';
 import { LIMITS } from '../../notebook/limits';
 
 /** @import { IconName } from '../../components/controls/Icon' */
-/** @import { Outcome } from '../../device/sources' */
+/** @import { Outcome } from '../../device/capture/sources' */
 /** @typedef {Extract<Outcome, { type: 'image' | 'text' }> | { type: 'typing' } | { type: 'drawing' }} Content */
 /** @typedef {Exclude<Outcome, Content | { type: 'cancelled' }>} Refusal */
 /** @typedef {{ name: 'camera' | 'photos' | 'paste' | 'type' | 'pen', icon: IconName, ask: () => Promise<Outcome | Content> }} Source */

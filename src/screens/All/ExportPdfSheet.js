@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '../../components/controls/Notice';
 import { RadioRow } from '../../components/controls/RadioRow';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
 import { printedWords } from '../../components/language/printedWords';
-import { Notice } from '../../components/layout/Notice';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { GUTTER } from '../../components/theme';
-import { shareFile } from '../../device/documents';
+import { shareFile } from '../../device/exchange/documents';
 
 /** @type {import('../../notebook/print/printout').ListKind[]} */
 const KINDS = ['questions', 'answers', 'history'];

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '../../components/controls/Notice';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
-import { Notice } from '../../components/layout/Notice';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 import { GUTTER } from '../../components/theme';
-import { shareFile } from '../../device/documents';
+import { shareFile } from '../../device/exchange/documents';
 
 /** @param {{ ids: string[], onDone: (outcome: string | null) => void, onClose: () => void }} props */
 export function ExportZipSheet({ ids, onDone, onClose }) {

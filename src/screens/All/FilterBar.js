@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 
 import { FILTER_NAMES } from './filters';
 import { Chip } from '../../components/controls/Chip';
-import { FilterChip } from '../../components/controls/FilterChip';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { MoreSign } from '../../components/layout/MoreSign';
 import { useOverflow } from '../../components/layout/useOverflow';
+import { FilterChip } from '../../components/sheets/FilterChip';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /**

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ImportButton } from '../../components/backup/ImportButton';
-import { usePages } from '../../components/data/usePages';
+import { useRows } from '../../components/data/useRows';
 import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
 import { Message } from '../../components/layout/Message';
@@ -42,7 +42,7 @@ export function Results({ filtering: { filters, order, clear }, hasItems, ...sel
   const query = { ...filters, order, today: useToday() };
   return (
     <ItemList
-      {...usePages('findItems', query)}
+      {...useRows('findItems', query)}
       {...selection}
       topic={JSON.stringify(query)}
       empty={<NothingShown hasItems={hasItems} onClear={clear} />}

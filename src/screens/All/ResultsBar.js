@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
-import { ChoiceChip } from '../../components/controls/ChoiceChip';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useIsSettled } from '../../components/hooks/useIsSettled';
 import { useOpenSession } from '../../components/items/useOpenSession';
+import { ChoiceChip } from '../../components/sheets/ChoiceChip';
 import { GUTTER } from '../../components/theme';
 
 const ORDERS = /** @type {const} */ (['newest', 'due', 'weakest']);

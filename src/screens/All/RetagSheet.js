@@ -2,11 +2,11 @@ import { dequal } from 'dequal/lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useTask } from '../../components/hooks/useTask';
 import { describeError } from '../../components/language/describeError';
-import { Notice } from '../../components/layout/Notice';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
 import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';

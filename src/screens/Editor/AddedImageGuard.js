@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useNotebook } from '../../components/data/useNotebook';
 import { BackQuestion } from '../../components/sheets/BackQuestion';
-import { isErased } from '../../notebook/erasing/erasure';
-import { isFramed } from '../../notebook/images/geometry';
+import { isFramed } from '../../notebook/geometry/geometry';
+import { isErased } from '../../notebook/pages/erasure';
 
 /**
  * Back from an image that was just added takes it out again. Once it has been worked on, it asks.
- * @param {{ side: import('../../notebook/items/sides').Side }} props
+ * @param {{ side: import('../../notebook/pages/sides').Side }} props
  */
 export function AddedImageGuard({ side }) {
   const { t } = useTranslation();

@@ -12,9 +12,9 @@ import { Strokes } from '../../components/images/Strokes';
 import { useDrag } from '../../components/images/useDrag';
 import { toFrame, viewportStyle } from '../../components/images/viewport';
 import { ON_PHOTO } from '../../components/theme';
-import { Gesture, GestureDetector } from '../../device/nativeViews';
-import { overlap, toPixels, WHOLE } from '../../notebook/images/geometry';
-import { asWritten } from '../../notebook/images/hidden';
+import { Gesture, GestureDetector } from '../../device/views/nativeViews';
+import { overlap, toPixels, WHOLE } from '../../notebook/geometry/geometry';
+import { asWritten } from '../../notebook/pages/hidden';
 
 /** @import { Edit, State, Tool } from './tools/tool' */
 

@@ -12,18 +12,18 @@ import { useEdits } from './useEdits';
 import { useView } from './useView';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { ZoomButton } from '../../components/images/ZoomButton';
 import { describeError } from '../../components/language/describeError';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { GUTTER } from '../../components/theme';
-import { canRevert, reverted } from '../../notebook/images/straightening';
+import { canRevert, revertSide } from '../../notebook/pages/straightening';
 
 /** @import { Edit } from './tools/tool' */
 /** @import { ToolName } from './tools/tools' */
 /** @import { EarlierCrop } from '../../notebook/drafts/drafts' */
-/** @import { Side } from '../../notebook/items/sides' */
+/** @import { Side } from '../../notebook/pages/sides' */
 
 /** Edits a side of the draft. It waits behind the form, where typing must not redraw it. */
 export const Editor = memo(
@@ -96,7 +96,7 @@ export const Editor = memo(
           disabled={!canRevert(side)}
           onPress={() => {
             erasing.cancel();
-            change({ side: reverted(side), isA4: false, corners: null });
+            change({ side: revertSide(side), isA4: false, corners: null });
           }}
         />
         <Button

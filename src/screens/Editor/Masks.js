@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { onCanvas } from './tools/shown';
 import { boxStyle } from '../../components/images/boxStyle';
 import { ON_PHOTO } from '../../components/theme';
-import { grown, overlap } from '../../notebook/images/geometry';
+import { growBox, overlap } from '../../notebook/geometry/geometry';
 import { TAPE } from '../../notebook/images/tape';
 
 /** @import { Shown } from './tools/tool' */
 /** @import { Viewport } from '../../components/images/viewport' */
-/** @import { PixelRect } from '../../notebook/images/geometry' */
+/** @import { PixelRect } from '../../notebook/geometry/geometry' */
 
 const Tape = memo((/** @type {PixelRect & { isOpaque: boolean }} */ { isOpaque, ...rect }) => (
   <View
@@ -21,7 +21,7 @@ const Tape = memo((/** @type {PixelRect & { isOpaque: boolean }} */ { isOpaque, 
 /**
  * Masks on the canvas. They show through, but for those of `coveredIds`.
  * @param {object} props
- * @param {import('../../notebook/items/sides').Mask[]} props.masks
+ * @param {import('../../notebook/pages/sides').Mask[]} props.masks
  * @param {Set<string>} props.coveredIds
  * @param {Shown} props.shown
  * @param {Viewport} props.viewport
@@ -32,7 +32,7 @@ export const Masks = ({ masks, coveredIds, shown, viewport, window }) =>
     const isOpaque = coveredIds.has(mask.id);
     // Scaling smears ink into the next point.
     const spread = Number(isOpaque);
-    const rect = overlap(grown(onCanvas(mask, shown, viewport), spread, spread), window);
+    const rect = overlap(growBox(onCanvas(mask, shown, viewport), spread, spread), window);
     return rect && <Tape key={mask.id} isOpaque={isOpaque} {...rect} />;
   });
 

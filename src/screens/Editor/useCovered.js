@@ -6,7 +6,7 @@ const NONE = new Set();
 /**
  * In an Editor that was reached before Reveal, the masks and hidden strokes that the side came with
  * go on hiding until the learner asks. What is drawn since is no secret.
- * @param {import('../../notebook/items/sides').Side} side
+ * @param {import('../../notebook/pages/sides').Side} side
  * @param {boolean} hidesAnswer
  * @returns {Set<string>} Their ids.
  */

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 
 import { useZoom } from '../../components/images/useZoom';
-import { fit, framedSize } from '../../notebook/images/geometry';
+import { fit, framedSize } from '../../notebook/geometry/geometry';
 
 /** @import { State, Tool } from './tools/tool' */
 /** @typedef {ReturnType<typeof useView>} CanvasView */

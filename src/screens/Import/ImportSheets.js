@@ -1,20 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../components/controls/Notice';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
 import { describeTotals } from '../../components/language/amounts';
 import { formatTime } from '../../components/language/dates';
-import { Notice } from '../../components/layout/Notice';
 import { Status } from '../../components/layout/Status';
 import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { Sheet } from '../../components/sheets/Sheet';
-import { reminders } from '../../device/reminders';
+import { reminders } from '../../device/reminders/reminders';
 import { logUnexpected } from '../../notebook/NotebookError';
 
 /** @import { ReceiveZip } from '../../components/backup/useImport' */
-/** @import { IncomingFile } from '../../device/documents' */
+/** @import { IncomingFile } from '../../device/exchange/documents' */
 /** @import { Archive } from '../../notebook/backup/openArchive' */
 
 /**

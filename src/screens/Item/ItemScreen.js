@@ -7,6 +7,7 @@ import { ItemActions } from './ItemActions';
 import { PastReviews } from './PastReviews';
 import { useRescheduling } from './useRescheduling';
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
@@ -20,9 +21,8 @@ import { ItemContent } from '../../components/items/ItemContent';
 import { useCoverOnLeaving } from '../../components/items/useCoverOnLeaving';
 import { useOpenSession } from '../../components/items/useOpenSession';
 import { describeDue } from '../../components/language/dates';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { ScrollingBody } from '../../components/layout/ScrollingBody';
 import { Status } from '../../components/layout/Status';
 import { pageOf } from '../../notebook/drafts/nextOnPage';
 
@@ -67,7 +67,7 @@ export function ItemScreen({ route }) {
       }
     >
       {item && (
-        <ScrollingPage moreLabel={t('content.moreOfAnswer')}>
+        <ScrollingBody moreLabel={t('content.moreOfAnswer')}>
           {item.state === 'active' && (
             <Button
               look="main"
@@ -100,7 +100,7 @@ export function ItemScreen({ route }) {
               <ItemActions item={item} onReset={reset} onComplete={complete} />
             </>
           )}
-        </ScrollingPage>
+        </ScrollingBody>
       )}
     </Screen>
   );

@@ -8,12 +8,12 @@ import { IconButton } from '../../components/controls/IconButton';
 import { Tappable } from '../../components/controls/Tappable';
 import { useNotebook } from '../../components/data/useNotebook';
 import { MaskedImage } from '../../components/images/MaskedImage';
-import { usePageLayout } from '../../components/layout/usePageLayout';
+import { useScreenLayout } from '../../components/layout/useScreenLayout';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { GUTTER, RADIUS, themedStyles, TOUCH } from '../../components/theme';
-import { fit, framedSize } from '../../notebook/images/geometry';
+import { fit, framedSize } from '../../notebook/geometry/geometry';
 
-/** @import { Side, SideKind } from '../../notebook/items/sides' */
+/** @import { Side, SideKind } from '../../notebook/pages/sides' */
 
 // As tall as the three buttons that can stand beside it.
 const PREVIEW_HEIGHT = 132;
@@ -28,7 +28,7 @@ export function ImageStrip({ kind, sides }) {
   const navigation = useNavigation();
   const notebook = useNotebook();
   const [toRemove, setToRemove] = useState(/** @type {Side | null} */ (null));
-  const { bodyWidth } = usePageLayout();
+  const { bodyWidth } = useScreenLayout();
   const room = { width: bodyWidth - 2 * GUTTER - TOUCH - 8, height: PREVIEW_HEIGHT };
   const add = {
     icon: /** @type {const} */ ('camera-plus-outline'),

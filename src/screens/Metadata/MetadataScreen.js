@@ -6,13 +6,13 @@ import { NothingHidden } from './NothingHidden';
 import { SaveButtons } from './SaveButtons';
 import { useMetadataForm } from './useMetadataForm';
 import { Button } from '../../components/controls/Button';
-import { Field } from '../../components/controls/Field';
 import { useNotebook } from '../../components/data/useNotebook';
 import { hasFirstSide } from '../../components/drafts/captureRoutes';
 import { DiscardGuard } from '../../components/drafts/DiscardGuard';
 import { useDraft } from '../../components/drafts/useDraft';
+import { Field } from '../../components/layout/Field';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { ScrollingBody } from '../../components/layout/ScrollingBody';
 import { ManyNamesField, OneNameField } from '../../components/names/NameFields';
 import { useOfferedNames } from '../../components/names/useOfferedNames';
 import { useSubjectChange } from '../../components/names/useSubjectChange';
@@ -74,7 +74,7 @@ export function MetadataScreen() {
       isLocked={isSaving}
       footer={<SaveButtons draft={draft} warning={warning} submit={submit} />}
     >
-      <ScrollingPage isDense>
+      <ScrollingBody isDense>
         {isTyped && questionText}
         <ImageStrip kind="question" sides={draft.sides} />
         <NothingHidden draft={draft} onTypeAnswer={() => focus('answerText')} />
@@ -121,7 +121,7 @@ export function MetadataScreen() {
         {!hidesAnswer && (
           <Field multiline hint={t('form.hiddenUntilReveal')} {...textField('note')} />
         )}
-      </ScrollingPage>
+      </ScrollingBody>
       <DiscardGuard draft={draft} staysInDraft={hasFirstSide(draft)} />
     </Screen>
   );

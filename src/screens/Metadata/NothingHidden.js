@@ -6,7 +6,7 @@ import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { pageOf } from '../../notebook/drafts/nextOnPage';
-import { hidesAnything } from '../../notebook/images/hidden';
+import { hidesAnything } from '../../notebook/pages/hidden';
 import { cleanText } from '../../notebook/text/cleaning';
 
 /**

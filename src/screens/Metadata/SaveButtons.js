@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { firstEditorOf, leaveDraft, leaveForToday } from '../../components/drafts/captureRoutes';
 import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/layout/Notice';
 import { usePaywall } from '../../components/subscription/usePaywall';
 import { pageOf } from '../../notebook/drafts/nextOnPage';
 

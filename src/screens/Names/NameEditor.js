@@ -6,7 +6,7 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { ChoiceSheet } from '../../components/sheets/ChoiceSheet';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
-/** @import { ListedName } from '../../notebook/names/editNames' */
+/** @import { ListedName } from '../../notebook/names/nameQueries' */
 /** @typedef {{ at: 'form' | 'choosing' | 'moving' | 'deleting' } | { at: 'merging', into: ListedName }} Step */
 
 /**

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { ColourChoice } from './ColourChoice';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
-import { Field } from '../../components/controls/Field';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useTask } from '../../components/hooks/useTask';
+import { Field } from '../../components/layout/Field';
 import { Sheet } from '../../components/sheets/Sheet';
-import { validName } from '../../notebook/names/editNames';
+import { validName } from '../../notebook/names/nameQueries';
 import { nameKey } from '../../notebook/text/cleaning';
 
-/** @import { ListedName } from '../../notebook/names/editNames' */
+/** @import { ListedName } from '../../notebook/names/nameQueries' */
 
 /**
  * The form for one name.
@@ -40,9 +40,9 @@ export function NameSheet({ kind, old, others, onMerge, onDelete, onClose }) {
 
   async function save() {
     const key = nameKey(validName(kind, name));
-    const namesake = old && others.find((other) => nameKey(other.name) === key);
-    if (namesake) {
-      return onMerge(namesake);
+    const sameName = old && others.find((other) => nameKey(other.name) === key);
+    if (sameName) {
+      return onMerge(sameName);
     }
     const own = isContent ? { subjectId } : kind === 'subjects' && colour ? { colour } : {};
     await notebook.saveName(kind, { name, ...own }, old);

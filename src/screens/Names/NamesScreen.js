@@ -10,7 +10,7 @@ import { List } from '../../components/layout/List';
 import { Message } from '../../components/layout/Message';
 import { Screen } from '../../components/layout/Screen';
 
-/** @import { ListedName } from '../../notebook/names/editNames' */
+/** @import { ListedName } from '../../notebook/names/nameQueries' */
 
 /**
  * The subjects, learning contents, reasons or tags, with how many items use each.

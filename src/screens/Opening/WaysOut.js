@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { OfferZipContext } from '../../components/backup/useImport';
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { useTask } from '../../components/hooks/useTask';
 import { describeError } from '../../components/language/describeError';
 import { Message } from '../../components/layout/Message';
-import { Notice } from '../../components/layout/Notice';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { pickZip } from '../../device/documents';
-import { exchange } from '../../device/exchange';
+import { pickZip } from '../../device/exchange/documents';
+import { exchange } from '../../device/exchange/exchange';
 import { inspectArchive } from '../../notebook/backup/createArchives';
 import { isStorageFull } from '../../notebook/NotebookError';
 
-/** @import { IncomingFile } from '../../device/documents' */
+/** @import { IncomingFile } from '../../device/exchange/documents' */
 
 /**
  * Says why the notebook will not open, and offers to set it aside for a backup or a new one.

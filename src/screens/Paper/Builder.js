@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BuilderFooter } from './BuilderFooter';
 import { Choices } from './Choices';
 import { MarkRow } from './MarkRow';
-import { Pages } from './Pages';
+import { PrintPreview } from './PrintPreview';
 import { Questions } from './Questions';
 import { useDesign } from './useDesign';
 import { usePaperExport } from './usePaperExport';
@@ -71,7 +71,7 @@ export function Builder({ first, pastId }) {
       }
       footer={isLoaded && <BuilderFooter {...{ designing, preview, exporting }} />}
     >
-      {preview.pages && <Pages pages={preview.pages} format={design.format} />}
+      {preview.pages && <PrintPreview pages={preview.pages} format={design.format} />}
       {isLoaded && !preview.pages && (
         <Questions designing={designing} numbers={numbers}>
           {paperId && <MarkRow paperId={paperId} />}

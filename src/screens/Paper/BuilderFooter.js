@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { Text } from '../../components/controls/Text';
-import { Notice } from '../../components/layout/Notice';
 import { Status } from '../../components/layout/Status';
 import { usePlan } from '../../components/subscription/usePlan';
 

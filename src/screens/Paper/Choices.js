@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Field } from '../../components/controls/Field';
 import { Segments } from '../../components/controls/Segments';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { Text } from '../../components/controls/Text';
 import { describeError } from '../../components/language/describeError';
 import { printedWords } from '../../components/language/printedWords';
+import { Field } from '../../components/layout/Field';
 import { GUTTER, themedStyles } from '../../components/theme';
 import { faultInTitle, FORMATS, subjectsOf, WORKING_SPACES } from '../../notebook/print/design';
 

@@ -8,7 +8,7 @@ import { Text } from '../../components/controls/Text';
 import { RowImage } from '../../components/items/RowImage';
 import { SubjectLabel } from '../../components/items/SubjectLabel';
 import { GUTTER, themedStyles, TOUCH } from '../../components/theme';
-import { DragHandle } from '../../device/SortableList';
+import { DragHandle } from '../../device/views/SortableList';
 
 /** @import { Row } from '../../notebook/lists/rows' */
 
@@ -102,7 +102,7 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     borderBottomWidth: 1,
     borderColor: colours.rule,
-    backgroundColor: colours.page,
+    backgroundColor: colours.screen,
   },
   lifted: { backgroundColor: colours.tint },
   margin: { width: TOUCH + 1, borderEndWidth: 1, borderColor: colours.margin },

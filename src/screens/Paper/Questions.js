@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { ImagesNearContext, QuestionRow } from './QuestionRow';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
+import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { useIsSettled } from '../../components/hooks/useIsSettled';
-import { useAnnouncement } from '../../components/layout/useAnnouncement';
 import { GUTTER, themedStyles } from '../../components/theme';
-import { SortableList } from '../../device/SortableList';
+import { SortableList } from '../../device/views/SortableList';
 
 /** @import { Row } from '../../notebook/lists/rows' */
 

@@ -2,8 +2,8 @@ import { dequal } from 'dequal/lite';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useRead } from '../../components/data/useRead';
-import { pageOfAll } from '../../notebook/lists/rows';
-import { moved, reordered } from '../../notebook/print/design';
+import { rangeOfAll } from '../../notebook/lists/rows';
+import { moveTo, shuffleOrder } from '../../notebook/print/design';
 
 /** @import { Design } from '../../notebook/print/design' */
 /** @typedef {ReturnType<typeof useDesign>} Designing */
@@ -20,7 +20,7 @@ export function useDesign(first) {
     /** @type {{ id: string, index: number } | null} */ (null),
   );
 
-  const allRows = useRead('readRowsOf', allIds, pageOfAll(allIds));
+  const allRows = useRead('readRowsOf', allIds, rangeOfAll(allIds));
   const rows = useMemo(() => {
     const rowOf = new Map(allRows?.map((row) => [row.id, row]));
     return chosen.itemIds.flatMap((id) => rowOf.get(id) ?? []);
@@ -34,7 +34,7 @@ export function useDesign(first) {
   }, []);
   const move = useCallback(
     (/** @type {string} */ id, /** @type {number} */ index) =>
-      reorder((ids) => moved(ids, id, index)),
+      reorder((ids) => moveTo(ids, id, index)),
     [reorder],
   );
   const remove = useCallback(
@@ -54,7 +54,7 @@ export function useDesign(first) {
     change: (changes) => setChosen((design) => ({ ...design, ...changes })),
     /** @param {string[]} ids */
     arrange: (ids) => reorder(() => ids),
-    shuffle: () => reorder(reordered),
+    shuffle: () => reorder(shuffleOrder),
     move,
     remove,
     undoRemoval: removed && (() => move(removed.id, removed.index)),

@@ -5,7 +5,7 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { useLongTask } from '../../components/hooks/useLongTask';
 import { printedWords } from '../../components/language/printedWords';
 import { usePaywall } from '../../components/subscription/usePaywall';
-import { shareFile } from '../../device/documents';
+import { shareFile } from '../../device/exchange/documents';
 
 /** @typedef {ReturnType<typeof usePaperExport>} PaperExport */
 

@@ -6,11 +6,11 @@ import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import { Comparison } from './Comparison';
 import { useOffer } from './useOffer';
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollingPage } from '../../components/layout/ScrollingPage';
+import { ScrollingBody } from '../../components/layout/ScrollingBody';
 import { Status } from '../../components/layout/Status';
 import { usePlan } from '../../components/subscription/usePlan';
 import { useStoreTask } from '../../components/subscription/useStoreTask';
@@ -91,7 +91,7 @@ export function PaywallScreen({ route }) {
 
   return (
     <Screen shape="figure" title={t('subscription.premium')} footer={footer}>
-      <ScrollingPage>
+      <ScrollingBody>
         <Text>
           {status === 'unconfirmed'
             ? t('subscription.unconfirmedDetail')
@@ -116,7 +116,7 @@ export function PaywallScreen({ route }) {
             onPress={() => task.run(() => Linking.openURL(PRODUCT.privacyUrl).then(() => {}))}
           />
         </View>
-      </ScrollingPage>
+      </ScrollingBody>
     </Screen>
   );
 }

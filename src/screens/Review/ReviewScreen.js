@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Controls } from './Controls';
-import { Pages } from './Pages';
+import { ItemPanes } from './ItemPanes';
 import { Progress } from './Progress';
 import { Summary } from './Summary';
 import { usePad } from './usePad';
 import { useSession } from './useSession';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/controls/Notice';
 import { EditButton } from '../../components/drafts/EditButton';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { MODES, summaryOf } from '../../notebook/review/session';
 
@@ -83,7 +83,7 @@ export function ReviewScreen({ route: { params } }) {
       }
     >
       {!isOver && <Progress session={session} />}
-      <Pages
+      <ItemPanes
         session={session}
         items={items}
         pad={pad}
@@ -91,7 +91,7 @@ export function ReviewScreen({ route: { params } }) {
         onAddAnswer={actions.stayRevealed}
       >
         {summary && <Summary {...{ mode, itemIds, summary }} onDeleted={actions.leaveOut} />}
-      </Pages>
+      </ItemPanes>
     </Screen>
   );
 }

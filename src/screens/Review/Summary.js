@@ -5,8 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { Tally } from './Tally';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
-import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
+import { useRows } from '../../components/data/useRows';
 import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
 import { describeDay } from '../../components/language/dates';
@@ -46,7 +46,7 @@ export function Summary({
   const { t } = useTranslation();
   const styles = useStyles();
   const outlook = useOutlook();
-  const { rows, loadMore } = usePages('readRowsOf', [...missed.keys()]);
+  const { rows, loadMore } = useRows('readRowsOf', [...missed.keys()]);
   const deletedIds = useRead('readDeletedIds', itemIds);
   useEffect(() => {
     if (deletedIds?.length) {
@@ -102,7 +102,7 @@ export function Summary({
 }
 
 const useStyles = themedStyles((colours) => ({
-  figures: { gap: 16, padding: GUTTER, backgroundColor: colours.page },
+  figures: { gap: 16, padding: GUTTER, backgroundColor: colours.screen },
   headline: { alignItems: 'center', gap: 4 },
   centred: { textAlign: 'center' },
 }));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Bar } from '../../components/controls/Bar';
 import { Text } from '../../components/controls/Text';
 import { StarRow } from '../../components/items/StarRow';
-import { Bar } from '../../components/layout/Bar';
 import { MISSED_UP_TO, STARS } from '../../notebook/review/schedule';
 
 /**

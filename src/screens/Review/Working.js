@@ -7,14 +7,14 @@ import { StrokeLine } from '../../components/images/Strokes';
 import { useDrag } from '../../components/images/useDrag';
 import { MARGIN_WIDTH } from '../../components/items/RuledRow';
 import { themedStyles, useColours } from '../../components/theme';
-import { GestureDetector, Path, Svg } from '../../device/nativeViews';
-import { clamp, WHOLE } from '../../notebook/images/geometry';
-import { ontoBox } from '../../notebook/images/perspective';
-import { flattened, pointsOf } from '../../notebook/images/strokes';
+import { GestureDetector, Path, Svg } from '../../device/views/nativeViews';
+import { clamp, WHOLE } from '../../notebook/geometry/geometry';
+import { ontoBox } from '../../notebook/geometry/perspective';
+import { flattenPoints, pointsOf } from '../../notebook/geometry/strokes';
 import { newId } from '../../notebook/storage/newId';
 
-/** @import { Point, Size } from '../../notebook/images/geometry' */
-/** @import { Stroke } from '../../notebook/images/strokes' */
+/** @import { Point, Size } from '../../notebook/geometry/geometry' */
+/** @import { Stroke } from '../../notebook/geometry/strokes' */
 
 const RULE_GAP = 36;
 const PEN = { colour: '', width: 2.5, isHighlighter: false, isHidden: false };
@@ -59,10 +59,10 @@ export function Working({ size, strokes, onChange }) {
     name: 'pad',
     viewport: { scale, x: 0, y: 0 },
     start(from) {
-      let stroke = { ...PEN, id: newId(), points: flattened([onSheet(from)]) };
+      let stroke = { ...PEN, id: newId(), points: flattenPoints([onSheet(from)]) };
       /** @param {Point} to */
       const moveTo = (to) =>
-        (stroke = { ...stroke, points: [...stroke.points, ...flattened([onSheet(to)])] });
+        (stroke = { ...stroke, points: [...stroke.points, ...flattenPoints([onSheet(to)])] });
       return { moveTo };
     },
     commit: (/** @type {Stroke} */ stroke) => onChange([...strokes, stroke]),

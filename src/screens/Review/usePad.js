@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** @import { Stroke } from '../../notebook/images/strokes' */
+/** @import { Stroke } from '../../notebook/geometry/strokes' */
 /** @typedef {ReturnType<typeof usePad>} Pad */
 
 /** @type {Stroke[]} */

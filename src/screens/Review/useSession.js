@@ -6,15 +6,15 @@ import { useTask } from '../../components/hooks/useTask';
 import { useCoverOnLeaving } from '../../components/items/useCoverOnLeaving';
 import { faultOf } from '../../notebook/NotebookError';
 import {
-  advanced,
-  backAtSkipped,
-  covered,
+  addOutcome,
+  returnToSkipped,
+  coverAnswer,
   MODES,
   nearbyIds,
   placeOf,
   startSession,
-  undone,
-  without,
+  undoOutcome,
+  withoutItems,
 } from '../../notebook/review/session';
 
 /** @import { Stars } from '../../notebook/review/schedule' */
@@ -31,7 +31,7 @@ export function useSession(first, paperId) {
   const notebook = useNotebook();
   const [session, setSession] = useState(first);
   const task = useTask([session.outcomes.length, session.isRevealed]);
-  const stayRevealed = useCoverOnLeaving(() => setSession(covered));
+  const stayRevealed = useCoverOnLeaving(() => setSession(coverAnswer));
 
   const place = placeOf(session);
   const nearby = useRead('readEachItem', nearbyIds(session));
@@ -40,7 +40,7 @@ export function useSession(first, paperId) {
 
   const deletedIds = nearbyIds(session).filter((id) => itemWith(id) === null);
   if (deletedIds.length > 0) {
-    setSession(without(session, deletedIds));
+    setSession(withoutItems(session, deletedIds));
   }
 
   const { run } = task;
@@ -53,7 +53,7 @@ export function useSession(first, paperId) {
           const record = (given) =>
             paperId ? notebook.markQuestion(paperId, itemId, given) : notebook.rate(itemId, given);
           const rating = stars && MODES[session.mode].isRecorded ? await record(stars) : undefined;
-          setSession(advanced(session, { itemId, stars, rating }));
+          setSession(addOutcome(session, { itemId, stars, rating }));
         }
       }),
     [run, notebook, session, paperId],
@@ -71,10 +71,10 @@ export function useSession(first, paperId) {
 
     stayRevealed,
     leaveOut: useCallback(
-      (/** @type {string[]} */ ids) => setSession((current) => without(current, ids)),
+      (/** @type {string[]} */ ids) => setSession((current) => withoutItems(current, ids)),
       [],
     ),
-    resumeSkipped: () => setSession(backAtSkipped),
+    resumeSkipped: () => setSession(returnToSkipped),
     reveal: () => setSession({ ...session, isRevealed: true }),
     rate: moveOn,
     skip: () => moveOn(undefined),
@@ -89,7 +89,7 @@ export function useSession(first, paperId) {
             throw error;
           });
         }
-        setSession(undone(session));
+        setSession(undoOutcome(session));
       }),
     /** @param {string[]} ids */
     practise: (ids) => setSession(startSession('practice', ids, Math.random)),

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/controls/Notice';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useMessage } from '../../components/hooks/useMessage';
 import { describeTotals } from '../../components/language/amounts';
-import { Notice } from '../../components/layout/Notice';
 import { Status } from '../../components/layout/Status';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 

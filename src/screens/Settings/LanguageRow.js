@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useTask } from '../../components/hooks/useTask';
 import { LANGUAGES } from '../../components/language/i18n';
-import { Notice } from '../../components/layout/Notice';
 import { ChoiceSheet } from '../../components/sheets/ChoiceSheet';
 
 /** @param {{ language: import('../../components/language/i18n').Language | null }} props */

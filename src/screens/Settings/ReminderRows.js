@@ -2,13 +2,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/controls/Notice';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useUpkeep } from '../../components/data/useUpkeep';
 import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/layout/Notice';
-import { reminders } from '../../device/reminders';
-import { openTimeDialog, TimeInput } from '../../device/timePicker';
+import { reminders } from '../../device/reminders/reminders';
+import { openTimeDialog, TimeInput } from '../../device/reminders/timePicker';
 
 /** @param {{ settings: import('../../notebook/settings/settings').Settings }} props */
 export function ReminderRows({ settings: { reminderOn, reminderTime } }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/controls/Icon';
 import { ListRow } from '../../components/controls/ListRow';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
-import { Notice } from '../../components/layout/Notice';
 import { usePlan } from '../../components/subscription/usePlan';
 import { useStoreTask } from '../../components/subscription/useStoreTask';
 import { FREE } from '../../notebook/subscription/plan';

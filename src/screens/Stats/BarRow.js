@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Bar } from '../../components/controls/Bar';
 import { Text } from '../../components/controls/Text';
 import { RuledRow } from '../../components/items/RuledRow';
 import { Swatch } from '../../components/items/SubjectLabel';
-import { Bar } from '../../components/layout/Bar';
 
 /**
  * A name and its figure, over a bar.

@@ -7,7 +7,7 @@ import { useToday } from '../../components/data/useToday';
 import { Swatch } from '../../components/items/SubjectLabel';
 import { describeDay } from '../../components/language/dates';
 import { GUTTER, themedStyles, useColours } from '../../components/theme';
-import { Path, Svg } from '../../device/nativeViews';
+import { Path, Svg } from '../../device/views/nativeViews';
 import { daysBetween, lastDays } from '../../notebook/days';
 import { MISSED_UP_TO } from '../../notebook/review/schedule';
 

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FilterChip } from '../../components/controls/FilterChip';
 import { Segments } from '../../components/controls/Segments';
 import { useRead } from '../../components/data/useRead';
+import { FilterChip } from '../../components/sheets/FilterChip';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /** @import { Scope } from '../../notebook/stats/readStats' */

@@ -6,13 +6,13 @@ import { ScrollView } from 'react-native';
 import { Findings } from './Findings';
 import { ScopeBar } from './ScopeBar';
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
 import { useOpenPaper } from '../../components/items/useOpenPaper';
 import { Message } from '../../components/layout/Message';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SettingsButton } from '../../components/layout/SettingsButton';
 

@@ -5,12 +5,12 @@ import { BackupProgress } from '../../components/backup/BackupProgress';
 import { useBackup } from '../../components/backup/useBackup';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
+import { Notice } from '../../components/controls/Notice';
 import { Text } from '../../components/controls/Text';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
-import { Notice } from '../../components/layout/Notice';
 import { GUTTER, themedStyles } from '../../components/theme';
 
 /** One quiet line, when there is work worth losing and no recent backup. */

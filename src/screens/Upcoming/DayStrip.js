@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { formatDay } from '../../components/language/dates';
-import { usePageLayout } from '../../components/layout/usePageLayout';
+import { useScreenLayout } from '../../components/layout/useScreenLayout';
 import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
 
 /** @import { Day } from '../../notebook/days' */
@@ -60,7 +60,7 @@ export function DayStrip({ days, selected, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
-  const { bodyWidth } = usePageLayout();
+  const { bodyWidth } = useScreenLayout();
   const [length, setLength] = useState(0);
 
   // The cells are about equally wide, at any text size.
@@ -103,7 +103,7 @@ const useStyles = themedStyles((colours) => ({
     padding: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
-    borderColor: colours.page,
+    borderColor: colours.screen,
   },
   selected: { borderColor: colours.accent, backgroundColor: colours.tint },
   count: { minWidth: 24, paddingHorizontal: 4, textAlign: 'center' },

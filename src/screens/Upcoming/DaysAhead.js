@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayStrip } from './DayStrip';
-import { usePages } from '../../components/data/usePages';
 import { useRead } from '../../components/data/useRead';
+import { useRows } from '../../components/data/useRows';
 import { useToday } from '../../components/data/useToday';
 import { ItemList } from '../../components/items/ItemList';
 import { formatDay, nameDay } from '../../components/language/dates';
@@ -17,7 +17,7 @@ export function DaysAhead() {
   const days = useRead('readUpcomingCounts', today);
   // The picked day leaves the strip when the date moves on.
   const day = picked > today && days?.some((each) => each.day === picked) ? picked : today;
-  const pages = usePages('readDueOn', day, today);
+  const pages = useRows('readDueOn', day, today);
 
   return (
     days && (

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePages } from '../../components/data/usePages';
+import { useRows } from '../../components/data/useRows';
 import { useToday } from '../../components/data/useToday';
 import { ItemRow } from '../../components/items/ItemRow';
 import { RuledList } from '../../components/items/RuledList';
@@ -26,7 +26,7 @@ export function History() {
   const { t } = useTranslation();
   const today = useToday();
   const open = useOpenItem();
-  const { rows, loadMore } = usePages('readHistory');
+  const { rows, loadMore } = useRows('readHistory');
   const entries = useMemo(() => rows && withHeadings(rows), [rows]);
 
   return (

@@ -2,7 +2,7 @@
 
 import { Platform } from 'react-native';
 
-import { createSandboxStore } from '../../../src/device/sandboxStore.web';
+import { createSandboxStore } from '../../../src/device/billing/sandboxStore.web';
 import { phone } from '../phone';
 
 let running;

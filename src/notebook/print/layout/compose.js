@@ -1,4 +1,4 @@
-import { answerTo, historyOf, questionOf, written } from './contents';
+import { answerTo, historyOf, questionOf, textContent } from './contents';
 import { createBlockMaker, NAME_LINE } from './createBlockMaker';
 import { dayOf } from '../../days';
 import { readItems } from '../../items/readItems';
@@ -6,8 +6,8 @@ import { NotebookError } from '../../NotebookError';
 import { progressOf } from '../../progress';
 import { readReviewsOf } from '../../review/reviews';
 import { batchesOf, groupedBy, LIST, list } from '../../storage/statements';
+import { BODY, indentFor } from '../a4';
 import { cleanTitle, subjectsOf } from '../design';
-import { BODY, indentFor } from '../page';
 
 /** @import { Content } from './contents' */
 /** @import { Block, ListKind, Order, Printout, Section, Words } from '../printout' */
@@ -36,7 +36,7 @@ const RULED_LINES = { none: 0, some: 4, plenty: 10 };
 /** @type {Record<ListKind, Outline['contentsOf']>} */
 const LISTS = {
   questions: questionOf,
-  answers: (item, words) => [...written(item.questionText), ...answerTo(item, words)],
+  answers: (item, words) => [...textContent(item.questionText), ...answerTo(item, words)],
   history: (item, words, reviews) => [...questionOf(item), ...historyOf(reviews, words)],
 };
 

@@ -1,8 +1,8 @@
 import { printedSizes } from './printedSizes';
-import { BODY, FONTS, GAPS, lineHeightOf, RULING } from '../page';
+import { BODY, FONTS, GAPS, lineHeightOf, RULING } from '../a4';
 
 /** @import { Content } from './contents' */
-/** @import { FontName } from '../page' */
+/** @import { FontName } from '../a4' */
 /** @import { Block, Words } from '../printout' */
 /** @import { Typesetter } from '../text/createTypesetter' */
 

@@ -1,10 +1,10 @@
 /** What a page is made of once it is laid out. Each mark has its box, in points. */
 
-import { HAIRLINE, lineHeightOf } from '../page';
+import { HAIRLINE, lineHeightOf } from '../a4';
 
 /** @import { Picture } from '../printout' */
 /** @import { Line, Run } from '../text/createTypesetter' */
-/** @import { Box, Point } from '../../images/geometry' */
+/** @import { Box, Point } from '../../geometry/geometry' */
 
 /**
  * @typedef {Box & (
@@ -12,7 +12,7 @@ import { HAIRLINE, lineHeightOf } from '../page';
  * )} Mark
  */
 
-/** @typedef {Mark[]} Page */
+/** @typedef {Mark[]} PrintedPage */
 
 /** @type {(line: Line, at: Point) => Mark[]} */
 export const textMarks = ({ runs }, { x, y }) =>

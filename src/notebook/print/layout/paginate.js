@@ -1,11 +1,11 @@
+import { createBandCutter } from './createBandCutter';
 import { heightOf } from './createBlockMaker';
 import { ruleMark, textMarks } from './marks';
-import { createRowCutter } from './rows';
+import { BODY, FONTS, FOOTER, HEADER, INK, MARGIN, A4 } from '../a4';
 import { subjectsOf } from '../design';
-import { BODY, FONTS, FOOTER, HEADER, INK, MARGIN, PAGE } from '../page';
 
-/** @import { Mark, Page } from './marks' */
-/** @import { Row } from './rows' */
+/** @import { Mark, PrintedPage } from './marks' */
+/** @import { Band } from './createBandCutter' */
 /** @import { Entry, Printout } from '../printout' */
 /** @import { Typesetter } from '../text/createTypesetter' */
 
@@ -34,28 +34,28 @@ function frameOf(typesetter, texts) {
     ...textMarks(date, { x: right - date.width, y: MARGIN }),
     ruleMark(BODY.x, right, MARGIN + HEADER.height, INK.rule),
     ...textMarks(number, {
-      x: (PAGE.width - number.width) / 2,
-      y: PAGE.height - MARGIN - FOOTER.height,
+      x: (A4.width - number.width) / 2,
+      y: A4.height - MARGIN - FOOTER.height,
     }),
   ];
 }
 
 /**
  * The stretches of an entry that stay together: all of it, unless it is taller than a page.
- * @param {Row[]} rows
+ * @param {Band[]} bands
  */
-function stretchesOf(rows) {
-  if (heightOf(rows) - rows[0].gap <= BODY.h) {
-    return [rows];
+function stretchesOf(bands) {
+  if (heightOf(bands) - bands[0].gap <= BODY.h) {
+    return [bands];
   }
-  /** @type {Row[][]} */
+  /** @type {Band[][]} */
   const stretches = [];
-  let last = /** @type {Row[]} */ ([]);
-  for (const row of rows) {
-    if (!last.at(-1)?.leadsOn || heightOf([...last, row]) - last[0].gap > BODY.h) {
+  let last = /** @type {Band[]} */ ([]);
+  for (const band of bands) {
+    if (!last.at(-1)?.leadsOn || heightOf([...last, band]) - last[0].gap > BODY.h) {
       stretches.push((last = []));
     }
-    last.push(row);
+    last.push(band);
   }
   return stretches;
 }
@@ -64,20 +64,20 @@ function stretchesOf(rows) {
  * Lays a printout on pages.
  * @param {Printout} printout
  * @param {Typesetter} typesetter
- * @returns {Page[]}
+ * @returns {PrintedPage[]}
  */
 export function paginate(printout, typesetter) {
-  const rowsOf = createRowCutter(printout, typesetter);
+  const bandsOf = createBandCutter(printout, typesetter);
   /** @type {{ marks: Mark[], entries: Entry[], used: number }[]} */
   const pages = [];
 
-  /** @type {(rows: Row[], entry: Entry, startsPage: boolean) => void} */
-  function place(rows, entry, startsPage) {
+  /** @type {(bands: Band[], entry: Entry, startsPage: boolean) => void} */
+  function place(bands, entry, startsPage) {
     let page = pages.at(-1);
-    if (!page || startsPage || page.used + heightOf(rows) > BODY.h) {
-      pages.push((page = { marks: [], entries: [], used: -rows[0].gap }));
+    if (!page || startsPage || page.used + heightOf(bands) > BODY.h) {
+      pages.push((page = { marks: [], entries: [], used: -bands[0].gap }));
     }
-    for (const { gap, height, marks } of rows) {
+    for (const { gap, height, marks } of bands) {
       const top = BODY.y + page.used + gap;
       page.marks.push(...marks.map((mark) => ({ ...mark, y: top + mark.y })));
       page.used += gap + height;
@@ -87,8 +87,8 @@ export function paginate(printout, typesetter) {
 
   for (const section of printout.sections) {
     section.entries.forEach((entry, index) =>
-      stretchesOf(rowsOf(section, entry)).forEach((rows, n) =>
-        place(rows, entry, section.startsPage && index === 0 && n === 0),
+      stretchesOf(bandsOf(section, entry)).forEach((bands, n) =>
+        place(bands, entry, section.startsPage && index === 0 && n === 0),
       ),
     );
   }

@@ -1,8 +1,8 @@
-import { fit, framedSize, pageSize, WHOLE } from '../../images/geometry';
+import { fit, framedSize, pageSize, WHOLE } from '../../geometry/geometry';
 import { editedSize } from '../../images/renditions';
-import { PAGE } from '../page';
+import { A4 } from '../a4';
 
-/** @import { Framing, Size, UnitRect } from '../../images/geometry' */
+/** @import { Framing, Size, UnitRect } from '../../geometry/geometry' */
 
 // A small image is seldom a whole page, and would only blur.
 const FEWEST_DPI = 100;
@@ -23,7 +23,7 @@ function naturalSize(framing, widest) {
   const page = pageSize(framing);
   const crop = framedSize(framing);
   const share = crop.width / (framing.turns % 2 === 0 ? page.width : page.height);
-  const width = Math.min(share * PAGE.width, (editedSize(framing).width * 72) / FEWEST_DPI, widest);
+  const width = Math.min(share * A4.width, (editedSize(framing).width * 72) / FEWEST_DPI, widest);
   return { width, height: (width * crop.height) / crop.width };
 }
 

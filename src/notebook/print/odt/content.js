@@ -1,10 +1,10 @@
 /** The text of an ODT. Its office suite numbers the questions and breaks the lines and pages. */
 
-import { spelledOut } from './spelledOut';
+import { inlineTextOf } from './inlineTextOf';
 import { FRAME_STYLE, HANGING, LIST_STYLE, STYLE_NAMES } from './styles';
 import { element, length, officeRoot } from './xml';
+import { BODY, GAPS } from '../a4';
 import { heightOf } from '../layout/createBlockMaker';
-import { BODY, GAPS } from '../page';
 import { paragraphsOf } from '../text/paragraphs';
 
 /** @import { Attributes, Child, Markup } from './xml' */
@@ -20,7 +20,7 @@ const KEPT = { 'fo:keep-together': 'always' };
 const LEADS_ON = { 'fo:keep-with-next': 'always' };
 
 /** @type {(paragraph: Paragraph, differences: Attributes | false) => Paragraph} */
-const changed = (paragraph, differences) => ({
+const withDifferences = (paragraph, differences) => ({
   ...paragraph,
   differences: { ...paragraph.differences, ...differences },
 });
@@ -78,13 +78,13 @@ export function contentOf({ sections, words }, pathOf) {
       return paragraphsOf(block.text).map(({ text, isRightToLeft }) => ({
         style: STYLE_NAMES[block.font],
         differences: isRightToLeft ? { ...RIGHT_TO_LEFT, ...alignment } : {},
-        children: spelledOut(text),
+        children: inlineTextOf(text),
       }));
     }
     const children =
       block.type === 'picture'
         ? [frameOf(block.picture, pathOf(block.picture))]
-        : spelledOut(block.type === 'nameLine' ? `${words.name} \t\t${words.date} \t` : '\t');
+        : inlineTextOf(block.type === 'nameLine' ? `${words.name} \t\t${words.date} \t` : '\t');
     return [{ style: STYLE_NAMES[block.type], children }];
   }
 
@@ -92,7 +92,7 @@ export function contentOf({ sections, words }, pathOf) {
   function listItemOf({ number, blocks }, below, lastNumber) {
     const fitsPage = heightOf([...below, ...blocks]) <= BODY.h;
     const paragraphs = blocks.flatMap(paragraphsIn).map((paragraph, n, all) =>
-      changed(paragraph, {
+      withDifferences(paragraph, {
         ...(n === 0 && { 'fo:margin-top': length(GAPS.question) }),
         ...(fitsPage && KEPT),
         ...(fitsPage && n < all.length - 1 && LEADS_ON),
@@ -108,7 +108,9 @@ export function contentOf({ sections, words }, pathOf) {
     ...opening
       .flatMap(paragraphsIn)
       .map((paragraph, n) =>
-        markupOf(changed(paragraph, startsPage && n === 0 && { 'fo:break-before': 'page' })),
+        markupOf(
+          withDifferences(paragraph, startsPage && n === 0 && { 'fo:break-before': 'page' }),
+        ),
       ),
     element(
       'text:list',

@@ -1,8 +1,7 @@
 /** The named styles and the page of an ODT, with the measures of the PDF. */
 
-import { EMOJI_STYLE, spelledOut } from './spelledOut';
+import { EMOJI_STYLE, inlineTextOf } from './inlineTextOf';
 import { element, length, officeRoot } from './xml';
-import { headerOf } from '../layout/paginate';
 import {
   BODY,
   FONTS,
@@ -14,13 +13,14 @@ import {
   lineHeightOf,
   MARGIN,
   NAME_LINE_STOPS,
-  PAGE,
+  A4,
   RULING,
-} from '../page';
+} from '../a4';
+import { headerOf } from '../layout/paginate';
 import { onOneLine } from '../text/paragraphs';
 
 /** @import { Attributes, Markup } from './xml' */
-/** @import { Font } from '../page' */
+/** @import { Font } from '../a4' */
 /** @import { Printout } from '../printout' */
 
 /** The paragraph style of each kind of block, and of text by its font. */
@@ -182,8 +182,8 @@ const edgeStyle = (name, height, gap) =>
 
 const pageLayout = element('style:page-layout', { 'style:name': 'A4' }, [
   element('style:page-layout-properties', {
-    'fo:page-width': length(PAGE.width),
-    'fo:page-height': length(PAGE.height),
+    'fo:page-width': length(A4.width),
+    'fo:page-height': length(A4.height),
     'style:print-orientation': 'portrait',
     ...Object.fromEntries(
       ['top', 'right', 'bottom', 'left'].map((edge) => [`fo:margin-${edge}`, length(MARGIN)]),
@@ -204,7 +204,7 @@ function masterPage({ sections, words, day }) {
         element(
           'text:p',
           { 'text:style-name': 'Header' },
-          spelledOut(`${subjects}\t${words.day(day)}`),
+          inlineTextOf(`${subjects}\t${words.day(day)}`),
         ),
       ]),
       element('style:footer', {}, [

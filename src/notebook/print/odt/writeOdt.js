@@ -1,7 +1,7 @@
 import { contentOf } from './content';
 import { stylesOf } from './styles';
 import { bytesOf, element, officeRoot, VERSION } from './xml';
-import { writeZip } from '../../backup/zip';
+import { writeZip } from '../../exchange/zip';
 import { progressOf } from '../../progress';
 import { MIME_TYPES } from '../design';
 import { inPipeline } from '../inPipeline';
@@ -32,7 +32,7 @@ const manifestOf = (entries) =>
     ),
   );
 
-/** @type {import('../createPress').Writer} */
+/** @type {import('../createDocumentMaker').Writer} */
 export async function writeOdt(printout, file, { painter, now, watcher }) {
   const pictures = printout.sections
     .flatMap(({ entries }) => entries.flatMap(({ blocks }) => blocks))

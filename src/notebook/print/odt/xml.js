@@ -20,7 +20,8 @@ const NAMESPACES = {
 export const VERSION = '1.2';
 
 /** @param {string} text */
-const escaped = (text) => text.replace(/[<>&"]/g, (character) => `&#${character.charCodeAt(0)};`);
+const escapeText = (text) =>
+  text.replace(/[<>&"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /**
  * @param {string} name
@@ -29,13 +30,13 @@ const escaped = (text) => text.replace(/[<>&"]/g, (character) => `&#${character.
  * @returns {Markup}
  */
 export function element(name, attributes = {}, children = []) {
-  const written = Object.entries(attributes)
+  const attributeTexts = Object.entries(attributes)
     .filter(([, value]) => value !== undefined)
-    .map(([key, value]) => ` ${key}="${escaped(String(value))}"`);
+    .map(([key, value]) => ` ${key}="${escapeText(String(value))}"`);
   const inside = children.map((child) =>
-    typeof child === 'string' ? escaped(child) : child ? child.xml : '',
+    typeof child === 'string' ? escapeText(child) : child ? child.xml : '',
   );
-  return { xml: `<${name}${written.join('')}>${inside.join('')}</${name}>` };
+  return { xml: `<${name}${attributeTexts.join('')}>${inside.join('')}</${name}>` };
 }
 
 /** @type {(name: string, children: Child[]) => Markup} */

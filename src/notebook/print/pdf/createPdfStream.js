@@ -42,7 +42,7 @@ export function createPdfStream(context, file) {
   const offsets = [];
   /** @type {Piece[]} */
   let waiting = [];
-  let [written, length] = [0, 0];
+  let [flushedLength, length] = [0, 0];
 
   /** @param {Piece[]} pieces */
   function add(...pieces) {
@@ -51,9 +51,9 @@ export function createPdfStream(context, file) {
   }
 
   async function flush() {
-    const bytes = new Uint8Array(length - written);
+    const bytes = new Uint8Array(length - flushedLength);
     waiting.reduce((offset, piece) => offset + piece.copyBytesInto(bytes, offset), 0);
-    [waiting, written] = [[], length];
+    [waiting, flushedLength] = [[], length];
     await file.append(bytes);
   }
 
@@ -66,7 +66,7 @@ export function createPdfStream(context, file) {
     offsets.push([ref, length]);
     add(ascii(`${ref.objectNumber} 0 obj\n`), ...piecesOf(object), ascii('\nendobj\n'));
     context.delete(ref);
-    if (length - written >= CHUNK_BYTES) {
+    if (length - flushedLength >= CHUNK_BYTES) {
       await flush();
     }
   }

@@ -3,9 +3,9 @@ import { PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { createPdfStream } from './createPdfStream';
 import { progressOf } from '../../progress';
 import { batchesOf } from '../../storage/statements';
+import { baselineOf, A4 } from '../a4';
 import { inPipeline } from '../inPipeline';
 import { paginate } from '../layout/paginate';
-import { baselineOf, PAGE } from '../page';
 import { onOneLine } from '../text/paragraphs';
 
 /** @import { PDFImage, PDFRef } from '@cantoo/pdf-lib' */
@@ -32,7 +32,7 @@ function imageKeyOf(mark) {
   return mark.type === 'picture' ? mark.picture : null;
 }
 
-/** @type {import('../createPress').Writer} */
+/** @type {import('../createDocumentMaker').Writer} */
 export async function writePdf(printout, file, { painter, typesetter, now, watcher }) {
   const pages = paginate(printout, typesetter);
   const document = await PDFDocument.create({ updateMetadata: false });
@@ -66,10 +66,10 @@ export async function writePdf(printout, file, { painter, typesetter, now, watch
 
   /** @param {Mark[]} marks */
   async function writePage(marks) {
-    const page = document.addPage([PAGE.width, PAGE.height]);
+    const page = document.addPage([A4.width, A4.height]);
     for (const mark of marks) {
       // A PDF's page runs upward.
-      const box = { x: mark.x, y: PAGE.height - mark.y - mark.h, width: mark.w, height: mark.h };
+      const box = { x: mark.x, y: A4.height - mark.y - mark.h, width: mark.w, height: mark.h };
       const image = images.get(imageKeyOf(mark));
       if (image) {
         page.drawImage(image, box);
@@ -77,7 +77,7 @@ export async function writePdf(printout, file, { painter, typesetter, now, watch
         page.drawRectangle({ ...box, color: colourOf(mark.colour) });
       } else if (mark.type === 'text') {
         const { text, size, isBold, colour } = mark.run;
-        const y = PAGE.height - mark.y - baselineOf(mark.run);
+        const y = A4.height - mark.y - baselineOf(mark.run);
         const font = isBold ? bold : regular;
         page.drawText(text, { x: mark.x, y, size, font, color: colourOf(colour) });
       }

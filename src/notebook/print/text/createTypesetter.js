@@ -4,7 +4,7 @@ import { breakLines } from './breakLines';
 import { hasRightToLeft, onOneLine, paragraphsOf } from './paragraphs';
 
 /** @import { Lettering, Phrase } from '../lettering' */
-/** @import { Font } from '../page' */
+/** @import { Font } from '../a4' */
 /** @typedef {ReturnType<typeof createTypesetter>} Typesetter */
 
 /**

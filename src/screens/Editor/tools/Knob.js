@@ -5,7 +5,7 @@ import { ON_PHOTO } from '../../../components/theme';
 
 /**
  * A round handle. It only shows where to take hold: the drag does its own hit-testing.
- * @param {{ at: import('../../../notebook/images/geometry').Point, size: number }} props
+ * @param {{ at: import('../../../notebook/geometry/geometry').Point, size: number }} props
  */
 export const Knob = ({ at, size }) => (
   <View

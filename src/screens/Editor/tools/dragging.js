@@ -1,8 +1,8 @@
 /** Moving, resizing and drawing a rectangle, in the pixels of the image as it is shown. */
 
-import { clamp, fit } from '../../../notebook/images/geometry';
+import { clamp, fit } from '../../../notebook/geometry/geometry';
 
-/** @import { Point, PixelRect, Size } from '../../../notebook/images/geometry' */
+/** @import { Point, PixelRect, Size } from '../../../notebook/geometry/geometry' */
 
 /**
  * The part of a rectangle that is held. On each axis -1 is the near edge, 1 the far edge and 0
@@ -86,7 +86,7 @@ export function gripAt(rect, point, reach) {
  * @param {Size} bounds
  * @returns {PixelRect}
  */
-function moved({ x, y, w, h }, delta, { width, height }) {
+function moveRect({ x, y, w, h }, delta, { width, height }) {
   // A mask that the crop cuts through may stay that far out.
   return {
     x: clamp(x + delta.x, Math.min(0, x), Math.max(width - w, x)),
@@ -124,9 +124,9 @@ function stretch(start, length, end, delta, limit, smallest) {
  * @param {Rules} rules
  * @returns {PixelRect}
  */
-export function dragged(rect, grip, delta, { bounds, smallest, ratio }) {
+export function dragRect(rect, grip, delta, { bounds, smallest, ratio }) {
   if (grip.x === 0 && grip.y === 0) {
-    return moved(rect, delta, bounds);
+    return moveRect(rect, delta, bounds);
   }
   const across = stretch(rect.x, rect.w, grip.x, delta.x, bounds.width, smallest);
   const down = stretch(rect.y, rect.h, grip.y, delta.y, bounds.height, smallest);
@@ -147,11 +147,11 @@ export function dragged(rect, grip, delta, { bounds, smallest, ratio }) {
  * @param {Rules} rules
  * @returns {PixelRect | null}
  */
-export function drawn(from, to, rules) {
+export function drawRect(from, to, rules) {
   const x = clamp(from.x, 0, rules.bounds.width);
   const y = clamp(from.y, 0, rules.bounds.height);
   const delta = { x: to.x - x, y: to.y - y };
   const grip = { x: delta.x < 0 ? -1 : 1, y: delta.y < 0 ? -1 : 1 };
-  const rect = dragged({ x, y, w: 0, h: 0 }, grip, delta, rules);
+  const rect = dragRect({ x, y, w: 0, h: 0 }, grip, delta, rules);
   return rect.w > 0 && rect.h > 0 ? rect : null;
 }

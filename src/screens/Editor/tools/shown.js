@@ -1,12 +1,12 @@
 /** Between page space and the image as the Editor shows it. */
 
 import { toFrame } from '../../../components/images/viewport';
-import { fromPixels, toFramed, toPage, toPixels } from '../../../notebook/images/geometry';
-import { distance } from '../../../notebook/images/perspective';
+import { fromPixels, toFramed, toPage, toPixels } from '../../../notebook/geometry/geometry';
+import { distance } from '../../../notebook/geometry/perspective';
 
 /** @import { Shown } from './tool' */
 /** @import { Viewport } from '../../../components/images/viewport' */
-/** @import { PixelRect, Point, UnitRect } from '../../../notebook/images/geometry' */
+/** @import { PixelRect, Point, UnitRect } from '../../../notebook/geometry/geometry' */
 
 /** How far from a handle a finger still holds it, in points on the screen, whatever the zoom. */
 export const REACH = 24;

@@ -1,9 +1,9 @@
 import { pointOnPage } from './shown';
-import { framedSize } from '../../../notebook/images/geometry';
-import { distance } from '../../../notebook/images/perspective';
+import { framedSize } from '../../../notebook/geometry/geometry';
+import { distance } from '../../../notebook/geometry/perspective';
 
 /** @import { DragStart, Shown } from './tool' */
-/** @import { Point } from '../../../notebook/images/geometry' */
+/** @import { Point } from '../../../notebook/geometry/geometry' */
 
 // In points on the screen.
 const SHORTEST_STEP = 1;

@@ -2,12 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../../../components/controls/Icon';
 import type { Viewport } from '../../../components/images/viewport';
-import type { Point, Size } from '../../../notebook/images/geometry';
-import type { Quad } from '../../../notebook/images/perspective';
-import type { Stroke } from '../../../notebook/images/strokes';
+import type { Point, Size } from '../../../notebook/geometry/geometry';
+import type { Quad } from '../../../notebook/geometry/perspective';
+import type { Stroke } from '../../../notebook/geometry/strokes';
 import type { EarlierCrop } from '../../../notebook/drafts/drafts';
-import type { BrushStroke } from '../../../notebook/erasing/erasure';
-import type { Side } from '../../../notebook/items/sides';
+import type { BrushStroke } from '../../../notebook/pages/erasure';
+import type { Side } from '../../../notebook/pages/sides';
 
 export type Pen = {
   nib: 'pen' | 'highlighter' | 'eraser';

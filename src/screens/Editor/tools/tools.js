@@ -11,14 +11,14 @@ import { startPenDrag } from './pen/startPenDrag';
 import { applyDraggedCorners, spreadOfCorners, startCornerDrag } from './straighten/corners';
 import { StraightenOptions } from './straighten/StraightenOptions';
 import { StraightenOverlay } from './straighten/StraightenOverlay';
-import { WHOLE } from '../../../notebook/images/geometry';
-import { straightened } from '../../../notebook/images/straightening';
+import { WHOLE } from '../../../notebook/geometry/geometry';
+import { straightenSide } from '../../../notebook/pages/straightening';
 
 /** @typedef {'crop' | 'straighten' | 'mask' | 'pen' | 'brush'} ToolName */
 
 /**
  * An answer image is hidden whole until Reveal, so nothing on it needs hiding.
- * @param {import('../../../notebook/items/sides').Side} side
+ * @param {import('../../../notebook/pages/sides').Side} side
  */
 const isQuestion = (side) => side.kind === 'question';
 
@@ -38,7 +38,7 @@ export const TOOLS = {
   straighten: {
     icon: 'perspective-less',
     // Uncleaned, where the paper's edges are plainest.
-    framingFor: (side) => ({ ...straightened(side, null), crop: WHOLE, isCleaned: false }),
+    framingFor: (side) => ({ ...straightenSide(side, null), crop: WHOLE, isCleaned: false }),
     spread: spreadOfCorners,
     startDrag: startCornerDrag,
     leave: applyDraggedCorners,

@@ -3,18 +3,18 @@ import { Animated, StyleSheet, View } from 'react-native';
 
 import { boxStyle } from '../../../../components/images/boxStyle';
 import { toFrame } from '../../../../components/images/viewport';
-import { Path, Svg } from '../../../../device/nativeViews';
-import { pageToPixels, toPixels, WHOLE } from '../../../../notebook/images/geometry';
-import { inTurn, inverse, ontoBox } from '../../../../notebook/images/perspective';
-import { pageToOriginal } from '../../../../notebook/images/straightening';
-import { pathOf } from '../../../../notebook/images/strokes';
+import { Path, Svg } from '../../../../device/views/nativeViews';
+import { pageToPixels, toPixels, WHOLE } from '../../../../notebook/geometry/geometry';
+import { chainMaps, inverse, ontoBox } from '../../../../notebook/geometry/perspective';
+import { pathOf } from '../../../../notebook/geometry/strokes';
+import { pageToOriginal } from '../../../../notebook/pages/straightening';
 import { pixelsInPoint } from '../startLine';
 
 /** @import { Outcome } from './useErasing' */
 /** @import { Shown } from '../tool' */
 /** @import { Viewport } from '../../../../components/images/viewport' */
-/** @import { BrushStroke } from '../../../../notebook/erasing/erasure' */
-/** @import { PixelRect } from '../../../../notebook/images/geometry' */
+/** @import { BrushStroke } from '../../../../notebook/pages/erasure' */
+/** @import { PixelRect } from '../../../../notebook/geometry/geometry' */
 
 /**
  * How to draw on the canvas what is kept in the original's space.
@@ -88,7 +88,7 @@ export function BrushMarks({ strokes, outcome, shown, viewport, window }) {
   const [left, top] = [x - window.x, y - window.y];
   const matrix = useMemo(
     () =>
-      inTurn(
+      chainMaps(
         inverse(pageToOriginal(framing.corners)),
         pageToPixels(framing, { width: 1, height: 1 }),
         ontoBox({ x: left, y: top, w, h }),

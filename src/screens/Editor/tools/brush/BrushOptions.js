@@ -11,7 +11,7 @@ import {
   TIGHT_FONT_SCALE,
   TOUCH,
 } from '../../../../components/theme';
-import { isErased } from '../../../../notebook/erasing/erasure';
+import { isErased } from '../../../../notebook/pages/erasure';
 import { newId } from '../../../../notebook/storage/newId';
 import { Choice } from '../Choice';
 import { WidthChoices } from '../WidthChoices';

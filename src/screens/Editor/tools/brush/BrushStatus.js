@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../components/controls/Button';
 import { ProgressBar } from '../../../../components/controls/ProgressBar';
 import { Text } from '../../../../components/controls/Text';
-import { useAnnouncement } from '../../../../components/layout/useAnnouncement';
+import { useAnnouncement } from '../../../../components/hooks/useAnnouncement';
 import { GUTTER, RADIUS, themedStyles } from '../../../../components/theme';
 
 const REMARK_SHOWN_MS = 4000;

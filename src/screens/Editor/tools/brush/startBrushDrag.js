@@ -1,5 +1,5 @@
-import { mapped } from '../../../../notebook/images/perspective';
-import { pageToOriginal } from '../../../../notebook/images/straightening';
+import { mapPoint } from '../../../../notebook/geometry/perspective';
+import { pageToOriginal } from '../../../../notebook/pages/straightening';
 import { newId } from '../../../../notebook/storage/newId';
 import { pixelsInPoint, startLine } from '../startLine';
 
@@ -13,7 +13,7 @@ const WIDTHS = [12, 28, 56];
 export function startBrushDrag(start) {
   const { side, brush, shown, scale } = start;
   const toOriginal = pageToOriginal(side.corners);
-  const extendTo = startLine(start, (point) => mapped(point, toOriginal));
+  const extendTo = startLine(start, (point) => mapPoint(point, toOriginal));
   const width = (WIDTHS[brush.width] * pixelsInPoint(shown)) / scale;
   const stroke = { id: newId(), mode: brush.mode, width };
 

@@ -6,10 +6,10 @@ import { useLatest } from '../../../../components/hooks/useLatest';
 import { faultOf, logUnexpected } from '../../../../notebook/NotebookError';
 
 /** @import { Edit } from '../tool' */
-/** @import { BrushStroke } from '../../../../notebook/erasing/erasure' */
+/** @import { BrushStroke } from '../../../../notebook/pages/erasure' */
 /** @import { Brush } from '../../../../notebook/erasing/openBrush' */
-/** @import { UnitRect } from '../../../../notebook/images/geometry' */
-/** @import { Side } from '../../../../notebook/items/sides' */
+/** @import { UnitRect } from '../../../../notebook/geometry/geometry' */
+/** @import { Side } from '../../../../notebook/pages/sides' */
 /** @typedef {ReturnType<typeof useErasing>} Erasing */
 
 /**

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { isUncropped } from './startCropDrag';
 import { boxStyle } from '../../../../components/images/boxStyle';
 import { ON_PHOTO } from '../../../../components/theme';
-import { Glyph } from '../../../../device/nativeViews';
-import { grown, overlap, toPixels, WHOLE } from '../../../../notebook/images/geometry';
-import { carried } from '../../../../notebook/images/straightening';
+import { Glyph } from '../../../../device/views/nativeViews';
+import { growBox, overlap, toPixels, WHOLE } from '../../../../notebook/geometry/geometry';
+import { carryRect } from '../../../../notebook/pages/straightening';
 import { CORNERS, EDGES, handleOf } from '../dragging';
 import { onCanvas } from '../shown';
 
-/** @import { PixelRect } from '../../../../notebook/images/geometry' */
+/** @import { PixelRect } from '../../../../notebook/geometry/geometry' */
 
 const ARM = 20;
 const THICKNESS = 3;
@@ -36,7 +36,7 @@ function Shade({ canvas, crop }) {
  * @param {{ crop: PixelRect, hasBars: boolean }} props
  */
 function Brackets({ crop, hasBars }) {
-  const outer = grown(crop, THICKNESS + 1, THICKNESS + 1);
+  const outer = growBox(crop, THICKNESS + 1, THICKNESS + 1);
   const [w, h] = [outer.w, outer.h].map((length) => Math.min(ARM, length / 3));
   const bars = EDGES.filter((edge) => hasBars && (edge.x === 0 ? crop.w : crop.h) > 4 * ARM);
   const pieces = [
@@ -58,7 +58,7 @@ function Brackets({ crop, hasBars }) {
 export function CropOverlay({ side, isA4, shown, viewport, frame, earlierCrops }) {
   const crop = onCanvas(side.crop, shown, viewport);
   const earlier = earlierCrops.flatMap((each) => {
-    const rect = carried(each.crop, each.corners, side.corners);
+    const rect = carryRect(each.crop, each.corners, side.corners);
     return (rect && overlap(rect, WHOLE)) ?? [];
   });
 

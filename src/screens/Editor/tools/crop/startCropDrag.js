@@ -1,9 +1,9 @@
-import { framedSize, WHOLE } from '../../../../notebook/images/geometry';
-import { a4RatioFor, a4Within, dragged, drawn, gripAt } from '../dragging';
+import { framedSize, WHOLE } from '../../../../notebook/geometry/geometry';
+import { a4RatioFor, a4Within, dragRect, drawRect, gripAt } from '../dragging';
 import { between, fromShown, isTap, REACH, toShown } from '../shown';
 
-/** @import { PixelRect, UnitRect } from '../../../../notebook/images/geometry' */
-/** @import { Side } from '../../../../notebook/items/sides' */
+/** @import { PixelRect, UnitRect } from '../../../../notebook/geometry/geometry' */
+/** @import { Side } from '../../../../notebook/pages/sides' */
 /** @import { Drag, DragStart, State } from '../tool' */
 
 const SMALLEST = 20;
@@ -61,10 +61,10 @@ export function startCropDrag({ side, isA4, shown, scale, from }) {
     moveTo(to) {
       const delta = between(from, to);
       const isStill = delta.x === 0 && delta.y === 0;
-      const resized = holds && !isStill ? dragged(rect, grip, delta, rulesFor(rect)) : null;
+      const resized = holds && !isStill ? dragRect(rect, grip, delta, rulesFor(rect)) : null;
       const draws = (isFirst || !holds) && !isTap(from, to, scale);
       const shape = { w: Math.abs(delta.x), h: Math.abs(delta.y) };
-      const fresh = draws ? drawn(from, to, rulesFor(shape)) : null;
+      const fresh = draws ? drawRect(from, to, rulesFor(shape)) : null;
       const isAround = fresh && (fresh.w > WIDE * rect.w || areaOf(fresh) > areaOf(resized));
       const crop = isAround ? fresh : resized;
       return crop ? { side: { ...side, crop: fromShown(crop, shown) } } : {};

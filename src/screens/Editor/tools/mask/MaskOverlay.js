@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { boxStyle } from '../../../../components/images/boxStyle';
 import { ON_PHOTO } from '../../../../components/theme';
-import { cornersOf } from '../../../../notebook/images/geometry';
+import { cornersOf } from '../../../../notebook/geometry/geometry';
 import { Knob } from '../Knob';
 import { onCanvas } from '../shown';
 

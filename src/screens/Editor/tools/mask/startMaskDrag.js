@@ -1,5 +1,5 @@
 import { newId } from '../../../../notebook/storage/newId';
-import { dragged, drawn, gripAt } from '../dragging';
+import { dragRect, drawRect, gripAt } from '../dragging';
 import { between, fromShown, isTap, REACH, toShown } from '../shown';
 
 /** @import { Drag, DragStart } from '../tool' */
@@ -15,7 +15,7 @@ const TAP_REACH = 10;
  */
 export function startMaskDrag({ side, selectedMaskId, shown, scale, from }) {
   const rules = { bounds: shown.size, smallest: SMALLEST / scale };
-  /** @type {(mask: import('../../../../notebook/items/sides').Mask, reach: number) => import('../dragging').Grip | null} */
+  /** @type {(mask: import('../../../../notebook/pages/sides').Mask, reach: number) => import('../dragging').Grip | null} */
   const gripOn = (mask, reach) => gripAt(toShown(mask, shown), from, reach / scale);
   /** @param {number} reach */
   const maskWithin = (reach) => side.masks.findLast((mask) => gripOn(mask, reach));
@@ -29,13 +29,13 @@ export function startMaskDrag({ side, selectedMaskId, shown, scale, from }) {
   /** @type {Drag['moveTo']} */
   function moveTo(to) {
     if (selected && grip) {
-      const rect = dragged(toShown(selected, shown), grip, between(from, to), rules);
+      const rect = dragRect(toShown(selected, shown), grip, between(from, to), rules);
       const changed = { id: selected.id, ...fromShown(rect, shown) };
       return {
         side: { ...side, masks: side.masks.map((mask) => (mask === selected ? changed : mask)) },
       };
     }
-    const rect = !isTap(from, to, scale) && drawn(from, to, rules);
+    const rect = !isTap(from, to, scale) && drawRect(from, to, rules);
     const masks = rect && [...side.masks, { id, ...fromShown(rect, shown) }];
     return masks ? { side: { ...side, masks }, selectedMaskId: null } : {};
   }

@@ -1,7 +1,7 @@
 import { NIBS } from './nibs';
-import { pageToPixels } from '../../../../notebook/images/geometry';
-import { distance, mapped } from '../../../../notebook/images/perspective';
-import { passesNear, pointsOf } from '../../../../notebook/images/strokes';
+import { pageToPixels } from '../../../../notebook/geometry/geometry';
+import { distance, mapPoint } from '../../../../notebook/geometry/perspective';
+import { passesNear, pointsOf } from '../../../../notebook/geometry/strokes';
 import { newId } from '../../../../notebook/storage/newId';
 import { pixelsInPoint, startLine } from '../startLine';
 
@@ -19,7 +19,7 @@ function startErasing({ side, coveredIds, shown, scale, from }) {
   const matrix = pageToPixels(shown.framing, shown.size);
   let kept = side.strokes.map((stroke) => ({
     stroke,
-    line: pointsOf(stroke).map((point) => mapped(point, matrix)),
+    line: pointsOf(stroke).map((point) => mapPoint(point, matrix)),
     reach: ERASER_REACH / scale + stroke.width / pixelsInPoint(shown) / 2,
   }));
   let [last, edit] = [from, {}];

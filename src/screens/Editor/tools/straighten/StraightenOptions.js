@@ -5,9 +5,9 @@ import { applyDraggedCorners, cornersIn } from './corners';
 import { Chip } from '../../../../components/controls/Chip';
 import { useNotebook } from '../../../../components/data/useNotebook';
 import { useLatest } from '../../../../components/hooks/useLatest';
-import { UNIT_SQUARE } from '../../../../notebook/images/perspective';
-import { straightened } from '../../../../notebook/images/straightening';
+import { UNIT_SQUARE } from '../../../../notebook/geometry/perspective';
 import { logUnexpected } from '../../../../notebook/NotebookError';
+import { straightenSide } from '../../../../notebook/pages/straightening';
 import { OptionsRow } from '../OptionsRow';
 
 /** @param {import('../tool').OptionsProps} props */
@@ -41,7 +41,7 @@ export function StraightenOptions({ onEdit, onDone, zoomButton, ...state }) {
       {side.corners && (
         <Chip
           label={t('editor.unstraighten')}
-          onPress={() => onDone({ side: straightened(side, null), corners: null, isA4: false })}
+          onPress={() => onDone({ side: straightenSide(side, null), corners: null, isA4: false })}
         />
       )}
     </OptionsRow>

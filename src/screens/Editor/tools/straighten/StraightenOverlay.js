@@ -4,12 +4,12 @@ import { cornersIn } from './corners';
 import { PageImage } from '../../../../components/images/PageImage';
 import { viewportStyle } from '../../../../components/images/viewport';
 import { ON_PHOTO } from '../../../../components/theme';
-import { Path, Svg } from '../../../../device/nativeViews';
+import { Path, Svg } from '../../../../device/views/nativeViews';
 import { Masks } from '../../Masks';
 import { Knob } from '../Knob';
 import { asRect, onCanvas, toShown } from '../shown';
 
-/** @import { Point } from '../../../../notebook/images/geometry' */
+/** @import { Point } from '../../../../notebook/geometry/geometry' */
 /** @import { OverlayProps } from '../tool' */
 
 const LENS = 112;

@@ -1,6 +1,6 @@
-import { clamp } from '../../../../notebook/images/geometry';
-import { distance } from '../../../../notebook/images/perspective';
-import { canStraighten, straightened } from '../../../../notebook/images/straightening';
+import { clamp } from '../../../../notebook/geometry/geometry';
+import { distance } from '../../../../notebook/geometry/perspective';
+import { canStraighten, straightenSide } from '../../../../notebook/pages/straightening';
 import { asRect, pointOnPage, REACH, toShown } from '../shown';
 
 /** @import { Drag, DragStart, Edit, State } from '../tool' */
@@ -27,7 +27,7 @@ export const spreadOfCorners = ({ side, guess }) =>
  * @returns {Edit}
  */
 export const applyDraggedCorners = ({ side, corners }) =>
-  corners ? { side: straightened(side, corners), corners: null, isA4: false } : {};
+  corners ? { side: straightenSide(side, corners), corners: null, isA4: false } : {};
 
 /**
  * Moves the nearest corner with the finger, as far as the four still make a page.
