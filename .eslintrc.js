@@ -7,7 +7,32 @@ const { dependencies } = require('./package.json');
 const LAYERS = ['App.js', 'navigation', 'screens', 'components', 'notebook', 'device'];
 const screens = fs.readdirSync(path.join(__dirname, 'src/screens'));
 
+/** Within a layer, each folder may import only those after it, so no two import each other. */
+const FOLDERS = {
+  components:
+    'backup drafts items names subscription images sheets layout controls data hooks language',
+  notebook: `deleting backup print drafts stats subscription settings lists items erasing images
+             models exchange review names pages geometry storage text`,
+  device: 'capture exchange drawing billing models reminders views system storage',
+};
+
+const folderZones = Object.entries(FOLDERS).flatMap(([layer, names]) => {
+  const ordered = names.split(/\s+/);
+  const unlisted = fs
+    .readdirSync(path.join(__dirname, 'src', layer), { withFileTypes: true })
+    .find((entry) => entry.isDirectory() && !ordered.includes(entry.name));
+  if (unlisted) {
+    throw new Error(`Give src/${layer}/${unlisted.name} its place in FOLDERS, in .eslintrc.js.`);
+  }
+  return ordered.slice(1).map((folder, index) => ({
+    target: `src/${layer}/${folder}`,
+    from: ordered.slice(0, index + 1).map((above) => `src/${layer}/${above}`),
+    message: 'This would make two folders import each other. See FOLDERS in .eslintrc.js.',
+  }));
+});
+
 const zones = [
+  ...folderZones,
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `src/${layer}`,
     from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),

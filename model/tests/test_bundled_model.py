@@ -9,9 +9,9 @@ import pytest
 from PIL import Image, ImageDraw, ImageFont
 from tensorflow.lite.python import schema_py_generated as schema
 
-from trainer.arrays import Array, blur, rounded
-from trainer.erase import Model, cut
-from trainer.paths import MODEL
+from trainer.common.arrays import Array, blur, rounded
+from trainer.common.paths import MODEL
+from trainer.scoring.erase import Model, cut
 
 PAPER = (214, 205, 188)
 

@@ -4,11 +4,12 @@ import numpy as np
 import tensorflow as tf
 import torch
 
-from trainer import graph, paper
-from trainer.contract import TILE
-from trainer.erase import Model
-from trainer.export import convert
-from trainer.network import Eraser
+from trainer.common.contract import TILE
+from trainer.exporting import graph
+from trainer.exporting.export import convert
+from trainer.scoring.erase import Model
+from trainer.training import background
+from trainer.training.network import Eraser
 
 
 def test_paper_is_flattened_as_in_training() -> None:
@@ -16,7 +17,7 @@ def test_paper_is_flattened_as_in_training() -> None:
     light = np.linspace(0, 1, 128)[None, :, None]
     photo = (random.integers(0, 256, (96, 128, 3)) * light).astype(np.uint8)
     in_graph = graph.darkness(tf.constant(photo[None], tf.float32))[0]
-    np.testing.assert_allclose(in_graph, paper.darkness(photo), atol=1e-4)
+    np.testing.assert_allclose(in_graph, background.darkness(photo), atol=1e-4)
 
 
 def test_network_is_rebuilt_exactly() -> None:

@@ -1,6 +1,6 @@
 import numpy as np
 
-from trainer.metric import ink, inside, surviving
+from trainer.scoring.metric import ink, inside, surviving
 
 
 def test_ink_is_judged_against_the_paper_around_it() -> None:

@@ -18,7 +18,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Add: { kind: SideKind; isRightAnswer?: boolean } | undefined;
-  Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' | 'pen' };
+  Editor: { sideId: string; openedAs: OpenedAs; tool?: 'mask' | 'pen'; isNew?: boolean };
   Metadata: undefined;
   Review: { session: Session; paper?: MarkedPaper };
   Paper: { itemIds: string[] } | { paperId: string };

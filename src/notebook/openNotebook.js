@@ -1,12 +1,17 @@
 import { createArchives } from './backup/createArchives';
 import { clearAll } from './deleting/clearAll';
 import { createItemDeleter } from './deleting/createItemDeleter';
-import { createCapture } from './drafts/createCapture';
+import { createDraftActions } from './drafts/createDraftActions';
+import { createDraftSaver } from './drafts/createDraftSaver';
+import { createDraftStarter } from './drafts/createDraftStarter';
 import { createDraftStore } from './drafts/createDraftStore';
-import { readDraft } from './drafts/drafts';
+import { readDraft } from './drafts/draftQueries';
 import { openBrush } from './erasing/openBrush';
-import { createImageStore } from './images/createImageStore';
+import { createImageReader } from './images/createImageReader';
+import { createImporter } from './images/createImporter';
 import { createPainter } from './images/createPainter';
+import { createPreviews } from './images/createPreviews';
+import { createRenderer } from './images/createRenderer';
 import { createItemWriter } from './items/createItemWriter';
 import { retag } from './items/retag';
 import { createNameActions } from './names/createNameActions';
@@ -35,7 +40,10 @@ import { createSubscription } from './subscription/createSubscription';
  * @property {import('./drafts/createDraftStore').DraftStore} drafts
  * @property {import('./storage/createFileJobs').FileJobs} fileJobs
  * @property {import('./images/createPainter').Painter} painter
- * @property {import('./images/createImageStore').ImageStore} images
+ * @property {ReturnType<typeof createPreviews>} previews
+ * @property {ReturnType<typeof createImporter>} importer
+ * @property {ReturnType<typeof createRenderer>} renderer
+ * @property {ReturnType<typeof createImageReader>} images
  * @property {import('./items/createItemWriter').ItemWriter} writer
  * @property {ReturnType<typeof createItemDeleter>} deleteItems
  */
@@ -59,8 +67,11 @@ export async function openNotebook(device) {
     readHeldFiles: drafts.readHeldFiles,
   });
   const painter = createPainter({ db, device });
-  const images = createImageStore({ db, device, fileJobs, painter });
-  const writer = createItemWriter({ db, device, images, fileJobs });
+  const previews = createPreviews({ files, painter });
+  const importer = createImporter({ device, fileJobs, painter, previews });
+  const renderer = createRenderer({ device, fileJobs, painter });
+  const images = createImageReader({ db, device, fileJobs, renderer });
+  const writer = createItemWriter({ db, device, fileJobs, renderer });
   const deleteItems = createItemDeleter({ db, device, drafts, fileJobs, reservedSpace });
   /** @type {Parts} */
   const parts = {
@@ -70,11 +81,15 @@ export async function openNotebook(device) {
     drafts,
     fileJobs,
     painter,
+    previews,
+    importer,
+    renderer,
     images,
     writer,
     deleteItems,
   };
-  const { salvageDraft, ...capture } = createCapture(parts);
+  const draftActions = createDraftActions(parts);
+  const { salvageDraft, ...draftStarter } = createDraftStarter(parts, draftActions);
 
   device.exchange.sweep().catch(logUnexpected);
   if (stored.isUnreadable) {
@@ -97,8 +112,8 @@ export async function openNotebook(device) {
   return {
     now,
     openImage: images.open,
-    openPage: images.openPage,
-    guessCorners: images.guessCorners,
+    openPage: previews.openPage,
+    guessCorners: previews.guessCorners,
     openBrush: () => openBrush(parts),
     /** Calls back after each write that a screen could show, draft changes aside. */
     onChange: db.onChange,
@@ -108,7 +123,9 @@ export async function openNotebook(device) {
     getDraftState: drafts.getState,
 
     ...createReads(db),
-    ...capture,
+    ...draftStarter,
+    ...draftActions,
+    ...createDraftSaver(parts),
     ...createNameActions(parts),
     ...createArchives(parts),
     ...createPrinting(parts),

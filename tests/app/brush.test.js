@@ -16,7 +16,7 @@ import {
   wait,
 } from '../support/app';
 import { runtime } from '../support/native/tflite';
-import { tables } from '../support/notebook';
+import { storedSides, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { inkIn, SAMPLE, samplePage, within } from '../support/samplePage';
 
@@ -107,12 +107,17 @@ test('one Erase all serves each question of the page, and Reveal brings the writ
   const { runs } = runtime;
 
   layOutCanvas();
+  await settle();
+  // While the next question is chosen, and then outside its crop alone, the page shows as written.
+  expect(isWritten(SAMPLE.firstLine)).toBe(true);
   await dragAcross(SAMPLE.question3);
+  const inCrop = screen.getAllByTestId('image', { includeHiddenElements: true }).at(-1);
+  expect(inkIn(phone.readUri(inCrop.props.source.uri), SAMPLE.working3)).toBeLessThan(100);
   await tap('Next');
   await save();
   await wait(1000);
   expect([runtime.runs, runtime.open]).toEqual([runs, 0]);
-  expect(tables().sides.map((side) => side.writtenPath !== null)).toEqual([true, true]);
+  expect(storedSides().map((side) => side.writtenPath !== null)).toEqual([true, true]);
 
   await tap('Start review');
   const working = within(SAMPLE.question1, SAMPLE.working1);
@@ -121,7 +126,7 @@ test('one Erase all serves each question of the page, and Reveal brings the writ
       .getAllByTestId('image', { includeHiddenElements: true })
       .map((image) => image.props.source.uri);
   expect(
-    opened().filter((uri) => tables().sides.some((side) => uri.endsWith(side.writtenPath))),
+    opened().filter((uri) => storedSides().some((side) => uri.endsWith(side.writtenPath))),
   ).toEqual([]);
   expect(isWritten(working)).toBe(false);
   await tap('Reveal');
@@ -152,6 +157,37 @@ test('Back takes back a Next that waits for the model, and the erasing goes on',
   await resume();
   await tap('Keep editing');
   expect([findsButton('Save'), isWritten(SAMPLE.firstLine)]).toEqual([null, false]);
+});
+
+test('Undo takes one waiting stroke at a time', async () => {
+  const resume = await eraseAllAndStall();
+  await choose('Wipe');
+  await brushAlong(SAMPLE.print1);
+  await tap('Undo');
+  await resume();
+  expect([SAMPLE.firstLine, SAMPLE.print1].map(isWritten)).toEqual([false, true]);
+});
+
+test('after a model that hangs is cancelled, Wipe lands and Next goes on', async () => {
+  await eraseAllAndStall();
+  await tap('Cancel');
+  await choose('Wipe');
+  await brushAlong(SAMPLE.firstLine);
+  expect(isWritten(SAMPLE.firstLine)).toBe(false);
+  await tap('Next');
+  expect(button('Save')).toBeOnTheScreen();
+});
+
+test('Back asks before it drops an Erase all that is running on an untouched page', async () => {
+  await openSample();
+  await tap('Next');
+  fireEvent.changeText(screen.getByLabelText('Subject'), 'Maths');
+  await pick('Save and next');
+  await tap('AI brush');
+  runtime.onRun = () => new Promise(() => {});
+  await tap('Erase all handwriting');
+  await tap('Back');
+  expect(screen.getByText('Discard this mistake?')).toBeOnTheScreen();
 });
 
 test('if the model cannot load, the brush is disabled with a message and the rest works', async () => {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { openDraftOf } from '../../src/notebook/drafts/drafts';
 import * as app from '../support/app';
 import { tables } from '../support/notebook';
 import { AROUND_BOTH, OVER_ANSWER, worksheet } from '../support/pictures';
 
 const WHOLE = { x: 0, y: 0, w: 1, h: 1 };
-const side = () => JSON.parse(tables().draft[0].json).sides[0];
+const side = () => openDraftOf(JSON.parse(tables().draft[0].json)).sides[0];
 const near = (rect) =>
   Object.fromEntries(Object.entries(rect).map(([key, value]) => [key, expect.closeTo(value, 2)]));
 
@@ -145,8 +146,21 @@ test('Straighten changes nothing until it is asked to, and is one step to undo',
   expect(app.button('Undo')).toBeDisabled();
 });
 
+test('Back asks before it drops dragged corners, also from an image that was only reopened', async () => {
+  await app.tap('Next');
+  await app.tap('Open question image 1');
+  app.layOutCanvas();
+  await app.tap('Straighten');
+  await app.drag([0, 0], [0.1, 0.05]);
+  await app.tap('Back');
+  expect(screen.getByText('Leave without finishing?')).toBeOnTheScreen();
+  await app.tap('Discard');
+  expect([side().corners, app.findsButton('Save') !== null]).toEqual([null, true]);
+});
+
 test('a corner cannot be dragged across the others', async () => {
   await app.tap('Straighten');
+  await app.drag([1, 0], [0.9, 0.1]);
   await app.drag([0, 0], [0.9, 0.9]);
   await app.tap('Apply');
   expect(side().corners[0]).toEqual(near({ x: 0, y: 0 }));

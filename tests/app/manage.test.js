@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as app from '../support/app';
-import { add, reopen, setNow, tables } from '../support/notebook';
+import { add, reopen, setNow, storedSides, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { AROUND_BOTH, OVER_ANSWER, plain, worksheet } from '../support/pictures';
 
@@ -138,14 +138,14 @@ describe('Item detail', () => {
     await app.tap('Mask');
     await app.dragAcross({ x: 0.17, y: 0.22, w: 0.66, h: 0.16 });
     await app.tap('Next');
-    const [{ editedPath, thumbnailPath }] = tables().sides.slice(-1);
+    const [{ editedPath, thumbnailPath }] = storedSides().slice(-1);
     await app.save();
 
     expect(app.visiblePixels('green')).toBe(0);
     const shown = screen.getAllByTestId('image', { includeHiddenElements: true });
     const uris = shown.map((image) => image.props.source.uri).join();
     expect([uris.includes(editedPath), uris.includes(thumbnailPath)]).toEqual([false, false]);
-    expect(uris).toContain(tables().sides.at(-1).thumbnailPath);
+    expect(uris).toContain(storedSides().at(-1).thumbnailPath);
   });
 
   test('Edit crops wider again and changes the metadata, and the schedule stays', async () => {

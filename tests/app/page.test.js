@@ -4,9 +4,17 @@ import { screen } from '@testing-library/react-native';
 
 import { WHOLE } from '../../src/notebook/geometry/geometry';
 import * as app from '../support/app';
-import { draftIn, fillDraft, incoming, reopen, strokeThrough, tables } from '../support/notebook';
+import {
+  draftIn,
+  fillDraft,
+  incoming,
+  reopen,
+  storedSides,
+  strokeThrough,
+  tables,
+} from '../support/notebook';
 import { phone } from '../support/phone';
-import { OVER_ANSWER, worksheet } from '../support/pictures';
+import { OVER_ANSWER, photoOfPage, pixelsOf, plain, worksheet } from '../support/pictures';
 
 const CORNERS = [
   { x: 0.05, y: 0.02 },
@@ -57,9 +65,9 @@ test('what a page shares carries over, the rest does not, and the photo is store
   const { values, sides } = draftIn(notebook);
   expect(values).toMatchObject({ ...SHARED, newTag: '', reasons: [], note: '' });
   expect(sides).toMatchObject([
-    { corners: CORNERS, isCleaned: true, crop: WHOLE, masks: [], strokes: [] },
+    { corners: CORNERS, isCleaned: true, crop: WHOLE, masks: [OVER_ANSWER], strokes: [] },
   ]);
-  expect(tables().sides.map(({ originalPath }) => originalPath)).toEqual(
+  expect(storedSides().map(({ originalPath }) => originalPath)).toEqual(
     Array(2).fill(sides[0].originalPath),
   );
   expect(phone.imageFiles).toHaveLength(5);
@@ -110,9 +118,9 @@ test('an item offers its page again, which goes with the last question cut from 
   await notebook.discard();
   const earlierIds = tables().items.map(({ id }) => id);
   await notebook.startOnPageOf(earlierIds[0]);
-  const { itemId, values, earlierCrops, sides } = draftIn(notebook);
+  const { itemId, values, earlierCuts, sides } = draftIn(notebook);
   expect(values).toMatchObject({ ...SHARED, note: '' });
-  expect(earlierCrops).toEqual([0, 1].map((n) => ({ crop: band(n), corners: CORNERS })));
+  expect(earlierCuts).toMatchObject([0, 1].map((n) => ({ crop: band(n), corners: CORNERS })));
   expect(notebook.getDraftState().hasWork).toBe(false);
 
   await notebook.replaceSide({ ...sides[0], crop: band(2) });
@@ -123,4 +131,79 @@ test('an item offers its page again, which goes with the last question cut from 
   await notebook.deleteItems([itemId]);
   await phone.settle();
   expect(phone.imageFiles).toEqual([]);
+});
+
+describe('through the screens', () => {
+  beforeEach(async () => {
+    await app.launch();
+    await app.photograph(worksheet(), { crop: band(0) });
+    await app.fill({ Subject: 'Maths' });
+  });
+
+  test('From this page costs one drag, and stores the page once', async () => {
+    await app.tap('Add question image');
+    await app.pick('From this page');
+    await app.dragAcross(band(2));
+    await app.tap('Next');
+    await app.save();
+    const { sides, pages } = tables();
+    expect([pages.length, phone.imageFiles.length]).toEqual([1, 5]);
+    expect(sides.map(({ cropY }) => cropY)).toEqual([
+      expect.closeTo(0.1, 2),
+      expect.closeTo(0.5, 2),
+    ]);
+  });
+
+  test('Back from an untouched From this page drops it without asking', async () => {
+    await app.tap('Add answer image');
+    await app.pick('From this page');
+    await app.tap('Back');
+    expect([app.findsButton('Open answer image 1'), phone.imageFiles.length]).toEqual([null, 1]);
+    expect(app.button('Open question image 1')).toBeOnTheScreen();
+  });
+
+  test('after a question over two pages, Save and next opens the last, with the first in reach', async () => {
+    const shown = () =>
+      pixelsOf(phone.readUri(screen.getByRole('img', { name: 'Photo' }).props.source.uri));
+    await app.tap('Add question image');
+    await app.pick('Camera', { bytes: plain('blue') });
+    await app.tap('Next');
+    await app.tap('Save and next');
+    app.layOutCanvas();
+    await app.settle();
+    expect(shown().at(0.5, 0.5)).toBe('blue');
+
+    await app.choose('Page 1');
+    app.layOutCanvas();
+    await app.settle();
+    expect([shown().at(0.5, 0.3), screen.getAllByTestId('earlier crop').length]).toEqual([
+      'green',
+      1,
+    ]);
+  });
+
+  test('Discard leads to Today when the item that a page was opened from has been deleted', async () => {
+    await app.save();
+    await app.openTab('All');
+    await app.tap(/^Photo question/);
+    await app.pick('Another from this page');
+    await app.dragAcross(band(2));
+    await (await reopen()).deleteItems([tables().items[0].id]);
+
+    await resume();
+    await app.tap('Back');
+    await app.tap('Discard');
+    expect(screen.getByText('Nothing to review today')).toBeOnTheScreen();
+    expect(phone.imageFiles).toEqual([]);
+  });
+});
+
+test('Next applies Straighten’s guess', async () => {
+  await app.launch();
+  await app.openTab('Add');
+  await app.pick('Camera', { bytes: photoOfPage({ degrees: 6 }) });
+  await app.tap('Straighten');
+  await app.tap('Next');
+  await app.save({ Subject: 'Maths' });
+  expect(JSON.parse(storedSides()[0].corners)).toHaveLength(4);
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
 import * as app from '../support/app';
-import { tables } from '../support/notebook';
+import { storedSides } from '../support/notebook';
 import { phone } from '../support/phone';
 import { worksheet } from '../support/pictures';
 
@@ -16,7 +16,7 @@ test('a new activity during Save opens no second notebook, and the item keeps it
   }
   await app.remount();
 
-  const [{ editedPath, thumbnailPath }] = tables().sides;
+  const [{ editedPath, thumbnailPath }] = storedSides();
   expect(phone.imageFiles).toEqual(expect.arrayContaining([editedPath, thumbnailPath]));
   expect(statements).not.toContain('PRAGMA user_version');
   expect([app.rows().length, app.findsButton('Resume')]).toEqual([1, null]);

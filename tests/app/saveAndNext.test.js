@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import * as app from '../support/app';
-import { tables } from '../support/notebook';
+import { storedSides, tables } from '../support/notebook';
 import { AROUND_BOTH, OVER_ANSWER, worksheet } from '../support/pictures';
 
 const TOP = { x: 0.1, y: 0.05, w: 0.8, h: 0.12 };
 const saysNothingIsHidden = () => screen.queryByText('Nothing is hidden yet') !== null;
-const originals = () => new Set(tables().sides.map((side) => side.originalPath)).size;
+const originals = () => new Set(storedSides().map((side) => side.originalPath)).size;
 
 async function cropAndMask() {
   app.layOutCanvas();

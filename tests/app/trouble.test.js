@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import * as dates from '../../src/components/language/dates';
 import * as app from '../support/app';
 import { connect } from '../support/native/opSqlite';
-import { add, changeDatabase, reopen, setNow, tables } from '../support/notebook';
+import { add, changeDatabase, reopen, setNow, storedSides } from '../support/notebook';
 import { phone } from '../support/phone';
 import { plain } from '../support/pictures';
 
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 test('a thumbnail that is missing, or looks whole and does not decode, is made again', async () => {
-  const [missing, damaged] = tables().sides;
+  const [missing, damaged] = storedSides();
   phone.write(missing.thumbnailPath, null);
   phone.write(damaged.thumbnailPath, Buffer.from('ffd80000ffd9', 'hex'));
   await app.launch();
@@ -25,7 +25,7 @@ test('a thumbnail that is missing, or looks whole and does not decode, is made a
 });
 
 test('images whose originals are lost too show placeholders on those items alone', async () => {
-  const [missing, damaged] = tables().sides;
+  const [missing, damaged] = storedSides();
   for (const path of ['thumbnailPath', 'editedPath', 'originalPath']) {
     phone.write(missing[path], null);
     phone.write(damaged[path], Buffer.from('junk'));

@@ -51,13 +51,18 @@ for (const [width, height] of [
 test.describe('Reveal', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
-  test('offers the way to answer text below a tall photo', async ({ learner }) => {
+  test('shows the answer first, and offers the way to a note below a tall photo', async ({
+    learner,
+  }) => {
     await learner.photograph(worksheet({ answer: TOP }), { masks: [TOP] });
-    await learner.save({ Subject: 'Maths', 'Answer text': 'Forty-two' });
+    await learner.save({ Subject: 'Maths', 'Answer text': 'Forty-two', Note: 'Carry the one' });
     await learner.tap('Start review');
     await learner.tap('Reveal');
-    await learner.tap('More of the answer');
     await expect(learner.text('Forty-two')).toBeInViewport({ ratio: 1 });
+    await expect(async () => {
+      await learner.tap('More of the answer');
+      await expect(learner.text('Carry the one')).toBeInViewport({ ratio: 1, timeout: 1500 });
+    }).toPass();
     await expect(learner.button('More of the answer')).toHaveCount(0);
   });
 

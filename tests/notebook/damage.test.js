@@ -66,7 +66,8 @@ test.each([
   `'{"itemId":"a","val'`,
   `'null'`,
   `'{"sides":7}'`,
-  `json_remove(json, '$.values.tags')`,
+  `json_remove(json, '$.questions[0].values.tags')`,
+  `json_remove(json, '$.pages[0]')`,
 ])('a draft that reads %s leaves the notebook open, and its photo is offered', async (json) => {
   await notebook.startNew();
   await fillDraft(notebook, { images: [{ bytes: plain('blue') }] });

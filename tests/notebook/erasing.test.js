@@ -278,6 +278,21 @@ test('a cancelled run stops at the next tile, and the next run goes on from ther
   await brush.close();
 });
 
+test('a photo that was erased sideways is run again once it is upright', async () => {
+  const sideways = { bytes: turnedBack(samplePage(), 1) };
+  await begin({ ...sideways, turns: 1 });
+  await paint(ERASE_ALL);
+  const upright = await preview();
+  await notebook.discard();
+
+  await begin(sideways);
+  await paint(ERASE_ALL);
+  expect((await preview()).equals(upright)).toBe(false);
+  await change({ turns: 1 });
+  await paint({ ...ERASE_ALL, id: 'again' });
+  expect((await preview()).equals(upright)).toBe(true);
+});
+
 test('a phone runs two copies of the model at once, and closes both', async () => {
   await begin();
   await paint(ERASE_ALL);

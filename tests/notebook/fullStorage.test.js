@@ -1,6 +1,6 @@
 /** Deleting on a full phone. tests/browser has the same on a real journal. */
 
-import { add, reopen, tables } from '../support/notebook';
+import { add, reopen, storedSides, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { worksheet } from '../support/pictures';
 
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('with the reserve gone too, a delete makes room from the item’s own files', async () => {
-  const { editedPath } = tables().sides[0];
+  const { editedPath } = storedSides()[0];
   phone.write(editedPath, Buffer.alloc(400_000));
   phone.write('reserve/space', null);
   phone.leaveFree(10_000);

@@ -5,7 +5,7 @@ import { mapPoint, UNIT_SQUARE } from '../../src/notebook/geometry/perspective';
 import { pointsOf } from '../../src/notebook/geometry/strokes';
 import { cutOut } from '../../src/notebook/images/cutOut';
 import { hidesAnything } from '../../src/notebook/pages/hidden';
-import { uneditedSide } from '../../src/notebook/pages/sides';
+import { newCut, newPage } from '../../src/notebook/pages/sides';
 import { canStraighten, revertSide, straightenSide } from '../../src/notebook/pages/straightening';
 import { add, draftIn, fillDraft, reopen, strokeThrough } from '../support/notebook';
 import { phone } from '../support/phone';
@@ -156,7 +156,8 @@ test('a thumbnail shows the strokes that are not hidden, under its masks', async
 
 test('only a mask or a hidden stroke inside the crop hides anything, or is cut out with it', () => {
   const side = {
-    ...uneditedSide('', { width: 400, height: 400 }, 'question'),
+    ...newPage('', { width: 400, height: 400 }),
+    ...newCut('question'),
     crop: { x: 0, y: 0, w: 0.5, h: 0.5 },
   };
   const mask = (x) => ({ masks: [{ id: 'mask', x, y: 0.1, w: 0.2, h: 0.1 }] });

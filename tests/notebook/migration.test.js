@@ -9,6 +9,7 @@ import {
   tables,
 } from '../support/notebook';
 import { phone } from '../support/phone';
+import { pixelsOf, worksheet } from '../support/pictures';
 
 const GERMAN = `(SELECT seq FROM items WHERE answerText = 'Exercise')`;
 
@@ -67,6 +68,49 @@ test.each([
   const draft = draftIn(await reopen());
   const firstSideId = openedAs === 'first' ? draft.sides[0].id : null;
   expect(draft).toMatchObject({ openedAs, firstSideId, values: { note: 'Half typed' } });
+});
+
+test.each([
+  ['is made larger', true, 400],
+  ['stays if its original is lost', false, 240],
+])('a small thumbnail %s', async (_outcome, hasOriginal, height) => {
+  changeDatabase('UPDATE sides SET cropX = 0, cropY = 0, cropW = 1, cropH = 1, turns = 0');
+  const { thumbnailPath, originalPath } = tables().sides.find(({ width }) => width === 300);
+  phone.write(thumbnailPath, worksheet({ width: 180, height: 240 }));
+  if (!hasOriginal) {
+    phone.write(originalPath, null);
+  }
+  const { uri } = await (await reopen()).openImage(thumbnailPath);
+  expect(pixelsOf(phone.readUri(uri)).height).toBe(height);
+});
+
+test('an edit that waited through the upgrade takes back no later Retag', async () => {
+  changeDatabase(`UPDATE draft SET json = json_set(json, '$.isEdit', json('true'),
+    '$.itemId', (SELECT id FROM items WHERE seq = ${GERMAN}), '$.values.tags', json_array('exam', 'lab'), '$.values.newTag', '')`);
+  const notebook = await reopen();
+  const { itemId } = draftIn(notebook);
+  const retagging = {
+    tags: ['new'],
+    newTag: '',
+    removedTags: [],
+    subject: '',
+    learningContent: '',
+  };
+  await notebook.retag([itemId], retagging);
+  await notebook.save();
+  expect(await notebook.readItem(itemId)).toMatchObject({
+    tags: ['exam', 'lab', 'new'],
+    note: 'Half typed',
+  });
+});
+
+test('the next question on a page still shows the earlier crops', async () => {
+  const crop = { x: 0, y: 0, w: 1, h: 0.25 };
+  changeDatabase(
+    `UPDATE draft SET json = json_set(json, '$.earlierCrops', json('${JSON.stringify([{ crop, corners: null }])}'))`,
+  );
+  const { earlierCuts, sides } = draftIn(await reopen());
+  expect(earlierCuts).toMatchObject([{ crop, originalPath: sides[0].originalPath }]);
 });
 
 test.each(['fail', 'kill'])('a %s at any write of the upgrade loses nothing', async (kind) => {

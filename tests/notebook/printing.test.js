@@ -1,6 +1,6 @@
 import { outgoingFiles } from '../support/archives';
 import { documents } from '../support/native/documents';
-import { add, reopen, setNow, strokeThrough, tables } from '../support/notebook';
+import { add, reopen, setNow, storedSides, strokeThrough, tables } from '../support/notebook';
 import { phone } from '../support/phone';
 import { AROUND_BOTH, OVER_ANSWER, picture, pixelsOf, plain, worksheet } from '../support/pictures';
 import { MILLIMETRE, readOdt, readPdf } from '../support/printed';
@@ -75,7 +75,7 @@ describe('what is hidden until Reveal', () => {
   });
 
   test('is not there when the picture has to be made from the original', async () => {
-    phone.write(tables().sides[0].editedPath, null);
+    phone.write(storedSides()[0].editedPath, null);
     const { jpegs, lines } = await FILES.pdf([id]);
     expectOnlyTheQuestion(jpegs, lines.join());
   });
@@ -105,7 +105,7 @@ test.each(['pdf', 'odt'])(
       );
     expect(await redInEach()).toEqual([false, true]);
 
-    const [{ editedPath, erasedPath }] = tables().sides;
+    const [{ editedPath, erasedPath }] = storedSides();
     [editedPath, erasedPath].forEach((path) => phone.write(path, null));
     expect(await redInEach()).toEqual([false, true]);
   },
@@ -332,12 +332,12 @@ test('a page goes to the width, and a small crop keeps the size it had, at 200 d
     [171, 200],
     [30, 100],
   ]);
-  expect(jpegs[1]).toEqual(Buffer.from(phone.read(tables().sides[1].editedPath)));
+  expect(jpegs[1]).toEqual(Buffer.from(phone.read(storedSides()[1].editedPath)));
 });
 
 test('an edited image that is damaged is printed from its original', async () => {
   const id = await addPhoto();
-  phone.write(tables().sides[0].editedPath, Buffer.from('ffd8000000000000ffd9', 'hex'));
+  phone.write(storedSides()[0].editedPath, Buffer.from('ffd8000000000000ffd9', 'hex'));
   expect(count((await FILES.pdf([id])).jpegs, 'green')).toBeGreaterThan(5000);
 });
 
@@ -362,7 +362,7 @@ describe.each(['pdf', 'odt'])('trouble with a paper in %s', (format) => {
   }
 
   test('a lost image is counted once, and the rest is printed', async () => {
-    const [{ originalPath, editedPath }] = tables().sides;
+    const [{ originalPath, editedPath }] = storedSides();
     [originalPath, editedPath].forEach((path) => phone.write(path, null));
     const { lostImages, bytes } = await exportIt();
     const { jpegs } = (format === 'pdf' ? readPdf : readOdt)(bytes);

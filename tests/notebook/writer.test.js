@@ -139,7 +139,7 @@ describe('an edit of a side', () => {
     await expect(editSide({ contrast: 2 })).rejects.toThrow('no column named contrast');
     await notebook.discard();
 
-    changeDatabase('ALTER TABLE sides ADD COLUMN contrast INTEGER');
+    changeDatabase('ALTER TABLE pages ADD COLUMN contrast INTEGER');
     notebook = await reopen();
     expect(await editSide({ contrast: 2 })).toMatchObject({ contrast: 2 });
     expect(await editSide({ contrast: 3 })).toMatchObject({ contrast: 3 });

@@ -74,7 +74,9 @@ export function everything() {
   const hashOf = (path) => createHash('sha1').update(phone.read(path)).digest('hex');
   const owner = (row) => `${idOf.get(row.itemSeq) ?? row.sideId ?? row.paperId ?? ''}`;
 
-  const comparable = ({ seq, itemSeq, position, ...row }) => ({
+  const pageOf = new Map(all.pages.map((page) => [page.seq, page]));
+  const comparable = ({ seq, itemSeq, pageSeq, position, ...row }) => ({
+    page: pageSeq && comparable(pageOf.get(pageSeq)),
     ...Object.fromEntries(
       Object.entries(row).map(([column, value]) => [
         column,
@@ -93,5 +95,6 @@ export function everything() {
     ...Object.fromEntries(
       Object.entries(all).map(([name, rows]) => [name, rows.sort(inOrder).map(comparable)]),
     ),
+    pages: all.pages.map((page) => JSON.stringify(comparable(page))).sort(),
   };
 }

@@ -122,3 +122,9 @@ export function tables({ withSpares = false } = {}) {
   db.close();
   return all;
 }
+
+/** Each committed side's row, with the columns of its page. */
+export function storedSides() {
+  const { sides, pages } = tables();
+  return sides.map((side) => ({ ...pages.find(({ seq }) => seq === side.pageSeq), ...side }));
+}

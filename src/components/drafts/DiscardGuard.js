@@ -12,10 +12,11 @@ import { useIsFull } from '../subscription/useIsFull';
 /**
  * Makes Back wait for Save, and ask before it throws the draft away.
  * @param {object} props
- * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {import('../../notebook/drafts/drafts').OpenDraft} props.draft
  * @param {boolean} [props.staysInDraft] Back leads to another of the draft's screens.
+ * @param {boolean} [props.isUnfinished] The screen holds work that is not yet in the draft.
  */
-export function DiscardGuard({ draft, staysInDraft = false }) {
+export function DiscardGuard({ draft, staysInDraft = false, isUnfinished = false }) {
   const { t } = useTranslation();
   const notebook = useNotebook();
   const navigation = useNavigation();
@@ -32,9 +33,9 @@ export function DiscardGuard({ draft, staysInDraft = false }) {
     if (isSaving || staysInDraft) {
       return !isSaving;
     }
-    if (draft.isUntouched) {
+    if (draft.isUntouched && !isUnfinished) {
       notebook.discard().then(leave);
-    } else if (hasWork) {
+    } else if (hasWork || isUnfinished) {
       setIsAsking(true);
     } else {
       queueMicrotask(leave);

@@ -5,7 +5,7 @@ import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { useNotebook } from '../data/useNotebook';
 
-/** @import { Draft } from '../../notebook/drafts/drafts' */
+/** @import { OpenDraft as Draft } from '../../notebook/drafts/drafts' */
 
 /**
  * A button that begins a draft, and first asks about one that waits.

@@ -9,7 +9,7 @@ import { Text } from '../controls/Text';
  * Offers Resume or Discard for a draft that was left unfinished.
  *
  * @param {object} props
- * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {import('../../notebook/drafts/drafts').OpenDraft} props.draft
  * @param {() => void} props.onResume
  * @param {() => void} props.onDiscard
  */

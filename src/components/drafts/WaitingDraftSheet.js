@@ -10,7 +10,7 @@ import { Sheet } from '../sheets/Sheet';
 /**
  * There is one draft at a time, so starting another asks about the one that waits.
  * @param {object} props
- * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {import('../../notebook/drafts/drafts').OpenDraft} props.draft
  * @param {() => unknown} props.onDiscarded
  * @param {() => void} props.onClose
  */

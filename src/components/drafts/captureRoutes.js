@@ -4,7 +4,7 @@ import { StackActions } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 
 /** @import { NavigationAction, NavigationState, StackActionType } from '@react-navigation/native' */
-/** @import { Draft } from '../../notebook/drafts/drafts' */
+/** @import { OpenDraft as Draft } from '../../notebook/drafts/drafts' */
 
 const DRAFT_SCREENS = ['Add', 'Editor', 'Metadata', 'Paywall'];
 
@@ -38,7 +38,7 @@ export const leaveForToday = (state) =>
 
 /**
  * The Editor's parameters for the photo that a draft began with.
- * @param {Draft} draft
+ * @param {Pick<Draft, 'firstSideId'>} draft
  */
 export const firstEditorOf = ({ firstSideId }) =>
   /** @type {const} */ ({ sideId: firstSideId ?? '', openedAs: 'first' });

@@ -104,7 +104,7 @@ export const ItemContent = memo(
     return (
       <View style={styles.stack}>
         <SubjectLabel item={item} variant="label" />
-        <TypedText text={item.questionText} />
+
         {showsPage && answer}
         <Images
           item={item}
@@ -113,6 +113,7 @@ export const ItemContent = memo(
           canLift={canLift}
           followsAnswer={Boolean(answer)}
         />
+        <TypedText text={item.questionText} />
         {!showsPage && answer}
         {isRevealed && !hasRecordedAnswer(item) && <NoAnswer>{answerOffer}</NoAnswer>}
         {isRevealed && item.note ? (

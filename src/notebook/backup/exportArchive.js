@@ -35,7 +35,7 @@ function createSidePacker({ images }, zip) {
 
   /** @type {(path: string, name: string) => Promise<string | null>} Null for a file that is lost. */
   async function add(path, name) {
-    const file = await images.openOrRemake(path);
+    const file = await images.openInJob(path);
     if (file) {
       await zip.add(name, [await readAll(file)]);
     }

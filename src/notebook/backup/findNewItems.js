@@ -106,7 +106,7 @@ export async function findNewItems({ db, images }, archive, watcher) {
   const equalPairs = new Set();
   await archive.readImages(pathsToCompare, async (entry, bytes) => {
     for (const path of pathsToCompare.get(entry) ?? []) {
-      const file = await images.openOrRemake(path);
+      const file = await images.openInJob(path);
       if (file && dequal(await readAll(file), bytes)) {
         equalPairs.add([entry, path].join());
       }

@@ -5,6 +5,7 @@ import { NotebookError } from '../NotebookError';
 import { progressOf, stretchOf } from '../progress';
 import { isWholeJpeg } from '../storage/jpegFiles';
 import { newId } from '../storage/newId';
+import { isSmallThumbnail } from '../storage/smallThumbnails';
 import { LIST, list } from '../storage/statements';
 
 /** @import { PackedItem } from './manifestSchema' */
@@ -77,12 +78,21 @@ async function unpackImages({ device }, archive, pathOf, watcher) {
     throw new NotebookError('archive-no-room', { megabytes: Math.ceil(needed / 1e6) });
   }
 
+  const remakeable = new Set(
+    archive.manifest.items.flatMap(({ sides }) =>
+      sides.flatMap(({ files: { thumbnail, original, edited } }) =>
+        original && thumbnail !== original && thumbnail !== edited ? [thumbnail] : [],
+      ),
+    ),
+  );
   const advance = progressOf(watcher, byteLength);
   await archive.readImages(pathOf, async (name, bytes) => {
     if (!isWholeJpeg(bytes)) {
       throw new NotebookError('archive-bad-image', { name });
     }
-    await device.files.write(/** @type {string} */ (pathOf.get(name)), bytes);
+    if (!(remakeable.has(name) && isSmallThumbnail(bytes))) {
+      await device.files.write(/** @type {string} */ (pathOf.get(name)), bytes);
+    }
     advance(bytes.length);
   });
 }

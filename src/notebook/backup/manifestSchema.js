@@ -4,8 +4,9 @@ import * as v from 'valibot';
 
 import { isDay } from '../days';
 import { LIMITS } from '../limits';
-import { canStraighten } from '../pages/straightening';
+import { CUT_ENTRIES, pageEntries } from '../pages/sideSchema';
 import { FORMATS, WORKING_SPACES } from '../print/design';
+import { colourSchema, idSchema, integerBetween } from '../schemas';
 import { cleanName } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
 
@@ -17,10 +18,6 @@ const LAST_TIME = 253_402_300_799_999;
 // An upgrade can split an item's tags into more than the form accepts.
 const MOST_NAMES = 1000;
 
-/** @type {(min: number, max: number) => v.GenericSchema<number>} */
-const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-/** @type {(min: number, max: number) => v.GenericSchema<number>} */
-const whole = (min, max) => v.pipe(between(min, max), v.integer());
 /** @param {number} limit */
 const text = (limit) =>
   v.pipe(
@@ -34,44 +31,12 @@ const name = (limit) =>
     v.check((each) => cleanName(each) !== ''),
   );
 
-const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
-const time = whole(0, LAST_TIME);
+const id = idSchema;
+const time = integerBetween(0, LAST_TIME);
 const day = v.pipe(v.string(), v.check(isDay));
-const count = whole(0, 1e6);
-const colour = v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i));
-const stars = v.picklist([1, 2, 3, 4, 5]);
+const count = integerBetween(0, 1e6);
 
-// Dragging leaves rounding errors.
-const ROUNDING = 1e-6;
-const crop = v.pipe(
-  v.object({
-    x: between(-ROUNDING, 1),
-    y: between(-ROUNDING, 1),
-    w: between(Number.MIN_VALUE, 1 + ROUNDING),
-    h: between(Number.MIN_VALUE, 1 + ROUNDING),
-  }),
-  v.check(({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + ROUNDING),
-);
-// Straightening a small part of a photo leaves the marks on the rest far off the page.
-const place = between(-1e6, 1e6);
-const extent = between(0, 1e6);
-const area = v.object({ x: place, y: place, w: extent, h: extent });
-const mask = v.object({ id, ...area.entries });
-const stroke = v.object({
-  id,
-  points: v.pipe(
-    v.array(place),
-    v.check((points) => points.length > 0 && points.length % 2 === 0),
-  ),
-  colour,
-  width: between(Number.MIN_VALUE, 1e6),
-  isHighlighter: v.boolean(),
-  isHidden: v.boolean(),
-});
-const corners = v.pipe(
-  v.array(v.object({ x: place, y: place })),
-  v.check((quad) => quad.length === 4 && canStraighten(quad)),
-);
+const stars = v.picklist([1, 2, 3, 4, 5]);
 
 /** The name of an entry, or null for a file that the exporting notebook did not have. */
 const entry = v.nullable(v.string());
@@ -88,20 +53,7 @@ const files = v.pipe(
   v.check((each) => 'erased' in each === 'written' in each),
 );
 
-const side = v.object({
-  id,
-  kind: v.picklist(['question', 'answer']),
-  width: whole(1, LIMITS.imageEdge),
-  height: whole(1, LIMITS.imageEdge),
-  corners: v.optional(v.nullable(corners), null),
-  isCleaned: v.optional(v.boolean(), false),
-  crop,
-  turns: whole(0, 3),
-  masks: v.array(mask),
-  strokes: v.optional(v.array(stroke), []),
-  erasedAreas: v.optional(v.array(area), []),
-  files,
-});
+const side = v.object({ ...pageEntries(LIMITS.imageEdge), ...CUT_ENTRIES, files });
 
 const history = v.object({
   state: v.picklist(['active', 'completed']),
@@ -147,7 +99,7 @@ const paper = v.pipe(
     id,
     title: text(LIMITS.paperTitle),
     itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
-    numbers: v.optional(v.array(whole(1, LIMITS.paperItems))),
+    numbers: v.optional(v.array(integerBetween(1, LIMITS.paperItems))),
     reviewIds: v.optional(v.array(v.nullable(id)), []),
     withAnswers: v.boolean(),
     workingSpace: v.picklist(WORKING_SPACES),
@@ -166,7 +118,7 @@ const paper = v.pipe(
 );
 
 const notebook = v.object({
-  subjects: v.array(v.object({ ...named(LIMITS.subject), colour })),
+  subjects: v.array(v.object({ ...named(LIMITS.subject), colour: colourSchema })),
   learningContents: v.array(
     v.object({ ...named(LIMITS.learningContent), subject: name(LIMITS.subject) }),
   ),

@@ -1,6 +1,6 @@
 import { findItemIds } from '../lists/search';
 import { isStorageFull, logUnexpected } from '../NotebookError';
-import { removeSides } from '../pages/sides';
+import { removeSides } from '../pages/sideQueries';
 import { NO_ENTITLEMENT } from '../settings/settings';
 import { LIST, list } from '../storage/statements';
 

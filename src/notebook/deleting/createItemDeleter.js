@@ -1,7 +1,7 @@
-import { writeDraft } from '../drafts/drafts';
+import { writeDraft } from '../drafts/draftQueries';
 import { deleteItems } from '../items/writeItems';
 import { isStorageFull } from '../NotebookError';
-import { readRenditionsOf } from '../pages/sides';
+import { readRenditionsOf } from '../pages/sideQueries';
 
 /** @import { Parts } from '../openNotebook' */
 

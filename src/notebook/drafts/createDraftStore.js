@@ -1,15 +1,18 @@
 import { dequal } from 'dequal/lite';
 
-import { readDraft, writeDraft } from './drafts';
 import { logUnexpected } from '../NotebookError';
+import { changeQuestions } from './draftChanges';
+import { readDraft, writeDraft } from './draftQueries';
+import { openDraftOf } from './drafts';
 import { createSignal } from '../storage/createSignal';
 
-/** @import { Draft } from './drafts' */
+/** @import { Draft, OpenDraft } from './drafts' */
+/** @import { FormValues } from '../items/fields' */
 /** @import { Parts } from '../openNotebook' */
 
 /**
  * @typedef {object} DraftState
- * @property {Draft | null} draft
+ * @property {OpenDraft | null} draft
  * @property {boolean} hasWork Whether discarding the draft would lose anything.
  * @property {boolean} isSaving While it is, the draft takes no change.
  * @property {unknown} writeError Why the latest change is in memory only, or null.
@@ -18,7 +21,7 @@ import { createSignal } from '../storage/createSignal';
 /** @typedef {ReturnType<typeof createDraftStore>} DraftStore */
 
 /** @param {Draft | null} draft */
-const workIn = (draft) => [draft?.values, draft?.sides];
+const workIn = (draft) => [draft?.pages, draft?.questions];
 
 /**
  * Holds the draft in memory for the screens and copies each change to the database, so that it
@@ -29,8 +32,14 @@ const workIn = (draft) => [draft?.values, draft?.sides];
  */
 export function createDraftStore({ db, reservedSpace }, stored) {
   const changed = createSignal();
+  let current = stored;
   /** @type {DraftState} */
-  let state = { draft: stored, hasWork: stored !== null, isSaving: false, writeError: null };
+  let state = {
+    draft: stored && openDraftOf(stored),
+    hasWork: stored !== null,
+    isSaving: false,
+    writeError: null,
+  };
   /** @type {Draft | null} The draft before any work, unless it was resumed. */
   let untouched = null;
   /** @type {Promise<void> | null} */
@@ -42,12 +51,18 @@ export function createDraftStore({ db, reservedSpace }, stored) {
     changed.emit();
   }
 
+  /** @type {(draft: Draft | null, changes: Partial<DraftState>) => void} */
+  function setDraft(draft, changes) {
+    current = draft;
+    setState({ ...changes, draft: draft && openDraftOf(draft) });
+  }
+
   /** Keystrokes that arrive while a write waits its turn share that write. */
   function persist() {
     waitingWrite ??= (state.hasWork ? db : reservedSpace)
       .write((tx) => {
         waitingWrite = null;
-        return writeDraft(tx, state.hasWork ? state.draft : null);
+        return writeDraft(tx, state.hasWork ? current : null);
       })
       .then(
         () => {
@@ -70,35 +85,35 @@ export function createDraftStore({ db, reservedSpace }, stored) {
    */
   function reset(draft) {
     untouched = draft;
-    setState({ draft, hasWork: false, isSaving: false, writeError: null });
+    setDraft(draft, { hasWork: false, isSaving: false, writeError: null });
   }
 
-  return {
+  const store = {
     subscribe: changed.subscribe,
     getState: () => state,
     reset,
 
     /** After a failed write the stored draft differs from the one in memory. Both keep their files. */
     async readHeldFiles() {
-      const both = [(await db.read(readDraft)).draft, state.draft];
+      const both = [(await db.read(readDraft)).draft, current];
       return both
-        .flatMap((draft) => draft?.sides ?? [])
-        .flatMap((side) =>
-          [side.originalPath, side.erasedPath ?? [], side.stripPaths ?? []].flat(),
+        .flatMap((draft) => draft?.pages ?? [])
+        .flatMap((page) =>
+          [page.originalPath, page.erasedPath ?? [], page.stripPaths ?? []].flat(),
         );
     },
 
     /**
      * A failed write does not reject: it shows in `writeError`. A change that changes nothing is
      * written only to make up for such a failure.
-     * @param {(draft: Draft) => Partial<Draft>} change
+     * @param {(draft: Draft) => Draft} change
      */
     async update(change) {
-      const { draft: before, hasWork: hadWork } = state;
+      const [before, hadWork] = [current, state.hasWork];
       if (!before || state.isSaving) {
         return;
       }
-      const draft = { ...before, ...change(before) };
+      const draft = { ...change(before) };
       if (dequal(draft, before) && !state.writeError) {
         return;
       }
@@ -106,11 +121,15 @@ export function createDraftStore({ db, reservedSpace }, stored) {
         draft.isUntouched = false;
       }
       const hasWork = !dequal(workIn(draft), workIn(untouched));
-      setState({ draft, hasWork });
+      setDraft(draft, { hasWork });
       if (hasWork || hadWork) {
         await persist();
       }
     },
+
+    /** @type {(change: (values: FormValues) => FormValues) => Promise<void>} */
+    changeEveryForm: (change) =>
+      store.update((draft) => changeQuestions(draft, ({ values }) => ({ values: change(values) }))),
 
     /** Lets go even if nothing can be written: the worst is that the next start offers it again. */
     async discard() {
@@ -126,12 +145,12 @@ export function createDraftStore({ db, reservedSpace }, stored) {
      * @param {(draft: Draft) => Promise<Draft | null>} save
      */
     async handOver(save) {
-      if (state.draft && !state.isSaving) {
+      if (current && !state.isSaving) {
         setState({ isSaving: true });
         try {
-          const draft = await save(state.draft);
+          const draft = await save(current);
           untouched = null;
-          setState({ draft, hasWork: draft !== null, isSaving: false, writeError: null });
+          setDraft(draft, { hasWork: draft !== null, isSaving: false, writeError: null });
         } catch (error) {
           setState({ isSaving: false });
           throw error;
@@ -139,4 +158,5 @@ export function createDraftStore({ db, reservedSpace }, stored) {
       }
     },
   };
+  return store;
 }

@@ -1,9 +1,10 @@
-import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, touches, viewOf } from './tiles';
+import { boxOf, INPUT, PATCH, probeOf, tileEdgeFor, tilesOf, viewOf } from './tiles';
 import { fromPixels, growBox, overlap, wholeFraming, WHOLE } from '../geometry/geometry';
 import { surveyOf } from '../images/background/survey';
 import { drawingOfCrop, drawingOfArea } from '../images/renditions';
 import { inParallel } from '../inParallel';
 import { NotebookError } from '../NotebookError';
+import { touches } from '../pages/erasure';
 import { asWritten } from '../pages/hidden';
 import { progressOf } from '../progress';
 import { readTilesDone, writePatch } from '../storage/patches';
@@ -77,7 +78,7 @@ export function createPatcher({ db, device: { codec, models }, painter }, model)
    */
   return async function patchUnder(side, stroke, watcher) {
     const { signal } = watcher;
-    const done = await db.read((sql) => readTilesDone(sql, side.originalPath));
+    const done = await db.read((sql) => readTilesDone(sql, side));
     /** @param {number} edge */
     const missing = (edge) =>
       tilesOf(side, edge).filter(
@@ -99,7 +100,7 @@ export function createPatcher({ db, device: { codec, models }, painter }, model)
         const advance = progressOf(watcher, tiles.length);
         await inParallel(tiles, models.threads, async (tile) => {
           const png = await pngFor(source, side, tile, signal);
-          await db.write((tx) => writePatch(tx, side.originalPath, tile, png));
+          await db.write((tx) => writePatch(tx, side, tile, png));
           advance(1);
         });
         return true;

@@ -56,16 +56,21 @@ export function openBrush(parts) {
 
   /**
    * @param {Side} side
-   * @param {BrushStroke} stroke
+   * @param {BrushStroke} drawn
    * @param {Watcher} watcher
    * @returns {Promise<{ erasure: Erasure, traces: UnitRect[] } | null>}
    */
-  async function paint(side, stroke, watcher) {
+  async function paint(side, drawn, watcher) {
+    const stroke = usesModel(drawn) ? { ...drawn, turns: side.turns } : drawn;
     if (usesModel(stroke)) {
       await unlessCancelled(ready, watcher.signal);
       await patchUnder(side, stroke, watcher);
     }
-    const erasure = { erasedPath: side.erasedPath, brushStrokes: [...side.brushStrokes, stroke] };
+    // Erase all starts again after a turn, which brings back the print that was taken sideways.
+    const earlier = side.brushStrokes.filter(
+      (each) => stroke.mode !== 'eraseAll' || !usesModel(each) || each.turns === side.turns,
+    );
+    const erasure = { erasedPath: side.erasedPath, brushStrokes: [...earlier, stroke] };
     const [written, before] = [await lookAt(asWritten(side)), await lookAt(side)];
     const after = await lookAt({ ...side, ...erasure });
     const traces = tracesBetween(before, after);

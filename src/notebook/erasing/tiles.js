@@ -1,11 +1,7 @@
 /** How a photo is cut up for the model. model/README.md gives the contract. */
 
-import { cornersOf, growBox } from '../geometry/geometry';
-import { clipPolygon } from '../geometry/perspective';
-import { pointsOf, segmentsOf } from '../geometry/strokes';
 import { LIMITS } from '../limits';
 
-/** @import { BrushStroke } from '../pages/erasure' */
 /** @import { PixelRect, Size } from '../geometry/geometry' */
 
 /**
@@ -80,19 +76,4 @@ export function viewOf({ x, y, edge }, { width, height }) {
     return start - Math.max(0, Math.floor(spare / pixel)) * pixel;
   };
   return { x: drawnBack(x, width), y: drawnBack(y, height), edge };
-}
-
-/**
- * Whether a stroke paints any of a rectangle of the photo.
- * @param {BrushStroke} stroke
- * @param {PixelRect} box
- * @param {Size} photo
- */
-export function touches(stroke, box, { width, height }) {
-  const reach = cornersOf(growBox(box, stroke.width / 2, stroke.width / 2));
-  const line = pointsOf(stroke).map(({ x, y }) => ({ x: x * width, y: y * height }));
-  return (
-    stroke.mode === 'eraseAll' ||
-    segmentsOf(line).some((ends) => clipPolygon(ends, reach).length > 0)
-  );
 }

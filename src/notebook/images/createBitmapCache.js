@@ -1,74 +1,74 @@
 /** @import { Bitmap } from '../ports' */
 
 /**
- * Gives the bitmap that is on loan under this slot and version, or makes it.
+ * Gives the bitmap that is held under this slot and version, or makes it.
  * @typedef {(slot: unknown, version: unknown, make: () => Promise<Bitmap>) => Promise<Bitmap>} GetBitmap
  */
 
-/** @typedef {{ key: string, bitmap: Promise<Bitmap>, holders: number }} Loan */
+/** @typedef {{ key: string, bitmap: Promise<Bitmap>, users: number }} Entry */
 /** @typedef {ReturnType<typeof createBitmapCache>} BitmapCache */
 
 /** Shares bitmaps among those who need them at one time, and frees each after the last of them. */
 export function createBitmapCache() {
-  /** @type {Map<string, Loan>} */
-  const loans = new Map();
-  /** @type {Map<string, Loan>} By slot. */
+  /** @type {Map<string, Entry>} */
+  const entries = new Map();
+  /** @type {Map<string, Entry>} By slot. */
   const kept = new Map();
-  let keepers = 0;
+  let keepCount = 0;
 
-  /** @param {Loan} loan */
-  function giveBack(loan) {
-    if (--loan.holders === 0) {
-      loans.delete(loan.key);
-      loan.bitmap.then(
+  /** @param {Entry} entry */
+  function release(entry) {
+    if (--entry.users === 0) {
+      entries.delete(entry.key);
+      entry.bitmap.then(
         (bitmap) => bitmap.dispose(),
         () => {},
       );
     }
   }
 
-  /** @type {(slot: string, loan: Loan) => void} */
-  function keepInSlot(slot, loan) {
+  /** @type {(slot: string, entry: Entry) => void} */
+  function keepInSlot(slot, entry) {
     const earlier = kept.get(slot);
-    loan.holders++;
-    kept.set(slot, loan);
+    entry.users++;
+    kept.set(slot, entry);
     if (earlier) {
-      giveBack(earlier);
+      release(earlier);
     }
   }
 
   return {
     /**
      * @template T
-     * @param {(getBitmap: GetBitmap) => Promise<T>} work What it borrows is good until it ends.
+     * @param {(getBitmap: GetBitmap) => Promise<T>} work The bitmaps that it gets are good until it ends.
      */
     async withBitmaps(work) {
-      /** @type {Loan[]} */
-      const taken = [];
+      /** @type {Entry[]} */
+      const used = [];
       try {
         return await work(async (slot, version, make) => {
           const key = JSON.stringify([slot, version]);
-          const loan = loans.get(key) ?? { key, bitmap: make(), holders: 0 };
-          loans.set(key, loan);
-          loan.holders++;
-          taken.push(loan);
-          const bitmap = await loan.bitmap;
-          if (keepers > 0) {
-            keepInSlot(JSON.stringify(slot), loan);
+          const entry = entries.get(key) ?? { key, bitmap: make(), users: 0 };
+          entries.set(key, entry);
+          entry.users++;
+          used.push(entry);
+          const bitmap = await entry.bitmap;
+          if (keepCount > 0) {
+            keepInSlot(JSON.stringify(slot), entry);
           }
           return bitmap;
         });
       } finally {
-        taken.forEach(giveBack);
+        used.forEach(release);
       }
     },
 
-    /** Keeps the latest bitmap of each slot for the next borrower, until the result is called. */
+    /** Keeps the latest bitmap of each slot for later work, until the result is called. */
     keep() {
-      keepers++;
+      keepCount++;
       return () => {
-        if (--keepers === 0) {
-          kept.forEach(giveBack);
+        if (--keepCount === 0) {
+          kept.forEach(release);
           kept.clear();
         }
       };

@@ -7,7 +7,7 @@ import { drawingOfCrop, sourceOf } from './renditions';
 import { openWholeJpeg } from '../storage/jpegFiles';
 
 /** @import { GetBitmap } from './createBitmapCache' */
-/** @import { Page } from './createPreviews' */
+/** @import { PageLook as Page } from './createPreviews' */
 /** @import { Source } from './renditions' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Bitmap, Drawing, Drawn } from '../ports' */
@@ -19,7 +19,7 @@ const SAMPLE_EDGE = 300;
 const LOST = new Error('The file is missing or damaged');
 
 /**
- * Lends out decoded pixels, and frees each bitmap when its work is done.
+ * Hands out decoded pixels, and frees each bitmap when its work is done.
  * @param {Pick<Parts, 'db' | 'device'>} parts
  */
 export function createPainter({ db, device: { files, codec } }) {
@@ -131,7 +131,7 @@ export function createPainter({ db, device: { files, codec } }) {
     },
 
     /**
-     * Lends a side's original, erased and cleaned as the side is. Null when a file of it is missing
+     * Gives a page's original, erased and cleaned as the page is. Null when a file of it is missing
      * or damaged: the handwriting never stands in for its erasure.
      * @template T
      * @param {Page} page

@@ -8,12 +8,12 @@ import { openWholeJpeg } from '../storage/jpegFiles';
 /** @import { Painter } from './createPainter' */
 /** @import { Size, UnitRect } from '../geometry/geometry' */
 /** @import { Source } from './renditions' */
-/** @import { Side } from '../pages/sides' */
+/** @import { Page } from '../pages/sides' */
 /** @import { Files, ImageHandle } from '../ports' */
 
 /**
- * All that decides how a side's whole page looks.
- * @typedef {Pick<Side, 'originalPath' | 'stripPaths' | 'width' | 'height' | 'corners' | 'isCleaned' | 'erasedPath' | 'brushStrokes'>} Page
+ * All that decides how a page looks.
+ * @typedef {Omit<Page, 'erasedAreas' | 'textLines'>} PageLook
  */
 
 /** The long edge of a page's first preview, which fills a screen and is quick to make. */
@@ -23,16 +23,16 @@ const SHARP_UP_TO = 1620;
 const GUESS_EDGE = 450;
 const PREVIEWS_KEPT = 8;
 
-/** @param {Page} page */
+/** @param {PageLook} page */
 const isAsStored = (page) =>
   !page.corners && !page.isCleaned && !page.stripPaths && !isErased(page);
 
-/** @param {Page} page */
+/** @param {PageLook} page */
 const isOwnPreview = (page) => isAsStored(page) && Math.max(page.width, page.height) <= SHARP_UP_TO;
 
 /**
  * Whether a page that is shown this large needs more than its first preview.
- * @param {Page} page
+ * @param {PageLook} page
  * @param {Size} shown In the screen's pixels.
  */
 export function needsDetail(page, shown) {
@@ -52,7 +52,7 @@ export function createPreviews({ files, painter }) {
   const uris = createRecentResults(PREVIEWS_KEPT);
 
   /**
-   * @param {Page} page
+   * @param {PageLook} page
    * @param {UnitRect | undefined} part
    * @param {Source} [decoded]
    */
@@ -72,13 +72,13 @@ export function createPreviews({ files, painter }) {
   return {
     /**
      * Makes the first preview while the pixels are at hand.
-     * @type {(page: Page, source: Source) => Promise<unknown>}
+     * @type {(page: PageLook, source: Source) => Promise<unknown>}
      */
     prepare: async (page, source) => isOwnPreview(page) || uriOf(page, undefined, source),
 
     /**
      * The whole page at a glance, or a part of it with every pixel. Null without an intact original.
-     * @param {Page} page
+     * @param {PageLook} page
      * @param {UnitRect} [part]
      * @returns {Promise<ImageHandle | null>}
      */

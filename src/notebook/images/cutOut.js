@@ -32,6 +32,7 @@ export function cutOut(side) {
     ...wholeFraming(size),
     isCleaned: false,
     brushStrokes: [],
+    textLines: null,
     erasedAreas: erasedOnPage(side).flatMap((area) => inside(area) ?? []),
     masks: side.masks.flatMap(({ id, ...rect }) => {
       const mask = inside(rect);

@@ -1,14 +1,13 @@
 import { drawingOfArea, windowOnto } from './renditions';
-import { boxOf, touches } from '../erasing/tiles';
 import { fromPixels, growBox, overlap, toPixels, WHOLE } from '../geometry/geometry';
-import { erasureKey, usesModel } from '../pages/erasure';
+import { erasureKey, touches, usesModel } from '../pages/erasure';
 import { readPatches, readTilesDone } from '../storage/patches';
 import { bareBackgroundOf } from './background/whitening';
 import { pathOf } from '../geometry/strokes';
 
 /** @import { BrushStroke } from '../pages/erasure' */
 /** @import { GetBitmap, BitmapCache } from './createBitmapCache' */
-/** @import { Page } from './createPreviews' */
+/** @import { PageLook as Page } from './createPreviews' */
 /** @import { Part } from './renditions' */
 /** @import { Parts } from '../openNotebook' */
 /** @import { Bitmap, Codec, Pixels } from '../ports' */
@@ -16,15 +15,15 @@ import { pathOf } from '../geometry/strokes';
 /**
  * All of a photo's patches that fall on one part of it, in one picture of that part's size.
  * @param {{ db: Parts['db'], codec: Codec }} tools
- * @param {Page} page
+ * @param {Page & { turns: number }} page
  * @param {Part} part
  */
 async function joinPatches({ db, codec }, page, { image, area }) {
   /** @type {Part[]} */
   const patches = [];
   try {
-    for (const { png, ...tile } of await db.read((sql) => readPatches(sql, page.originalPath))) {
-      const place = fromPixels(boxOf(tile), page);
+    for (const { png, x, y, edge } of await db.read((sql) => readPatches(sql, page))) {
+      const place = fromPixels({ x, y, w: edge, h: edge }, page);
       if (overlap(place, area)) {
         patches.push({ image: await codec.fromPng(new Uint8Array(png)), area: place });
       }
@@ -59,9 +58,11 @@ export async function paintBrushStrokes(tools, page, written, start) {
   /** @type {(getInk: GetBitmap, stroke: BrushStroke) => Promise<Part>} */
   async function inkOf(getInk, stroke) {
     if (usesModel(stroke)) {
-      const { length } = await db.read((sql) => readTilesDone(sql, originalPath));
-      const make = () => joinPatches(tools, page, written);
-      return { image: await getInk('patches', [originalPath, area, length], make), area };
+      const photo = { ...page, turns: stroke.turns ?? 0 };
+      const { length } = await db.read((sql) => readTilesDone(sql, photo));
+      const make = () => joinPatches(tools, photo, written);
+      const version = [originalPath, photo.turns, area, length];
+      return { image: await getInk('patches', version, make), area };
     }
     if (stroke.mode === 'restore') {
       return written;
@@ -75,10 +76,10 @@ export async function paintBrushStrokes(tools, page, written, start) {
   const paint = () =>
     bitmapCache.withBitmaps(async (getInk) => {
       const drawing = drawingOfArea([{ image: start, area }], area, image);
-      /** @type {Partial<Record<BrushStroke['mode'], Part>>} */
+      /** @type {Record<string, Part>} */
       const inks = {};
       for (const stroke of strokes) {
-        const part = (inks[stroke.mode] ??= await inkOf(getInk, stroke));
+        const part = (inks[`${stroke.mode} ${stroke.turns}`] ??= await inkOf(getInk, stroke));
         const [ink] = drawingOfArea([part], area, image).steps;
         drawing.steps.push(
           stroke.mode === 'eraseAll'

@@ -15,9 +15,9 @@ const ITEMS_PER_BATCH = 200;
 
 /**
  * Saves any number of items with their files, each call in one transaction.
- * @param {Pick<Parts, 'db' | 'device' | 'images' | 'fileJobs'>} parts
+ * @param {Pick<Parts, 'db' | 'device' | 'fileJobs' | 'renderer'>} parts
  */
-export function createItemWriter({ db, device, images, fileJobs }) {
+export function createItemWriter({ db, device, fileJobs, renderer }) {
   /**
    * A side keeps its files only if all of it is as it was saved, whatever properties it has.
    * @param {ItemRecord<Side | SavedSide>} record
@@ -32,7 +32,7 @@ export function createItemWriter({ db, device, images, fileJobs }) {
       } else {
         saved ??= (await db.read((sql) => readItems(sql, [record.id])))[0]?.sides ?? [];
         const same = saved.find((each) => dequal(withoutRenditions(each), side));
-        sides.push(same ?? (await images.render(side)));
+        sides.push(same ?? (await renderer.render(side)));
       }
     }
     return { ...record, sides };

@@ -1,5 +1,5 @@
 import { NAME_KINDS } from '../names/kinds';
-import { readSides } from '../pages/sides';
+import { readSides } from '../pages/sideQueries';
 import { groupedBy, LIST, list } from '../storage/statements';
 
 /** @import { Fields } from './fields' */

@@ -1,7 +1,7 @@
 import { dayOf } from '../days';
 import { LISTED_KINDS, NAME_KINDS } from '../names/kinds';
 import { deleteUnusedNames, ensureNames, respellNamesOf } from '../names/names';
-import { removeSides, writeSides } from '../pages/sides';
+import { removeSides, writeSides } from '../pages/sideQueries';
 import { freshSchedule } from '../review/schedule';
 import { insert, LIST, list } from '../storage/statements';
 import { searchFormOf } from '../text/folding';

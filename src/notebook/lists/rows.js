@@ -1,5 +1,5 @@
 import { framedSize } from '../geometry/geometry';
-import { FRAMING_COLUMNS, withFraming } from '../pages/sides';
+import { FRAMING_COLUMNS, withFraming } from '../pages/sideQueries';
 import { list } from '../storage/statements';
 
 /** @import { Day } from '../days' */
@@ -31,29 +31,30 @@ import { list } from '../storage/statements';
  */
 
 /**
- * Reads one page of a list. `choice` picks and orders items from an index alone; only the page's
+ * Reads one range of a list. `choice` picks and orders items from an index alone; only the range's
  * own items are then looked up, so skipped rows cost little.
  *
  * @param {Sql} sql
  * @param {string} choice An ordered SELECT of `itemSeq`. Its other columns join the rows.
  * @param {(string | number)[]} params
- * @param {RowRange} page
+ * @param {RowRange} range
  * @returns {Promise<any[]>}
  */
 export async function readRows(sql, choice, params, { offset, limit, signal }) {
   if (signal?.aborted) {
     return [];
   }
-  // CROSS JOIN makes SQLite walk the page in the outer loop, which keeps its order.
+  // CROSS JOIN makes SQLite walk the range in the outer loop, which keeps its order.
   const rows = await sql(
-    `SELECT i.stars AS lastStars, page.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay, i.intervalDays,
+    `SELECT i.stars AS lastStars, chosen.*, i.id, substr(i.questionText, 1, 500) AS questionText, i.state, i.dueDay, i.intervalDays,
             i.subjectId, s.name AS subject, s.colour, c.name AS learningContent, d.thumbnailPath,
             ${FRAMING_COLUMNS.join(', ')}
-     FROM (${choice} LIMIT ? OFFSET ?) page
-     CROSS JOIN items i ON i.seq = page.itemSeq
+     FROM (${choice} LIMIT ? OFFSET ?) chosen
+     CROSS JOIN items i ON i.seq = chosen.itemSeq
      CROSS JOIN subjects s ON s.id = i.subjectId
      LEFT JOIN learningContents c ON c.id = i.learningContentId
-     LEFT JOIN sides d ON d.itemSeq = i.seq AND d.position = 0 AND d.kind = 'question'`,
+     LEFT JOIN sides d ON d.itemSeq = i.seq AND d.position = 0 AND d.kind = 'question'
+     LEFT JOIN pages p ON p.seq = d.pageSeq`,
     [...params, limit, offset],
   );
   return rows
@@ -72,11 +73,11 @@ export const rangeOfAll = (ids) => ({ offset: 0, limit: ids.length });
  * Those of the items that exist, in the order given.
  * @param {Sql} sql
  * @param {string[]} ids
- * @param {RowRange} page
+ * @param {RowRange} range
  * @returns {Promise<Row[]>}
  */
-export function readRowsOf(sql, ids, page) {
+export function readRowsOf(sql, ids, range) {
   const choice = `SELECT seq AS itemSeq FROM json_each(?) wanted
                   CROSS JOIN items ON items.id = wanted.value ORDER BY wanted.key`;
-  return readRows(sql, choice, [list(ids)], page);
+  return readRows(sql, choice, [list(ids)], range);
 }

@@ -33,8 +33,9 @@ export function createNameActions({ db, device, drafts, reservedSpace }) {
   /** @type {(kind: NameKind, old: ListedName, name: string) => Promise<void>} */
   async function follow(kind, old, name) {
     if (drafts.getState().hasWork) {
-      await drafts.update(({ values }) => ({
-        values: { ...values, ...renameIn(values, kind, old, name) },
+      await drafts.changeEveryForm((values) => ({
+        ...values,
+        ...renameIn(values, kind, old, name),
       }));
     }
   }

@@ -21,9 +21,9 @@ import {
 } from '../geometry/perspective';
 import { flattenPoints, pointsOf } from '../geometry/strokes';
 
-/** @import { Point, UnitRect } from '../geometry/geometry' */
+/** @import { Point, Size, UnitRect } from '../geometry/geometry' */
 /** @import { Quad } from '../geometry/perspective' */
-/** @import { Side } from './sides' */
+/** @import { Mask, PageRect, Side } from './sides' */
 
 const SMALLEST_TURN = 0.005;
 // How far outside the photo a corner may lie, in its own widths or heights.
@@ -75,12 +75,45 @@ export function carryRect(rect, from, to) {
 }
 
 /**
+ * A rectangle under another straightening. It is always worked out from where it was drawn, so it
+ * grows only once however often the page changes, and is back at its size where it began.
+ * @param {PageRect} rect
+ * @param {Quad | null} from
+ * @param {Quad | null} to
+ * @param {(drawn: UnitRect) => UnitRect} [pad]
+ * @returns {PageRect | null}
+ */
+function carryDrawn({ x, y, w, h, drawn }, from, to, pad = (rect) => rect) {
+  const { corners, ...first } = drawn ?? { x, y, w, h, corners: from };
+  if (dequal(corners, to)) {
+    return first;
+  }
+  const moved = carryRect(pad(first), corners, to);
+  return moved && { ...moved, drawn: { ...first, corners } };
+}
+
+/**
+ * Masks that lie on one straightening of a photo, on another.
+ * @param {Mask[]} masks
+ * @param {Quad | null} from
+ * @param {Size & { corners: Quad | null }} page
+ * @returns {Mask[]}
+ */
+export const carryMasks = (masks, from, { width, height, corners }) =>
+  masks.flatMap(({ id, ...rect }) => {
+    // Resampling smears ink by a pixel.
+    const mask = carryDrawn(rect, from, corners, (first) => growBox(first, 1 / width, 1 / height));
+    return mask ? { id, ...mask } : [];
+  });
+
+/**
  * A side under another straightening, or none. Strokes stay on their ink. Masks and the crop are
- * upright rectangles, so they grow to hold all that they held.
+ * upright rectangles that hold all that they held.
  *
- * @param {Side} side
+ * @template {Side} S
+ * @param {S} side
  * @param {Quad | null} corners
- * @returns {Side}
+ * @returns {S}
  */
 export function straightenSide(side, corners) {
   if (dequal(side.corners, corners)) {
@@ -94,17 +127,13 @@ export function straightenSide(side, corners) {
     return mapPoint(isFar ? { x: clamp(x, 0, 1), y: clamp(y, 0, 1) } : { x, y }, toPage);
   }
 
-  const isCropped = side.crop.w < 1 || side.crop.h < 1;
-  const crop = isCropped && carryRect(side.crop, side.corners, corners);
+  const isCropped = side.crop.drawn || side.crop.w < 1 || side.crop.h < 1;
+  const crop = isCropped ? carryDrawn(side.crop, side.corners, corners) : null;
   return {
     ...side,
     corners,
-    crop: (crop && overlap(crop, WHOLE)) || WHOLE,
-    masks: side.masks.flatMap(({ id, ...rect }) => {
-      // Resampling smears ink by a pixel.
-      const mask = carryRect(growBox(rect, 1 / side.width, 1 / side.height), side.corners, corners);
-      return mask ? { id, ...mask } : [];
-    }),
+    crop: crop?.drawn ? { ...(overlap(crop, WHOLE) ?? WHOLE), drawn: crop.drawn } : (crop ?? WHOLE),
+    masks: carryMasks(side.masks, side.corners, { ...side, corners }),
     strokes: side.strokes.map((stroke) => ({
       ...stroke,
       points: flattenPoints(pointsOf(stroke).map(carry)),
@@ -117,8 +146,9 @@ export const canRevert = (side) => isFramed(side) || side.isCleaned || isErased(
 
 /**
  * The original again, with the masks and strokes still on it.
- * @param {Side} side
- * @returns {Side}
+ * @template {Side} S
+ * @param {S} side
+ * @returns {S}
  */
 export const revertSide = (side) => ({
   ...straightenSide(side, null),

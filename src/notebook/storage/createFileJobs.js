@@ -2,7 +2,7 @@ import { createQueue } from './createQueue';
 import { markLoose, readLooseFiles, unmarkLoose } from './looseFiles';
 import { newId } from './newId';
 import { dropPatches, readPatchedPhotos } from './patches';
-import { dropSpareCopies, readSettledFiles } from './spareCopies';
+import { dropSpareCopies, keepSpareCopy, readSettledFiles } from './spareCopies';
 import { batchesOf } from './statements';
 import { logUnexpected } from '../NotebookError';
 
@@ -59,6 +59,13 @@ export function createFileJobs({ db, device: { files, now }, reservedSpace, read
       clearLeftovers();
       return result;
     },
+
+    /**
+     * For a photo that has just been written, and cannot be made again. Nothing need wait for it.
+     * @type {(path: string, jpeg: Uint8Array) => unknown}
+     */
+    keepSpareCopy: (path, jpeg) =>
+      db.write((tx) => keepSpareCopy(tx, path, jpeg, now())).catch(logUnexpected),
 
     /**
      * Paths for a job's new files, loose until a side is saved with them. An image on screen

@@ -1,5 +1,5 @@
 /**
- * A file cannot join a transaction, so `looseFiles` lists each file that no side names: from before
+ * A file cannot join a transaction, so `looseFiles` lists each file that no row names: from before
  * it is written until the transaction that saves it, and from the transaction that drops its last
  * user until it is removed. Clearing up reads this list and never the folder. It costs nothing in a
  * large notebook, and it cannot delete a photo that the database has never heard of.
@@ -9,23 +9,20 @@ import { LIST, list } from './statements';
 
 /** @import { Sql } from '../ports' */
 
-/** The columns of `sides` that name a file. Any number of sides may name the same one. */
-export const FILE_COLUMNS = /** @type {const} */ ([
-  'originalPath',
-  'editedPath',
-  'thumbnailPath',
-  'erasedPath',
-  'writtenPath',
-]);
+/** The columns that name a file, by table. Any number of rows may name the same one. */
+export const FILE_COLUMNS = {
+  pages: ['originalPath', 'erasedPath'],
+  sides: ['editedPath', 'thumbnailPath', 'writtenPath'],
+};
 
 /**
- * Lists those of the files that no side names.
+ * Lists those of the files that no row names.
  * @param {Sql} sql
  * @param {string[]} paths
  */
 export function markLoose(sql, paths) {
-  const unnamed = FILE_COLUMNS.map(
-    (column) => `NOT EXISTS (SELECT 1 FROM sides WHERE ${column} = value)`,
+  const unnamed = Object.entries(FILE_COLUMNS).flatMap(([table, columns]) =>
+    columns.map((column) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = value)`),
   );
   return sql(
     `INSERT OR IGNORE INTO looseFiles SELECT value FROM json_each(?) WHERE ${unnamed.join(' AND ')}`,
@@ -34,7 +31,7 @@ export function markLoose(sql, paths) {
 }
 
 /**
- * Takes files off the list, because a side names them now or because they are gone.
+ * Takes files off the list, because a row names them now or because they are gone.
  * @param {Sql} sql
  * @param {string[]} paths
  */

@@ -1,6 +1,7 @@
 import { createDatabase } from './database';
 import { NotebookError } from '../NotebookError';
 import { FORMAT_1 } from './migrations/format1';
+import { FORMAT_10 } from './migrations/format10';
 import { FORMAT_2 } from './migrations/format2';
 import { FORMAT_3 } from './migrations/format3';
 import { FORMAT_4 } from './migrations/format4';
@@ -15,7 +16,7 @@ import { FORMAT_9 } from './migrations/format9';
 /**
  * Entry n takes a notebook from format n to format n + 1, by statements and by functions. A
  * released entry never changes: add another, and describe it in docs/storage.md.
- * @type {(string | ((sql: Sql) => Promise<void>))[][]}
+ * @type {(string | ((sql: Sql, files: Device['files']) => Promise<void>))[][]}
  */
 const MIGRATIONS = [
   FORMAT_1,
@@ -27,6 +28,7 @@ const MIGRATIONS = [
   FORMAT_7,
   FORMAT_8,
   FORMAT_9,
+  FORMAT_10,
 ];
 
 /** These belong to the connection, and write nothing to the file. */
@@ -44,7 +46,7 @@ const PRAGMAS = [
  * Brings the notebook to this release's format, one transaction a step. One that is damaged, from
  * a newer release, or gone from beside its images rejects before anything is written.
  *
- * @param {Pick<Device, 'sql'> & { files: Pick<Device['files'], 'hasAny'> }} device
+ * @param {Pick<Device, 'sql' | 'files'>} device
  */
 export async function openDatabase({ sql: connection, files }) {
   const db = createDatabase(connection);
@@ -63,7 +65,7 @@ export async function openDatabase({ sql: connection, files }) {
   for (let next = format; next < MIGRATIONS.length; next++) {
     await db.write(async (tx) => {
       for (const step of MIGRATIONS[next]) {
-        await (typeof step === 'string' ? tx(step) : step(tx));
+        await (typeof step === 'string' ? tx(step) : step(tx, files));
       }
       await tx(`PRAGMA user_version = ${next + 1}`);
     });

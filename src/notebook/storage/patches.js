@@ -9,24 +9,29 @@ import { insert, LIST, list } from './statements';
 /** @import { Sql } from '../ports' */
 
 /**
- * The tiles that need not be run again.
- * @type {(sql: Sql, originalPath: string) => Promise<Tile[]>}
+ * A photo as the model was shown it. What it made of one that was sideways is no use once it is upright.
+ * @typedef {{ originalPath: string, turns: number }} ShownPhoto
  */
-export const readTilesDone = (sql, originalPath) =>
-  sql('SELECT x, y, edge FROM patches WHERE originalPath = ?', [originalPath]);
+
+const OF_PHOTO = 'FROM patches WHERE originalPath = ? AND turns = ?';
+
+/**
+ * The tiles that need not be run again.
+ * @type {(sql: Sql, photo: ShownPhoto) => Promise<Tile[]>}
+ */
+export const readTilesDone = (sql, { originalPath, turns }) =>
+  sql(`SELECT x, y, edge ${OF_PHOTO}`, [originalPath, turns]);
 
 /**
  * The tiles that had handwriting, each with the picture that paints it out.
- * @type {(sql: Sql, originalPath: string) => Promise<(Tile & { png: ArrayBuffer })[]>}
+ * @type {(sql: Sql, photo: ShownPhoto) => Promise<(Tile & { png: ArrayBuffer })[]>}
  */
-export const readPatches = (sql, originalPath) =>
-  sql('SELECT x, y, edge, png FROM patches WHERE originalPath = ? AND png IS NOT NULL', [
-    originalPath,
-  ]);
+export const readPatches = (sql, { originalPath, turns }) =>
+  sql(`SELECT x, y, edge, png ${OF_PHOTO} AND png IS NOT NULL`, [originalPath, turns]);
 
-/** @type {(sql: Sql, originalPath: string, tile: Tile, png: Uint8Array | null) => Promise<void>} */
-export const writePatch = (sql, originalPath, tile, png) =>
-  insert(sql, 'patches', [{ originalPath, ...tile, png }], 'ON CONFLICT DO NOTHING');
+/** @type {(sql: Sql, photo: ShownPhoto, tile: Tile, png: Uint8Array | null) => Promise<void>} */
+export const writePatch = (sql, { originalPath, turns }, tile, png) =>
+  insert(sql, 'patches', [{ originalPath, turns, ...tile, png }], 'ON CONFLICT DO NOTHING');
 
 /**
  * @param {Sql} sql

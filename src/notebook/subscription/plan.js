@@ -69,9 +69,10 @@ export function planAt({ entitlement, itemCount }, now) {
   };
 }
 
-/** @type {(sql: Sql, now: number) => Promise<void>} */
-export async function checkNewItemAllowed(sql, now) {
-  if (planAt(await readPlan(sql), now).itemsLeft === 0) {
+/** @type {(sql: Sql, now: number, count: number) => Promise<void>} */
+export async function checkNewItemsAllowed(sql, now, count) {
+  const { itemsLeft } = planAt(await readPlan(sql), now);
+  if (itemsLeft !== null && count > itemsLeft) {
     throw new NotebookError('item-limit', { limit: FREE.items });
   }
 }

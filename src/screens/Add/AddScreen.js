@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PageChoices } from './PageChoices';
 import { DRAWING, SourceSheet, TYPING } from './SourceSheet';
 import { useLimitNote } from './useLimitNote';
 import { useNotebook } from '../../components/data/useNotebook';
@@ -18,10 +19,8 @@ export function AddScreen({ route }) {
   const navigation = useNavigation();
   const notebook = useNotebook();
   const limitNote = useLimitNote();
-  const [waiting, setWaiting] = useState(() => {
-    const { draft, hasWork } = notebook.getDraftState();
-    return !kind && hasWork ? draft : null;
-  });
+  const [{ draft, hasWork }] = useState(notebook.getDraftState);
+  const [waiting, setWaiting] = useState(!kind && hasWork ? draft : null);
 
   useEffect(() => {
     if (kind) {
@@ -29,20 +28,24 @@ export function AddScreen({ route }) {
     }
   }, [notebook, kind]);
 
+  /** @param {'pen'} [tool] */
+  function openEditor(tool) {
+    const { openSideId: sideId, openedAs } = notebook.getDraftState().draft ?? {};
+    navigation.dispatch(StackActions.replace('Editor', { sideId, openedAs, tool, isNew: true }));
+  }
+
   /** @param {import('./SourceSheet').Content} content */
   async function add(content) {
     if (!kind) {
       await notebook.startNew();
     }
-    if (content.type === 'image' || content.type === 'drawing') {
-      const openedAs = kind ? 'added' : 'first';
-      await (content.type === 'image'
-        ? notebook.addImage(content.image, kind ?? 'question', openedAs)
-        : notebook.addBlankAnswer());
-      const sideId = notebook.getDraftState().draft?.openSideId;
-      const tool = content.type === 'drawing' ? 'pen' : undefined;
-      navigation.dispatch(StackActions.replace('Editor', { sideId, openedAs, tool }));
-      return;
+    if (content.type === 'image') {
+      await notebook.addImage(content.image, kind ?? 'question', kind ? 'added' : 'first');
+      return openEditor();
+    }
+    if (content.type === 'drawing') {
+      await notebook.addBlankAnswer();
+      return openEditor('pen');
     }
     if (content.type === 'text') {
       await notebook.addText(content.text, kind ?? 'question');
@@ -66,6 +69,16 @@ export function AddScreen({ route }) {
       ]}
       onContent={add}
       onClose={navigation.goBack}
-    />
+    >
+      {kind && draft && (
+        <PageChoices
+          draft={draft}
+          onChoose={(page) => {
+            notebook.addSideOn(page, kind);
+            openEditor();
+          }}
+        />
+      )}
+    </SourceSheet>
   );
 }

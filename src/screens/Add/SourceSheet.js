@@ -50,8 +50,9 @@ const SOURCES_WIDTH = 256;
  * @param {Source[]} props.extras Offered after the camera, the photos and the clipboard.
  * @param {(content: Content) => Promise<void>} props.onContent
  * @param {() => void} props.onClose
+ * @param {import('react').ReactNode} [props.children] Further choices, above the sources.
  */
-export function SourceSheet({ title, detail, extras, onContent, onClose }) {
+export function SourceSheet({ title, detail, extras, onContent, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
@@ -85,6 +86,7 @@ export function SourceSheet({ title, detail, extras, onContent, onClose }) {
       {denial?.openSettings && (
         <Button label={t('common.openSettings')} onPress={denial.openSettings} />
       )}
+      {children}
       <View style={styles.sources}>
         {sources.map((source) => (
           <Tappable

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Masks } from './Masks';
 import { BrushMarks } from './tools/brush/BrushMarks';
 import { BrushStatus } from './tools/brush/BrushStatus';
+import { toShown } from './tools/shown';
 import { TOOLS } from './tools/tools';
 import { boxStyle } from '../../components/images/boxStyle';
 import { PageImage } from '../../components/images/PageImage';
@@ -31,11 +32,12 @@ const Photo = memo(PageImage);
  * @param {State} props.state
  * @param {Tool} props.tool
  * @param {import('./useView').CanvasView} props.view
- * @param {import('../../notebook/drafts/drafts').EarlierCrop[]} props.earlierCrops
+ * @param {import('../../notebook/drafts/drafts').EarlierCut[]} props.earlierCuts
+ * @param {boolean} props.isWrittenAroundCrop Only what has been cropped shows as erased.
  * @param {import('./tools/brush/useErasing').Erasing} props.erasing
  * @param {(edit: Edit) => void} props.onEdit
  */
-export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
+export function Canvas({ state, tool, view, earlierCuts, isWrittenAroundCrop, erasing, onEdit }) {
   const { t } = useTranslation();
   const { shown, viewport, frame, pinch } = view;
   const { gesture: drag, preview } = useDrag({
@@ -52,6 +54,9 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
     () => strokes.filter(({ id }) => !coveredIds.has(id)),
     [strokes, coveredIds],
   );
+  const written = useMemo(() => asWritten(shown.framing), [shown.framing]);
+  const { crop } = preview?.side ?? state.side;
+  const erasedPart = isWrittenAroundCrop && crop.w * crop.h < 1 && toShown(crop, shown);
   const image = toFrame(toPixels(WHOLE, shown.size), viewport);
   const window = overlap(image, toPixels(WHOLE, frame));
   const ink = window && { ...shown, viewport, window, hiddenOpacity: HIDDEN_STROKE_OPACITY };
@@ -80,11 +85,24 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
           <View collapsable={false} style={[styles.photo, boxStyle(image)]}>
             <View style={[viewportStyle({ ...viewport, x: 0, y: 0 }), shown.size]}>
               <Photo
-                side={state.isComparing ? asWritten(shown.framing) : shown.framing}
+                side={state.isComparing || isWrittenAroundCrop ? written : shown.framing}
                 size={shown.size}
                 zoom={viewport.scale}
                 label={t('editor.photo')}
               />
+              {erasedPart && (
+                <View aria-hidden collapsable={false} style={[styles.photo, boxStyle(erasedPart)]}>
+                  <View
+                    style={boxStyle({
+                      ...toPixels(WHOLE, shown.size),
+                      x: -erasedPart.x,
+                      y: -erasedPart.y,
+                    })}
+                  >
+                    <Photo side={shown.framing} size={shown.size} zoom={viewport.scale} />
+                  </View>
+                </View>
+              )}
             </View>
           </View>
           {ink && (
@@ -102,7 +120,7 @@ export function Canvas({ state, tool, view, earlierCrops, erasing, onEdit }) {
                 <tool.Overlay
                   {...state}
                   {...preview}
-                  {...{ shown, viewport, frame, earlierCrops }}
+                  {...{ shown, viewport, frame, earlierCuts }}
                 />
               )}
             </>

@@ -1,9 +1,10 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Canvas } from './Canvas';
-import { ToolButton } from './ToolButton';
+import { PageTabs } from './PageTabs';
+import { Toolbar } from './Toolbar';
 import { useErasing } from './tools/brush/useErasing';
 import { onCanvas } from './tools/shown';
 import { TOOLS } from './tools/tools';
@@ -17,23 +18,35 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { ZoomButton } from '../../components/images/ZoomButton';
 import { describeError } from '../../components/language/describeError';
 import { Screen } from '../../components/layout/Screen';
-import { GUTTER } from '../../components/theme';
+import { isErased } from '../../notebook/pages/erasure';
 import { canRevert, revertSide } from '../../notebook/pages/straightening';
+import { newId } from '../../notebook/storage/newId';
 
 /** @import { Edit } from './tools/tool' */
 /** @import { ToolName } from './tools/tools' */
-/** @import { EarlierCrop } from '../../notebook/drafts/drafts' */
-/** @import { Side } from '../../notebook/pages/sides' */
+/** @import { DraftSide, EarlierCut } from '../../notebook/drafts/drafts' */
 
 /** Edits a side of the draft. It waits behind the form, where typing must not redraw it. */
 export const Editor = memo(
-  /** @param {{ side: Side, firstTool?: ToolName, earlierCrops?: EarlierCrop[], hidesAnswer?: boolean, warning: string | null, onNext: () => void }} props */
+  /**
+   * @param {object} props
+   * @param {DraftSide} props.side
+   * @param {EarlierCut[]} props.earlierCuts
+   * @param {boolean} props.isFurtherQuestion The learner is choosing what to cut next from a page.
+   * @param {ToolName} [props.firstTool]
+   * @param {boolean} [props.hidesAnswer]
+   * @param {string | null} props.warning
+   * @param {(isUnfinished: boolean) => void} props.onUnfinishedChange
+   * @param {() => void} props.onNext
+   */
   function SideEditor({
     side,
+    earlierCuts,
+    isFurtherQuestion,
     firstTool = 'crop',
-    earlierCrops = [],
     hidesAnswer = false,
     warning,
+    onUnfinishedChange,
     onNext,
   }) {
     const { t } = useTranslation();
@@ -42,9 +55,7 @@ export const Editor = memo(
     const { state, change, canUndo, undo } = useEdits(side, coveredIds);
     const erasing = useErasing(side, change);
     const [chosenTool, setToolName] = useState(firstTool);
-    /** @param {ToolName} name */
-    const isDisabled = (name) => name === 'brush' && erasing.isUnavailable;
-    const toolName = isDisabled(chosenTool) ? 'crop' : chosenTool;
+    const toolName = chosenTool === 'brush' && erasing.isUnavailable ? 'crop' : chosenTool;
     const tool = TOOLS[toolName];
     const view = useView(state, tool);
     const leaveTool = () => change(tool.leave?.(state) ?? {});
@@ -52,6 +63,21 @@ export const Editor = memo(
     /** @param {Edit} edit */
     const onEdit = (edit) => (edit.brushStroke ? erasing.paint(edit.brushStroke) : change(edit));
     const isErasing = erasing.waiting.length > 0;
+
+    const isUnfinished = isErasing || state.corners !== null;
+    useEffect(() => onUnfinishedChange(isUnfinished), [onUnfinishedChange, isUnfinished]);
+
+    // The teacher's crosses show what to cut next.
+    const hasCrossesErased = isFurtherQuestion && isErased(side);
+
+    function revert() {
+      erasing.cancel();
+      // On a page of its own, so that the other images from this one stay as they are.
+      change({ side: { ...revertSide(side), pageId: newId() }, isA4: false, corners: null });
+      if (toolName === 'straighten') {
+        setToolName('crop');
+      }
+    }
 
     function toggleZoom() {
       const selected = side.masks.find(({ id }) => id === state.selectedMaskId);
@@ -68,18 +94,6 @@ export const Editor = memo(
       }
     }
 
-    /** @param {ToolName} name */
-    const buttonFor = (name) =>
-      TOOLS[name].isFor?.(side) !== false && (
-        <ToolButton
-          label={t(`editor.${name}`)}
-          icon={TOOLS[name].icon}
-          isOn={name === toolName}
-          disabled={isDisabled(name)}
-          onPress={() => name !== toolName && choose(name)}
-        />
-      );
-
     const actions = (
       <View style={styles.actions}>
         <IconButton
@@ -87,17 +101,14 @@ export const Editor = memo(
           icon="undo"
           label={t('common.undo')}
           disabled={!canUndo && !isErasing}
-          onPress={isErasing ? erasing.cancel : undo}
+          onPress={isErasing ? erasing.dropLast : undo}
         />
         <IconButton
           isRepeatable
           icon="image-refresh-outline"
           label={t('editor.revert')}
           disabled={!canRevert(side)}
-          onPress={() => {
-            erasing.cancel();
-            change({ side: revertSide(side), isA4: false, corners: null });
-          }}
+          onPress={revert}
         />
         <Button
           look="main"
@@ -123,32 +134,20 @@ export const Editor = memo(
           }}
           zoomButton={<ZoomButton isZoomed={view.isZoomed} onPress={toggleZoom} />}
         />
-        <View style={styles.tools}>
-          {buttonFor('crop')}
-          {buttonFor('straighten')}
-          <ToolButton
-            label={t('editor.rotate')}
-            icon="rotate-right"
-            onPress={() => change({ side: { ...side, turns: (side.turns + 1) % 4 } })}
-          />
-          <ToolButton
-            label={t('editor.clean')}
-            name={t('editor.cleanPaper')}
-            icon="white-balance-sunny"
-            isSwitch
-            isOn={side.isCleaned}
-            onPress={() => change({ side: { ...side, isCleaned: !side.isCleaned } })}
-          />
-          {buttonFor('mask')}
-          {buttonFor('pen')}
-          {buttonFor('brush')}
-        </View>
+        <Toolbar
+          side={side}
+          chosen={toolName}
+          hasBrush={!erasing.isUnavailable}
+          onChoose={choose}
+          onChange={(next) => change({ side: next })}
+        />
       </>
     );
 
     return (
       <Screen shape="canvas" title={t(`sides.${side.kind}`)} action={actions} footer={toolbar}>
-        {coveredIds.size > 0 && (
+        {isFurtherQuestion && <PageTabs side={side} isBusy={isUnfinished} />}
+        {hidesAnswer && (coveredIds.size > 0 || hasCrossesErased) && (
           <Button
             look="quiet"
             icon="eye-outline"
@@ -160,7 +159,8 @@ export const Editor = memo(
           state={state}
           tool={tool}
           view={view}
-          earlierCrops={earlierCrops}
+          earlierCuts={earlierCuts}
+          isWrittenAroundCrop={hasCrossesErased && !hidesAnswer && toolName === 'crop'}
           erasing={erasing}
           onEdit={onEdit}
         />
@@ -171,10 +171,4 @@ export const Editor = memo(
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', gap: 2, marginEnd: -8 },
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -GUTTER,
-    marginBottom: -6,
-  },
 });

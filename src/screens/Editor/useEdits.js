@@ -5,7 +5,7 @@ import { FIRST_PEN } from './tools/pen/nibs';
 import { useNotebook } from '../../components/data/useNotebook';
 
 /** @import { Edit, Settings, State } from './tools/tool' */
-/** @import { Side } from '../../notebook/pages/sides' */
+/** @import { DraftSide as Side } from '../../notebook/drafts/drafts' */
 
 /** @type {Settings} */
 const FIRST_SETTINGS = {

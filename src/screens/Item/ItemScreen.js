@@ -24,7 +24,7 @@ import { describeDue } from '../../components/language/dates';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollingBody } from '../../components/layout/ScrollingBody';
 import { Status } from '../../components/layout/Status';
-import { pageOf } from '../../notebook/drafts/nextOnPage';
+import { mainSideOf } from '../../notebook/drafts/drafts';
 
 /** @param {ScreenProps<'Item'>} props */
 export function ItemScreen({ route }) {
@@ -87,7 +87,7 @@ export function ItemScreen({ route }) {
           />
           {reviews && (
             <>
-              {pageOf(item) && (
+              {mainSideOf(item) && (
                 <DraftButton
                   label={t('item.anotherFromPage')}
                   icon="crop"

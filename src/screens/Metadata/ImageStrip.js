@@ -13,7 +13,8 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { GUTTER, RADIUS, themedStyles, TOUCH } from '../../components/theme';
 import { fit, framedSize } from '../../notebook/geometry/geometry';
 
-/** @import { Side, SideKind } from '../../notebook/pages/sides' */
+/** @import { DraftSide as Side } from '../../notebook/drafts/drafts' */
+/** @import { SideKind } from '../../notebook/pages/sides' */
 
 // As tall as the three buttons that can stand beside it.
 const PREVIEW_HEIGHT = 132;

@@ -5,20 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
-import { pageOf } from '../../notebook/drafts/nextOnPage';
+import { mainSideOf } from '../../notebook/drafts/drafts';
 import { hidesAnything } from '../../notebook/pages/hidden';
 import { cleanText } from '../../notebook/text/cleaning';
 
 /**
  * Says so when Reveal would have nothing to show, and leads to the mask or to the answer's text.
- * @param {{ draft: import('../../notebook/drafts/drafts').Draft, onTypeAnswer: () => void }} props
+ * @param {{ draft: import('../../notebook/drafts/drafts').OpenDraft, onTypeAnswer: () => void }} props
  */
 export function NothingHidden({ draft, onTypeAnswer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { values, sides } = draft;
-  const page = pageOf(draft);
-  const hasQuestion = page || cleanText(values.questionText);
+  const side = mainSideOf(draft);
+  const hasQuestion = side || cleanText(values.questionText);
   const hasHidden =
     cleanText(values.answerText + values.note) ||
     sides.some((side) => side.kind === 'answer' || hidesAnything(side));
@@ -31,10 +31,10 @@ export function NothingHidden({ draft, onTypeAnswer }) {
       </Text>
       <Button
         look="quiet"
-        label={t(page ? 'form.maskAnswer' : 'form.typeAnswer')}
+        label={t(side ? 'form.maskAnswer' : 'form.typeAnswer')}
         onPress={() =>
-          page
-            ? navigation.navigate('Editor', { sideId: page.id, openedAs: 'reopened', tool: 'mask' })
+          side
+            ? navigation.navigate('Editor', { sideId: side.id, openedAs: 'reopened', tool: 'mask' })
             : onTypeAnswer()
         }
       />

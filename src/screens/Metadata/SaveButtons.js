@@ -9,12 +9,12 @@ import { useNotebook } from '../../components/data/useNotebook';
 import { firstEditorOf, leaveDraft, leaveForToday } from '../../components/drafts/captureRoutes';
 import { useTask } from '../../components/hooks/useTask';
 import { usePaywall } from '../../components/subscription/usePaywall';
-import { pageOf } from '../../notebook/drafts/nextOnPage';
+import { mainSideOf } from '../../notebook/drafts/drafts';
 
 /**
  * Save, and for a new question from a photo, Save and next.
  * @param {object} props
- * @param {import('../../notebook/drafts/drafts').Draft} props.draft
+ * @param {import('../../notebook/drafts/drafts').OpenDraft} props.draft
  * @param {string | null} props.warning
  * @param {(onValid: () => Promise<void>) => unknown} props.submit
  */
@@ -22,7 +22,7 @@ export function SaveButtons({ draft, warning, submit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notebook = useNotebook();
-  const task = useTask(draft.sides);
+  const task = useTask(draft.cuts);
   const [goesOn, setGoesOn] = useState(false);
 
   /** @param {boolean} wantsNext */
@@ -48,7 +48,7 @@ export function SaveButtons({ draft, warning, submit }) {
     <>
       <Notice message={task.error ?? warning} />
       <View style={styles.buttons}>
-        {!draft.isEdit && pageOf(draft) && (
+        {!draft.isEdit && mainSideOf(draft) && (
           <Button label={t('form.saveAndNext')} {...saves(true)} />
         )}
         <Button look="main" label={t('common.save')} {...saves(false)} />

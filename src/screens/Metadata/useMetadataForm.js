@@ -26,7 +26,7 @@ const TOP_TO_BOTTOM = [
 /**
  * Formik holds the values while the form is in front, and each change is copied to the draft.
  *
- * @param {import('../../notebook/drafts/drafts').Draft} draft
+ * @param {import('../../notebook/drafts/drafts').OpenDraft} draft
  */
 export function useMetadataForm(draft) {
   const { t } = useTranslation();

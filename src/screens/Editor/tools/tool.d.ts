@@ -5,9 +5,8 @@ import type { Viewport } from '../../../components/images/viewport';
 import type { Point, Size } from '../../../notebook/geometry/geometry';
 import type { Quad } from '../../../notebook/geometry/perspective';
 import type { Stroke } from '../../../notebook/geometry/strokes';
-import type { EarlierCrop } from '../../../notebook/drafts/drafts';
+import type { DraftSide as Side, EarlierCut } from '../../../notebook/drafts/drafts';
 import type { BrushStroke } from '../../../notebook/pages/erasure';
-import type { Side } from '../../../notebook/pages/sides';
 
 export type Pen = {
   nib: 'pen' | 'highlighter' | 'eraser';
@@ -59,7 +58,7 @@ export type Drag = {
 export type DragStart = State & { shown: Shown; scale: number; from: Point };
 
 export type OverlayProps = State &
-  Edit & { shown: Shown; viewport: Viewport; frame: Size; earlierCrops: EarlierCrop[] };
+  Edit & { shown: Shown; viewport: Viewport; frame: Size; earlierCuts: EarlierCut[] };
 
 export type OptionsProps = State & {
   onEdit(edit: Edit): void;

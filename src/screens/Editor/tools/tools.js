@@ -8,7 +8,7 @@ import { MaskOverlay } from './mask/MaskOverlay';
 import { startMaskDrag } from './mask/startMaskDrag';
 import { PenOptions } from './pen/PenOptions';
 import { startPenDrag } from './pen/startPenDrag';
-import { applyDraggedCorners, spreadOfCorners, startCornerDrag } from './straighten/corners';
+import { applyCorners, spreadOfCorners, startCornerDrag } from './straighten/corners';
 import { StraightenOptions } from './straighten/StraightenOptions';
 import { StraightenOverlay } from './straighten/StraightenOverlay';
 import { WHOLE } from '../../../notebook/geometry/geometry';
@@ -41,7 +41,7 @@ export const TOOLS = {
     framingFor: (side) => ({ ...straightenSide(side, null), crop: WHOLE, isCleaned: false }),
     spread: spreadOfCorners,
     startDrag: startCornerDrag,
-    leave: applyDraggedCorners,
+    leave: applyCorners,
     Overlay: StraightenOverlay,
     Options: StraightenOptions,
   },

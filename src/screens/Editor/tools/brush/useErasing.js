@@ -9,7 +9,7 @@ import { faultOf, logUnexpected } from '../../../../notebook/NotebookError';
 /** @import { BrushStroke } from '../../../../notebook/pages/erasure' */
 /** @import { Brush } from '../../../../notebook/erasing/openBrush' */
 /** @import { UnitRect } from '../../../../notebook/geometry/geometry' */
-/** @import { Side } from '../../../../notebook/pages/sides' */
+/** @import { DraftSide as Side } from '../../../../notebook/drafts/drafts' */
 /** @typedef {ReturnType<typeof useErasing>} Erasing */
 
 /**
@@ -114,6 +114,12 @@ export function useErasing(side, onEdit) {
     isUnavailable: faultOf(failure)?.code === 'eraser-unavailable',
     open,
     cancel,
+
+    /** Drops the last stroke that has yet to take effect. */
+    dropLast() {
+      setAfterwards(null);
+      setWaiting((strokes) => strokes.slice(0, -1));
+    },
 
     /** @param {BrushStroke} next */
     paint(next) {

@@ -55,11 +55,12 @@ function Brackets({ crop, hasBars }) {
 }
 
 /** @param {import('../tool').OverlayProps} props */
-export function CropOverlay({ side, isA4, shown, viewport, frame, earlierCrops }) {
+export function CropOverlay({ side, isA4, shown, viewport, frame, earlierCuts }) {
   const crop = onCanvas(side.crop, shown, viewport);
-  const earlier = earlierCrops.flatMap((each) => {
-    const rect = carryRect(each.crop, each.corners, side.corners);
-    return (rect && overlap(rect, WHOLE)) ?? [];
+  const earlier = earlierCuts.flatMap((each) => {
+    const isHere = each.originalPath === side.originalPath;
+    const rect = isHere && each.crop && carryRect(each.crop, each.corners, side.corners);
+    return (rect && overlap(rect, WHOLE)) || [];
   });
 
   return (

@@ -3,7 +3,7 @@ import { a4RatioFor, a4Within, dragRect, drawRect, gripAt } from '../dragging';
 import { between, fromShown, isTap, REACH, toShown } from '../shown';
 
 /** @import { PixelRect, UnitRect } from '../../../../notebook/geometry/geometry' */
-/** @import { Side } from '../../../../notebook/pages/sides' */
+/** @import { DraftSide as Side } from '../../../../notebook/drafts/drafts' */
 /** @import { Drag, DragStart, State } from '../tool' */
 
 const SMALLEST = 20;

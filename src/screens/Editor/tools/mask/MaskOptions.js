@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../../components/controls/Chip';
+import { masksInCrop } from '../../../../notebook/pages/hidden';
 import { OptionsRow } from '../OptionsRow';
 
 /** @param {import('../tool').OptionsProps} props */
@@ -18,7 +19,7 @@ export function MaskOptions({ side, selectedMaskId, onEdit, zoomButton }) {
     </OptionsRow>
   ) : (
     <OptionsRow
-      hint={t(others.length > 0 ? 'editor.moreMasksHint' : 'editor.maskHint')}
+      hint={t(masksInCrop(side).length > 0 ? 'editor.moreMasksHint' : 'editor.maskHint')}
       zoomButton={zoomButton}
     />
   );

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { applyDraggedCorners, cornersIn } from './corners';
+import { applyCorners, cornersIn } from './corners';
 import { Chip } from '../../../../components/controls/Chip';
 import { useNotebook } from '../../../../components/data/useNotebook';
 import { useLatest } from '../../../../components/hooks/useLatest';
@@ -36,7 +36,7 @@ export function StraightenOptions({ onEdit, onDone, zoomButton, ...state }) {
         label={t('editor.apply')}
         icon="check"
         disabled={!corners}
-        onPress={() => onDone(applyDraggedCorners({ ...state, corners }))}
+        onPress={() => onDone(applyCorners(state))}
       />
       {side.corners && (
         <Chip

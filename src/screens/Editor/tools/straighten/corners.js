@@ -1,5 +1,7 @@
+import { dequal } from 'dequal/lite';
+
 import { clamp } from '../../../../notebook/geometry/geometry';
-import { distance } from '../../../../notebook/geometry/perspective';
+import { distance, UNIT_SQUARE } from '../../../../notebook/geometry/perspective';
 import { canStraighten, straightenSide } from '../../../../notebook/pages/straightening';
 import { asRect, pointOnPage, REACH, toShown } from '../shown';
 
@@ -22,12 +24,16 @@ export const spreadOfCorners = ({ side, guess }) =>
   );
 
 /**
- * Dragging a corner asks for the straightening, so moving on applies it. A guess alone does not.
+ * Moving on applies the corners that are on show, dragged or guessed.
  * @param {State} state
  * @returns {Edit}
  */
-export const applyDraggedCorners = ({ side, corners }) =>
-  corners ? { side: straightenSide(side, corners), corners: null, isA4: false } : {};
+export function applyCorners(state) {
+  const corners = cornersIn(state);
+  const isWholePhoto = dequal(corners, UNIT_SQUARE);
+  const side = corners ? straightenSide(state.side, isWholePhoto ? null : corners) : state.side;
+  return side === state.side ? { corners: null } : { side, corners: null, isA4: false };
+}
 
 /**
  * Moves the nearest corner with the finger, as far as the four still make a page.

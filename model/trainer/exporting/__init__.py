@@ -1,0 +1,1 @@
+"""Making the .tflite, through TensorFlow."""

@@ -1,0 +1,1 @@
+"""Fonts, glyphs and words that pages are made of."""

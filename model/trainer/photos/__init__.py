@@ -1,0 +1,1 @@
+"""A finished page, photographed, with its labels."""

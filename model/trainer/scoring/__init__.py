@@ -1,0 +1,1 @@
+"""Using the .tflite as an app does, and scoring it."""
