@@ -7,7 +7,7 @@ const AT_FIRST = 5;
 const STEP = 50;
 
 /**
- * The start of a list that sits in a scrolling page, where every row that shows is mounted.
+ * The start of a list that sits in a scrolling screen, where every row that shows is mounted.
  * @template T
  * @param {{ all: T[], children: (each: T, place: number) => import('react').ReactNode }} props
  */

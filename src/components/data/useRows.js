@@ -13,11 +13,11 @@ const ROWS_PER_READ = 40;
 const ROWS_IN_SIGHT = 6;
 
 /**
- * `useRead` for a list, a page at a time. Each set of arguments has its own result, so a slow
+ * `useRead` for a list, a batch of rows at a time. Each set of arguments has its own result, so a slow
  * search cannot overwrite a later one.
  *
  * @template {keyof Reads} Name
- * @param {Name} name A read whose last parameter is the page.
+ * @param {Name} name A read whose last parameter says which rows.
  * @param {Parameters<Reads[Name]> extends [...infer Args, RowRange] ? Args : never} args
  * @returns {{ rows: Awaited<ReturnType<Reads[Name]>> | undefined, loadMore: () => void }}
  */
@@ -47,7 +47,7 @@ export function useRows(name, ...args) {
   return {
     rows: useMemo(() => /** @type {any} */ (data?.pages.flat()), [data]),
     loadMore() {
-      // Adding a page to stale ones would pass them all as fresh.
+      // Adding a batch to stale ones would pass them all as fresh.
       if (hasNextPage && !client.getQueryState(queryKey)?.isInvalidated) {
         fetchNextPage({ cancelRefetch: false });
       }

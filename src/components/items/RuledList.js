@@ -9,7 +9,7 @@ import { themedStyles } from '../theme';
 const DRAW_DISTANCE = 250;
 
 /**
- * A ruled page of rows that loads more as it is scrolled.
+ * A ruled list that loads more as it is scrolled.
  *
  * @template T
  * @param {Pick<
@@ -34,7 +34,7 @@ export function RuledList({ rows, loadMore, empty, header, topic, ...list }) {
     return rows ? empty : null;
   }
   return (
-    <View style={styles.page}>
+    <View style={styles.list}>
       <View style={styles.marginLine} />
       <List
         {...list}
@@ -53,7 +53,7 @@ export function RuledList({ rows, loadMore, empty, header, topic, ...list }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  page: { flex: 1 },
+  list: { flex: 1 },
   marginLine: {
     position: 'absolute',
     top: 0,

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Tappable } from '../controls/Tappable';
 import { GUTTER, themedStyles } from '../theme';
 
-/** From the edge of a ruled page to its red margin line. */
+/** From the edge of a ruled list to its red margin line. */
 export const MARGIN_WIDTH = 40;
 
 /**
- * A line of a ruled page, with a mark to the left of the margin and its writing to the right.
+ * A line of a ruled list, with a mark to the left of the margin and its writing to the right.
  * @param {Omit<import('react').ComponentProps<typeof Tappable>, 'children'> & {
  *   mark?: import('react').ReactNode,
  *   isTinted?: boolean,

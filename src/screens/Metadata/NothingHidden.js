@@ -17,8 +17,8 @@ export function NothingHidden({ draft, onTypeAnswer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { values, sides } = draft;
-  const side = mainSideOf(draft);
-  const hasQuestion = side || cleanText(values.questionText);
+  const mainSide = mainSideOf(draft);
+  const hasQuestion = mainSide || cleanText(values.questionText);
   const hasHidden =
     cleanText(values.answerText + values.note) ||
     sides.some((side) => side.kind === 'answer' || hidesAnything(side));
@@ -31,10 +31,14 @@ export function NothingHidden({ draft, onTypeAnswer }) {
       </Text>
       <Button
         look="quiet"
-        label={t(side ? 'form.maskAnswer' : 'form.typeAnswer')}
+        label={t(mainSide ? 'form.maskAnswer' : 'form.typeAnswer')}
         onPress={() =>
-          side
-            ? navigation.navigate('Editor', { sideId: side.id, openedAs: 'reopened', tool: 'mask' })
+          mainSide
+            ? navigation.navigate('Editor', {
+                sideId: mainSide.id,
+                openedAs: 'reopened',
+                tool: 'mask',
+              })
             : onTypeAnswer()
         }
       />
