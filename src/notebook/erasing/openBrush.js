@@ -74,8 +74,9 @@ export function openBrush(parts) {
     const [written, before] = [await lookAt(asWritten(side)), await lookAt(side)];
     const after = await lookAt({ ...side, ...erasure });
     const traces = tracesBetween(before, after);
-    // What the learner wipes may be too faint to show in a small copy.
-    return traces.length > 0 || stroke.mode === 'wipe'
+    // What is wiped, or brought back by starting again, may be too faint to show in a small copy.
+    const mayBeFaint = stroke.mode === 'wipe' || earlier.length < side.brushStrokes.length;
+    return traces.length > 0 || mayBeFaint
       ? { erasure: { ...erasure, erasedAreas: areasBetween(written, after) }, traces }
       : null;
   }
