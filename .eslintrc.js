@@ -11,8 +11,8 @@ const screens = fs.readdirSync(path.join(__dirname, 'src/screens'));
 const FOLDERS = {
   components:
     'backup drafts items names subscription images sheets layout controls data hooks language',
-  notebook: `deleting backup print drafts stats subscription settings lists items erasing images
-             models exchange review names pages geometry storage text`,
+  notebook: `backup deleting merging print drafts stats subscription settings lists items erasing images
+             models exchange review names pages geometry storage schedule text`,
   device: 'capture exchange drawing billing models reminders views system storage',
 };
 

@@ -1,10 +1,12 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
+import { OpenerContext } from './components/backup/SetAsideNotebooks';
 import { OfferZipContext, useWaitingZips } from './components/backup/useImport';
 import { NotebookProvider } from './components/data/NotebookProvider';
 import { speak } from './components/language/i18n';
 import { AppFrame } from './components/layout/AppFrame';
 import { ErrorBoundary } from './components/layout/ErrorBoundary';
+import { JustDeletedProvider } from './components/layout/JustDeleted';
 import { SheetHost } from './components/sheets/SheetHost';
 import { host } from './device/openDevice';
 import { Navigation } from './navigation/Navigation';
@@ -29,23 +31,27 @@ export function App({ opener = OPENER }) {
 
   return (
     <AppFrame>
-      <OfferZipContext value={offer}>
-        {opening.status === 'open' ? (
-          <NotebookProvider notebook={opening.notebook}>
-            <ErrorBoundary>
-              <SheetHost>
-                <Navigation />
-                {zip && <ImportSheets key={zip.key} receive={zip.receive} onClose={finish} />}
-                <DamageSheet onGiveUp={giveUp} />
-              </SheetHost>
-            </ErrorBoundary>
-          </NotebookProvider>
-        ) : (
-          <SheetHost>
-            <OpeningScreen opening={opening} onOpen={open} />
-          </SheetHost>
-        )}
-      </OfferZipContext>
+      <OpenerContext value={opener}>
+        <OfferZipContext value={offer}>
+          {opening.status === 'open' ? (
+            <NotebookProvider notebook={opening.notebook}>
+              <ErrorBoundary>
+                <SheetHost>
+                  <JustDeletedProvider>
+                    <Navigation />
+                  </JustDeletedProvider>
+                  {zip && <ImportSheets key={zip.key} receive={zip.receive} onClose={finish} />}
+                  <DamageSheet onGiveUp={giveUp} />
+                </SheetHost>
+              </ErrorBoundary>
+            </NotebookProvider>
+          ) : (
+            <SheetHost>
+              <OpeningScreen opening={opening} onOpen={open} />
+            </SheetHost>
+          )}
+        </OfferZipContext>
+      </OpenerContext>
     </AppFrame>
   );
 }

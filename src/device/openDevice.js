@@ -6,9 +6,10 @@ import { codec } from './drawing/codec';
 import { lettering } from './drawing/lettering';
 import { sweepIncoming } from './exchange/documents';
 import { exchange } from './exchange/exchange';
+import { folders } from './exchange/folders';
 import { models } from './models/models';
 import { files } from './storage/files';
-import { setNotebookAside } from './storage/folder';
+import { bringBack, listSetAside, setNotebookAside } from './storage/folder';
 import { openSql } from './storage/sqlite';
 
 /** @type {import('../notebook/ports').Host['openDevice']} */
@@ -18,6 +19,7 @@ export async function openDevice(onWaiting) {
     sql,
     files,
     exchange,
+    folders,
     codec,
     lettering,
     models,
@@ -28,4 +30,11 @@ export async function openDevice(onWaiting) {
 }
 
 /** @type {import('../notebook/ports').Host} */
-export const host = { openDevice, setNotebookAside, recoverPhoto, sweepIncoming };
+export const host = {
+  openDevice,
+  setNotebookAside,
+  listSetAside,
+  bringBack,
+  recoverPhoto,
+  sweepIncoming,
+};

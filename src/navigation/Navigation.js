@@ -9,6 +9,7 @@ import { useCallback, useMemo } from 'react';
 
 import { guardedScreen } from './guardedScreen';
 import { Tabs } from './Tabs';
+import { useBackupUpkeep } from './useBackupUpkeep';
 import { useChosenLanguage } from './useChosenLanguage';
 import { useFreshSubscription } from './useFreshSubscription';
 import { useReminders } from './useReminders';
@@ -23,6 +24,7 @@ import { NamesScreen } from '../screens/Names/NamesScreen';
 import { PaperScreen } from '../screens/Paper/PaperScreen';
 import { PapersScreen } from '../screens/Papers/PapersScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
@@ -70,6 +72,7 @@ export function Navigation() {
   const { getDraftState } = useNotebook();
   useChosenLanguage();
   useFreshSubscription();
+  useBackupUpkeep();
   useReminders(
     // An unfinished item is safe, and waits on Today. A Save under way ends there anyway.
     // A paper that is being arranged is stored nowhere, so it stays.
@@ -99,6 +102,7 @@ export function Navigation() {
         <Stack.Screen name="Papers" component={PapersScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="Names" component={NamesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

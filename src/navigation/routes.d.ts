@@ -25,6 +25,7 @@ export type StackRoutes = {
   Papers: undefined;
   Paywall: { limit: 'items' | 'paper' } | undefined;
   Settings: undefined;
+  RecentlyDeleted: undefined;
   Names: { kind: NameKind };
   Item: { itemId: string };
 };

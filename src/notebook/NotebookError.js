@@ -1,6 +1,6 @@
 /**
- * What can go wrong that is no bug. The interface has a sentence for each. Adapters give the first
- * two, as the `code` of an ordinary error.
+ * What can go wrong that is no bug. The interface has a sentence for each. Adapters give
+ * theirs as the `code` of an ordinary error.
  */
 const CODES = /** @type {const} */ ([
   'storage-full',
@@ -51,6 +51,13 @@ const CODES = /** @type {const} */ ([
   'archive-too-large',
   'archive-entry-too-large',
   'archive-no-room',
+  'archive-nested',
+  'archive-repeated-id',
+  'archive-one-part',
+  'archive-parts-lost',
+  'folder-unreachable',
+  'folder-full',
+  'folder-empty',
 ]);
 
 /** @typedef {(typeof CODES)[number]} FaultCode */
@@ -79,6 +86,16 @@ export const faultOf = (error) => (CODES.includes(error?.code) ? error : null);
 
 /** @param {unknown} error */
 export const isStorageFull = (error) => faultOf(error)?.code === 'storage-full';
+
+/**
+ * @template T
+ * @param {Promise<T>} read
+ * @returns {Promise<T | null>} Null if it meets a damaged part of the database.
+ */
+export const unlessDamaged = (read) =>
+  read.catch((error) =>
+    faultOf(error)?.code === 'database-damaged' ? null : Promise.reject(error),
+  );
 
 /** @param {unknown} error */
 export function logUnexpected(error) {

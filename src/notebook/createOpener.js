@@ -30,13 +30,21 @@ export function createOpener(host, prepare) {
     changed.emit();
   }
 
-  /** @param {{ afresh?: boolean }} [options] `afresh` sets the old notebook aside. */
-  async function open({ afresh = false } = {}) {
+  /**
+   * @param {{ afresh?: boolean, setAsideId?: string }} [options] With either, the present notebook is
+   *   set aside: for a new one, or for one that was set aside earlier.
+   */
+  async function open({ afresh = false, setAsideId } = {}) {
+    if (setAsideId) {
+      setOpening({ status: 'opening' });
+    }
     try {
       await device?.close();
       device = null;
       if (afresh) {
         await host.setNotebookAside();
+      } else if (setAsideId) {
+        await host.bringBack(setAsideId);
       }
       device = await host.openDevice(() => setOpening({ status: 'waiting' }));
       const notebook = await openNotebook(device);
@@ -56,6 +64,7 @@ export function createOpener(host, prepare) {
     subscribe: changed.subscribe,
     getOpening: () => opening,
     open,
+    listSetAside: host.listSetAside,
 
     /** Only the first call does anything. */
     start() {

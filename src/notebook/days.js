@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { LAST_TIME } from './stamps';
+
 /**
  * A calendar date, `YYYY-MM-DD`. It has no zone and no length, so it survives flights and daylight
  * saving, and it sorts as text.
@@ -37,11 +39,13 @@ export const isDay = (text) =>
   /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 /**
+ * Not through Moment, since an import replays every rating.
  * @param {Day} day
  * @param {number} count
  * @returns {Day}
  */
-export const addDays = (day, count) => moment.utc(day).add(count, 'days').format(DAY);
+export const addDays = (day, count) =>
+  new Date(Math.min(Date.parse(day) + count * DAY_MS, LAST_TIME)).toISOString().slice(0, 10);
 
 /**
  * A number of days that ends with today. Both ends are included.

@@ -1,4 +1,5 @@
 import { createArchives } from './backup/createArchives';
+import { createFolderBackup } from './backup/folder/createFolderBackup';
 import { clearAll } from './deleting/clearAll';
 import { createItemDeleter } from './deleting/createItemDeleter';
 import { createDraftActions } from './drafts/createDraftActions';
@@ -45,7 +46,7 @@ import { createSubscription } from './subscription/createSubscription';
  * @property {ReturnType<typeof createRenderer>} renderer
  * @property {ReturnType<typeof createImageReader>} images
  * @property {import('./items/createItemWriter').ItemWriter} writer
- * @property {ReturnType<typeof createItemDeleter>} deleteItems
+ * @property {ReturnType<typeof createItemDeleter>} deleter
  */
 
 /**
@@ -72,7 +73,7 @@ export async function openNotebook(device) {
   const renderer = createRenderer({ device, fileJobs, painter });
   const images = createImageReader({ db, device, fileJobs, renderer });
   const writer = createItemWriter({ db, device, fileJobs, renderer });
-  const deleteItems = createItemDeleter({ db, device, drafts, fileJobs, reservedSpace });
+  const deleter = createItemDeleter({ db, device, drafts, fileJobs, reservedSpace });
   /** @type {Parts} */
   const parts = {
     device,
@@ -86,7 +87,7 @@ export async function openNotebook(device) {
     renderer,
     images,
     writer,
-    deleteItems,
+    deleter,
   };
   const draftActions = createDraftActions(parts);
   const { salvageDraft, ...draftStarter } = createDraftStarter(parts, draftActions);
@@ -129,8 +130,9 @@ export async function openNotebook(device) {
     ...createNameActions(parts),
     ...createArchives(parts),
     ...createPrinting(parts),
+    ...createFolderBackup(parts),
     ...createSubscription(parts),
-    deleteItems,
+    ...deleter,
     retag: write(retag),
     /** @param {Partial<import('./settings/settings').Settings>} changes */
     changeSettings: (changes) => db.write((tx) => writeSettings(tx, changes)),

@@ -57,6 +57,24 @@
  * @property {() => Promise<number>} freeSpace In bytes.
  */
 
+/** @typedef {{ address: string, name: string }} ChosenFolder The address outlasts a restart. */
+
+/**
+ * A folder outside the app, as it was when it was opened. Its open files need no release.
+ * @typedef {object} Folder
+ * @property {string[]} fileNames
+ * @property {(name: string) => Promise<OpenFile | null>} open
+ * @property {(name: string) => Promise<OutgoingFile>} create Replaces a file of that name.
+ * @property {(name: string) => Promise<void>} remove
+ */
+
+/**
+ * @typedef {object} Folders
+ * @property {boolean} canChoose False on iOS, and in browsers without a folder picker.
+ * @property {(lastAddress?: string) => Promise<ChosenFolder | null>} choose Null if the learner cancels.
+ * @property {(address: string) => Promise<Folder>} open Rejects with the code `'folder-unreachable'`.
+ */
+
 /**
  * Decoded, upright pixels. Only the codec knows what `native` is.
  * @typedef {Size & { native: any, dispose: () => void }} Bitmap
@@ -132,6 +150,7 @@
  * @property {Sql} sql
  * @property {Files} files
  * @property {Exchange} exchange
+ * @property {Folders} folders
  * @property {Codec} codec
  * @property {import('./print/lettering').Lettering} lettering
  * @property {import('./subscription/billing').Billing} billing
@@ -139,12 +158,16 @@
  * @property {() => number} now Milliseconds since the epoch.
  */
 
+/** @typedef {{ id: string, time: number | null }} SetAside A notebook, and when it was set aside. */
+
 /**
  * What opens a device's notebook, and deals with what an earlier run left.
  * @typedef {object} Host
  * @property {(onWaiting: () => void) => Promise<Device & { close: () => Promise<void> }>} openDevice
  *   Calls back if another tab holds the notebook.
- * @property {() => Promise<void>} setNotebookAside
+ * @property {() => Promise<void>} setNotebookAside Close it first. Every file of it is kept.
+ * @property {() => Promise<SetAside[]>} listSetAside Newest first.
+ * @property {(id: string) => Promise<void>} bringBack Sets the present notebook aside in its place.
  * @property {(edge: number) => Promise<IncomingImage | null>} recoverPhoto
  * @property {() => Promise<void>} sweepIncoming
  */

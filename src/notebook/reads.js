@@ -1,5 +1,6 @@
-import { readNeedsBackup } from './backup/createArchives';
+import { readNeedsBackup } from './backup/needsBackup';
 import { readTotals } from './deleting/clearAll';
+import { readRecentlyDeleted, readRecentlyDeletedIds } from './deleting/recentlyDeleted';
 import { readDeletedIds, readEachItem, readItem } from './items/readItems';
 import { readSharedNames } from './items/retag';
 import * as due from './lists/due';
@@ -67,6 +68,8 @@ export function createReads(db) {
     readItem: read(readItem, WHOLE_ITEMS),
     readEachItem: read(readEachItem, WHOLE_ITEMS),
     readDeletedIds: read(readDeletedIds, ['items']),
+    readRecentlyDeleted: read(readRecentlyDeleted, ['deleted', 'names']),
+    readRecentlyDeletedIds: read(readRecentlyDeletedIds, ['deleted']),
     readReviews: read(readReviews, ['items', 'schedule']),
     findItemIds: read(findItemIds, WHOLE_ITEMS),
     readNames: read(readNames, ['names']),

@@ -123,12 +123,13 @@ describe('Item detail', () => {
     ['Mark completed', 'Marked as completed.'],
     ['Reset schedule', 'Schedule reset. It is due today.'],
   ])('%s says what it did, and Undo restores the item exactly', async (action, message) => {
-    const before = tables();
+    const stored = () => tables().items.map(({ changeStamp, ...item }) => item);
+    const before = stored();
     await app.wait(1000);
     await app.tap(action);
     expect(screen.getByText(message)).toBeOnTheScreen();
     await app.tap('Undo');
-    expect([tables(), app.findsButton('Undo')]).toEqual([before, null]);
+    expect([stored(), app.findsButton('Undo')]).toEqual([before, null]);
   });
 
   test('a new mask is on every covered screen before the form uncovers one', async () => {
@@ -204,7 +205,7 @@ describe('Item detail', () => {
     expect(tables().draft).toEqual([]);
   });
 
-  test('Delete asks, then removes its rows and files and nothing else', async () => {
+  test('Delete asks, and with Delete now removes its rows and files and nothing else', async () => {
     await app.tap('Delete');
     await app.tap('Cancel');
     expect(tables().items).toHaveLength(2);
@@ -212,7 +213,13 @@ describe('Item detail', () => {
     await app.tap('Delete');
     await app.tap('Delete');
     expect(titles()).toEqual(['Über']);
-    expect({ tables: tables(), files: phone.imageFiles }).toEqual(withoutPhoto);
+    for (const name of ['Settings', 'Recently deleted', 'Delete now', 'Delete now']) {
+      await app.tap(name);
+    }
+    const { clock, deletions } = withoutPhoto.tables;
+    expect({ tables: { ...tables(), clock, deletions }, files: phone.imageFiles }).toEqual(
+      withoutPhoto,
+    );
   });
 
   test('a failed delete, and a failed edit, show an error and change nothing', async () => {
@@ -220,6 +227,7 @@ describe('Item detail', () => {
     phone.isFull = true;
     await app.tap('Delete');
     await app.tap('Delete');
+    await app.tap('Delete for good');
     expect(screen.getByText(/not enough storage/)).toBeOnTheScreen();
     await app.tap('Cancel');
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as dates from '../../src/components/language/dates';
 import * as app from '../support/app';
+import { documents } from '../support/native/documents';
 import { connect } from '../support/native/opSqlite';
 import { add, changeDatabase, reopen, setNow, storedSides } from '../support/notebook';
 import { phone } from '../support/phone';
@@ -63,14 +64,50 @@ test.each([
   );
 });
 
-test('a damaged page is called damage, and there is a way on and a way out', async () => {
+function damage(tableOrIndex) {
   const db = connect(phone.read('notebook.db'));
-  const page = db.selectValue(`SELECT rootpage FROM sqlite_schema WHERE name = 'reviewsByItem'`);
+  const page = db.selectValue(`SELECT rootpage FROM sqlite_schema WHERE name = '${tableOrIndex}'`);
   const size = db.selectValue('PRAGMA page_size');
   phone.write(
     'notebook.db',
     Buffer.from(phone.read('notebook.db')).fill(7, (page - 1) * size, page * size),
   );
+}
+
+test('a damaged notebook backs up what still reads, and that backup imports', async () => {
+  damage('reviewsByItem');
+  await app.launch();
+  await app.tap('Start review');
+  await app.rate(3);
+  await app.tap('Back up what still reads');
+  expect(screen.getByText(/^3 items could not be read in full/)).toBeOnTheScreen();
+
+  await app.tap('See how to start again');
+  documents.nextPick = documents.saved[0];
+  await app.tap('Import ZIP');
+  await app.tap('Set it aside');
+  await app.tap('Import');
+  expect(screen.getByText('3 items added.')).toBeOnTheScreen();
+});
+
+test('a notebook that was set aside can be brought back, and so can the one that took its place', async () => {
+  changeDatabase('PRAGMA user_version = 99');
+  await app.launch();
+  await app.tap('Start a new notebook');
+  await app.tap('Set it aside');
+  await app.type('In the new notebook');
+
+  await app.tap('Settings');
+  await app.tap('Bring back a notebook');
+  await app.choose('Set aside 5 Jan 2027, 11:00');
+  expect(screen.getByText(/newer version/)).toBeOnTheScreen();
+  await app.tap('Bring back a notebook');
+  await app.choose(/^Set aside/);
+  expect(app.rows()).toEqual([expect.stringContaining('In the new notebook')]);
+});
+
+test('a damaged page is called damage, and there is a way on and a way out', async () => {
+  damage('reviewsByItem');
   await app.launch();
   await app.tap('Start review');
   await app.rate(3);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { filesInFolder, pickPrivateFolder } from './chosenFolder';
 import { expect, screenPixels, test } from './fixtures';
 import { readFiles } from './storage';
 import { AROUND_BOTH, OVER_ANSWER, worksheet } from '../support/pictures';
@@ -63,6 +64,40 @@ test.describe('with a reviewed photo', () => {
     expect((await screenPixels(page)).count('red')).toBe(0);
     await context.setOffline(false);
     expect(await imagesIn(page)).toEqual(images);
+  });
+
+  test('automatic backup keeps its folder over a restart, restores, and says when the folder is gone', async ({
+    learner,
+    page,
+    context,
+  }) => {
+    await pickPrivateFolder(context);
+    const images = await imagesIn(page);
+    await learner.tap('Settings');
+    await learner.tap('Automatic backup');
+    await expect.poll(() => filesInFolder(page)).toHaveLength(1);
+    await expect(learner.text('On, in “Backups”')).toBeVisible();
+
+    await page.reload();
+    await learner.type('Later');
+    await page.clock.fastForward('01:00');
+    await expect.poll(() => filesInFolder(page)).toHaveLength(2);
+
+    await learner.tap('Settings');
+    await learner.tap('Clear all data');
+    await confirm(learner, 'Clear all data');
+    await learner.tap('Back');
+    await learner.tap('Restore from a folder');
+    await learner.tap('Import');
+    await expect(learner.text('2 items added.')).toBeVisible();
+    await expect.poll(() => filesInFolder(page)).toHaveLength(3);
+    expect(await imagesIn(page)).toEqual(images);
+
+    await page.evaluate(async () =>
+      (await navigator.storage.getDirectory()).removeEntry('Backups', { recursive: true }),
+    );
+    await page.reload();
+    await expect(learner.text(/can no longer reach its folder/)).toBeVisible();
   });
 
   test('check 9: a corrupt ZIP shows an error, and the items stay', async ({ learner, page }) => {

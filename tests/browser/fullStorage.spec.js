@@ -28,13 +28,14 @@ test.describe('with 1,000 items and 10 KB free', () => {
     ['no1', 111],
     ['', 1000],
   ]) {
-    test(`${count} can be deleted at the first tap`, async ({ learner, page }) => {
+    test(`${count} can be deleted for good`, async ({ learner, page }) => {
       await learner.openTab('All');
       await learner.fill({ Search: search });
       await learner.tap('Select');
       await learner.tap('Select all');
       await learner.tap('Delete');
       await confirm(page, 'Delete');
+      await learner.tap('Delete for good');
       const outcome = new RegExp(`^${count.toLocaleString('en')} items? deleted`);
       await expect(learner.text(outcome)).toBeVisible({ timeout: 240_000 });
     });
@@ -80,6 +81,10 @@ test('the swap file that a kill leaves in the middle of a write goes with its fi
   await learner.tap('Delete');
   await confirm(page, 'Delete');
   await expect(learner.heading('No items yet')).toBeVisible();
+  for (const name of ['Settings', 'Recently deleted', 'Delete now']) {
+    await learner.tap(name);
+  }
+  await confirm(page, 'Delete now');
   await page.waitForTimeout(1000);
   expect(Object.keys(await readFiles(page))).toEqual(['notebook.db']);
 });

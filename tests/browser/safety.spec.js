@@ -63,6 +63,7 @@ test('with storage all but full, an edit can be left and an item deleted', async
   await learner.tap('Discard');
   await learner.tap('Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await learner.tap('Delete for good');
   await expect(learner.heading('Nothing to review today')).toBeVisible();
 });
 

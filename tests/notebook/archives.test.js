@@ -3,6 +3,7 @@ import * as zipJs from '@zip.js/zip.js/index-native.cjs';
 import {
   altered,
   backUp,
+  asRelease2,
   everything,
   importZip,
   manifestOf,
@@ -59,6 +60,7 @@ test('a notebook from format 1 goes through a backup whole', async () => {
   notebook = await reopen();
   await notebook.discard();
   const bytes = await backUp(notebook);
+  await phone.settle();
   const before = everything();
   await newPhone();
   await importZip(notebook, bytes);
@@ -260,22 +262,42 @@ describe('importing again', () => {
     ['text', ({ items }) => (items[0].answerText = 'Other')],
     ['masks', ({ items }) => (items[0].sides[0].masks = [])],
     ['picture', ({ items }, files) => (files[items[0].sides[0].files.edited] = plain('blue'))],
-  ])('gives an item with the same id and other %s a new id, once', async (_name, change) => {
+  ])('gives a shared item with the same id and other %s a new id, once', async (_name, change) => {
     const item = await notebook.readItem(id);
-    const bytes = altered(backup, change);
-    expect(await importZip(notebook, bytes)).toEqual({ added: 1, alreadyHere: 0 });
+    const bytes = altered(asRelease2(await share(notebook, [id])), change);
+    expect(await importZip(notebook, bytes)).toEqual({
+      added: 1,
+      alreadyHere: 0,
+      changedBySender: 1,
+    });
     expect(await importZip(notebook, bytes)).toEqual({ added: 0, alreadyHere: 1 });
     expect([await notebook.readItem(id), tables().items.length]).toEqual([item, 2]);
+  });
+
+  test('loses neither text when a backup has been altered by hand', async () => {
+    await edit(notebook, id, { questionText: 'Mine' });
+    const bytes = altered(
+      await backUp(notebook),
+      ({ items }) => (items[0].questionText = 'Typed in'),
+    );
+    expect(await importZip(notebook, bytes)).toEqual({
+      added: 0,
+      alreadyHere: 0,
+      updated: 1,
+      replaced: 1,
+    });
+    expect(tables().deletedItems[0].record).toContain('Mine');
   });
 
   test('matches names whatever their capitals, and keeps this phone’s settings', async () => {
     await notebook.changeSettings({ reminderTime: '06:00', language: 'zh' });
     const bytes = await backUp(notebook);
     await newPhone();
+    setNow('2027-01-06T10:00');
     await add(notebook, { questionText: 'Q', subject: 'MATHS', tags: ['Exam'] });
     await notebook.changeSettings({ reminderTime: '20:00' });
     await importZip(notebook, bytes);
-    expect(tables()).toMatchObject({ subjects: [{ name: 'MATHS' }], tags: [{ name: 'Exam' }] });
+    expect(tables()).toMatchObject({ subjects: [{ name: 'Maths' }], tags: [{ name: 'exam' }] });
     expect(await notebook.readSettings()).toMatchObject({
       reminderTime: '20:00',
       language: null,
@@ -377,6 +399,7 @@ test('a lost image does not stop a backup, which counts it and can be imported',
   phone.imageFiles.forEach((path) => phone.write(path, null));
   expect(await notebook.backUp('Backup', async () => true)).toEqual({
     isSaved: true,
+    lostItems: 0,
     lostImages: 1,
   });
   const bytes = await backUp(notebook);

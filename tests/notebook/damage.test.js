@@ -57,7 +57,7 @@ test('the spare copy of a photo goes once the photo has settled, or is deleted',
   expect(tables({ withSpares: true }).spareCopies).toHaveLength(1);
   setNow('2027-01-05T10:02');
   notebook = await reopen();
-  await notebook.deleteItems([await add(notebook, { images: [{ bytes: plain('blue') }] })]);
+  await notebook.deleteForGood([await add(notebook, { images: [{ bytes: plain('blue') }] })]);
   await phone.settle();
   expect(tables({ withSpares: true }).spareCopies).toEqual([]);
 });
@@ -87,14 +87,14 @@ test('an unreadable draft without photos is dropped', async () => {
 });
 
 describe('with no room left', () => {
-  test('items can be deleted, one after another', async () => {
+  test('items can be deleted for good, one after another', async () => {
     const typed = [
       await add(notebook, { questionText: 'A' }),
       await add(notebook, { questionText: 'B' }),
     ];
     phone.leaveFree(0);
     for (const each of [...typed, id]) {
-      await notebook.deleteItems([each]);
+      await notebook.deleteForGood([each]);
       await phone.settle();
     }
     expect([tables().items, phone.imageFiles]).toEqual([[], []]);

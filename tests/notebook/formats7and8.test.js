@@ -1,16 +1,28 @@
 /**
  * tests/fixtures/format-7 was made through the app's interface, in Chromium, by release 0.2.0: a
  * notebook, its backup and a shared ZIP, both of version 1. format-8 is that notebook's database once
- * the app had opened it in format 8. Every later release must open them whole.
+ * the app had opened it in format 8, and format-11 the same in format 11, with its items deleted and a rating undone. Every later release must open them whole.
  * Never regenerate them: a new format gets a new fixture.
  */
 
 import { readFileSync } from 'node:fs';
 
+import { readItemIds, readRecords } from '../../src/notebook/items/readItems';
+import { replay } from '../../src/notebook/schedule/history';
+import { scheduleOf } from '../../src/notebook/schedule/schedule';
 import expected from '../fixtures/format-7/expected.json';
 import { importZip } from '../support/archives';
 import { runtime } from '../support/native/tflite';
-import { draftIn, plantFixture, reopen, setNow } from '../support/notebook';
+import {
+  changeDatabase,
+  draftIn,
+  edit,
+  openDatabaseAlone,
+  plantFixture,
+  reopen,
+  setNow,
+  tables,
+} from '../support/notebook';
 import { phone } from '../support/phone';
 import { pixelsOf } from '../support/pictures';
 import { inkIn } from '../support/samplePage';
@@ -120,5 +132,46 @@ test('its shared ZIP arrives as new items', async () => {
       stars: null,
     })),
   );
+  await expectImages();
+});
+
+test('its own backup changes nothing in it, and doubles nothing after an edit', async () => {
+  plantFixture('format-7');
+  notebook = await reopen();
+  await notebook.discard();
+  const alreadyHere = expected.items.length;
+  expect(await importFixture('backup.zip')).toEqual({ added: 0, alreadyHere });
+  expect(await contents()).toMatchObject(expected);
+
+  await edit(notebook, (await readItems())[0].id, { questionText: 'Fixed' });
+  expect(await importFixture('backup.zip')).toEqual({ added: 0, alreadyHere });
+  expect(await importFixture('shared.zip')).toEqual({ added: 0, alreadyHere });
+});
+
+test('every schedule comes through the upgrade exactly, as the replay of its history', async () => {
+  plantFixture('format-7');
+  changeDatabase(`
+    UPDATE items SET intervalDays = 0, streakHigh = 0, dueDay = '2027-01-04' WHERE seq = 1;
+    UPDATE items SET state = 'completed' WHERE seq = 2`);
+  const before = tables().items.map(scheduleOf);
+  const db = await openDatabaseAlone();
+  const records = await db.read(async (sql) => readRecords(sql, await readItemIds(sql)));
+  expect([tables().items.map(scheduleOf), records.map(({ history }) => replay(history))]).toEqual([
+    before,
+    before,
+  ]);
+});
+
+test('format 11 opens, and gives back the item in its Recently deleted', async () => {
+  plantFixture('format-7');
+  phone.write('notebook.db', readFileSync('tests/fixtures/format-11/notebook.db'));
+  notebook = await reopen();
+  await notebook.restoreItems(await notebook.readRecentlyDeletedIds());
+  const { items, reviews, papers } = await contents();
+  expect({ items, reviews, papers }).toMatchObject({
+    items: expected.items,
+    reviews: expected.reviews,
+    papers: expected.papers,
+  });
   await expectImages();
 });

@@ -24,7 +24,7 @@ function allowOnlySmallDeletes() {
 }
 
 test.each([
-  ['Delete', () => notebook.deleteItems(ids)],
+  ['Delete for good', () => notebook.deleteForGood(ids)],
   ['Clear all data', () => notebook.clearAll()],
 ])('%s goes a few at a time when all at once does not fit', async (_name, remove) => {
   allowOnlySmallDeletes();
@@ -38,6 +38,16 @@ test('with the reserve gone too, a delete makes room from the item’s own files
   phone.write(editedPath, Buffer.alloc(400_000));
   phone.write('reserve/space', null);
   phone.leaveFree(10_000);
-  await notebook.deleteItems([ids[0]]);
+  await notebook.deleteForGood([ids[0]]);
   expect(tables().items).toHaveLength(8);
+});
+
+test('with no room, nothing moves to Recently deleted, but what is there can be restored or deleted', async () => {
+  await notebook.deleteItems(ids.slice(0, 2));
+  phone.leaveFree(0);
+  await expect(notebook.deleteItems([ids[2]])).rejects.toMatchObject({ code: 'storage-full' });
+  await notebook.restoreItems([ids[0]]);
+  await notebook.deleteNow([ids[1]]);
+  await phone.settle();
+  expect([tables().items.length, phone.imageFiles.length]).toEqual([8, 24]);
 });

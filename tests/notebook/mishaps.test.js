@@ -1,7 +1,16 @@
 /** A failure, and separately a kill, at every database and file write of each operation. */
 
 import { backUp, importZip } from '../support/archives';
-import { add, draftIn, EVERYTHING, fillDraft, incoming, reopen, tables } from '../support/notebook';
+import {
+  add,
+  draftIn,
+  edit,
+  EVERYTHING,
+  fillDraft,
+  incoming,
+  reopen,
+  tables,
+} from '../support/notebook';
 import { phone } from '../support/phone';
 import { OVER_ANSWER, pixelsOf, plain, worksheet } from '../support/pictures';
 
@@ -49,6 +58,15 @@ const OPERATIONS = {
     await fillDraft(notebook, { images: [photo()] });
     return (opened) => opened.deleteItems([id]);
   },
+  'delete for good': async (_notebook, id) => (opened) => opened.deleteForGood([id]),
+  async restore(notebook, id) {
+    await notebook.deleteItems([id]);
+    return (opened) => opened.restoreItems([id]);
+  },
+  async 'delete now'(notebook, id) {
+    await notebook.deleteItems([id]);
+    return (opened) => opened.deleteNow([id]);
+  },
   retag: async (_notebook, id) => (opened) =>
     opened.retag([id], {
       tags: ['a'],
@@ -67,7 +85,19 @@ const OPERATIONS = {
     const gone = await add(notebook, { images: [photo(), photo()], subject: 'Art', tags: ['new'] });
     await notebook.rate(gone, 4);
     const zip = await backUp(notebook);
-    await notebook.deleteItems([gone]);
+    await notebook.deleteForGood([gone]);
+    return (opened) => importZip(opened, zip, { bringsBack: true });
+  },
+  async 'an import that merges'(notebook, id) {
+    const [bystander] = (await notebook.findItemIds({})).filter((each) => each !== id);
+    await phone.settle();
+    const disk = new Map(phone.disk);
+    await notebook.rate(id, 5);
+    await edit(notebook, id, { images: [photo()], note: 'Elsewhere' });
+    await notebook.deleteItems([bystander]);
+    const zip = await backUp(notebook);
+    await phone.restart();
+    phone.disk = disk;
     return (opened) => importZip(opened, zip);
   },
 };
@@ -80,6 +110,7 @@ async function stateOf(notebook) {
     history: await notebook.readHistory(EVERYTHING),
     names: await notebook.readNames(),
     draft: draftIn(notebook),
+    deleted: tables().deletedItems.map(({ record }) => JSON.parse(record).sides),
   };
 
   const named = new Set();

@@ -1,6 +1,7 @@
 import { openBilling } from '../../src/device/billing/billing';
 import { codec } from '../../src/device/drawing/codec';
 import { exchange } from '../../src/device/exchange/exchange';
+import { folders } from '../../src/device/exchange/folders';
 import { files } from '../../src/device/storage/files';
 import { openSql } from '../../src/device/storage/sqlite';
 import { openNotebook } from '../../src/notebook/openNotebook';
@@ -63,7 +64,7 @@ test('foreign keys and full flushes are on', async () => {
   await phone.restart();
   const sql = await openSql();
   expect(await sql('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 0 }]);
-  await openNotebook({ sql, files, exchange, codec, billing: openBilling(), now });
+  await openNotebook({ sql, files, exchange, folders, codec, billing: openBilling(), now });
   expect(await sql('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
   await expect(sql('DELETE FROM subjects')).rejects.toThrow('FOREIGN KEY');
 });
@@ -73,7 +74,15 @@ test('a first start that is killed at any write leaves a notebook that opens', a
   for (let hasStruck = true; hasStruck; write++) {
     phone.wipe();
     const mishap = phone.planMishap('kill', write);
-    openNotebook({ sql: await openSql(), files, exchange, codec, billing: openBilling(), now });
+    openNotebook({
+      sql: await openSql(),
+      files,
+      exchange,
+      folders,
+      codec,
+      billing: openBilling(),
+      now,
+    });
     await phone.settle();
     hasStruck = mishap.hasStruck;
     await add(await reopen(), { questionText: 'Q' });

@@ -77,7 +77,7 @@ async function fill(notebook, items) {
     }
     await {
       completed: () => notebook.markCompleted(id),
-      deleted: () => notebook.deleteItems([id]),
+      deleted: () => notebook.deleteForGood([id]),
     }[fate]?.();
   }
 
@@ -101,7 +101,14 @@ async function fill(notebook, items) {
   const { paperId } = await exportPaper(notebook, ids, choices);
   await notebook.markQuestion(paperId, ids[0], 3);
   await exportPaper(notebook, [await add(notebook, { questionText: 'Gone' }), first]);
-  await notebook.deleteItems(await notebook.findItemIds({ search: 'Gone' }));
+  await notebook.deleteForGood(await notebook.findItemIds({ search: 'Gone' }));
+  await notebook.undoRescheduling(await notebook.markCompleted(first));
+  await notebook.resetSchedule(first);
+  await notebook.saveName(
+    'reasons',
+    { name: 'Careless' },
+    (await notebook.readNameList('reasons')).at(-1),
+  );
 }
 
 test('back up, clear and import give every table and file back, in another zone too', async () => {
@@ -115,7 +122,14 @@ test('back up, clear and import give every table and file back, in another zone 
     await phone.settle();
     const before = everything();
     const empty = Object.keys(before).filter((table) => before[table].length === 0);
-    expect(empty.sort()).toEqual(['draft', 'looseFiles', 'patches']);
+    expect(empty.sort()).toEqual([
+      'backedUpFiles',
+      'deletedFiles',
+      'deletedItems',
+      'draft',
+      'looseFiles',
+      'patches',
+    ]);
 
     await notebook.clearAll();
     await phone.settle();
@@ -125,7 +139,11 @@ test('back up, clear and import give every table and file back, in another zone 
     global.setTimeZone('America/Los_Angeles');
     setNow('2027-06-01T10:00');
     notebook = await reopen();
-    expect(await importZip(notebook, zip)).toEqual({ added: before.items.length, alreadyHere: 0 });
+    expect(await importZip(notebook, zip)).toEqual({
+      added: before.items.length,
+      alreadyHere: 0,
+      papers: 2,
+    });
     expect(everything()).toEqual(before);
 
     expect(await importZip(notebook, zip)).toEqual({ added: 0, alreadyHere: before.items.length });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { afterRating, freshSchedule, leftCompleted } from '../../src/notebook/review/schedule';
+import { afterRating, freshSchedule, leftCompleted } from '../../src/notebook/schedule/schedule';
 
 /** Rates on each due date in turn. */
 function replay(ratings) {

@@ -1,7 +1,9 @@
 /** Many items at a time, shared files, and what each write reports. */
 
 import { readItems } from '../../src/notebook/items/readItems';
-import { writeItems } from '../../src/notebook/items/writeItems';
+import { uneditedStamps } from '../../src/notebook/items/records';
+import { writeRecords } from '../../src/notebook/items/writeItems';
+import { historyOf } from '../../src/notebook/schedule/history';
 import {
   add,
   changeDatabase,
@@ -25,7 +27,12 @@ const FIELDS = {
   answerText: '',
   note: '',
 };
-const record = (id, rest) => ({ id, fields: { ...FIELDS, questionText: id }, sides: [], ...rest });
+const record = (id, past = pastOf(1)) => ({
+  ...{ id, fields: { ...FIELDS, questionText: id }, sides: [] },
+  ...{ stamps: uneditedStamps(past.updatedAt), history: historyOf(past) },
+});
+const write = (db, records) =>
+  db.write((tx) => writeRecords(tx, records, { now: now(), stamp: 1 }));
 
 const pastOf = (createdAt, ...reviewTimes) => ({
   ...{ state: 'active', stars: 4, intervalDays: 7, streakHigh: 1, streakFive: 0 },
@@ -41,9 +48,9 @@ const pastOf = (createdAt, ...reviewTimes) => ({
 
 test('a thousand items go in with their own schedules and times, in a few statements', async () => {
   const db = await openDatabaseAlone();
-  const records = Array.from({ length: 1000 }, (_, n) => record(`${n}`, { past: pastOf(n, n) }));
+  const records = Array.from({ length: 1000 }, (_, n) => record(`${n}`, pastOf(n, n)));
   const calls = phone.calls;
-  await db.write((tx) => writeItems(tx, records, now()));
+  await write(db, records);
 
   expect(phone.calls - calls).toBeLessThan(50);
   expect(await db.read((sql) => readItems(sql, ['999']))).toMatchObject([
@@ -56,15 +63,15 @@ test('one bad item takes all the others back, and nothing is reported', async ()
   const db = await openDatabaseAlone();
   const listener = jest.fn();
   db.onChange(listener);
-  const records = [record('good'), record('bad', { past: { ...pastOf(1), stars: 9 } })];
-  await expect(db.write((tx) => writeItems(tx, records, now()))).rejects.toThrow('CHECK');
+  const records = [record('good'), record('bad', { ...pastOf(1), stars: 9 })];
+  await expect(write(db, records)).rejects.toThrow('CHECK');
   expect([Object.values(tables()).flat(), listener.mock.calls]).toEqual([[], []]);
 });
 
 test('History and an item’s reviews sort by time, whatever the order of adding', async () => {
   const db = await openDatabaseAlone();
-  const records = [record('a', { past: pastOf(1, 30, 10) }), record('b', { past: pastOf(1, 20) })];
-  await db.write((tx) => writeItems(tx, records, now()));
+  const records = [record('a', pastOf(1, 30, 10)), record('b', pastOf(1, 20))];
+  await write(db, records);
 
   const notebook = await reopen();
   const history = await notebook.readHistory(EVERYTHING);
@@ -82,12 +89,12 @@ test('an original that two items use goes with the last of them', async () => {
   const second = draftIn(notebook).itemId;
   await notebook.save();
 
-  await notebook.deleteItems([first]);
+  await notebook.deleteForGood([first]);
   await phone.settle();
   expect(phone.imageFiles).toHaveLength(3);
   expect(phone.imageFiles).toContain(originalPath);
 
-  await notebook.deleteItems([second]);
+  await notebook.deleteForGood([second]);
   await phone.settle();
   expect([phone.imageFiles, tables().looseFiles]).toEqual([[], []]);
 });
@@ -109,7 +116,7 @@ test('each write reports what it changed and no more', async () => {
     [['items'], []],
     [['schedule'], []],
     [['items'], [id]],
-    [['items'], [id]],
+    [['deleted', 'items'], [id]],
   ]);
 });
 

@@ -63,6 +63,11 @@ export async function returnToAppAt(time) {
   await settle();
 }
 
+export async function leaveApp() {
+  act(() => foregroundListeners.forEach((listener) => listener('background')));
+  await settle();
+}
+
 export const button = (name) => screen.getByRole('button', { name });
 export const findsButton = (name) => screen.queryByRole('button', { name });
 export const field = (name) => screen.getByLabelText(name);

@@ -17,23 +17,49 @@ export async function backUp(notebook, watcher) {
   return bytes;
 }
 
-export async function share(notebook, ids, withHistory = false) {
+export async function share(notebook, ids, withHistory = false, withErased = false) {
   let bytes;
-  await notebook.shareItems('Shared', { ids, withHistory }, async ({ uri }) =>
+  await notebook.shareItems('Shared', { ids, withHistory, withErased }, async ({ uri }) =>
     Boolean((bytes = phone.readUri(uri))),
   );
   return bytes;
 }
 
-export async function importZip(notebook, bytes, watcher) {
+export function inspect(notebook, bytes) {
   phone.disk.set('/incoming.zip', Buffer.from(bytes));
-  const result = await notebook.importArchive(
-    await notebook.inspectArchive('file:///incoming.zip'),
-    watcher,
-  );
-  await phone.settle();
-  return result;
+  return notebook.inspectArchive('file:///incoming.zip');
 }
+
+/** What an import has done: `added`, `alreadyHere`, and any other count that is not 0. */
+export async function importChecked(notebook, archive, { bringsBack, ...watcher } = {}) {
+  const { added, alreadyHere, ...others } = await notebook.importArchive(archive, watcher, {
+    bringsBack,
+  });
+  await phone.settle();
+  return {
+    added,
+    alreadyHere,
+    ...Object.fromEntries(Object.entries(others).filter(([, count]) => count > 0)),
+  };
+}
+
+export const importZip = async (notebook, bytes, options) =>
+  importChecked(notebook, await inspect(notebook, bytes), options);
+
+/** A ZIP as release 0.2.0 would have written it, which is also all that that release reads of it. */
+export const asRelease2 = (bytes) =>
+  altered(bytes, ({ items, notebook }) => {
+    const drop = (object, ...keys) => keys.forEach((key) => delete object?.[key]);
+    for (const item of items) {
+      drop(item, 'stamps');
+      drop(item.history, 'addedDay', 'events');
+      item.history?.reviews.forEach((review) => drop(review, 'stamp'));
+    }
+    drop(notebook, 'stamp', 'renames', 'deletions');
+    for (const list of ['subjects', 'learningContents', 'reasons', 'tags', 'papers']) {
+      notebook?.[list].forEach((entry) => drop(entry, 'stamp', 'markStamps', 'numbers'));
+    }
+  });
 
 export const unzip = (bytes) =>
   Object.fromEntries(
@@ -69,13 +95,14 @@ export const outgoingFiles = () =>
  * by what it stands for: a path by its file's hash, and a counter or a position by its order.
  */
 export function everything() {
-  const all = tables();
+  const { clock, ...all } = tables();
+  all.settings = all.settings.filter(({ name }) => name !== 'lastBackupStamp');
   const idOf = new Map(all.items.map(({ seq, id }) => [seq, id]));
   const hashOf = (path) => createHash('sha1').update(phone.read(path)).digest('hex');
   const owner = (row) => `${idOf.get(row.itemSeq) ?? row.sideId ?? row.paperId ?? ''}`;
 
   const pageOf = new Map(all.pages.map((page) => [page.seq, page]));
-  const comparable = ({ seq, itemSeq, pageSeq, position, ...row }) => ({
+  const comparable = ({ seq, itemSeq, pageSeq, position, changeStamp, ...row }) => ({
     page: pageSeq && comparable(pageOf.get(pageSeq)),
     ...Object.fromEntries(
       Object.entries(row).map(([column, value]) => [
@@ -87,7 +114,7 @@ export function everything() {
   });
   const inOrder = (a, b) =>
     owner(a).localeCompare(owner(b)) ||
-    (a.position ?? a.seq) - (b.position ?? b.seq) ||
+    (a.position ?? a.number ?? a.seq) - (b.position ?? b.number ?? b.seq) ||
     `${a.id ?? a.name}`.localeCompare(b.id ?? b.name);
 
   return {

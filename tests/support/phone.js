@@ -29,6 +29,9 @@ class Phone {
     this.nextPick = null;
     /** `{ text }`, `{ bytes, type }`, or null when empty. */
     this.clipboard = null;
+    /** The name of the folder that the folder picker meets next, or null to cancel. */
+    this.nextFolder = null;
+    this.allowedFolders = new Set();
   }
 
   get freeSpace() {

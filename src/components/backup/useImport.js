@@ -2,9 +2,14 @@ import { createContext, use, useCallback, useEffect, useState } from 'react';
 
 import { onFileOpened, pickZip } from '../../device/exchange/documents';
 
+/** @import { IncomingFile } from '../../device/exchange/documents' */
+/** @import { Notebook } from '../../notebook/openNotebook' */
+
+/** @typedef {NonNullable<Awaited<ReturnType<Notebook['findFolderBackups']>>>[number]} BackupInFolder */
+
 /**
- * Brings a ZIP within the app's reach. Null if the learner picks none.
- * @typedef {() => Promise<import('../../device/exchange/documents').IncomingFile | null>} ReceiveZip
+ * Brings a ZIP, or the ZIPs of an automatic backup, within the app's reach. Null if the learner picks none.
+ * @typedef {() => Promise<IncomingFile | BackupInFolder | null>} ReceiveZip
  */
 
 export const OfferZipContext = createContext(

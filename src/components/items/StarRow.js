@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { STARS } from '../../notebook/review/schedule';
+import { STARS } from '../../notebook/schedule/schedule';
 import { Icon } from '../controls/Icon';
 
 /**

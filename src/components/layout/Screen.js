@@ -8,6 +8,7 @@ import { IconButton } from '../controls/IconButton';
 import { inertWhen } from '../controls/inertWhen';
 import { Text } from '../controls/Text';
 import { GUTTER, themedStyles } from '../theme';
+import { JustDeleted } from './JustDeleted';
 
 /** @import { ReactNode } from 'react' */
 
@@ -94,6 +95,7 @@ export function Screen({
         >
           <ScreenShapeContext value={shape}>{children}</ScreenShapeContext>
         </View>
+        {isTab && isFocused && <JustDeleted />}
         {footer ? (
           <View style={[styles.footer, inRail, inRail && styles.atFoot]}>{footer}</View>
         ) : null}

@@ -1,5 +1,5 @@
 import { blobAt, blobHandle } from '../storage/blobHandle.web';
-import { openBlob } from '../storage/bytes.web';
+import { readerOf } from '../storage/bytes.web';
 import {
   nullIfMissing,
   privateFolder,
@@ -20,11 +20,7 @@ const downloadMs = (byteLength) => 10_000 + byteLength / 2000;
 
 /** @type {import('../../notebook/ports').Exchange} */
 export const exchange = {
-  async open(uri) {
-    const { release, ...file } = openBlob(blobAt(uri));
-    release();
-    return { ...file, uri, release() {} };
-  },
+  open: async (uri) => ({ ...readerOf(blobAt(uri)), uri, release() {} }),
 
   async create() {
     const name = `${Date.now()}-${Math.random()}`;

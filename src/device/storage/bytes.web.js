@@ -1,11 +1,13 @@
 import { blobHandle } from './blobHandle.web';
 
-/**
- * @param {Blob} blob
- * @returns {import('../../notebook/ports').OpenFile}
- */
-export const openBlob = (blob) => ({
-  ...blobHandle(blob),
+/** @import { OpenFile } from '../../notebook/ports' */
+
+/** @type {(blob: Blob) => Pick<OpenFile, 'byteLength' | 'read'>} */
+export const readerOf = (blob) => ({
+  byteLength: blob.size,
   read: async (offset, length) =>
     new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
 });
+
+/** @type {(blob: Blob) => OpenFile} */
+export const openBlob = (blob) => ({ ...blobHandle(blob), ...readerOf(blob) });

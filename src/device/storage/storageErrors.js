@@ -5,6 +5,13 @@
 export const newStorageFullError = (cause) =>
   Object.assign(new Error('Storage is full', { cause }), { code: 'storage-full' });
 
+/**
+ * For a chosen folder that is gone, or that the app may no longer use.
+ * @param {unknown} [cause]
+ */
+export const newFolderUnreachableError = (cause) =>
+  Object.assign(new Error('Folder is out of reach', { cause }), { code: 'folder-unreachable' });
+
 // iOS translates its messages, so there the code tells: NSFileWriteOutOfSpaceError.
 const IOS_CODE = 'NSCocoaErrorDomain:640';
 const ANDROID_MESSAGE = /ENOSPC|No space left/;

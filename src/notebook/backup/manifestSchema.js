@@ -3,18 +3,20 @@
 import * as v from 'valibot';
 
 import { isDay } from '../days';
+import { STAMPED_FIELDS } from '../items/records';
 import { LIMITS } from '../limits';
+import { NAME_KINDS } from '../names/kinds';
+import { KINDS_IN_ORDER } from '../names/nameRecords';
 import { CUT_ENTRIES, pageEntries } from '../pages/sideSchema';
 import { FORMATS, WORKING_SPACES } from '../print/design';
 import { colourSchema, idSchema, integerBetween } from '../schemas';
+import { LAST_TIME } from '../stamps';
 import { cleanName } from '../text/cleaning';
 import { isLongerThan } from '../text/isLongerThan';
 
 export const APP = 'mistake-notebook';
 export const FORMAT_VERSION = 1;
 
-// The last instant of the year 9999.
-const LAST_TIME = 253_402_300_799_999;
 // An upgrade can split an item's tags into more than the form accepts.
 const MOST_NAMES = 1000;
 
@@ -37,6 +39,14 @@ const day = v.pipe(v.string(), v.check(isDay));
 const count = integerBetween(0, 1e6);
 
 const stars = v.picklist([1, 2, 3, 4, 5]);
+const stamp = v.pipe(v.number(), v.safeInteger());
+const stampList = v.pipe(v.array(stamp), v.nonEmpty());
+
+const stamps = v.object({
+  base: stampList,
+  added: v.exactOptional(stamp),
+  ...v.entriesFromList(STAMPED_FIELDS, v.exactOptional(stampList)),
+});
 
 /** The name of an entry, or null for a file that the exporting notebook did not have. */
 const entry = v.nullable(v.string());
@@ -55,16 +65,31 @@ const files = v.pipe(
 
 const side = v.object({ ...pageEntries(LIMITS.imageEdge), ...CUT_ENTRIES, files });
 
-const history = v.object({
+const schedule = v.object({
   state: v.picklist(['active', 'completed']),
   stars: v.nullable(stars),
   intervalDays: count,
   streakHigh: count,
   streakFive: count,
   dueDay: day,
+});
+
+const event = v.variant('kind', [
+  v.object({ id, stamp, kind: v.literal('reset'), day }),
+  v.object({ id, stamp, kind: v.literal('completion') }),
+  v.object({ id, stamp, kind: v.literal('undo'), undoneId: id }),
+  v.object({ id, stamp, kind: v.literal('known'), schedule }),
+]);
+
+const history = v.object({
+  ...schedule.entries,
   createdAt: time,
   updatedAt: time,
-  reviews: v.array(v.object({ id, reviewedAt: time, day, stars, intervalAfter: count })),
+  addedDay: v.optional(day),
+  reviews: v.array(
+    v.object({ id, stamp: v.optional(stamp), reviewedAt: time, day, stars, intervalAfter: count }),
+  ),
+  events: v.optional(v.array(event)),
 });
 
 const item = v.pipe(
@@ -78,6 +103,7 @@ const item = v.pipe(
     answerText: text(LIMITS.text),
     note: text(LIMITS.text),
     sides: v.array(side),
+    stamps: v.optional(stamps),
     history: v.optional(history),
   }),
   v.forward(
@@ -89,10 +115,28 @@ const item = v.pipe(
 );
 
 /** @param {number} limit */
-const named = (limit) => ({ id, name: name(limit), isKept: v.boolean(), createdAt: time });
+const named = (limit) => ({
+  id,
+  name: name(limit),
+  isKept: v.boolean(),
+  createdAt: time,
+  stamp: v.optional(stamp),
+});
 
-/** @param {{ id: string }[]} all */
-const haveOwnIds = (all) => new Set(all.map((each) => each.id)).size === all.length;
+const rename = v.pipe(
+  v.object({
+    id,
+    stamp,
+    kind: v.picklist(KINDS_IN_ORDER),
+    subject: text(LIMITS.subject),
+    oldName: name(LIMITS.learningContent),
+    newName: text(LIMITS.learningContent),
+  }),
+  v.forward(
+    v.check(({ kind, newName }) => !isLongerThan(newName, LIMITS[NAME_KINDS[kind].singular])),
+    ['newName'],
+  ),
+);
 
 const paper = v.pipe(
   v.object({
@@ -101,6 +145,8 @@ const paper = v.pipe(
     itemIds: v.pipe(v.array(id), v.maxLength(LIMITS.paperItems)),
     numbers: v.optional(v.array(integerBetween(1, LIMITS.paperItems))),
     reviewIds: v.optional(v.array(v.nullable(id)), []),
+    markStamps: v.optional(v.array(stamp), []),
+    stamp: v.optional(stamp, 0),
     withAnswers: v.boolean(),
     workingSpace: v.picklist(WORKING_SPACES),
     format: v.picklist(FORMATS),
@@ -124,18 +170,16 @@ const notebook = v.object({
   ),
   reasons: v.array(v.object(named(LIMITS.reason))),
   tags: v.array(v.object(named(LIMITS.tag))),
-  papers: v.optional(
-    v.pipe(
-      v.array(paper),
-      v.check((papers) => haveOwnIds(papers)),
-    ),
-    [],
-  ),
+  papers: v.optional(v.array(paper), []),
+  renames: v.optional(v.array(rename), []),
+  deletions: v.optional(v.array(v.object({ id, stamp })), []),
+  /** Where the notebook's clock stood. */
+  stamp: v.optional(stamp),
   settings: v.partial(
     v.object({
       reminderOn: v.boolean(),
       reminderTime: v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
-      language: v.nullable(v.picklist(['en', 'zh'])),
+
       backupHintDismissedAt: v.nullable(time),
     }),
   ),
@@ -147,10 +191,9 @@ export const manifestSchema = v.object({
   exportedAt: time,
   /** Only in a backup. */
   notebook: v.optional(notebook),
-  items: v.pipe(
-    v.array(item),
-    v.check((items) => haveOwnIds(items)),
-  ),
+  /** Only in an automatic backup. `items` counts those of the whole notebook. */
+  part: v.optional(v.object({ number: integerBetween(1, 1e6), items: count })),
+  items: v.array(item),
 });
 
 /** @typedef {v.InferOutput<typeof manifestSchema>} Manifest */

@@ -1,5 +1,6 @@
-import { findItemIds } from '../lists/search';
 import { isStorageFull, logUnexpected } from '../NotebookError';
+import { dropDeleted, readRecentlyDeletedIds } from './recentlyDeleted';
+import { readItemIds } from '../items/readItems';
 import { removeSides } from '../pages/sideQueries';
 import { NO_ENTITLEMENT } from '../settings/settings';
 import { LIST, list } from '../storage/statements';
@@ -29,6 +30,7 @@ async function clearAtOnce({ db, drafts, fileJobs, reservedSpace }) {
         tx,
         items.map(({ seq }) => seq),
       );
+      await dropDeleted(tx, await readRecentlyDeletedIds(tx));
       await tx(`DELETE FROM settings WHERE name NOT IN ${LIST}`, [
         list(['language', ...Object.keys(NO_ENTITLEMENT)]),
       ]);
@@ -58,7 +60,7 @@ async function clearAtOnce({ db, drafts, fileJobs, reservedSpace }) {
 /**
  * Empties the notebook in one transaction, then removes its files. The language and the
  * subscription stay. On a device that has no room for that, the items go first.
- * @param {Pick<Parts, 'db' | 'deleteItems' | 'device' | 'drafts' | 'fileJobs' | 'reservedSpace'>} parts
+ * @param {Pick<Parts, 'db' | 'deleter' | 'device' | 'drafts' | 'fileJobs' | 'reservedSpace'>} parts
  */
 export async function clearAll(parts) {
   await parts.device.exchange.sweep();
@@ -66,7 +68,8 @@ export async function clearAll(parts) {
     if (!isStorageFull(error)) {
       throw error;
     }
-    await parts.deleteItems(await parts.db.read((sql) => findItemIds(sql, { order: 'any' })));
+    await parts.deleter.deleteNow(await parts.db.read(readRecentlyDeletedIds));
+    await parts.deleter.deleteForGood(await parts.db.read(readItemIds));
     await clearAtOnce(parts);
   });
 }

@@ -2,7 +2,7 @@ import { draftAfter } from './cutting';
 import { changeQuestions } from './draftChanges';
 import { writeDraft } from './draftQueries';
 import { allSidesIn, sidesOf } from './drafts';
-import { rebaseEdit } from './rebaseEdit';
+import { rebaseEdit, rebaseImages } from './rebaseEdit';
 import { fieldsOf, validFields } from '../items/fields';
 import { readItems } from '../items/readItems';
 import { checkNewItemsAllowed } from '../subscription/plan';
@@ -25,7 +25,7 @@ export function createDraftSaver({ db, device, drafts, renderer, writer }) {
     const ids = questions.flatMap(({ isEdit, itemId }) => (isEdit ? itemId : []));
     const items = ids.length > 0 ? await db.read((sql) => readItems(sql, ids)) : [];
     return (draft) =>
-      changeQuestions(draft, ({ itemId, values, storedFields }) => {
+      changeQuestions(items.reduce(rebaseImages, draft), ({ itemId, values, storedFields }) => {
         const item = items.find(({ id }) => id === itemId);
         return item && storedFields
           ? { values: rebaseEdit(values, storedFields, item), storedFields: fieldsOf(item) }
@@ -79,7 +79,7 @@ export function createDraftSaver({ db, device, drafts, renderer, writer }) {
           sides: sidesOf(saved, question).map(({ pageId, ...side }) => side),
         }));
       }
-      await writer.saveItems(gather, { first: (tx) => writeDraft(tx, next) });
+      await writer.saveItems(gather, (tx) => writeDraft(tx, next));
       return next;
     });
 

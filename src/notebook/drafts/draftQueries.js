@@ -44,6 +44,7 @@ const question = v.object({
   itemId: idSchema,
   isEdit: v.boolean(),
   storedFields: v.exactOptional(fields),
+  storedImages: v.exactOptional(v.object({ question: v.string(), answer: v.string() })),
   values: v.object({ ...fields.entries, newReason: v.string(), newTag: v.string() }),
   cuts: v.array(v.object({ ...CUT_ENTRIES, pageId: idSchema })),
 });

@@ -3,8 +3,10 @@
 import { dequal } from 'dequal/lite';
 
 import { EMPTY_FORM, fieldsOf } from '../items/fields';
+import { sidesOfKind } from '../items/records';
 import { cutOf, pageOf, withoutRenditions } from '../pages/sides';
 import { newId } from '../storage/newId';
+import { sortedJson } from '../text/comparing';
 
 /** @import { Quad } from '../geometry/perspective' */
 /** @import { Fields, FormValues } from '../items/fields' */
@@ -20,6 +22,7 @@ import { newId } from '../storage/newId';
  * @property {string} itemId Fixed from the start, so saving twice cannot make two items.
  * @property {boolean} isEdit Whether that item is in the notebook already.
  * @property {Fields} [storedFields] Of an edit: the item's, as the draft last knew them.
+ * @property {Record<SideKind, string>} [storedImages] The same for its images, by `imagesKeyOf`.
  * @property {FormValues} values
  * @property {DraftCut[]} cuts
  */
@@ -77,6 +80,13 @@ export const newDraft = (question) => ({
 });
 
 /**
+ * Equal for images that are the same in every way, whether in a draft or in an item.
+ * @type {(sides: Side[], kind: SideKind) => string}
+ */
+export const imagesKeyOf = (sides, kind) =>
+  sortedJson(sidesOfKind({ sides }, kind).map((side) => ({ ...side, pageId: undefined })));
+
+/**
  * An edit of an item. Its sides of one kind that have the same page share it.
  * @param {Item} item
  * @returns {Draft}
@@ -98,6 +108,10 @@ export function draftOf(item) {
     itemId: item.id,
     isEdit: true,
     storedFields: fields,
+    storedImages: {
+      question: imagesKeyOf(sides, 'question'),
+      answer: imagesKeyOf(sides, 'answer'),
+    },
     cuts,
   };
   return { ...newDraft(question), pages };

@@ -1,5 +1,5 @@
-import { boxAround, clamp, growBox, pageSize } from './geometry';
-import { distance, mapPoint } from './perspective';
+import { boxAround, clamp, cornersOf, growBox, pageSize, WHOLE } from './geometry';
+import { clipPolygon, distance, mapPoint } from './perspective';
 
 /** @import { Framing, Point, UnitRect } from './geometry' */
 /** @import { Matrix } from './perspective' */
@@ -77,3 +77,33 @@ export const passesNear = (line, point, reach) =>
     const along = clamp(share, 0, 1);
     return distance(point, { x: from.x + along * x, y: from.y + along * y }) <= reach;
   });
+
+/**
+ * The pieces of a stroke whose ink is on the page.
+ * @param {Stroke} stroke
+ * @param {import('./geometry').Size} page
+ * @returns {Stroke[]}
+ */
+export function cutAtEdges(stroke, { width, height }) {
+  const reach = cornersOf(growBox(WHOLE, stroke.width / width / 2, stroke.width / height / 2));
+  /** @type {Point[][]} */
+  const pieces = [];
+  let isDrawing = false;
+  for (const [from, to] of segmentsOf(pointsOf(stroke))) {
+    const inside = clipPolygon([from, to], reach).sort(
+      (a, b) => distance(a, from) - distance(b, from),
+    );
+    const [first, last] = [inside[0], inside[inside.length - 1]];
+    if (last && isDrawing) {
+      pieces[pieces.length - 1].push(last);
+    } else if (last) {
+      pieces.push(first === last || from === to ? [last] : [first, last]);
+    }
+    isDrawing = last === to;
+  }
+  return pieces.map((points, n) => ({
+    ...stroke,
+    id: n === 0 ? stroke.id : `${stroke.id.slice(0, 50)}-${n}`,
+    points: flattenPoints(points),
+  }));
+}

@@ -19,12 +19,6 @@ export function createImageReader({ db, device: { files }, fileJobs, renderer })
 
   return {
     /**
-     * For use inside a file job.
-     * @param {string} path
-     */
-    openInJob: async (path) => (await openWholeJpeg(files, path)) ?? remake(path),
-
-    /**
      * @param {string} path
      * @param {{ isDamaged?: boolean }} [known] It looked whole, and did not decode.
      */

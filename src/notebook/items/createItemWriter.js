@@ -3,15 +3,12 @@ import { dequal } from 'dequal/lite';
 import { readItems } from './readItems';
 import { writeItems } from './writeItems';
 import { withoutRenditions } from '../pages/sides';
-import { batchesOf } from '../storage/statements';
 
-/** @import { SavedSide, Side } from '../pages/sides' */
-/** @import { ItemRecord } from './writeItems' */
+/** @import { ItemContent } from './records' */
 /** @import { Parts } from '../openNotebook' */
+/** @import { SavedSide, Side } from '../pages/sides' */
 /** @import { Transaction } from '../storage/database' */
 /** @typedef {ReturnType<typeof createItemWriter>} ItemWriter */
-
-const ITEMS_PER_BATCH = 200;
 
 /**
  * Saves any number of items with their files, each call in one transaction.
@@ -20,44 +17,36 @@ const ITEMS_PER_BATCH = 200;
 export function createItemWriter({ db, device, fileJobs, renderer }) {
   /**
    * A side keeps its files only if all of it is as it was saved, whatever properties it has.
-   * @param {ItemRecord<Side | SavedSide>} record
-   * @returns {Promise<ItemRecord>}
+   * @param {ItemContent<Side>} content
+   * @returns {Promise<ItemContent>}
    */
-  async function withRenditions(record) {
+  async function withRenditions(content) {
+    /** @type {SavedSide[]} */
     const sides = [];
     let saved;
-    for (const side of record.sides) {
-      if ('editedPath' in side) {
-        sides.push(side);
-      } else {
-        saved ??= (await db.read((sql) => readItems(sql, [record.id])))[0]?.sides ?? [];
-        const same = saved.find((each) => dequal(withoutRenditions(each), side));
-        sides.push(same ?? (await renderer.render(side)));
-      }
+    for (const side of content.sides) {
+      saved ??= (await db.read((sql) => readItems(sql, [content.id])))[0]?.sides ?? [];
+      const same = saved.find((each) => dequal(withoutRenditions(each), side));
+      sides.push(same ?? (await renderer.render(side)));
     }
-    return { ...record, sides };
+    return { ...content, sides };
   }
 
   return {
     /**
-     * @param {() => Promise<ItemRecord<Side | SavedSide>[]>} gather May write the items' files.
-     * @param {object} [options]
-     * @param {(tx: Transaction) => Promise<unknown>} [options.first] Joins the transaction.
-     * @param {(count: number) => void} [options.onWritten] May throw, to take it all back.
+     * @param {() => Promise<ItemContent<Side>[]>} gather May write the items' files.
+     * @param {(tx: Transaction) => Promise<unknown>} first Joins the transaction.
      */
-    saveItems: (gather, { first, onWritten } = {}) =>
+    saveItems: (gather, first) =>
       fileJobs.run(async () => {
-        /** @type {ItemRecord[]} */
-        const records = [];
-        for (const record of await gather()) {
-          records.push(await withRenditions(record));
+        /** @type {ItemContent[]} */
+        const contents = [];
+        for (const content of await gather()) {
+          contents.push(await withRenditions(content));
         }
         await db.write(async (tx) => {
-          await first?.(tx);
-          for (const batch of batchesOf(records, ITEMS_PER_BATCH)) {
-            await writeItems(tx, batch, device.now());
-            onWritten?.(batch.length);
-          }
+          await first(tx);
+          await writeItems(tx, contents, device.now());
         });
       }),
   };

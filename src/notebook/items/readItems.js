@@ -1,11 +1,17 @@
+import { fieldsOf } from './fields';
 import { NAME_KINDS } from '../names/kinds';
+import { unlessDamaged } from '../NotebookError';
 import { readSides } from '../pages/sideQueries';
+import { readHistories } from '../review/historyQueries';
+import { historyOf } from '../schedule/history';
 import { groupedBy, LIST, list } from '../storage/statements';
 
 /** @import { Fields } from './fields' */
+/** @import { ItemRecord } from './records' */
 /** @import { SavedSide } from '../pages/sides' */
 /** @import { Sql } from '../ports' */
-/** @import { Schedule } from '../review/schedule' */
+/** @import { History } from '../schedule/history' */
+/** @import { Schedule } from '../schedule/schedule' */
 
 /**
  * @typedef {Fields & Schedule & {
@@ -36,12 +42,11 @@ async function readListedNames(sql, kind, itemSeqs) {
 }
 
 /**
- * Those of the items that exist, in the order in which they were added.
  * @param {Sql} sql
  * @param {string[]} ids
- * @returns {Promise<Item[]>}
+ * @returns {Promise<{ seq: number, stamps: string, item: Item }[]>}
  */
-export async function readItems(sql, ids) {
+async function readStored(sql, ids) {
   const rows = await sql(
     `SELECT i.*, s.name AS subject, s.colour, coalesce(c.name, '') AS learningContent
      FROM items i
@@ -56,12 +61,60 @@ export async function readItems(sql, ids) {
     readListedNames(sql, 'tags', seqs),
     readSides(sql, seqs),
   ]);
-  return rows.map(({ seq, learningContentId, ...item }) => ({
-    ...item,
-    reasons: reasonsOf(seq),
-    tags: tagsOf(seq),
-    sides: sidesOf(seq),
+  return rows.map(({ seq, stamps, changeStamp, addedDay, learningContentId, ...item }) => ({
+    seq,
+    stamps,
+    item: { ...item, reasons: reasonsOf(seq), tags: tagsOf(seq), sides: sidesOf(seq) },
   }));
+}
+
+/**
+ * Those of the items that exist, in the order in which they were added.
+ * @type {(sql: Sql, ids: string[]) => Promise<Item[]>}
+ */
+export const readItems = async (sql, ids) => (await readStored(sql, ids)).map(({ item }) => item);
+
+/** @type {(stored: { stamps: string, item: Item }, history?: History) => ItemRecord} */
+const toRecord = ({ stamps, item }, history = historyOf({ ...item, reviews: [] })) => ({
+  id: item.id,
+  fields: fieldsOf(item),
+  sides: item.sides,
+  stamps: JSON.parse(stamps),
+  history,
+});
+
+/**
+ * The same items, with their stamps and histories.
+ * @type {(sql: Sql, ids: string[]) => Promise<ItemRecord[]>}
+ */
+export async function readRecords(sql, ids) {
+  const stored = await readStored(sql, ids);
+  const histories = await readHistories(
+    sql,
+    stored.map(({ seq }) => seq),
+  );
+  return stored.map((each) => toRecord(each, histories.get(each.seq)));
+}
+
+/**
+ * For items whose ratings cannot be read. Each keeps its schedule.
+ * @type {(sql: Sql, ids: string[]) => Promise<ItemRecord[]>}
+ */
+export const readRecordsWithoutRatings = async (sql, ids) =>
+  (await readStored(sql, ids)).map((each) => toRecord(each));
+
+/**
+ * The items that have changed since a stamp, or all of them, in the order in which they were added.
+ * @type {(sql: Sql, since?: import('../stamps').Stamp) => Promise<string[]>}
+ */
+export async function readItemIds(sql, since) {
+  const rows = await (since === undefined
+    ? // From the index or, should that be damaged, from the table.
+      unlessDamaged(sql('SELECT id FROM items ORDER BY +seq')).then(
+        (all) => all ?? sql('SELECT id FROM items NOT INDEXED ORDER BY seq'),
+      )
+    : sql('SELECT id FROM items WHERE changeStamp > ? ORDER BY +seq', [since]));
+  return rows.map(({ id }) => id);
 }
 
 /**

@@ -3,11 +3,13 @@ import { ensureCategories } from './writeItems';
 import { LIMITS } from '../limits';
 import { deleteUnusedNames, ensureNames } from '../names/names';
 import { NotebookError } from '../NotebookError';
+import { takeMoment } from '../storage/clock';
 import { LIST, list } from '../storage/statements';
 import { nameKey } from '../text/cleaning';
 
 /** @import { Fields, FormValues } from './fields' */
 /** @import { Sql } from '../ports' */
+/** @import { Moment } from '../storage/clock' */
 /** @import { Transaction } from '../storage/database' */
 
 /**
@@ -49,10 +51,7 @@ export function faultsInRetagging(retagging) {
   return { subject: isSubjectOptional ? undefined : subject, learningContent, tags };
 }
 
-/**
- * Each of the three changes gives a row for every item that it changed.
- * @typedef {Promise<{ seq: number }[]>} Changed
- */
+/** @typedef {Promise<{ seq: number }[]>} Changed A row for every item that has changed. */
 
 /** @type {(tx: Transaction, seqs: string, names: string[]) => Changed} */
 const removeTags = (tx, seqs, names) =>
@@ -86,28 +85,48 @@ async function addTags(tx, seqs, names, now) {
   return added.flat();
 }
 
-/** @type {(tx: Transaction, seqs: string, to: Fields, now: number) => Changed} */
+/**
+ * @param {Transaction} tx
+ * @param {string} seqs
+ * @param {Fields} to
+ * @param {number} now
+ * @returns {Promise<Record<'subject' | 'learningContent', { seq: number }[]>>} What changed in each.
+ */
 async function moveItems(tx, seqs, { subject, learningContent }, now) {
   const groups = await tx(
-    `SELECT coalesce(c.name, '') AS own, json_group_array(i.seq) AS seqs
+    `SELECT coalesce(c.name, '') AS own, i.subjectId, json_group_array(i.seq) AS seqs
      FROM items i LEFT JOIN learningContents c ON c.id = i.learningContentId
-     WHERE i.seq IN ${LIST} GROUP BY i.learningContentId`,
+     WHERE i.seq IN ${LIST} GROUP BY i.subjectId, i.learningContentId`,
     [seqs],
   );
   const wanted = groups.map(({ own }) => ({ subject, learningContent: learningContent || own }));
   const categories = await ensureCategories(tx, wanted, now);
-  const moved = [];
+  /** @type {Record<'subject' | 'learningContent', { seq: number }[][]>} */
+  const moved = { subject: [], learningContent: [] };
   for (const [n, { subjectId, learningContentId }] of categories.entries()) {
-    moved.push(
-      await tx(
-        `UPDATE items SET subjectId = ?, learningContentId = ?
-         WHERE seq IN ${LIST} AND (subjectId, learningContentId) IS NOT (?, ?) RETURNING seq`,
-        [subjectId, learningContentId, groups[n].seqs, subjectId, learningContentId],
-      ),
+    const rows = await tx(
+      `UPDATE items SET subjectId = ?, learningContentId = ?
+       WHERE seq IN ${LIST} AND (subjectId, learningContentId) IS NOT (?, ?) RETURNING seq`,
+      [subjectId, learningContentId, groups[n].seqs, subjectId, learningContentId],
     );
+    const keepsContent = nameKey(wanted[n].learningContent) === nameKey(groups[n].own);
+    moved.subject.push(subjectId === groups[n].subjectId ? [] : rows);
+    moved.learningContent.push(keepsContent ? [] : rows);
   }
-  return moved.flat();
+  return { subject: moved.subject.flat(), learningContent: moved.learningContent.flat() };
 }
+
+/**
+ * Records an edit of one field, as `recordOf` does, without reading the items.
+ * @type {(tx: Transaction, field: string, seqs: number[], moment: Moment) => Promise<unknown>}
+ */
+const stampEdit = (tx, field, seqs, { now, stamp }) =>
+  tx(
+    `UPDATE items SET updatedAt = ?, changeStamp = ?, stamps = json_set(stamps, '$.${field}',
+       json_insert(coalesce(stamps -> '${field}', stamps -> 'base'), '$[#]', CAST(? AS INTEGER)))
+     WHERE seq IN ${LIST}`,
+    [now, stamp, stamp, list(seqs)],
+  );
 
 /**
  * @param {Transaction} tx
@@ -124,14 +143,21 @@ export async function retag(tx, now, ids, retagging) {
   const fields = cleanFields({ ...EMPTY_FORM, ...retagging });
   const [{ seqs }] = await tx(`SELECT json_group_array(seq) AS seqs FROM ${CHOSEN}`, [list(ids)]);
 
-  const rows = [
+  const tags = [
     retagging.removedTags.length > 0 ? await removeTags(tx, seqs, retagging.removedTags) : [],
     fields.tags.length > 0 ? await addTags(tx, seqs, fields.tags, now) : [],
-    fields.subject ? await moveItems(tx, seqs, fields, now) : [],
-  ];
-  const changed = [...new Set(rows.flat().map(({ seq }) => seq))];
-  await tx(`UPDATE items SET updatedAt = ? WHERE seq IN ${LIST}`, [now, list(changed)]);
+  ].flat();
+  const changed = { tags, ...(fields.subject && (await moveItems(tx, seqs, fields, now))) };
+  const edits = Object.entries(changed).filter(([, rows]) => rows.length > 0);
+  for (const [field, rows] of edits) {
+    await stampEdit(
+      tx,
+      field,
+      rows.map(({ seq }) => seq),
+      await takeMoment(tx, now),
+    );
+  }
   await deleteUnusedNames(tx);
   tx.report('items');
-  return changed.length;
+  return new Set(edits.flatMap(([, rows]) => rows.map(({ seq }) => seq))).size;
 }

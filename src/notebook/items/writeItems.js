@@ -1,32 +1,18 @@
-import { dayOf } from '../days';
+import { readRecords } from './readItems';
+import { recordOf } from './records';
 import { LISTED_KINDS, NAME_KINDS } from '../names/kinds';
 import { deleteUnusedNames, ensureNames, respellNamesOf } from '../names/names';
 import { removeSides, writeSides } from '../pages/sideQueries';
-import { freshSchedule } from '../review/schedule';
-import { insert, LIST, list } from '../storage/statements';
+import { readHistories, writeSteps } from '../review/historyQueries';
+import { replay } from '../schedule/history';
+import { takeMoment } from '../storage/clock';
+import { insert, LIST, list, upsert } from '../storage/statements';
 import { searchFormOf } from '../text/folding';
 
 /** @import { Fields } from './fields' */
-/** @import { SavedSide } from '../pages/sides' */
-/** @import { Review } from '../review/reviews' */
-/** @import { Schedule } from '../review/schedule' */
+/** @import { ItemContent, ItemRecord } from './records' */
+/** @import { Moment } from '../storage/clock' */
 /** @import { Transaction } from '../storage/database' */
-
-/**
- * An item to write. Without a past, a new one is made now and is due today. One that exists keeps
- * its own past.
- * @template [S=SavedSide]
- * @typedef {object} ItemRecord
- * @property {string} id
- * @property {Fields} fields
- * @property {S[]} sides
- * @property {Schedule & { createdAt: number, updatedAt: number, reviews: Review[] }} [past]
- */
-
-const ON_EDIT = `ON CONFLICT (seq) DO UPDATE SET
-  subjectId = excluded.subjectId, learningContentId = excluded.learningContentId,
-  questionText = excluded.questionText, answerText = excluded.answerText, note = excluded.note,
-  updatedAt = excluded.updatedAt`;
 
 /**
  * @param {Transaction} tx
@@ -63,39 +49,32 @@ async function writeListedNames(tx, kind, items, now) {
 }
 
 /**
- * Takes from items all that an edit replaces.
- * @param {Transaction} tx
- * @param {{ seq: number, fields: Fields }[]} items
- */
-async function clearForEdit(tx, items) {
-  const seqs = items.map(({ seq }) => seq);
-  for (const { seq, fields } of items) {
-    const { subject, learningContent, reasons, tags } = fields;
-    const spellings = { subjects: [subject], learningContents: [learningContent], reasons, tags };
-    await respellNamesOf(tx, seq, spellings);
-  }
-  for (const table of ['itemReasons', 'itemTags', 'itemSearch']) {
-    await tx(`DELETE FROM ${table} WHERE itemSeq IN ${LIST}`, [list(seqs)]);
-  }
-  await removeSides(tx, seqs);
-}
-
-/**
- * Adds or rewrites any number of items.
+ * Adds or rewrites any number of items, exactly as given. Names that this leaves unused are the
+ * caller's to delete.
  * @param {Transaction} tx
  * @param {ItemRecord[]} records
- * @param {number} now
+ * @param {Moment} moment
  */
-export async function writeItems(tx, records, now) {
+export async function writeRecords(tx, records, { now, stamp }) {
+  if (records.length === 0) {
+    return;
+  }
   const existing = await tx(`SELECT id, seq FROM items WHERE id IN ${LIST}`, [
     list(records.map(({ id }) => id)),
   ]);
   const seqOf = new Map(existing.map(({ id, seq }) => [id, seq]));
+  const seqs = [...seqOf.values()];
   let [{ lastSeq }] = await tx('SELECT coalesce(max(seq), 0) AS lastSeq FROM items');
-  const items = records.map((record) => ({ ...record, seq: seqOf.get(record.id) ?? ++lastSeq }));
-  const edited = items.filter(({ id }) => seqOf.has(id));
-  if (edited.length > 0) {
-    await clearForEdit(tx, edited);
+  const histories = seqs.length > 0 ? await readHistories(tx, seqs) : new Map();
+  const items = records.map((record) => {
+    const seq = seqOf.get(record.id) ?? ++lastSeq;
+    return { ...record, seq, stored: histories.get(seq) };
+  });
+  if (seqs.length > 0) {
+    for (const table of ['itemReasons', 'itemTags', 'itemSearch']) {
+      await tx(`DELETE FROM ${table} WHERE itemSeq IN ${LIST}`, [list(seqs)]);
+    }
+    await removeSides(tx, seqs);
   }
 
   const categories = await ensureCategories(
@@ -103,53 +82,78 @@ export async function writeItems(tx, records, now) {
     items.map(({ fields }) => fields),
     now,
   );
-  const fresh = { ...freshSchedule(dayOf(now)), createdAt: now, updatedAt: now, reviews: [] };
-  const rows = items.map(({ seq, id, fields, past = fresh }, index) => {
+  const rows = items.map(({ seq, id, fields, stamps, history }, index) => {
     const { subject, learningContent, reasons, tags, ...texts } = fields;
-    const { reviews, ...schedule } = past;
+    const { reviews, events, ...times } = history;
     return {
-      item: { seq, id, ...categories[index], ...texts, ...schedule },
+      item: {
+        ...{ seq, id, ...categories[index], ...texts, ...times, ...replay(history) },
+        ...{ stamps: JSON.stringify(stamps), changeStamp: stamp },
+      },
       // Search words hold no line break, so none can match across two fields.
       search: { itemSeq: seq, text: searchFormOf(Object.values(texts).join('\n')) },
-      reviews: seqOf.has(id) ? [] : reviews.map((review) => ({ ...review, itemSeq: seq })),
     };
   });
 
-  await insert(
+  await upsert(
     tx,
     'items',
     rows.map(({ item }) => item),
-    ON_EDIT,
+    ['seq', 'id'],
   );
   await insert(
     tx,
     'itemSearch',
     rows.map(({ search }) => search),
   );
-  await insert(
-    tx,
-    'reviews',
-    rows.flatMap(({ reviews }) => reviews),
-  );
+  await writeSteps(tx, items);
   for (const kind of LISTED_KINDS) {
     await writeListedNames(tx, kind, items, now);
   }
   await writeSides(tx, items);
-  if (edited.length > 0) {
-    await deleteUnusedNames(tx);
-  }
   tx.report('items', [...seqOf.keys()]);
 }
 
 /**
+ * Stores what the learner has saved: new items, which are due today, and edits.
+ * @param {Transaction} tx
+ * @param {ItemContent[]} contents
+ * @param {number} now
+ */
+export async function writeItems(tx, contents, now) {
+  const moment = await takeMoment(tx, now);
+  const ids = contents.map(({ id }) => id);
+  const rows = await tx(`SELECT id, seq FROM items WHERE id IN ${LIST}`, [list(ids)]);
+  const seqOf = new Map(rows.map(({ id, seq }) => [id, seq]));
+  const stored = rows.length > 0 ? await readRecords(tx, ids) : [];
+
+  for (const { id, fields } of contents.filter((content) => seqOf.has(content.id))) {
+    const { subject, learningContent, reasons, tags } = fields;
+    const spellings = { subjects: [subject], learningContents: [learningContent], reasons, tags };
+    await respellNamesOf(tx, seqOf.get(id), spellings, moment.stamp);
+  }
+  const records = contents.map((content) =>
+    recordOf(
+      content,
+      stored.find(({ id }) => id === content.id),
+      moment,
+    ),
+  );
+  await writeRecords(tx, records, moment);
+  if (stored.length > 0) {
+    await deleteUnusedNames(tx);
+  }
+}
+
+/**
+ * Takes items out of the notebook. Names that this leaves unused are the caller's to delete.
  * @param {Transaction} tx
  * @param {string[]} ids
  */
-export async function deleteItems(tx, ids) {
+export async function removeItems(tx, ids) {
   const items = await tx(`SELECT seq FROM items WHERE id IN ${LIST}`, [list(ids)]);
   const seqs = items.map(({ seq }) => seq);
   await removeSides(tx, seqs);
   await tx(`DELETE FROM items WHERE seq IN ${LIST}`, [list(seqs)]);
-  await deleteUnusedNames(tx);
   tx.report('items', ids);
 }

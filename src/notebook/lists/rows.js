@@ -5,7 +5,7 @@ import { list } from '../storage/statements';
 /** @import { Day } from '../days' */
 /** @import { Size } from '../geometry/geometry' */
 /** @import { Sql } from '../ports' */
-/** @import { ItemState, Stars } from '../review/schedule' */
+/** @import { ItemState, Stars } from '../schedule/schedule' */
 
 /**
  * `signal` drops a read that is no longer wanted when its turn comes, such as a search for "ab"

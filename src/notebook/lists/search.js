@@ -2,14 +2,14 @@ import { readRows } from './rows';
 import { addDays, dayOf, startOfDay } from '../days';
 import { hasWord } from './hasWord';
 import { readDueDaySql } from '../review/dueDay';
-import { MISSED_UP_TO } from '../review/schedule';
+import { MISSED_UP_TO } from '../schedule/schedule';
 import { LIST, list } from '../storage/statements';
 import { searchWords } from '../text/folding';
 
 /** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
 /** @import { RowRange, Row } from './rows' */
-/** @import { ItemState } from '../review/schedule' */
+/** @import { ItemState } from '../schedule/schedule' */
 
 /**
  * An item must pass every filter that is set.

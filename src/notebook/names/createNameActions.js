@@ -1,42 +1,39 @@
-import { NAME_KINDS } from './kinds';
 import { deleteName, mergeNames, saveName, validName } from './nameQueries';
-import { nameKey } from '../text/cleaning';
+import { isSameName, renameIn, writeRenames } from './renames';
+import { takeMoment } from '../storage/clock';
+import { newId } from '../storage/newId';
+import { update } from '../storage/statements';
 
-/** @import { ListedName } from './nameQueries' */
 /** @import { NameKind } from './kinds' */
-/** @import { FormValues } from '../items/fields' */
+/** @import { ListedName } from './nameQueries' */
+/** @import { Parts } from '../openNotebook' */
+/** @import { Moment } from '../storage/clock' */
+/** @import { Transaction } from '../storage/database' */
 
 /**
- * @param {FormValues} values
- * @param {NameKind} kind
- * @param {ListedName} old
- * @param {string} name Empty takes it away.
- * @returns {Partial<FormValues>}
- */
-function renameIn(values, kind, old, name) {
-  /** @param {string} each */
-  const rename = (each) => (nameKey(each) === nameKey(old.name) ? name : each);
-  if (kind === 'reasons' || kind === 'tags') {
-    return { [kind]: values[kind].map(rename).filter(Boolean) };
-  }
-  const field = NAME_KINDS[kind].singular;
-  const isInScope = !old.subject || nameKey(old.subject) === nameKey(values.subject);
-  return isInScope ? { [field]: rename(values[field]) } : {};
-}
-
-/**
- * Creates, renames, merges and deletes names. A draft holds names as text, so it follows along:
- * saving it would otherwise bring the old one back.
- * @param {Pick<import('../openNotebook').Parts, 'db' | 'device' | 'drafts' | 'reservedSpace'>} parts
+ * Creates, renames, merges and deletes names.
+ * @param {Pick<Parts, 'db' | 'device' | 'drafts' | 'reservedSpace'>} parts
  */
 export function createNameActions({ db, device, drafts, reservedSpace }) {
-  /** @type {(kind: NameKind, old: ListedName, name: string) => Promise<void>} */
-  async function follow(kind, old, name) {
+  /**
+   * Changes a name that exists, and records that. A draft holds names as text, so it follows along:
+   * saving it would otherwise bring the old one back.
+   * @param {NameKind} kind
+   * @param {ListedName} old
+   * @param {string} newName Empty takes it away.
+   * @param {(tx: Transaction, moment: Moment) => Promise<void>} work
+   */
+  async function change(kind, old, newName, work) {
+    const nameChange = { kind, subject: old.subject ?? '', oldName: old.name, newName };
+    await (newName ? db : reservedSpace).write(async (tx) => {
+      const moment = await takeMoment(tx, device.now());
+      if (!isSameName(old.name, newName)) {
+        await writeRenames(tx, [{ ...nameChange, id: newId(), stamp: moment.stamp }]);
+      }
+      await work(tx, moment);
+    });
     if (drafts.getState().hasWork) {
-      await drafts.changeEveryForm((values) => ({
-        ...values,
-        ...renameIn(values, kind, old, name),
-      }));
+      await drafts.changeEveryForm((values) => renameIn(values, nameChange));
     }
   }
 
@@ -46,23 +43,22 @@ export function createNameActions({ db, device, drafts, reservedSpace }) {
      * @param {{ name: string, colour?: string, subjectId?: string }} wanted
      * @param {ListedName} [old] The name to change. Without it, one is created.
      */
-    async saveName(kind, wanted, old) {
-      await db.write((tx) => saveName(tx, device.now(), kind, { ...wanted, id: old?.id }));
-      if (old) {
-        await follow(kind, old, validName(kind, wanted.name));
-      }
-    },
+    saveName: async (kind, wanted, old) =>
+      old
+        ? change(kind, old, validName(kind, wanted.name), (tx, moment) =>
+            saveName(tx, moment, kind, { ...wanted, id: old.id }),
+          )
+        : db.write(async (tx) => saveName(tx, await takeMoment(tx, device.now()), kind, wanted)),
 
     /** @type {(kind: NameKind, from: ListedName, into: ListedName) => Promise<void>} */
-    async mergeNames(kind, from, into) {
-      await db.write((tx) => mergeNames(tx, kind, from.id, into.id));
-      await follow(kind, from, into.name);
-    },
+    mergeNames: (kind, from, into) =>
+      change(kind, from, into.name, async (tx, { stamp }) => {
+        // So that its colour and spelling are the ones that stand on other devices too.
+        await update(tx, kind, into.id, { stamp });
+        await mergeNames(tx, kind, from.id, into.id);
+      }),
 
     /** @type {(kind: NameKind, old: ListedName) => Promise<void>} */
-    async deleteName(kind, old) {
-      await reservedSpace.write((tx) => deleteName(tx, kind, old.id));
-      await follow(kind, old, '');
-    },
+    deleteName: (kind, old) => change(kind, old, '', (tx) => deleteName(tx, kind, old.id)),
   };
 }

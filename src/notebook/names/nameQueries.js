@@ -63,21 +63,21 @@ export function validName(kind, typed) {
 /**
  * Creates a name that stays until it is deleted or, given its `id`, changes one.
  * @param {Transaction} tx
- * @param {number} now
+ * @param {import('../storage/clock').Moment} moment
  * @param {NameKind} kind
  * @param {{ id?: string, name: string, colour?: string, subjectId?: string }} wanted
  */
-export async function saveName(tx, now, kind, { id, name: typed, ...rest }) {
+export async function saveName(tx, { now, stamp }, kind, { id, name: typed, ...rest }) {
   const name = validName(kind, typed);
   const sameNames = await tx(`SELECT * FROM ${kind} WHERE nameKey = ?`, [nameKey(name)]);
   if (sameNames.some((other) => other.id !== id && other.subjectId === rest.subjectId)) {
     throw new NotebookError('name-exists');
   }
   if (id) {
-    await update(tx, kind, id, { ...nameColumnsOf(name), ...rest });
+    await update(tx, kind, id, { ...nameColumnsOf(name), ...rest, stamp });
     tx.report('names');
   } else {
-    await ensureNames(tx, kind, [{ name, ...rest, isKept: 1 }], now);
+    await ensureNames(tx, kind, [{ name, ...rest, isKept: 1, stamp }], now);
   }
 }
 

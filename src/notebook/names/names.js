@@ -11,6 +11,7 @@ import { searchFormOf } from '../text/folding';
 
 /** @import { NameKind } from './kinds' */
 /** @import { Sql } from '../ports' */
+/** @import { Stamp } from '../stamps' */
 /** @import { Transaction } from '../storage/database' */
 /** @typedef {{ id: string, name: string, seq: number }} Name `seq` is the order of creation. */
 
@@ -19,10 +20,10 @@ import { searchFormOf } from '../text/folding';
  * @typedef {object} WantedName
  * @property {string} name
  * @property {string} [subjectId] Of a learning content.
- * @property {string} [id]
+ 
  * @property {string} [colour] Of a subject.
  * @property {number} [isKept]
- * @property {number} [createdAt]
+ * @property {Stamp} [stamp] Of the last change in Settings, or of its spelling.
  */
 
 /**
@@ -65,14 +66,21 @@ export async function ensureNames(tx, kind, wanted, now) {
   const found = await tx(`SELECT * FROM ${kind} WHERE nameKey IN ${LIST}`, [list(keys)]);
   const idOf = new Map(found.map((row) => [`${row.subjectId} ${row.nameKey}`, row.id]));
 
-  /** @type {(WantedName & { id: string })[]} */
+  /** @type {(WantedName & { id: string, createdAt: number })[]} */
   const created = [];
   const ids = wanted.map((each, index) => {
     const identity = `${each.subjectId} ${keys[index]}`;
     if (!idOf.has(identity)) {
-      const id = each.id ?? newId();
+      const id = newId();
       idOf.set(identity, id);
-      created.push({ isKept: 0, createdAt: now, ...each, id, ...nameColumnsOf(each.name) });
+      created.push({
+        isKept: 0,
+        stamp: 0,
+        createdAt: now,
+        ...each,
+        id,
+        ...nameColumnsOf(each.name),
+      });
     }
     return idOf.get(identity);
   });
@@ -93,15 +101,16 @@ export async function ensureNames(tx, kind, wanted, now) {
  * @param {Transaction} tx
  * @param {number} itemSeq
  * @param {Record<NameKind, string[]>} spellings
+ * @param {Stamp} stamp
  */
-export async function respellNamesOf(tx, itemSeq, spellings) {
+export async function respellNamesOf(tx, itemSeq, spellings, stamp) {
   for (const [kind, { usedIn, column, item }] of Object.entries(NAME_KINDS)) {
     for (const spelling of spellings[/** @type {NameKind} */ (kind)]) {
       const { name, nameKey: key, searchKey } = nameColumnsOf(spelling);
       const changed = await tx(
-        `UPDATE ${kind} SET name = ?, searchKey = ? WHERE nameKey = ? AND name != ?
+        `UPDATE ${kind} SET name = ?, searchKey = ?, stamp = ? WHERE nameKey = ? AND name != ?
          AND id IN (SELECT ${column} FROM ${usedIn} WHERE ${item} = ?) RETURNING id`,
-        [name, searchKey, key, name, itemSeq],
+        [name, searchKey, stamp, key, name, itemSeq],
       );
       if (changed.length > 0) {
         tx.report('names');

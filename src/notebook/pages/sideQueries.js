@@ -1,7 +1,8 @@
 /** Sides and their pages, as rows. Each property is stored in the column of its name, and fails without one. */
 
-import { cutOf, pageOf, withoutRenditions } from './sides';
+import { cutOf, filesOf, pageOf, withoutRenditions } from './sides';
 import { FILE_COLUMNS, markLoose, unmarkLoose } from '../storage/looseFiles';
+import { newId } from '../storage/newId';
 import { groupedBy, insert, LIST, list } from '../storage/statements';
 
 /** @import { Page, SavedSide } from './sides' */
@@ -118,21 +119,6 @@ export async function readSideRenderedAs(sql, path) {
 }
 
 /**
- * The files of some items that can be made again from others.
- * @param {Sql} sql
- * @param {string[]} itemIds
- */
-export async function readRenditionsOf(sql, itemIds) {
-  const query = `SELECT seq AS itemSeq FROM items WHERE id IN ${LIST}`;
-  const sides = await readSidesOfFound(sql, query, [list(itemIds)]);
-  // An item that was shared has its crops for photos.
-  const photos = new Set(sides.flatMap((side) => filesIn(side, FILE_COLUMNS.pages)));
-  return sides
-    .flatMap((side) => filesIn(side, FILE_COLUMNS.sides))
-    .filter((path) => !photos.has(path));
-}
-
-/**
  * A page goes with its last side. Files that nothing else names become loose.
  * @param {Sql} sql
  * @param {number[]} itemSeqs
@@ -193,18 +179,37 @@ async function ensurePages(sql, pages) {
 }
 
 /**
+ * A side keeps its id unless another has it, as a second version of its item may.
+ * @template {{ side: SavedSide }} Placed
+ * @param {Sql} sql
+ * @param {Placed[]} all
+ */
+async function withFreeIds(sql, all) {
+  const rows = await sql(`SELECT id FROM sides WHERE id IN ${LIST}`, [
+    list(all.map(({ side }) => side.id)),
+  ]);
+  const taken = new Set(rows.map(({ id }) => id));
+  return all.map((placed) => {
+    const id = taken.has(placed.side.id) ? newId() : placed.side.id;
+    taken.add(id);
+    return { ...placed, side: { ...placed.side, id } };
+  });
+}
+
+/**
  * @param {Sql} sql
  * @param {{ seq: number, sides: SavedSide[] }[]} items Which have no sides yet.
  */
 export async function writeSides(sql, items) {
-  const all = items.flatMap(({ seq: itemSeq, sides }) =>
+  const inOrder = items.flatMap(({ seq: itemSeq, sides }) =>
     ['question', 'answer']
       .flatMap((kind) => sides.filter((side) => side.kind === kind))
       .map((side, position) => ({ side, itemSeq, position })),
   );
-  if (all.length === 0) {
+  if (inOrder.length === 0) {
     return;
   }
+  const all = await withFreeIds(sql, inOrder);
   const pageSeqs = await ensurePages(
     sql,
     all.map(({ side }) => pageOf(withoutRenditions(side))),
@@ -238,9 +243,9 @@ export async function writeSides(sql, items) {
   await insert(sql, 'sides', sideRows);
   await insert(sql, 'masks', maskRows);
   await insert(sql, 'strokes', strokeRows);
-  const columns = Object.values(FILE_COLUMNS).flat();
+
   await unmarkLoose(
     sql,
-    all.flatMap(({ side }) => filesIn(side, columns)),
+    all.flatMap(({ side }) => filesOf(side)),
   );
 }

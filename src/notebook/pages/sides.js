@@ -91,3 +91,35 @@ export const pageOf = ({ id, kind, crop, turns, masks, strokes, ...page }) => pa
 
 /** @type {(side: SavedSide) => Side} */
 export const withoutRenditions = ({ editedPath, thumbnailPath, writtenPath, ...side }) => side;
+
+/** @typedef {'originalPath' | 'erasedPath' | 'editedPath' | 'thumbnailPath' | 'writtenPath'} FileRole */
+
+/** @type {FileRole[]} */
+const FILE_ROLES = ['originalPath', 'erasedPath', 'editedPath', 'thumbnailPath', 'writtenPath'];
+
+/** @type {(side: SavedSide) => string[]} */
+export const filesOf = (side) => FILE_ROLES.flatMap((role) => side[role] ?? []);
+
+/** @type {(side: SavedSide, replace: (path: string) => string) => SavedSide} */
+export const withFilesReplaced = (side, replace) => ({
+  ...side,
+  ...Object.fromEntries(FILE_ROLES.map((role) => [role, side[role] && replace(side[role])])),
+});
+
+/**
+ * Whether a side came in a shared ZIP, and so has its crop for a photo.
+ * @param {SavedSide} side
+ */
+export const isCropOnly = ({ originalPath, editedPath, writtenPath }) =>
+  originalPath === editedPath || originalPath === writtenPath;
+
+/**
+ * The files of some sides that can be made again from others.
+ * @param {SavedSide[]} sides
+ */
+export function renditionsOf(sides) {
+  const photos = new Set(
+    sides.flatMap(({ originalPath, erasedPath }) => [originalPath, erasedPath]),
+  );
+  return sides.flatMap(filesOf).filter((path) => !photos.has(path));
+}

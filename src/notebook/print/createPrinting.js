@@ -89,6 +89,6 @@ export function createPrinting(parts) {
     },
 
     /** @param {string} id */
-    deletePaper: (id) => reservedSpace.write((tx) => deletePaper(tx, id)),
+    deletePaper: (id) => reservedSpace.write((tx) => deletePaper(tx, device.now(), id)),
   };
 }

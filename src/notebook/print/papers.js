@@ -1,15 +1,18 @@
-/** Exam papers, as they are stored. */
+/** Exam papers as the learner sees them, without the questions whose items are deleted. */
 
 import { dequal } from 'dequal/lite';
 
+import { removePapers, writePaperHeadings, writePaperRecords } from './paperRecords';
 import { rate } from '../review/reviews';
+import { readLastStamp, takeStamp } from '../storage/clock';
+import { writeDeletions } from '../storage/deletions';
 import { newId } from '../storage/newId';
-import { groupedBy, insert } from '../storage/statements';
+import { groupedBy } from '../storage/statements';
 
 /** @import { Design } from './design' */
 /** @import { Sql } from '../ports' */
 /** @import { Transaction } from '../storage/database' */
-/** @import { Stars } from '../review/schedule' */
+/** @import { Stars } from '../schedule/schedule' */
 
 /**
  * For each question, `numbers` has the one that it was printed with, and `reviewIds` the rating that
@@ -29,40 +32,24 @@ export async function readPapers(sql, id = null) {
     [id],
   );
   const questions = await sql(
-    `SELECT paperId, itemId, position, (
-       SELECT r.id FROM items i JOIN reviews r ON r.itemSeq = i.seq WHERE i.id = q.itemId AND r.id = q.reviewId
-     ) AS reviewId
-     FROM paperItems q WHERE paperId = coalesce(?, paperId) ORDER BY position`,
+    `SELECT paperId, itemId, number,
+       (SELECT r.id FROM reviews r WHERE r.itemSeq = i.seq AND r.id = q.reviewId) AS reviewId
+     FROM paperPlaces q CROSS JOIN items i ON i.id = q.itemId
+     WHERE paperId = coalesce(?, paperId) ORDER BY number`,
     [id],
   );
   const questionsOf = groupedBy(questions, 'paperId');
-  return papers.map((paper) => ({
+  return papers.map(({ stamp, ...paper }) => ({
     ...paper,
     withAnswers: Boolean(paper.withAnswers),
     itemIds: questionsOf(paper.id).map(({ itemId }) => itemId),
-    numbers: questionsOf(paper.id).map(({ position }) => position + 1),
+    numbers: questionsOf(paper.id).map(({ number }) => number),
     reviewIds: questionsOf(paper.id).map(({ reviewId }) => reviewId),
   }));
 }
 
 /** @type {(sql: Sql, id: string | null) => Promise<Paper | null>} */
 export const readPaper = async (sql, id) => (id && (await readPapers(sql, id))[0]) || null;
-
-/**
- * @param {Transaction} tx
- * @param {Paper} paper
- */
-export async function insertPaper(tx, { itemIds, numbers, reviewIds, withAnswers, ...paper }) {
-  await insert(tx, 'papers', [{ ...paper, withAnswers: Number(withAnswers) }]);
-  const questions = itemIds.map((itemId, n) => ({
-    paperId: paper.id,
-    position: numbers[n] - 1,
-    itemId,
-    reviewId: reviewIds[n],
-  }));
-  await insert(tx, 'paperItems', questions);
-  tx.report('papers');
-}
 
 /**
  * With other questions or another order a design is a new paper: the earlier one may be lying on a
@@ -88,14 +75,23 @@ export const numbersFor = (itemIds, earlier) =>
  * @param {Design & { numbers: number[] }} design
  * @param {string | null} earlierId The paper that it was made from.
  */
-export async function keepPaper(tx, now, design, earlierId) {
+export async function keepPaper(tx, now, { itemIds, numbers, ...design }, earlierId) {
   const earlier = await readPaper(tx, earlierId);
-  const { id, createdAt, reviewIds } = isSamePaper(earlier, design.itemIds)
-    ? earlier
-    : { id: newId(), createdAt: now, reviewIds: [] };
-
-  await deletePaper(tx, id);
-  await insertPaper(tx, { ...design, id, createdAt, reviewIds });
+  const stamp = await takeStamp(tx, now);
+  if (isSamePaper(earlier, itemIds)) {
+    await writePaperHeadings(tx, [
+      { ...design, id: earlier.id, createdAt: earlier.createdAt, stamp },
+    ]);
+    return earlier.id;
+  }
+  const id = newId();
+  const places = itemIds.map((itemId, n) => ({
+    itemId,
+    number: numbers[n],
+    reviewId: null,
+    markStamp: 0,
+  }));
+  await writePaperRecords(tx, [{ ...design, id, createdAt: now, stamp, places }]);
   return id;
 }
 
@@ -112,8 +108,9 @@ export const unmarkedOf = ({ itemIds, reviewIds }) => itemIds.filter((_, n) => !
  */
 export async function markQuestion(tx, now, paperId, itemId, stars) {
   const rating = await rate(tx, now, itemId, stars, { takesCompleted: true });
-  await tx('UPDATE paperItems SET reviewId = ? WHERE paperId = ? AND itemId = ?', [
-    rating.reviewId ?? null,
+  await tx('UPDATE paperPlaces SET reviewId = ?, markStamp = ? WHERE paperId = ? AND itemId = ?', [
+    rating.stepId,
+    await readLastStamp(tx),
     paperId,
     itemId,
   ]);
@@ -125,16 +122,20 @@ export async function markQuestion(tx, now, paperId, itemId, stars) {
  * Its reviews stay.
  * @type {(tx: Transaction, now: number, paperId: string) => Promise<void>}
  */
-export async function clearMarks(tx, _now, paperId) {
-  await tx('UPDATE paperItems SET reviewId = NULL WHERE paperId = ?', [paperId]);
+export async function clearMarks(tx, now, paperId) {
+  await tx('UPDATE paperPlaces SET reviewId = NULL, markStamp = ? WHERE paperId = ?', [
+    await takeStamp(tx, now),
+    paperId,
+  ]);
   tx.report('papers');
 }
 
 /**
  * @param {Transaction} tx
+ * @param {number} now
  * @param {string} id
  */
-export async function deletePaper(tx, id) {
-  await tx('DELETE FROM papers WHERE id = ?', [id]);
-  tx.report('papers');
+export async function deletePaper(tx, now, id) {
+  await writeDeletions(tx, [{ id, stamp: await takeStamp(tx, now) }]);
+  await removePapers(tx, [id]);
 }

@@ -7,7 +7,7 @@ import { coversOf, toPage } from '../geometry/geometry';
 import { cutOut } from '../images/cutOut';
 import { editedSize, drawingOfCrop, strokeSteps, WHITE } from '../images/renditions';
 import { asWritten, strokesBeforeReveal } from '../pages/hidden';
-import { isWholeJpeg } from '../storage/jpegFiles';
+import { wholeJpegIn } from '../storage/jpegFiles';
 
 /** @import { Picture } from './printout' */
 /** @import { Box } from '../geometry/geometry' */
@@ -50,7 +50,10 @@ export function isSoundCopy(bytes, side) {
   try {
     const { width, height, orientation = 1 } = imageMeta(bytes);
     return (
-      isWholeJpeg(bytes) && orientation === 1 && width === size.width && height === size.height
+      wholeJpegIn(bytes) === bytes &&
+      orientation === 1 &&
+      width === size.width &&
+      height === size.height
     );
   } catch {
     return false;

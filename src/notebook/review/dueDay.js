@@ -6,7 +6,7 @@
 
 import { addDays, daysBetween } from '../days';
 
-/** @import { Schedule } from './schedule' */
+/** @import { Schedule } from '../schedule/schedule' */
 /** @import { Day } from '../days' */
 
 /** A flight across the date line can turn the date back by this much. */

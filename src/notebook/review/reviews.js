@@ -1,38 +1,42 @@
-/** Every write that moves an item's schedule, and the record of its ratings. */
+/** Every write that moves an item's schedule. Each adds a step to its history. */
 
-import { afterRating, freshSchedule, leftCompleted, SCHEDULE_FIELDS } from './schedule';
+import { dequal } from 'dequal/lite';
+
+import { readHistories, writeSteps } from './historyQueries';
 import { dayOf } from '../days';
 import { NotebookError } from '../NotebookError';
+import { afterStep, replay, tidied } from '../schedule/history';
+import { afterRating, leftCompleted, SCHEDULE_FIELDS } from '../schedule/schedule';
+import { takeStamp } from '../storage/clock';
 import { newId } from '../storage/newId';
-import { groupedBy, insert, LIST, list, update } from '../storage/statements';
+import { groupedBy, LIST, list, update } from '../storage/statements';
 
-/** @import { Schedule, Stars } from './schedule' */
-/** @import { Day } from '../days' */
 /** @import { Sql } from '../ports' */
+/** @import { History, Review, ScheduleChange } from '../schedule/history' */
+/** @import { Schedule, Stars } from '../schedule/schedule' */
 /** @import { Transaction } from '../storage/database' */
 
-/** @typedef {{ id: string, reviewedAt: number, day: Day, stars: Stars, intervalAfter: number }} Review */
-/** @typedef {Review & { leftCompleted: boolean }} PastReview */
+/** @typedef {Omit<Review, 'stamp'> & { leftCompleted: boolean }} PastReview */
 
 /**
  * What a write did to a schedule, with all that Undo needs.
  * @typedef {object} Rescheduling
  * @property {string} itemId
+ * @property {string} stepId
  * @property {Schedule & { updatedAt: number }} before
  * @property {Schedule} after
- * @property {string} [reviewId]
+ * @property {string} [reviewId] Of a rating.
  */
 
 /** @typedef {Rescheduling & { stars: Stars }} Rating */
 
 /**
- * @param {Transaction} tx
+ * @param {Sql} sql
  * @param {string} itemId
- * @param {number} now
- * @param {(before: Schedule) => Partial<Schedule>} change
+ * @returns {Promise<{ seq: number, updatedAt: number, schedule: Schedule }>}
  */
-async function reschedule(tx, itemId, now, change) {
-  const [row] = await tx(
+async function readSchedule(sql, itemId) {
+  const [row] = await sql(
     `SELECT seq, updatedAt, ${SCHEDULE_FIELDS.join(', ')} FROM items WHERE id = ?`,
     [itemId],
   );
@@ -40,11 +44,27 @@ async function reschedule(tx, itemId, now, change) {
     throw new NotebookError('item-deleted');
   }
   const { seq, updatedAt, ...schedule } = row;
-  /** @type {Schedule} */
-  const after = { ...schedule, ...change(schedule) };
-  await update(tx, 'items', itemId, { ...after, updatedAt: now });
+  return { seq, updatedAt, schedule };
+}
+
+/**
+ * A new step is the latest, so the schedule follows from the last one without a replay.
+ * @param {Transaction} tx
+ * @param {number} now
+ * @param {string} itemId
+ * @param {(before: Schedule) => ScheduleChange | Omit<Review, 'id' | 'stamp'>} describe
+ * @returns {Promise<Rescheduling>}
+ */
+async function addStep(tx, now, itemId, describe) {
+  const { seq, updatedAt, schedule } = await readSchedule(tx, itemId);
+  const step = { ...describe(schedule), id: newId(), stamp: await takeStamp(tx, now) };
+  const after = afterStep(schedule, step);
+  const history =
+    'kind' in step ? { reviews: [], events: [step] } : { reviews: [step], events: [] };
+  await writeSteps(tx, [{ seq, history }]);
+  await update(tx, 'items', itemId, { ...after, updatedAt: now, changeStamp: step.stamp });
   tx.report('schedule');
-  return { seq, itemId, before: { ...schedule, updatedAt }, after };
+  return { itemId, stepId: step.id, before: { ...schedule, updatedAt }, after };
 }
 
 /**
@@ -57,57 +77,47 @@ async function reschedule(tx, itemId, now, change) {
  */
 export async function rate(tx, now, itemId, stars, { takesCompleted = false } = {}) {
   const day = dayOf(now);
-  const { seq, ...rescheduling } = await reschedule(tx, itemId, now, (before) => {
+  const rescheduling = await addStep(tx, now, itemId, (before) => {
     if (before.state !== 'active' && !takesCompleted) {
       throw new NotebookError('item-inactive');
     }
-    return afterRating(before, stars, day);
+    const intervalAfter = afterRating(before, stars, day).intervalDays;
+    return { reviewedAt: now, day, stars, intervalAfter };
   });
-  const reviewId = newId();
-  const intervalAfter = rescheduling.after.intervalDays;
-  await insert(tx, 'reviews', [
-    { id: reviewId, itemSeq: seq, reviewedAt: now, day, stars, intervalAfter },
-  ]);
-  return { ...rescheduling, reviewId, stars };
+  return { ...rescheduling, reviewId: rescheduling.stepId, stars };
 }
 
-/**
- * @param {Transaction} tx
- * @param {number} now
- * @param {string} itemId
- * @returns {Promise<Rescheduling>}
- */
+/** @type {(tx: Transaction, now: number, itemId: string) => Promise<Rescheduling>} */
 export const resetSchedule = (tx, now, itemId) =>
-  reschedule(tx, itemId, now, () => freshSchedule(dayOf(now)));
+  addStep(tx, now, itemId, () => ({ kind: 'reset', day: dayOf(now) }));
+
+/** @type {(tx: Transaction, now: number, itemId: string) => Promise<Rescheduling>} */
+export const markCompleted = (tx, now, itemId) =>
+  addStep(tx, now, itemId, () => ({ kind: 'completion' }));
 
 /**
+ * Takes back the last rating, or a reset or a completion that nothing has followed. The undo is
+ * recorded, since a backup may hold the step already.
  * @param {Transaction} tx
  * @param {number} now
- * @param {string} itemId
- * @returns {Promise<Rescheduling>}
- */
-export const markCompleted = (tx, now, itemId) =>
-  reschedule(tx, itemId, now, () => ({ state: 'completed' }));
-
-/**
- * Takes back the last rating, or a reset or a completion that nothing has followed.
- * @param {Transaction} tx
- * @param {number} _now
  * @param {Rescheduling} rescheduling
  */
-export async function undoRescheduling(tx, _now, { itemId, reviewId, before, after }) {
-  const removed =
-    reviewId &&
-    (await tx(
-      'DELETE FROM reviews WHERE seq = (SELECT max(seq) FROM reviews) AND id = ? RETURNING id',
-      [reviewId],
-    ));
-  await reschedule(tx, itemId, before.updatedAt, (current) => {
-    if (removed?.length === 0 || SCHEDULE_FIELDS.some((field) => current[field] !== after[field])) {
-      throw new NotebookError('undo-too-late');
-    }
-    return before;
+export async function undoRescheduling(tx, now, { itemId, stepId, reviewId, before, after }) {
+  const { seq, schedule } = await readSchedule(tx, itemId);
+  const [last] = reviewId ? await tx('SELECT id FROM reviews ORDER BY seq DESC LIMIT 1') : [];
+  if (last?.id !== reviewId || !dequal(schedule, after)) {
+    throw new NotebookError('undo-too-late');
+  }
+  const stamp = await takeStamp(tx, now);
+  const stored = /** @type {History} */ ((await readHistories(tx, [seq])).get(seq));
+  const history = tidied({
+    ...stored,
+    events: [...stored.events, { id: newId(), stamp, kind: 'undo', undoneId: stepId }],
   });
+  await writeSteps(tx, [{ seq, history, stored }]);
+  const { updatedAt } = before;
+  await update(tx, 'items', itemId, { ...replay(history), updatedAt, changeStamp: stamp });
+  tx.report('schedule');
 }
 
 /**
@@ -117,7 +127,7 @@ export async function undoRescheduling(tx, _now, { itemId, reviewId, before, aft
  */
 export async function readReviewsOf(sql, itemIds) {
   const rows = await sql(
-    `SELECT i.id AS itemId, r.id, r.reviewedAt, r.day, r.stars, r.intervalAfter
+    `SELECT i.id AS itemId, r.id, r.stamp, r.reviewedAt, r.day, r.stars, r.intervalAfter
      FROM items i CROSS JOIN reviews r ON r.itemSeq = i.seq
      WHERE i.id IN ${LIST} ORDER BY r.reviewedAt, r.seq`,
     [list(itemIds)],
@@ -132,5 +142,8 @@ export async function readReviewsOf(sql, itemIds) {
  */
 export const readReviews = async (sql, itemId) =>
   (await readReviewsOf(sql, [itemId]))(itemId)
-    .map((review, index, all) => ({ ...review, leftCompleted: leftCompleted(all, index) }))
+    .map(({ stamp, ...review }, index, all) => ({
+      ...review,
+      leftCompleted: leftCompleted(all, index),
+    }))
     .reverse();

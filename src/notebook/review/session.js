@@ -1,10 +1,10 @@
 /** One pass over a list of items. Review, practice and marking differ only by `MODES`. */
 
-import { MISSED_UP_TO } from './schedule';
+import { MISSED_UP_TO } from '../schedule/schedule';
 import { shuffle } from '../shuffle';
 
 /** @import { Rating } from './reviews' */
-/** @import { Stars } from './schedule' */
+/** @import { Stars } from '../schedule/schedule' */
 
 export const MODES = {
   review: { isRecorded: true, isShuffled: false, showsAnswers: false },

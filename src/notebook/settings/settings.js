@@ -9,7 +9,9 @@ import { insert } from '../storage/statements';
  * @property {string} reminderTime `HH:mm`.
  * @property {'en' | 'zh' | null} language Null follows the device.
  * @property {number | null} lastBackupAt
+ * @property {import('../stamps').Stamp} lastBackupStamp What has changed since is in no backup.
  * @property {number | null} backupHintDismissedAt
+ * @property {import('../backup/folder/createFolderBackup').FolderBackup | null} folderBackup
  */
 
 /** @typedef {Preferences & import('../subscription/plan').Entitlement} Settings */
@@ -29,7 +31,9 @@ const DEFAULTS = {
   reminderTime: '19:00',
   language: null,
   lastBackupAt: null,
+  lastBackupStamp: 0,
   backupHintDismissedAt: null,
+  folderBackup: null,
 };
 
 /**

@@ -3,7 +3,7 @@
 import { lastDays } from '../days';
 import { readRows } from '../lists/rows';
 import { filterClausesOf, WEAKEST_FIRST } from '../lists/search';
-import { MISSED_UP_TO } from '../review/schedule';
+import { MISSED_UP_TO } from '../schedule/schedule';
 
 /** @import { Day } from '../days' */
 /** @import { Row } from '../lists/rows' */

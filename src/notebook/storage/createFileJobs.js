@@ -24,10 +24,12 @@ const REMOVALS_AT_ONCE = 32;
  */
 export function createFileJobs({ db, device: { files, now }, reservedSpace, readHeldFiles }) {
   const enqueue = createQueue();
+  let keepers = 0;
 
   async function removeLeftovers() {
     const held = new Set(await readHeldFiles());
-    const loose = (await db.read(readLooseFiles)).filter((path) => !held.has(path));
+    const listed = await db.read(readLooseFiles);
+    const loose = keepers > 0 ? [] : listed.filter((path) => !held.has(path));
     const settled = await db.read((sql) => readSettledFiles(sql, now()));
     const patched = (await db.read(readPatchedPhotos)).filter((path) => !held.has(path));
     for (const batch of batchesOf(loose, REMOVALS_AT_ONCE)) {
@@ -58,6 +60,21 @@ export function createFileJobs({ db, device: { files, now }, reservedSpace, read
       const result = enqueue(() => job(removeLeftovers));
       clearLeftovers();
       return result;
+    },
+
+    /**
+     * Runs long work that only reads files. No job waits for it, and no file is removed meanwhile.
+     * @template T
+     * @param {() => Promise<T>} work
+     */
+    async keepingFiles(work) {
+      keepers++;
+      try {
+        return await work();
+      } finally {
+        keepers--;
+        clearLeftovers();
+      }
     },
 
     /**

@@ -10,7 +10,8 @@ import { faultOf } from '../NotebookError';
  * - `items`: which items there are, what is written on them, and their images.
  * - `schedule`: due dates, states and reviews.
  * - `names`: which names there are, their spelling and their colours.
- * @typedef {'items' | 'schedule' | 'names' | 'papers' | 'settings'} Topic
+ * - `deleted`: what is in Recently deleted.
+ * @typedef {'items' | 'schedule' | 'names' | 'papers' | 'deleted' | 'settings'} Topic
  */
 
 /**

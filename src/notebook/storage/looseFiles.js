@@ -9,7 +9,7 @@ import { LIST, list } from './statements';
 
 /** @import { Sql } from '../ports' */
 
-/** The columns that name a file, by table. Any number of rows may name the same one. */
+/** The columns that name a side's files, by table. Any number of rows may name the same one. */
 export const FILE_COLUMNS = {
   pages: ['originalPath', 'erasedPath'],
   sides: ['editedPath', 'thumbnailPath', 'writtenPath'],
@@ -21,7 +21,8 @@ export const FILE_COLUMNS = {
  * @param {string[]} paths
  */
 export function markLoose(sql, paths) {
-  const unnamed = Object.entries(FILE_COLUMNS).flatMap(([table, columns]) =>
+  const tables = Object.entries({ ...FILE_COLUMNS, deletedFiles: ['path'] });
+  const unnamed = tables.flatMap(([table, columns]) =>
     columns.map((column) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${column} = value)`),
   );
   return sql(

@@ -4,8 +4,8 @@ import uuid from 'react-native-uuid';
 export const newId = () => uuid.v4();
 
 /**
- * The id to try when one is taken: always the same, and as unlike any other as a new one.
- * @param {string} id
+ * An id that is the same for the same text on every device, and as unlike any other as a new one.
+ * @param {string} text
  * @returns {string}
  */
-export const nextIdAfter = (id) => `${uuid.v5(id, uuid.URL)}`;
+export const idFrom = (text) => `${uuid.v5(text, uuid.URL)}`;

@@ -2,6 +2,7 @@ import { createDatabase } from './database';
 import { NotebookError } from '../NotebookError';
 import { FORMAT_1 } from './migrations/format1';
 import { FORMAT_10 } from './migrations/format10';
+import { FORMAT_11 } from './migrations/format11';
 import { FORMAT_2 } from './migrations/format2';
 import { FORMAT_3 } from './migrations/format3';
 import { FORMAT_4 } from './migrations/format4';
@@ -29,6 +30,7 @@ const MIGRATIONS = [
   FORMAT_8,
   FORMAT_9,
   FORMAT_10,
+  FORMAT_11,
 ];
 
 /** These belong to the connection, and write nothing to the file. */

@@ -42,6 +42,20 @@ export async function insert(sql, table, rows, onConflict = '') {
 }
 
 /**
+ * Adds rows, and rewrites those that exist.
+ * @param {Sql} sql
+ * @param {string} table
+ * @param {TableRow[]} rows Which all have the same columns.
+ * @param {string[]} [fixed] The columns that never change. The first is the one to find a row by.
+ */
+export function upsert(sql, table, rows, fixed = ['id']) {
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter((column) => !fixed.includes(column))
+    .map((column) => `${column} = excluded.${column}`);
+  return insert(sql, table, rows, `ON CONFLICT (${fixed[0]}) DO UPDATE SET ${assignments}`);
+}
+
+/**
  * @param {Sql} sql
  * @param {string} table
  * @param {string} id

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeLosses } from '../../components/backup/describeLosses';
 import { Notice } from '../../components/controls/Notice';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { useNotebook } from '../../components/data/useNotebook';
@@ -17,19 +18,20 @@ export function ExportZipSheet({ ids, onDone, onClose }) {
   const notebook = useNotebook();
   const task = useLongTask();
   const [withHistory, setWithHistory] = useState(false);
+  const [withErased, setWithErased] = useState(false);
   const count = ids.length;
 
   const start = () =>
     task.run(async (watcher) => {
       const title = t('select.fileName', { count });
-      const { lostImages } = await notebook.shareItems(
+      const losses = await notebook.shareItems(
         title,
-        { ids, withHistory },
+        { ids, withHistory, withErased },
         shareFile,
         watcher,
       );
       // A share sheet never tells whether the file arrived, so there is no success to report.
-      onDone(lostImages > 0 ? t('backup.lostImages', { count: lostImages }) : null);
+      onDone(describeLosses(t, losses));
     });
 
   return task.isBusy ? (
@@ -47,6 +49,12 @@ export function ExportZipSheet({ ids, onDone, onClose }) {
           detail={t('select.withHistoryDetail')}
           isOn={withHistory}
           onChange={setWithHistory}
+        />
+        <SwitchRow
+          label={t('select.withErased')}
+          detail={t('select.withErasedDetail')}
+          isOn={withErased}
+          onChange={setWithErased}
         />
       </View>
       <Notice message={task.error} />

@@ -8,9 +8,9 @@ import { RetagSheet } from './RetagSheet';
 import { BarButton } from '../../components/controls/BarButton';
 import { useNotebook } from '../../components/data/useNotebook';
 import { useToday } from '../../components/data/useToday';
+import { DeleteItemsSheet } from '../../components/items/DeleteItemsSheet';
 import { useOpenPaper } from '../../components/items/useOpenPaper';
 import { useOpenSession } from '../../components/items/useOpenSession';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 /** @typedef {'pdf' | 'zip' | 'retag' | 'delete'} SheetName */
 
@@ -82,13 +82,10 @@ export function SelectionBar({ selected, order, run, onDone }) {
         />
       )}
       {open?.name === 'delete' && (
-        <ConfirmSheet
+        <DeleteItemsSheet
           title={t('select.deleteTitle', { count })}
-          detail={t('select.deleteDetail')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() =>
-            notebook.deleteItems(open.ids).then(() => onDone(t('select.deleted', { count })))
-          }
+          ids={open.ids}
+          onDone={() => onDone(null)}
           onClose={close}
         />
       )}

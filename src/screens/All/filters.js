@@ -4,7 +4,7 @@ import { lastDays, monthsBetween } from '../../notebook/days';
 
 /** @import { Day } from '../../notebook/days' */
 /** @import { Filters } from '../../notebook/lists/search' */
-/** @import { ItemState } from '../../notebook/review/schedule' */
+/** @import { ItemState } from '../../notebook/schedule/schedule' */
 
 /** @typedef {keyof typeof MEANINGS} FilterName */
 /** @typedef {Partial<Record<FilterName, string>>} Choices The id of each chosen option. */

@@ -5,7 +5,7 @@ import { useRead } from '../../components/data/useRead';
 import { useToday } from '../../components/data/useToday';
 import { formatDay } from '../../components/language/dates';
 import { monthsBetween } from '../../notebook/days';
-import { MISSED_UP_TO, STARS } from '../../notebook/review/schedule';
+import { MISSED_UP_TO, STARS } from '../../notebook/schedule/schedule';
 import { nameKey } from '../../notebook/text/cleaning';
 
 /** @typedef {{ id: string, label: string }} Option */

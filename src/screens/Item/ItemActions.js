@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/controls/Button';
-import { useNotebook } from '../../components/data/useNotebook';
+import { DeleteItemsSheet } from '../../components/items/DeleteItemsSheet';
 import { Section } from '../../components/layout/Section';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 
 /**
  * @param {object} props
@@ -16,11 +15,10 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 export function ItemActions({ item: { id, state }, onReset, onComplete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const notebook = useNotebook();
+
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function deleteItem() {
-    await notebook.deleteItems([id]);
+  function leave() {
     setIsConfirming(false);
     navigation.goBack();
   }
@@ -38,11 +36,10 @@ export function ItemActions({ item: { id, state }, onReset, onComplete }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
+        <DeleteItemsSheet
           title={t('item.deleteTitle')}
-          detail={t('item.deleteDetail')}
-          confirmLabel={t('common.delete')}
-          onConfirm={deleteItem}
+          ids={[id]}
+          onDone={leave}
           onClose={() => setIsConfirming(false)}
         />
       )}

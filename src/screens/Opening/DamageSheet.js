@@ -1,8 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBackup } from '../../components/backup/useBackup';
 import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/controls/Notice';
 import { useNotebook } from '../../components/data/useNotebook';
+import { Status } from '../../components/layout/Status';
+import { ProgressSheet } from '../../components/sheets/ProgressSheet';
 import { Sheet } from '../../components/sheets/Sheet';
 
 /**
@@ -12,9 +16,13 @@ import { Sheet } from '../../components/sheets/Sheet';
 export function DamageSheet({ onGiveUp }) {
   const { t } = useTranslation();
   const { onDamage } = useNotebook();
+  const backup = useBackup();
   const [isShown, setIsShown] = useState(false);
   useEffect(() => onDamage(() => setIsShown(true)), [onDamage]);
 
+  if (backup.task.isBusy) {
+    return <ProgressSheet title={t('backup.running')} task={backup.task} />;
+  }
   return (
     isShown && (
       <Sheet
@@ -23,6 +31,12 @@ export function DamageSheet({ onGiveUp }) {
         closeLabel={t('trouble.carryOn')}
         onClose={() => setIsShown(false)}
       >
+        <Notice message={backup.trouble} />
+        {backup.isSaved ? (
+          <Status message={t('backup.saved')} />
+        ) : (
+          <Button look="main" label={t('trouble.backUp')} onPress={backup.start} />
+        )}
         <Button label={t('trouble.seeWaysOut')} onPress={onGiveUp} />
       </Sheet>
     )

@@ -1,6 +1,7 @@
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SetAsideNotebooks } from '../../components/backup/SetAsideNotebooks';
 import { OfferZipContext } from '../../components/backup/useImport';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/controls/Notice';
@@ -10,7 +11,7 @@ import { Message } from '../../components/layout/Message';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { pickZip } from '../../device/exchange/documents';
 import { exchange } from '../../device/exchange/exchange';
-import { inspectArchive } from '../../notebook/backup/createArchives';
+import { inspectArchive, intactPartOf } from '../../notebook/backup/createArchives';
 import { isStorageFull } from '../../notebook/NotebookError';
 
 /** @import { IncomingFile } from '../../device/exchange/documents' */
@@ -25,12 +26,20 @@ export function WaysOut({ error, onOpen }) {
   const offerZip = use(OfferZipContext);
   const [asking, setAsking] = useState(/** @type {{ zip?: IncomingFile } | null} */ (null));
 
+  const [damagedZip, setDamagedZip] = useState(/** @type {IncomingFile | null} */ (null));
+
   /** Nothing is set aside for a ZIP that is no good. */
   async function chooseZip() {
+    damagedZip?.release();
+    setDamagedZip(null);
     const zip = await pickZip();
     if (zip) {
       await inspectArchive(exchange, zip.uri).catch((fault) => {
-        zip.release();
+        if (intactPartOf(fault)) {
+          setDamagedZip(zip);
+        } else {
+          zip.release();
+        }
         throw fault;
       });
       setAsking({ zip });
@@ -63,9 +72,19 @@ export function WaysOut({ error, onOpen }) {
             onPress={() => task.run(chooseZip)}
           />
           <Button look="quiet" label={t('trouble.startAfresh')} onPress={() => setAsking({})} />
+          <SetAsideNotebooks control={(props) => <Button look="quiet" {...props} />} />
         </>
       )}
       <Notice message={task.error} />
+      {damagedZip && (
+        <Button
+          label={t('import.intact')}
+          onPress={() => {
+            setAsking({ zip: damagedZip });
+            setDamagedZip(null);
+          }}
+        />
+      )}
       {asking && (
         <ConfirmSheet
           title={t('trouble.setAside')}

@@ -16,7 +16,7 @@ import { MODES } from '../../notebook/review/session';
  * @param {import('../../notebook/items/readItems').Item} props.item
  * @param {import('./usePad').Pad | null} props.pad
  * @param {() => void} props.reveal
- * @param {(stars: import('../../notebook/review/schedule').Stars) => void} props.rate
+ * @param {(stars: import('../../notebook/schedule/schedule').Stars) => void} props.rate
  * @param {() => void} props.skip
  */
 export function Controls({ session: { mode, isRevealed }, item, pad, reveal, rate, skip }) {

@@ -7,10 +7,10 @@ import { Tappable } from '../../components/controls/Tappable';
 import { Text } from '../../components/controls/Text';
 import { useToday } from '../../components/data/useToday';
 import { RADIUS, themedStyles, TIGHT_FONT_SCALE } from '../../components/theme';
-import { afterRating, STARS } from '../../notebook/review/schedule';
+import { afterRating, STARS } from '../../notebook/schedule/schedule';
 
 /** @import { TFunction } from 'i18next' */
-/** @import { Schedule, Stars } from '../../notebook/review/schedule' */
+/** @import { Schedule, Stars } from '../../notebook/schedule/schedule' */
 
 const RATING_NAMES = /** @type {const} */ ({
   1: 'forgot',

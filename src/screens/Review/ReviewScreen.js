@@ -11,6 +11,7 @@ import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Notice } from '../../components/controls/Notice';
 import { EditButton } from '../../components/drafts/EditButton';
+import { JustDeleted } from '../../components/layout/JustDeleted';
 import { Screen } from '../../components/layout/Screen';
 import { MODES, summaryOf } from '../../notebook/review/session';
 
@@ -92,6 +93,7 @@ export function ReviewScreen({ route: { params } }) {
       >
         {summary && <Summary {...{ mode, itemIds, summary }} onDeleted={actions.leaveOut} />}
       </ItemPanes>
+      {summary && <JustDeleted />}
     </Screen>
   );
 }

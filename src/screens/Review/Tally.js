@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Bar } from '../../components/controls/Bar';
 import { Text } from '../../components/controls/Text';
 import { StarRow } from '../../components/items/StarRow';
-import { MISSED_UP_TO, STARS } from '../../notebook/review/schedule';
+import { MISSED_UP_TO, STARS } from '../../notebook/schedule/schedule';
 
 /**
  * How often each rating was given.

@@ -17,7 +17,7 @@ import {
   withoutItems,
 } from '../../notebook/review/session';
 
-/** @import { Stars } from '../../notebook/review/schedule' */
+/** @import { Stars } from '../../notebook/schedule/schedule' */
 /** @import { Session } from '../../notebook/review/session' */
 
 /**

@@ -37,7 +37,7 @@ function ClearAllSheet({ backup, onCleared, onClose }) {
         onClose={onClose}
       >
         <Text variant="heading">{describeTotals(t, totals)}</Text>
-        {hasTried && <Notice message={backup.task.error} />}
+        {hasTried && <Notice message={backup.trouble} />}
         {hasTried && backup.isSaved ? (
           <Status message={t('backup.saved')} />
         ) : (

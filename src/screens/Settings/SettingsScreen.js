@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ClearAllRow } from './ClearAllRow';
+import { FolderBackupRow } from './FolderBackupRow';
 import { LanguageRow } from './LanguageRow';
 import { ReminderRows } from './ReminderRows';
 import { StorageRow } from './StorageRow';
 import { SubscriptionRows } from './SubscriptionRows';
 import { version } from '../../../package.json';
 import { BackupProgress } from '../../components/backup/BackupProgress';
+import { FolderRestore } from '../../components/backup/FolderRestore';
+import { SetAsideNotebooks } from '../../components/backup/SetAsideNotebooks';
 import { useBackup } from '../../components/backup/useBackup';
 import { useImport } from '../../components/backup/useImport';
 import { Icon } from '../../components/controls/Icon';
 import { ListRow } from '../../components/controls/ListRow';
 import { Text } from '../../components/controls/Text';
+import { useNotebook } from '../../components/data/useNotebook';
 import { useRead } from '../../components/data/useRead';
 import { formatTime } from '../../components/language/dates';
 import { GroupHeading } from '../../components/layout/GroupHeading';
@@ -39,6 +43,7 @@ export function SettingsScreen() {
   const settings = useRead('readSettings');
   const backup = useBackup();
   const importZip = useImport();
+  const { canChooseFolder } = useNotebook();
 
   return (
     <Screen title={t('settings.title')}>
@@ -56,12 +61,26 @@ export function SettingsScreen() {
             onPress={backup.start}
           />
           <BackupProgress backup={backup} />
+          {canChooseFolder && <FolderBackupRow />}
           <ListRow
             icon="tray-arrow-down"
             label={t('import.title')}
             detail={t('import.hint')}
             onPress={importZip}
           />
+          <FolderRestore
+            control={(props) => <ListRow icon="folder-download-outline" {...props} />}
+          />
+          <SetAsideNotebooks
+            control={(props) => <ListRow icon="book-clock-outline" {...props} />}
+          />
+          <ListRow
+            icon="delete-restore"
+            label={t('deleted.title')}
+            onPress={() => navigation.navigate('RecentlyDeleted')}
+          >
+            <Icon name="chevron-right" tone="outline" />
+          </ListRow>
 
           <Group title={t('settings.reminder')} />
           <ReminderRows settings={settings} />

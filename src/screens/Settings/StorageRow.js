@@ -7,7 +7,7 @@ import { useUpkeep } from '../../components/data/useUpkeep';
 import { describeSize } from '../../components/language/amounts';
 
 /** @type {import('../../notebook/storage/database').Topic[]} */
-const DEPENDS_ON = ['items'];
+const DEPENDS_ON = ['items', 'deleted'];
 
 export function StorageRow() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BarRow } from './BarRow';
 import { describeSubject } from '../../components/items/SubjectLabel';
-import { STARS } from '../../notebook/review/schedule';
+import { STARS } from '../../notebook/schedule/schedule';
 
 /**
  * A subject's or a learning content's average, with how many ratings it rests on.

@@ -9,7 +9,7 @@ import { describeDay } from '../../components/language/dates';
 import { GUTTER, themedStyles, useColours } from '../../components/theme';
 import { Path, Svg } from '../../device/views/nativeViews';
 import { daysBetween, lastDays } from '../../notebook/days';
-import { MISSED_UP_TO } from '../../notebook/review/schedule';
+import { MISSED_UP_TO } from '../../notebook/schedule/schedule';
 
 /** @import { TFunction } from 'i18next' */
 /** @import { Day } from '../../notebook/days' */

@@ -9,7 +9,7 @@ import { Finding } from './Finding';
 import { Button } from '../../components/controls/Button';
 import { ShowMore } from '../../components/controls/ShowMore';
 import { ItemRow } from '../../components/items/ItemRow';
-import { MISSED_UP_TO } from '../../notebook/review/schedule';
+import { MISSED_UP_TO } from '../../notebook/schedule/schedule';
 
 /** @import { Area, Stats } from '../../notebook/stats/readStats' */
 

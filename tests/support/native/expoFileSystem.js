@@ -18,6 +18,7 @@ export const Paths = {
 
 export class File {
   constructor(uri) {
+    this.uri = uri;
     this.path = decodeURIComponent(uri.replace(/^file:\/\//, ''));
   }
 
@@ -27,6 +28,10 @@ export class File {
 
   get size() {
     return phone.disk.get(this.path)?.length ?? 0;
+  }
+
+  delete() {
+    phone.callNow(() => phone.disk.delete(this.path), { frees: true, error: 'Unable to delete' });
   }
 
   create({ overwrite }) {
@@ -61,5 +66,46 @@ export class File {
       },
       close() {},
     };
+  }
+}
+
+const addressOf = (name) => `content://storage/tree/primary%3ADocuments%2F${name}/`;
+
+/** A folder of Android's Storage Access Framework. The phone's disk holds its files by their addresses. */
+export class Directory {
+  static pickDirectoryAsync = () =>
+    phone.call(() => {
+      if (!phone.nextFolder) {
+        throw Object.assign(new Error('The file picker was cancelled by the user'), {
+          code: 'ERR_PICKER_CANCELLED',
+        });
+      }
+      phone.allowedFolders.add(addressOf(phone.nextFolder));
+      return new Directory(addressOf(phone.nextFolder));
+    });
+
+  constructor(uri) {
+    this.uri = uri;
+  }
+
+  #names() {
+    if (!phone.allowedFolders.has(this.uri)) {
+      throw new Error("Missing 'READ' permission for accessing the file.");
+    }
+    const start = decodeURIComponent(this.uri);
+    return [...phone.disk.keys()]
+      .filter((path) => path.startsWith(start))
+      .map((path) => path.slice(start.length));
+  }
+
+  info = () => ({ exists: true, files: this.#names() });
+
+  list = () => this.#names().map((name) => new File(this.uri + encodeURIComponent(name)));
+
+  createFile(name) {
+    const free = this.#names().includes(name) ? name.replace('.zip', ' (1).zip') : name;
+    const file = new File(this.uri + encodeURIComponent(free));
+    file.create({});
+    return file;
   }
 }

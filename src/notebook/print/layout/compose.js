@@ -16,7 +16,7 @@ import { cleanTitle, subjectsOf } from '../design';
 /** @import { Parts } from '../../openNotebook' */
 /** @import { Sql } from '../../ports' */
 /** @import { Watcher } from '../../progress' */
-/** @import { Review } from '../../review/reviews' */
+/** @import { Review } from '../../schedule/history' */
 
 /**
  * A section before its items are read.

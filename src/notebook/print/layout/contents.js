@@ -1,13 +1,13 @@
 /** What each kind of printout says of an item. Only `answerTo` holds what is hidden until Reveal. */
 
 import { hasRecordedAnswer, revealedLabelOf } from '../../items/answers';
-import { leftCompleted } from '../../review/schedule';
+import { leftCompleted } from '../../schedule/schedule';
 
 /** @import { FontName } from '../a4' */
 /** @import { Words } from '../printout' */
 /** @import { Item } from '../../items/readItems' */
 /** @import { SavedSide, SideKind } from '../../pages/sides' */
-/** @import { Review } from '../../review/reviews' */
+/** @import { Review } from '../../schedule/history' */
 
 /** @typedef {{ text: string, font: FontName } | { side: SavedSide, isRevealed: boolean }} Content */
 

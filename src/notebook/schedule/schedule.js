@@ -74,7 +74,7 @@ export function afterRating(schedule, stars, today) {
 }
 
 /**
- * Whether a past rating left its item completed. A reset is not recorded, but shows in the interval:
+ * Whether a past rating left its item completed. A reset between ratings shows in the interval:
  * fives on both sides of one do not reach that of three in a row.
  * @param {{ stars: Stars, intervalAfter: number }[]} reviews An item's, oldest first.
  * @param {number} index
