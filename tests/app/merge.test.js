@@ -92,13 +92,13 @@ describe('automatic backup', () => {
   async function turnOn() {
     await app.launch();
     phone.nextFolder = 'Backups';
-    await app.tap('Back up automatically');
+    await app.tap('Automatic backup');
   }
 
   if (Platform.OS === 'ios') {
     test('is not offered, since iOS has its own', async () => {
       await app.launch();
-      expect(app.findsButton('Back up automatically')).toBeNull();
+      expect(app.findsButton('Automatic backup')).toBeNull();
       await app.tap('Settings');
       expect([
         app.findsButton('Automatic backup'),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ImportPreview } from './ImportPreview';
 import { useImportSteps } from './useImportSteps';
@@ -31,7 +32,7 @@ export function ImportSheets({ receive, onClose }) {
       <Sheet title={t('import.finished')} closeLabel={t('common.done')} onClose={onClose}>
         <Status message={t('import.added', { count: counts.added })} />
         {OTHER_RESULTS.filter((name) => counts[name] > 0).map((name) => (
-          <Text key={name} tone="muted">
+          <Text key={name} tone="muted" style={styles.underStatus}>
             {t(`import.${name}`, { count: counts[name] })}
           </Text>
         ))}
@@ -69,3 +70,5 @@ export function ImportSheets({ receive, onClose }) {
     )
   );
 }
+
+const styles = StyleSheet.create({ underStatus: { marginStart: 28 } });

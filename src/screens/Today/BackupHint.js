@@ -14,7 +14,7 @@ import { useToday } from '../../components/data/useToday';
 import { useTask } from '../../components/hooks/useTask';
 import { GUTTER, themedStyles } from '../../components/theme';
 
-/** @param {{ children: import('react').ReactNode, words: import('react').ReactNode, onDismiss?: () => void }} props */
+/** @param {{ children?: import('react').ReactNode, words: import('react').ReactNode, onDismiss?: () => void }} props */
 function Line({ words, children, onDismiss }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -50,9 +50,7 @@ export function BackupHint() {
           <Button look="quiet" label={t('trouble.tryAgain')} onPress={notebook.keepFolderBackup} />
         </Line>
       ) : loss ? (
-        <Line words={<Notice message={loss} />} onDismiss={() => run(notebook.forgetLostImages)}>
-          {null}
-        </Line>
+        <Line words={<Notice message={loss} />} onDismiss={() => run(notebook.forgetLostImages)} />
       ) : (
         isNeeded && (
           <Line
@@ -64,7 +62,7 @@ export function BackupHint() {
             onDismiss={() => run(dismiss)}
           >
             {notebook.canChooseFolder && (
-              <Button look="quiet" label={t('folder.offer')} onPress={chooseFolder} />
+              <Button look="quiet" label={t('folder.title')} onPress={chooseFolder} />
             )}
             <Button look="quiet" label={t('backup.start')} onPress={backup.start} />
           </Line>
@@ -90,7 +88,7 @@ const useStyles = themedStyles((colours) => ({
     columnGap: 12,
     justifyContent: 'space-between',
   },
-  words: { flexShrink: 1, justifyContent: 'center', minHeight: 44, paddingTop: 4 },
+  words: { flexShrink: 1, justifyContent: 'center', minHeight: 44, paddingEnd: 10 },
   // Their own padding would indent them from the words above.
   buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginStart: -12 },
 }));
