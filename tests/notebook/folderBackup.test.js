@@ -131,13 +131,31 @@ test.each([
     const [first] = parts();
     await notebook.deleteItems(ids.slice(0, deleted));
     changeDatabase(
-      `UPDATE settings SET json = json_set(json, '$.series.parts', 500) WHERE name = 'folderBackup'`,
+      `UPDATE settings SET json = json_set(json, '$.series.finished', 500) WHERE name = 'folderBackup'`,
     );
     notebook = await reopen();
     await notebook.keepFolderBackup();
     expect([parts().length, parts().includes(first)]).toEqual([kept, kept === 2]);
   },
 );
+
+test('an older copy of the notebook, as the phone’s own backup restores it, leaves the later parts alone', async () => {
+  await chooseFolder();
+  const older = phone.read('notebook.db');
+  await notebook.rate(ids[0], 4);
+  await notebook.keepFolderBackup();
+  const good = parts().map((path) => [path, phone.disk.get(path)]);
+
+  await phone.restart();
+  phone.write('notebook.db', older);
+  notebook = await reopen();
+  await notebook.rate(ids[1], 2);
+  await notebook.keepFolderBackup();
+  expect([parts().length, good.every(([path, bytes]) => phone.disk.get(path) === bytes)]).toEqual([
+    3,
+    true,
+  ]);
+});
 
 test('a part that goes missing is made up for, and until then a restore says so', async () => {
   await chooseFolder();

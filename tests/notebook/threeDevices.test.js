@@ -58,7 +58,7 @@ const WORK = {
   async rename(notebook, _id, n) {
     const kind = pick(['subjects', 'tags', 'learningContents'], n);
     const all = await notebook.readNameList(kind);
-    const [old, name] = [pick(all, n >> 2), pick(WORDS, n >> 4)];
+    const [old, name] = [pick(all, Math.floor(n / 4)), pick(WORDS, Math.floor(n / 16))];
     const same = all.find(
       (each) => each.name.toLowerCase() === name.toLowerCase() && each.subjectId === old.subjectId,
     );
@@ -120,14 +120,14 @@ async function play(steps) {
     const backUp = async () => backups.push(await backUpOf(device));
     const id = pick(await notebook.findItemIds({}), n);
     if (what === 'import' || !id) {
-      await importZip(notebook, pick([backups.at(-1), pick(backups, n >> 1)], n));
+      await importZip(notebook, pick([backups.at(-1), pick(backups, Math.floor(n / 2))], n));
     } else {
       await (what === 'backUp' ? backUp() : WORK[what](notebook, id, n, { ratings, backUp }));
     }
   }
 
-  // The second round carries what a device had only in its Recently deleted.
-  for (const _round of [1, 2, 3]) {
+  // Later rounds carry what a device had only in its Recently deleted.
+  for (let round = 0; round < 3; round++) {
     const latest = [];
     for (const device of DEVICES) {
       latest.push(await backUpOf(device));

@@ -66,9 +66,9 @@ test('a crop that is zeroed at the start is made again for the backup', async ()
   expect([lostImages, unzip(bytes)[`images/${side.id}.jpg`].equals(edited)]).toEqual([0, true]);
 });
 
-test('a flipped bit in a thumbnail is refused, even where its item is here, and the rest can be imported', async () => {
+test('one changed byte in a thumbnail is refused, even where its item is here, and the rest can be imported', async () => {
   const bytes = Buffer.from(await backUp(notebook));
-  bytes[bytes.indexOf(phone.read(side.thumbnailPath)) + 700] ^= 1;
+  bytes[bytes.indexOf(phone.read(side.thumbnailPath)) + 700] += 1;
   const before = everything();
   expect(await refusalOf(bytes)).toMatchObject({ code: 'archive-damaged' });
   expect(everything()).toEqual(before);

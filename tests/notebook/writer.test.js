@@ -3,7 +3,7 @@
 import { readItems } from '../../src/notebook/items/readItems';
 import { uneditedStamps } from '../../src/notebook/items/records';
 import { writeRecords } from '../../src/notebook/items/writeItems';
-import { historyOf } from '../../src/notebook/schedule/history';
+import { historyLeadingTo } from '../../src/notebook/schedule/history';
 import {
   add,
   changeDatabase,
@@ -29,7 +29,7 @@ const FIELDS = {
 };
 const record = (id, past = pastOf(1)) => ({
   ...{ id, fields: { ...FIELDS, questionText: id }, sides: [] },
-  ...{ stamps: uneditedStamps(past.updatedAt), history: historyOf(past) },
+  ...{ stamps: uneditedStamps(past.updatedAt), history: historyLeadingTo(past) },
 });
 const write = (db, records) =>
   db.write((tx) => writeRecords(tx, records, { now: now(), stamp: 1 }));

@@ -48,7 +48,9 @@ export const folders = {
       (/** @type {unknown} */ error) => Promise.reject(newFolderUnreachableError(error)),
     );
     /** @param {string} name */
-    const remove = async (name) => void (await removeFile(folder, name));
+    async function remove(name) {
+      await removeFile(folder, name);
+    }
 
     return {
       fileNames,

@@ -3,7 +3,7 @@
 import { addDays, dayOf, daysBetween, startOfDay } from '../days';
 import { clamp, framedSize } from '../geometry/geometry';
 import { sidesOfKind } from '../items/records';
-import { renamed } from '../merging/mergeNames';
+import { renamed } from '../merging/mergeNameLists';
 import { SUBJECT_COLOURS } from '../names/kinds';
 import { readRenames } from '../names/renames';
 import { filesOf } from '../pages/sides';

@@ -3,7 +3,7 @@ import { NAME_KINDS } from '../names/kinds';
 import { unlessDamaged } from '../NotebookError';
 import { readSides } from '../pages/sideQueries';
 import { readHistories } from '../review/historyQueries';
-import { historyOf } from '../schedule/history';
+import { historyLeadingTo } from '../schedule/history';
 import { groupedBy, LIST, list } from '../storage/statements';
 
 /** @import { Fields } from './fields' */
@@ -75,7 +75,7 @@ async function readStored(sql, ids) {
 export const readItems = async (sql, ids) => (await readStored(sql, ids)).map(({ item }) => item);
 
 /** @type {(stored: { stamps: string, item: Item }, history?: History) => ItemRecord} */
-const toRecord = ({ stamps, item }, history = historyOf({ ...item, reviews: [] })) => ({
+const toRecord = ({ stamps, item }, history = historyLeadingTo({ ...item, reviews: [] })) => ({
   id: item.id,
   fields: fieldsOf(item),
   sides: item.sides,

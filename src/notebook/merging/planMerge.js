@@ -6,7 +6,7 @@
 import { dequal } from 'dequal/lite';
 
 import { mergeItems } from './mergeItems';
-import { mergeNames, renamed } from './mergeNames';
+import { mergeNameLists, renamed } from './mergeNameLists';
 import { mergePapers } from './mergePapers';
 import { lastStampOf, lastWorkOn, STAMPED_FIELDS, fieldValue } from '../items/records';
 import { isCropOnly } from '../pages/sides';
@@ -60,7 +60,7 @@ export function planLists(here, there) {
   const papersHere = new Map(here.papers.map((paper) => [paper.id, paper]));
   const keptIds = new Set(papers.map(({ id }) => id));
   return {
-    ...mergeNames(here, there),
+    ...mergeNameLists(here, there),
     storedNames: here.names,
     renamesLead: here.renames.length - there.renames.length,
     deletions,

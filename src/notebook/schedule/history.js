@@ -113,7 +113,7 @@ export const joinHistories = (a, b) =>
  * }} past
  * @returns {History}
  */
-export function historyOf(past) {
+export function historyLeadingTo(past) {
   const { createdAt, updatedAt, addedDay = dayOf(createdAt), events = [] } = past;
   const reviews = past.reviews.map((review) => ({
     ...review,

@@ -11,7 +11,7 @@ import { insert } from '../storage/statements';
  * @property {number | null} lastBackupAt
  * @property {import('../stamps').Stamp} lastBackupStamp What has changed since is in no backup.
  * @property {number | null} backupHintDismissedAt
- * @property {import('../backup/folder/createFolderBackup').FolderBackup | null} folderBackup
+ * @property {import('../backup/folder/extendBackup').FolderBackup | null} folderBackup
  */
 
 /** @typedef {Preferences & import('../subscription/plan').Entitlement} Settings */

@@ -30,7 +30,11 @@ export function useImportSteps(receive, onNothingPicked) {
   const { run } = task;
 
   useEffect(() => {
-    const release = () => source.current && 'release' in source.current && source.current.release();
+    function release() {
+      if (source.current && 'release' in source.current) {
+        source.current.release();
+      }
+    }
     run(async (watcher) => {
       const received = (source.current = await receive());
       if (watcher.signal?.aborted) {
@@ -53,7 +57,7 @@ export function useImportSteps(receive, onNothingPicked) {
         onNothingPicked();
       }
     });
-    return () => void release();
+    return release;
   }, [run, receive, notebook, onNothingPicked]);
 
   return {

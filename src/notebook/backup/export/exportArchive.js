@@ -45,9 +45,8 @@ export const exportArchive = (parts, file, { choice, part }, watcher) =>
       choice ? readChosenIds(sql, choice.ids) : readItemIds(sql, part?.since);
     /** @param {string} path */
     const isInEarlierPart = async (path) =>
-      part?.number !== 1 &&
       (await db.read((sql) => sql('SELECT 1 FROM backedUpFiles WHERE path = ?', [path]))).length >
-        0;
+      0;
 
     const snapshot = await takeSnapshot(
       db,

@@ -1,7 +1,7 @@
 /** Reads the automatic backups in a folder, each series as one archive. */
 
 import { partName, seriesIn } from './partNames';
-import { renameFields } from '../../merging/mergeNames';
+import { renameFields } from '../../merging/mergeNameLists';
 import { faultOf, NotebookError } from '../../NotebookError';
 import { progressOf, stretchOf } from '../../progress';
 import { listArchive } from '../import/listArchive';

@@ -2,7 +2,7 @@
 
 import { cleanFields, EMPTY_FORM } from '../../items/fields';
 import { uneditedStamps } from '../../items/records';
-import { historyOf, newHistory } from '../../schedule/history';
+import { historyLeadingTo, newHistory } from '../../schedule/history';
 import { idFrom } from '../../storage/newId';
 
 /** @import { ItemRecord, Stamps } from '../../items/records' */
@@ -53,7 +53,7 @@ export function unpackItem(packed, archive, now) {
     id,
     fields: cleanFields({ ...EMPTY_FORM, ...fields }),
     stamps: stampsOfPacked(packed, archive),
-    history: history ? historyOf(history) : newHistory(now),
+    history: history ? historyLeadingTo(history) : newHistory(now),
     sides: sides.map(({ files, ...side }, n) => {
       /** @param {keyof typeof files} role */
       const pathOf = (role) =>

@@ -1,4 +1,4 @@
-import { historyOf } from '../../schedule/history';
+import { historyLeadingTo } from '../../schedule/history';
 import { groupedBy, insert } from '../statements';
 
 /** @import { Sql } from '../../ports' */
@@ -29,7 +29,9 @@ async function recordSchedules(sql) {
       [after, last],
     );
     const reviewsOf = groupedBy(reviews, 'itemSeq');
-    const histories = items.map((item) => historyOf({ ...item, reviews: reviewsOf(item.seq) }));
+    const histories = items.map((item) =>
+      historyLeadingTo({ ...item, reviews: reviewsOf(item.seq) }),
+    );
     await sql(`UPDATE items SET addedDay = value ->> 1 FROM json_each(?) WHERE seq = value ->> 0`, [
       JSON.stringify(histories.map(({ addedDay }, n) => [items[n].seq, addedDay])),
     ]);

@@ -140,7 +140,7 @@ function joinSameNames(names) {
  * @returns {Named & Record<'forHere' | 'forThere', Rename[]>} Of the renames, only those that are new
  *   here. `forHere` and `forThere` are what the items of each notebook must go through.
  */
-export function mergeNames(here, there) {
+export function mergeNameLists(here, there) {
   const [newHere, newThere] = [
     notIn(there.renames, here.renames),
     notIn(here.renames, there.renames),
