@@ -73,7 +73,13 @@ for (const colorScheme of ['light', 'dark']) {
       await check('Item detail', button('Review now'));
       await tap('Delete');
       await check('delete', heading('Delete this item?'));
-      await tap('Cancel');
+      await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+      await check('just deleted', button('Undo'));
+      await tap('Settings');
+      await tap('Recently deleted');
+      await check('Recently deleted', button('Restore'));
+      await tap('Restore');
+      await tap('Back');
       await tap('Back');
       await tap('Select');
       await tap('Select all');
