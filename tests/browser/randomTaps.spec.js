@@ -2,6 +2,7 @@
 
 import { readFileSync } from 'node:fs';
 
+import { pickPrivateFolder } from './chosenFolder';
 import { expect, test } from './fixtures';
 import { readFiles } from './storage';
 import { canDecode, OVER_ANSWER, worksheet } from '../support/pictures';
@@ -57,8 +58,10 @@ async function faultsInNotebook(page) {
   const db = new sqlite3.oo1.DB('/notebook.db');
   const paths = db
     .selectArrays(
-      'SELECT originalPath, editedPath, thumbnailPath, erasedPath, writtenPath FROM sides',
+      `SELECT originalPath, editedPath, thumbnailPath, erasedPath, writtenPath
+       FROM sides JOIN pages ON seq = pageSeq`,
     )
+    .concat(db.selectValues('SELECT path FROM deletedFiles'))
     .flat()
     .filter(Boolean);
   const known = [...paths, ...db.selectValues('SELECT path FROM looseFiles'), 'notebook.db'];
@@ -87,6 +90,8 @@ test('a run of random taps meets no error, and leaves the notebook intact', asyn
 }) => {
   test.setTimeout(TAPS * 2000);
   const random = createRandom();
+  await pickPrivateFolder(page.context());
+  await page.reload();
   await learner.photograph(worksheet(), { masks: [OVER_ANSWER] });
   await learner.save({ Subject: 'Maths', Tags: 'exam' });
   await learner.type('Second', { Subject: 'Physics', 'Answer text': 'Two' });

@@ -1,6 +1,7 @@
 /** zip.js on the notebook's own files, an entry at a time. Its errors become faults here. */
 
 import * as zip from '@zip.js/zip.js/index-native.cjs';
+import { buf as crc32Of } from 'crc-32';
 import { dequal } from 'dequal';
 
 import { LIMITS } from '../limits';
@@ -89,13 +90,34 @@ export function writeZip(file, now, options) {
   };
 }
 
-/** @extends {zip.Reader<OpenFile>} */
+/**
+ * zip.js reads each entry in three pieces, and each read of a file has a fixed cost. So this reads ahead.
+ * @extends {zip.Reader<OpenFile>}
+ */
 class FileReader extends zip.Reader {
   /** @param {OpenFile} file */
   constructor(file) {
     super(file);
     this.size = file.byteLength;
-    this.readUint8Array = file.read;
+    this.file = file;
+    /** @type {{ start: number, bytes: Uint8Array }} */
+    this.ahead = { start: 0, bytes: new Uint8Array() };
+  }
+
+  /** @type {(offset: number, length: number) => Promise<Uint8Array>} */
+  async readUint8Array(offset, length) {
+    if (length >= CHUNK_BYTES) {
+      return this.file.read(offset, length);
+    }
+    let { start, bytes } = this.ahead;
+    if (offset < start || offset + length > start + bytes.length) {
+      [start, bytes] = [
+        offset,
+        await this.file.read(offset, Math.min(2 * CHUNK_BYTES, this.size - offset)),
+      ];
+      this.ahead = { start, bytes };
+    }
+    return new Uint8Array(bytes.subarray(offset - start, offset - start + length));
   }
 }
 
@@ -125,6 +147,29 @@ async function faultFor(error, file) {
   }
 }
 
+const LOCAL_HEADER = { bytes: 30, nameLengthAt: 26, extraLengthAt: 28 };
+
+/**
+ * An entry that is not compressed. zip.js would build a chain of streams for it, which for a
+ * backup's many small files takes most of the time.
+ * @param {FileReader} reader
+ * @param {zip.FileEntry} entry
+ */
+async function readStored(reader, { offset, uncompressedSize, crc32 }) {
+  const header = new DataView((await reader.readUint8Array(offset, LOCAL_HEADER.bytes)).buffer);
+  const start =
+    offset +
+    LOCAL_HEADER.bytes +
+    header.getUint16(LOCAL_HEADER.nameLengthAt, true) +
+    header.getUint16(LOCAL_HEADER.extraLengthAt, true);
+  const bytes = await reader.readUint8Array(start, uncompressedSize);
+  // The library's result is signed.
+  if ((crc32Of(bytes) + 2 ** 32) % 2 ** 32 !== crc32) {
+    throw new NotebookError('archive-damaged');
+  }
+  return bytes;
+}
+
 /** @typedef {{ name: string, byteLength: number, read: () => Promise<Uint8Array> }} Entry */
 
 /**
@@ -135,9 +180,8 @@ async function faultFor(error, file) {
 export async function readZip(file, visit) {
   /** @type {(error: unknown) => Promise<never>} */
   const refuse = async (error) => Promise.reject(await faultFor(error, file));
-  const entries = new zip.ZipReader(new FileReader(file), {
-    checkCrc32: true,
-  }).getEntriesGenerator();
+  const reader = new FileReader(file);
+  const entries = new zip.ZipReader(reader, { checkCrc32: true }).getEntriesGenerator();
 
   for (let next; !(next = await entries.next().catch(refuse)).done;) {
     const entry = next.value;
@@ -149,7 +193,11 @@ export async function readZip(file, visit) {
         // Some Windows tools write backslashes.
         name: entry.filename.replaceAll('\\', '/'),
         byteLength: entry.uncompressedSize,
-        read: () => entry.getData(new zip.Uint8ArrayWriter()).catch(refuse),
+        read: () =>
+          (entry.compressionMethod === 0
+            ? readStored(reader, entry)
+            : entry.getData(new zip.Uint8ArrayWriter())
+          ).catch(refuse),
       });
     }
   }
