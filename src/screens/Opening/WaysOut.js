@@ -25,7 +25,6 @@ export function WaysOut({ error, onOpen }) {
   const task = useTask();
   const offerZip = use(OfferZipContext);
   const [asking, setAsking] = useState(/** @type {{ zip?: IncomingFile } | null} */ (null));
-
   const [damagedZip, setDamagedZip] = useState(/** @type {IncomingFile | null} */ (null));
 
   /** Nothing is set aside for a ZIP that is no good. */

@@ -25,7 +25,6 @@ const countRenames = async (sql) =>
 export async function takeSnapshot(db, { readIds, withLists }, watcher) {
   /** @type {Map<string, string>} As JSON, which takes less memory than objects. */
   const records = new Map();
-
   const damagedIds = new Set();
 
   /** @type {(sql: Sql, ids: string[]) => Promise<void>} */
@@ -70,7 +69,10 @@ export async function takeSnapshot(db, { readIds, withLists }, watcher) {
         notebook: withLists ? await packNotebook(sql, stamp) : undefined,
         count: jsons.length,
         lostItems: damagedIds.size,
-        /** Gives each item once, and lets go of it. @returns {Generator<ItemRecord>} */
+        /**
+         * Gives each item once, and lets go of it.
+         * @returns {Generator<ItemRecord>}
+         */
         *takeRecords() {
           for (const [n, json] of jsons.entries()) {
             jsons[n] = '';

@@ -106,7 +106,10 @@ async function carryOut(parts, archive, { plan, bringsBack }, watcher) {
       await writeLists(tx, plan.lists);
     }
 
-    /** What the learner chooses to add outlasts any earlier deletion. @type {Parameters<typeof writePlanned>[2]} */
+    /**
+     * What the learner chooses to add outlasts any earlier deletion.
+     * @type {(item: ItemPlan, record: ItemRecord) => ItemRecord}
+     */
     const finish = ({ action }, record) =>
       withFiles(action === 'offer' || !plan.lists ? addedAt(record, moment.stamp) : record);
     for (const batch of batchesOf(items, ITEMS_PER_BATCH)) {
