@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import * as dates from '../../src/components/language/dates';
+import { host } from '../../src/device/openDevice';
 import * as app from '../support/app';
 import { documents } from '../support/native/documents';
 import { connect } from '../support/native/opSqlite';
@@ -139,6 +140,15 @@ test('a notebook from a newer version says to update', async () => {
   phone.write('notebook.db', bytes);
   await app.launch();
   expect(screen.getByText(/newer version.*Update the app/)).toBeOnTheScreen();
+});
+
+test('a slow start says that the notebook is opening', async () => {
+  const slow = jest.spyOn(host, 'openDevice').mockReturnValue(new Promise(() => {}));
+  await app.launch();
+  expect(screen.queryByText('Opening your notebook')).toBeNull();
+  await app.wait(2000);
+  expect(screen.getByText('Opening your notebook')).toBeOnTheScreen();
+  slow.mockRestore();
 });
 
 test('a render error shows a way back', async () => {
