@@ -54,7 +54,9 @@ function bundleAndCompile(platform) {
   assert.ok(code.includes('Nothing to review today'), 'the bundle holds the app');
   assert.ok(!code.includes('preserveOnInitFailure'), 'the bundle holds no browser adapter');
   assert.ok(!code.includes('sandbox-base-plan'), 'the bundle holds no sandbox store');
-  assert.ok(readFileSync('src/device/billing/sandboxStore.web.js', 'utf8').includes('sandbox-base-plan'));
+  assert.ok(
+    readFileSync('src/device/billing/sandboxStore.web.js', 'utf8').includes('sandbox-base-plan'),
+  );
 
   const hermesc = `node_modules/hermes-compiler/hermesc/${HERMES}/hermesc`;
   run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${OUT}/${platform}.hbc`, bundle]);
