@@ -201,12 +201,12 @@ test('the questions of one page share one erasure, which goes with the last of t
   await change({ crop: SAMPLE.title });
   expect(hidesAnything(side())).toBe(false);
   await change({ crop: SAMPLE.question1 });
-  await notebook.deleteItems([first.itemId]);
+  await notebook.deleteForGood([first.itemId]);
 
   const second = await save();
   expect(second.erasedPath).toBe(first.erasedPath);
   expectInk(await fileOf(second.editedPath), ERASED, SAMPLE.question1);
-  await notebook.deleteItems([second.itemId]);
+  await notebook.deleteForGood([second.itemId]);
   await phone.settle();
   expect(phone.imageFiles).toEqual([]);
 });
@@ -228,7 +228,7 @@ test('a backup and a shared copy keep it hidden, and can bring it back', async (
   await begin({ crop });
   await paint(strokeAlong(SAMPLE.working1));
   const { itemId } = await save();
-  const [backup, shared] = [await backUp(notebook), await share(notebook, [itemId])];
+  const [backup, shared] = [await backUp(notebook), await share(notebook, [itemId], false, true)];
   expect(await importZip(notebook, shared)).toEqual({ added: 0, alreadyHere: 1 });
   const sizes = Object.entries(unzip(shared)).flatMap(([name, bytes]) =>
     name.endsWith('.jpg') ? pixelsOf(bytes).width : [],
