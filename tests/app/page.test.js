@@ -124,11 +124,11 @@ test('an item offers its page again, which goes with the last question cut from 
   expect(notebook.getDraftState().hasWork).toBe(false);
 
   await notebook.replaceSide({ ...sides[0], crop: band(2) });
-  await notebook.deleteItems(earlierIds);
+  await notebook.deleteForGood(earlierIds);
   await notebook.save();
   await phone.settle();
   expect(phone.imageFiles).toHaveLength(3);
-  await notebook.deleteItems([itemId]);
+  await notebook.deleteForGood([itemId]);
   await phone.settle();
   expect(phone.imageFiles).toEqual([]);
 });
@@ -188,7 +188,7 @@ describe('through the screens', () => {
     await app.tap(/^Photo question/);
     await app.pick('Another from this page');
     await app.dragAcross(band(2));
-    await (await reopen()).deleteItems([tables().items[0].id]);
+    await (await reopen()).deleteForGood([tables().items[0].id]);
 
     await resume();
     await app.tap('Back');
