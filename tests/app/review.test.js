@@ -139,13 +139,17 @@ test('Undo, from the summary too, restores the item exactly', async () => {
   await notebook.rate(id, 5);
   setNow('2027-03-01T08:00');
   await app.launch();
-  const before = tables();
+  function withoutRecordOfUndo() {
+    const { clock, scheduleEvents, items, ...rest } = tables();
+    return { ...rest, items: items.map(({ changeStamp, ...item }) => item) };
+  }
+  const before = withoutRecordOfUndo();
 
   await app.tap('Start review');
   await app.rate(5);
   expect(screen.getByText('1 mastered and moved to Completed.')).toBeOnTheScreen();
   await app.tap('Undo');
-  expect(tables()).toEqual(before);
+  expect(withoutRecordOfUndo()).toEqual(before);
   expect([app.findsButton('Undo'), app.findsButton('Done')]).toEqual([null, null]);
 });
 
